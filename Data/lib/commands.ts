@@ -1,0 +1,46 @@
+import type { CommandName, ParsedInput, Reply } from './api';
+import { commentCommands } from './comments/commands';
+import { companyCommands } from './companies/commands';
+import { dealCommands } from './deals/commands';
+import { donorCommands } from './donors/commands';
+import { itemCommands } from './items/commands';
+import { Problem } from './Problem';
+import type { Work } from './records/Work';
+import { warehouseCommands } from './warehouses/commands';
+
+const commands: {
+  [Name in CommandName]: (
+    work: Work,
+    input: ParsedInput<Name>,
+  ) => Promise<Reply<Name>>;
+} = {
+  ...commentCommands,
+  ...companyCommands,
+  ...dealCommands,
+  ...donorCommands,
+  ...itemCommands,
+  ...warehouseCommands,
+};
+
+/** What is stored under a write's idempotency key, and sent again on a repeat. */
+export interface Outcome {
+  status: number;
+  body: unknown;
+}
+
+export const outcomeOf = ({ document }: Problem): Outcome => ({
+  status: document.status,
+  body: document,
+});
+
+/** Throws a Problem when it refuses; the server must then keep none of the work. */
+export async function perform<Name extends CommandName>(
+  work: Work,
+  name: Name,
+  input: ParsedInput<Name>,
+): Promise<Outcome> {
+  const reply = await commands[name](work, input);
+  return work.isStale
+    ? outcomeOf(new Problem('updated_elsewhere', { record: reply }))
+    : { status: 200, body: reply };
+}

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { isTimeZone } from '../days';
+import { id, requiredText, text } from '../fields';
+import { recordOf } from '../records/record';
+import { roles, sections } from '../rights';
+
+export const companyFields = {
+  name: requiredText(100),
+  enabledSections: z.array(z.enum(sections)).max(sections.length),
+};
+
+export const companySchema = recordOf({
+  ...companyFields,
+  timeZone: text(60).refine(isTimeZone, 'not_time_zone'),
+  currency: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'not_currency'),
+});
+export type Company = z.infer<typeof companySchema>;
+
+/** A member, with what the rules need to know of their company. */
+export const membershipSchema = z.object({
+  id,
+  companyId: id,
+  userId: id,
+  role: z.enum(roles),
+  name: z.string(),
+  companyName: z.string(),
+  timeZone: z.string(),
+  currency: z.string(),
+  enabledSections: companyFields.enabledSections,
+});
+export type Membership = z.infer<typeof membershipSchema>;

@@ -1,0 +1,40 @@
+import type { Kind, RecordOf } from './kinds';
+
+/** Each field equals the value, or any value of a list. */
+export type Match<K extends Kind> = {
+  [Field in keyof RecordOf<K>]?:
+    RecordOf<K>[Field] | readonly RecordOf<K>[Field][];
+};
+
+/** `change` waits for other writers; `refer` only keeps them out; `none` just looks. */
+export type Lock = 'change' | 'refer' | 'none';
+
+export type Counter = 'deal' | 'donor';
+
+/** One company's data inside one transaction: all that a command asks of a server. */
+export interface Storage {
+  select<K extends Kind>(
+    kind: K,
+    match: Match<K>,
+    options: { lock: Lock; limit?: number },
+  ): Promise<RecordOf<K>[]>;
+  /** Writes are not awaited one by one. A failed one fails the whole command. */
+  insert<K extends Kind>(kind: K, records: RecordOf<K>[]): void;
+  update<K extends Kind>(
+    kind: K,
+    records: RecordOf<K>[],
+    changedFields: ReadonlySet<string>,
+  ): void;
+  nextNumber(counter: Counter): Promise<number>;
+  /** The next articles from A100 on whose codes are free. */
+  nextArticles(count: number): Promise<string[]>;
+  /** The record, if any, that holds each of these code keys. Free keys are absent. */
+  codeHolders(keys: string[]): Promise<Map<string, string | null>>;
+  isAnotherCompanys(kind: Kind, id: string): Promise<boolean>;
+  /** Whether the record's history after a version has a change from another device. */
+  changedElsewhere(
+    id: string,
+    afterVersion: number,
+    deviceId: string,
+  ): Promise<boolean>;
+}

@@ -1,0 +1,46 @@
+import type * as z from 'zod';
+
+import { cashEntrySchema, deskSchema } from '../cash/schema';
+import { commentSchema } from '../comments/schema';
+import { companySchema } from '../companies/schema';
+import { dealSchema, revenueEntrySchema } from '../deals/schema';
+import { donorSchema } from '../donors/schema';
+import { itemSchema } from '../items/schema';
+import type { Right } from '../rights';
+import { shelfSchema, warehouseSchema } from '../warehouses/schema';
+import type { Stamp } from './record';
+
+export interface KindRules {
+  schema: z.ZodObject;
+  /** Who is sent these records by the change feed. */
+  right: Right;
+  /** Rows of a ledger never change, so they need no history. */
+  isLedger?: boolean;
+  /** Fields that history leaves out. */
+  untracked?: readonly string[];
+}
+
+/** Every kind of record that a company owns. */
+export const kinds = {
+  company: { schema: companySchema, right: 'member' },
+  warehouse: { schema: warehouseSchema, right: 'member' },
+  shelf: { schema: shelfSchema, right: 'stock.read' },
+  donor: { schema: donorSchema, right: 'donors.read' },
+  item: { schema: itemSchema, right: 'stock.read', untracked: ['lastShelfId'] },
+  comment: { schema: commentSchema, right: 'stock.read', isLedger: true },
+  deal: { schema: dealSchema, right: 'deals.work', untracked: ['history'] },
+  revenueEntry: {
+    schema: revenueEntrySchema,
+    right: 'analytics.read',
+    isLedger: true,
+  },
+  desk: { schema: deskSchema, right: 'member' },
+  cashEntry: { schema: cashEntrySchema, right: 'cash.manage', isLedger: true },
+} satisfies Record<string, KindRules>;
+
+export type Kind = keyof typeof kinds;
+export const kindNames = Object.keys(kinds) as Kind[];
+
+type Records = { [K in Kind]: z.infer<(typeof kinds)[K]['schema']> };
+export type RecordOf<K extends Kind> = Records[K];
+export type Draft<K extends Kind> = Omit<RecordOf<K>, keyof Stamp>;

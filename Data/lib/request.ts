@@ -1,0 +1,21 @@
+import { api, type RouteName } from './api';
+
+/** Where a route's input goes in an HTTP request. */
+export function requestFor(name: RouteName, input: object) {
+  const { method, path } = api[name];
+  const fields = new Map<string, unknown>(
+    Object.entries(input).filter(([, value]) => value !== undefined),
+  );
+  const url = `/api${path}`.replace(/:(\w+)/g, (_, field: string) => {
+    const value = encodeURIComponent(String(fields.get(field)));
+    fields.delete(field);
+    return value;
+  });
+  if (method !== 'GET')
+    return { method, url, body: Object.fromEntries(fields) };
+  const query = Array.from(
+    fields,
+    ([field, value]) => `${field}=${encodeURIComponent(String(value))}`,
+  ).join('&');
+  return { method, url: query ? `${url}?${query}` : url };
+}

@@ -1,0 +1,73 @@
+/// <reference path="./convert-layout.d.ts" />
+import russianLayout from 'convert-layout/ru.js';
+
+const replaceLetters = (from: string, to: string) => {
+  const letters = new RegExp(`[${from}]`, 'g');
+  return (text: string) =>
+    text.replace(letters, letter => to.charAt(from.indexOf(letter)));
+};
+
+const latinByLook = replaceLetters('авекмнорстух', 'abekmhopctyx');
+
+// One letter each, so that no word turns up inside another's spelling. ASCII
+// keeps trigram indexes working under every database locale.
+const latinBySound = replaceLetters(
+  'абвгдежзиклмнопрстуфхцчшщъыьэюя',
+  'abvgdejziklmnoprstufhcqwwxyxeua',
+);
+
+const SEPARATORS = /[.\-\u2010-\u2015\u2212]/g;
+
+/** How articles and shelf codes are compared: trimmed and case-blind. */
+export const codeKey = (code: string) =>
+  code.normalize('NFKC').trim().toLowerCase();
+
+/** How part numbers are compared: also without separators and look-alikes. */
+export const numberKey = (number: string) =>
+  latinByLook(codeKey(number).replace(SEPARATORS, '').replace(/\s/g, ''));
+
+/** How words are compared: without case, accents, dots and hyphens. */
+export const foldWords = (text: string) =>
+  latinBySound(
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(SEPARATORS, '')
+      .replace(/[\s,;()"«»·]+/g, ' ')
+      .trim(),
+  );
+
+/** What a hand scanner meant when it typed through a Russian keyboard layout. */
+export const asLatinLayout = (typed: string) => russianLayout.toEn(typed);
+
+/** The code keys to try when nothing has the code exactly as typed. */
+export function otherCodeKeys(typed: string): string[] {
+  const literal = codeKey(typed);
+  const keys = new Set([codeKey(asLatinLayout(typed)), latinByLook(literal)]);
+  keys.delete(literal);
+  return [...keys];
+}
+
+/** Each typed word, as the spellings of which any one may match. */
+export function searchWords(typed: string): string[][] {
+  return typed.split(/\s+/).flatMap(word => {
+    const parts = foldWords(word).split(' ').filter(Boolean);
+    const asNumber = numberKey(word);
+    const mayBeNumber =
+      parts.length === 1 && /\d/.test(word) && /^[a-z0-9]+$/.test(asNumber);
+    return parts.map(part =>
+      mayBeNumber && asNumber !== part ? [part, asNumber] : [part],
+    );
+  });
+}
+
+export const hasWord = (foldedText: string, spellings: readonly string[]) =>
+  spellings.some(spelling => foldedText.includes(spelling));
+
+/** Sorts as people do: S-2 before S-10. Short enough for any index. */
+export const naturalOrder = (text: string) =>
+  codeKey(text)
+    .replaceAll('ё', 'е')
+    .replace(/\d+/g, digits => digits.padStart(10, '0'))
+    .replace(/^(.{120}).+/su, '$1');

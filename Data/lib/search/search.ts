@@ -1,0 +1,92 @@
+import type * as z from 'zod';
+
+import type { ItemFilter, ItemOrder } from '../items/filters';
+import type { Item } from '../items/schema';
+import type { Page, Paging } from '../route';
+import type { Shelf } from '../warehouses/schema';
+import { asLatinLayout, codeKey, numberKey, otherCodeKeys } from './folding';
+import { reasonByNumber, reasonByWords, wantedWords } from './itemText';
+import type { searchRoutes } from './routes';
+import type { Hit, MatchReason } from './schema';
+
+export interface ItemQuery extends ItemFilter, ItemOrder, Paging {
+  /** Only items that have this among their number keys. */
+  numberKey?: string;
+}
+
+/** The look-ups that search is made of, wherever the stock is kept. */
+export interface StockIndex {
+  itemsByCode(keys: string[]): Promise<Item[]>;
+  shelvesByCode(keys: string[]): Promise<Shelf[]>;
+  /** Deleted cards, when they are asked for, come last. */
+  items(query: ItemQuery): Promise<Page<Item>>;
+}
+
+type Question = z.output<typeof searchRoutes.search.input>;
+
+const itemHit = (item: Item, reason: MatchReason): Hit => ({
+  kind: 'item',
+  reason,
+  item,
+});
+
+async function byCodeKeys(index: StockIndex, keys: string[]): Promise<Hit[]> {
+  if (keys.length === 0) return [];
+  const items = await index.itemsByCode(keys);
+  const shelves =
+    items.length < keys.length ? await index.shelvesByCode(keys) : [];
+  return [
+    ...shelves.map((shelf): Hit => ({ kind: 'shelf', shelf })),
+    ...items
+      .sort((a, b) => Number(a.deleted) - Number(b.deleted))
+      .map(item => itemHit(item, 'article')),
+  ];
+}
+
+async function byCode(index: StockIndex, typed: string): Promise<Page<Hit>> {
+  const literal = await byCodeKeys(index, [codeKey(typed)]);
+  const data =
+    literal.length > 0
+      ? literal
+      : await byCodeKeys(index, otherCodeKeys(typed));
+  return { data, nextCursor: null };
+}
+
+async function byNumber(
+  index: StockIndex,
+  { q = '', ...query }: ItemQuery,
+): Promise<Page<Hit>> {
+  const keys = [numberKey(q), numberKey(asLatinLayout(q))].filter(Boolean);
+  for (const key of new Set(keys)) {
+    const page = await index.items({ ...query, numberKey: key });
+    if (page.data.length === 0) continue;
+    const data = page.data.map(item =>
+      itemHit(item, reasonByNumber(item, key)),
+    );
+    return { ...page, data };
+  }
+  return { data: [], nextCursor: null };
+}
+
+async function byWords(
+  index: StockIndex,
+  query: ItemQuery,
+): Promise<Page<Hit>> {
+  const words = wantedWords(query);
+  const page = await index.items(query);
+  const data = page.data.map(item => itemHit(item, reasonByWords(item, words)));
+  return { ...page, data };
+}
+
+export async function search(
+  index: StockIndex,
+  { mode, ...question }: Question,
+): Promise<Page<Hit>> {
+  const query = { ...question, deleted: question.deleted ?? 'last' };
+  if (mode === 'advanced') return byWords(index, query);
+  if (mode === 'number') return byNumber(index, query);
+  const page = await byCode(index, query.q ?? '');
+  return mode === 'home' || page.data.length > 0
+    ? page
+    : byNumber(index, query);
+}
