@@ -1,0 +1,106 @@
+import { text } from 'node:stream/consumers';
+
+import askPassword from '@inquirer/password';
+import { Option, program } from 'commander';
+
+import { Problem } from '@unbolt/data/Problem';
+import { type Role, roles } from '@unbolt/data/rights';
+
+import { connectDatabase, type Database } from '../lib/database/connect';
+import { migrate } from '../lib/database/migrate';
+import { findUser } from '../lib/features/auth/users';
+import { createCompany } from '../lib/features/companies/createCompany';
+import { addMember } from '../lib/features/companies/members';
+import { readSettings } from '../lib/settings';
+import { exitOnSetupError, SetupError } from '../lib/SetupError';
+
+const withDatabase =
+  <Options>(run: (database: Database, options: Options) => Promise<void>) =>
+  async (options: Options) => {
+    const database = await connectDatabase(
+      readSettings(process.env).DATABASE_URL,
+    );
+    try {
+      await migrate(database);
+      await run(database, options);
+    } catch (error) {
+      throw error instanceof Problem ? new SetupError(error.message) : error;
+    } finally {
+      await database.close();
+    }
+  };
+
+async function passwordFor(database: Database, login: string) {
+  if (await findUser(database.sql, login)) {
+    console.log(`${login} has an account already and keeps its password.`);
+    return undefined;
+  }
+  return process.stdin.isTTY
+    ? askPassword({ message: `Password for ${login}:`, mask: true })
+    : (await text(process.stdin)).split(/\r?\n/)[0];
+}
+
+interface CompanyOptions {
+  name: string;
+  owner: string;
+  ownerName?: string;
+  timeZone: string;
+  currency: string;
+}
+
+program
+  .name('npm run admin --')
+  .command('create-company')
+  .description('make a company with its owner, a warehouse and a cash desk')
+  .requiredOption('--name <name>', "the company's name")
+  .requiredOption('--owner <login>', "the owner's email or phone")
+  .requiredOption('--time-zone <zone>', 'such as Asia/Vladivostok')
+  .requiredOption('--currency <code>', 'such as RUB or EUR')
+  .option('--owner-name <name>', "the owner's name")
+  .option('--warehouse <name>', "the first warehouse's name")
+  .option('--desk <name>', "the first cash desk's name")
+  .action(
+    withDatabase<CompanyOptions>(async (database, options) => {
+      const { owner: login, ownerName: name, ...details } = options;
+      const owner = {
+        login,
+        name,
+        password: await passwordFor(database, login),
+      };
+      const member = await createCompany(
+        database,
+        { ...details, owner },
+        new Date(),
+      );
+      console.log(
+        `Made ${member.companyName}. Its id is:\n${member.companyId}`,
+      );
+    }),
+  );
+
+interface MemberOptions {
+  company: string;
+  login: string;
+  role: Role;
+}
+
+program
+  .command('add-member')
+  .description('add a person to a company')
+  .requiredOption('--company <id>', "the company's id")
+  .requiredOption('--login <login>', "the person's email or phone")
+  .addOption(new Option('--role <role>').choices(roles).makeOptionMandatory())
+  .option('--name <name>', "the person's name")
+  .action(
+    withDatabase<MemberOptions>(async (database, { company, ...person }) => {
+      const password = await passwordFor(database, person.login);
+      const member = await database.transaction(transaction =>
+        addMember(transaction, { ...person, companyId: company, password }),
+      );
+      console.log(
+        `Added ${member.name} to ${member.companyName} as ${member.role}.`,
+      );
+    }),
+  );
+
+await program.parseAsync().catch(exitOnSetupError);

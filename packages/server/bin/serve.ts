@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+
+import { systemClock } from '../lib/Clock';
+import { createServer } from '../lib/createServer';
+import { connectDatabase } from '../lib/database/connect';
+import { migrate } from '../lib/database/migrate';
+import { loadSecretKey, readSettings } from '../lib/settings';
+import { exitOnSetupError, SetupError } from '../lib/SetupError';
+
+async function serve() {
+  const settings = readSettings(process.env);
+  const database = await connectDatabase(settings.DATABASE_URL);
+  await migrate(database);
+  const server = await createServer({
+    database,
+    clock: systemClock,
+    secretKey: await loadSecretKey(settings),
+    publicUrl: settings.PUBLIC_URL,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    webRoot: fileURLToPath(new URL('../../../App/web/dist', import.meta.url)),
+  });
+  const address = await server
+    .listen({ host: settings.HOST, port: settings.PORT })
+    .catch(({ message }: Error) => {
+      throw new SetupError(
+        `Cannot listen (${message}): set HOST and PORT to a free address.`,
+      );
+    });
+  console.log(`Unbolt is running at ${settings.PUBLIC_URL ?? address}`);
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.close().then(database.close));
+  }
+}
+
+await serve().catch(exitOnSetupError);

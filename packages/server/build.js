@@ -1,0 +1,22 @@
+import { rm } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+await rm('dist', { recursive: true, force: true });
+
+// One bundle starts faster and holds less memory than a tree of modules.
+await build({
+  entryPoints: ['bin/serve.ts'],
+  outdir: 'dist',
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  // These load native code or their own files.
+  external: ['@node-rs/argon2', 'pg-native', 'pdfkit', 'exceljs'],
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
+  logLevel: 'warning',
+});

@@ -1,0 +1,25 @@
+import pg from 'pg';
+
+const stateOf = (error: unknown) =>
+  error instanceof pg.DatabaseError ? (error.code ?? '') : '';
+
+/** The name of the unique constraint that a statement broke. */
+export const brokenUnique = (error: unknown) =>
+  stateOf(error) === '23505'
+    ? (error as pg.DatabaseError).constraint
+    : undefined;
+
+export const isDeadlock = (error: unknown) => stateOf(error) === '40P01';
+
+/** PostgreSQL could not read a value as its column's type. */
+export const isBadValue = (error: unknown) => stateOf(error).startsWith('22');
+
+export function isUnavailable(error: unknown): boolean {
+  const { code, message } = error as NodeJS.ErrnoException;
+  return (
+    /^(08|53|57P)/.test(stateOf(error)) ||
+    code === 'ECONNREFUSED' ||
+    // pg gives its own connection failures no code.
+    /^Connection terminated|trying to connect$|not queryable$/.test(message)
+  );
+}

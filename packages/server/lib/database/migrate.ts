@@ -1,0 +1,41 @@
+import { type Migration, Migrator, sql } from 'kysely';
+
+import { SetupError } from '../SetupError';
+import type { Database } from './connect';
+import accounts from './migrations/001-accounts';
+import writePath from './migrations/002-write-path';
+import stock from './migrations/003-stock';
+import sales from './migrations/004-sales';
+
+/** A released script never changes: add another. */
+const scripts = {
+  '001-accounts': accounts,
+  '002-write-path': writePath,
+  '003-stock': stock,
+  '004-sales': sales,
+};
+
+const migrationOf = (script: string): Migration => ({
+  async up(database) {
+    await sql.raw(script).execute(database);
+  },
+});
+
+/** Safe to run from several processes at once. */
+export async function migrate(database: Database): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(scripts).map(([name, script]) => [
+      name,
+      migrationOf(script),
+    ]),
+  );
+  const { error } = await new Migrator({
+    db: database.sql,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  if (error) {
+    throw new SetupError(
+      `Cannot bring the database up to date (${(error as Error).message}): set DATABASE_URL to a database that this user owns and that no newer Unbolt has used.`,
+    );
+  }
+}

@@ -1,0 +1,45 @@
+import {
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
+import type pg from 'pg';
+
+import type { Tables } from './tables';
+
+export type Sql = Kysely<Tables>;
+
+const MAX_PREPARED = 400;
+const preparedNames = new Map<string, string>();
+
+/** Naming a statement makes each connection parse and plan it once. */
+function preparedName(text: string): string | undefined {
+  const known = preparedNames.get(text);
+  // The best plan for a LIKE depends on its pattern, and its shapes are endless.
+  if (known || preparedNames.size >= MAX_PREPARED || text.includes(' like ')) {
+    return known;
+  }
+  const name = `s${preparedNames.size}`;
+  preparedNames.set(text, name);
+  return name;
+}
+
+export function runStatement(
+  client: pg.ClientBase,
+  text: string,
+  values: readonly unknown[],
+) {
+  const name = values.length > 0 ? preparedName(text) : undefined;
+  return client.query({ name, text, values: [...values] });
+}
+
+export const kyselyClient = (client: pg.ClientBase, release: () => void) =>
+  ({
+    query: (text: string, values: unknown[]) =>
+      runStatement(client, text, values),
+    release,
+  }) as unknown as PostgresPoolClient;
+
+export const kyselyOn = (pool: PostgresPool): Sql =>
+  new Kysely({ dialect: new PostgresDialect({ pool }) });

@@ -1,0 +1,75 @@
+import type { Generated } from 'kysely';
+
+import type { User } from '@unbolt/data/auth/schema';
+import type { HistoryEntry } from '@unbolt/data/history/schema';
+import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
+import type { Role } from '@unbolt/data/rights';
+
+/** Columns are named as the API's fields are, so rows need no mapping. */
+export interface CompanyTables {
+  companies: RecordOf<'company'>;
+  members: {
+    id: string;
+    companyId: string;
+    userId: string;
+    role: Role;
+    name: string;
+    removedAt: string | null;
+  };
+  counters: { companyId: string; name: string; value: number };
+  changes: { companyId: string; kind: Kind; id: string; position: number };
+  history: Omit<HistoryEntry, 'authorName'> & {
+    companyId: string;
+    kind: Kind;
+    recordId: string;
+    userId: string;
+    deviceId: string | null;
+  };
+  outcomes: {
+    companyId: string;
+    userId: string;
+    key: string;
+    fingerprint: string;
+    status: number;
+    body: unknown;
+    at: string;
+  };
+
+  warehouses: RecordOf<'warehouse'>;
+  shelves: RecordOf<'shelf'> & { codeOrder: string; searchText: string };
+  donors: RecordOf<'donor'> & { searchText: string };
+  items: RecordOf<'item'> & {
+    searchText: string;
+    articleOrder: string;
+    nameOrder: string;
+    shelfOrder: string;
+  };
+  codes: { companyId: string; key: string; recordId: string | null };
+  itemNumbers: { companyId: string; key: string; itemId: string };
+  comments: RecordOf<'comment'>;
+
+  deals: RecordOf<'deal'>;
+  dealLines: {
+    companyId: string;
+    dealId: string;
+    itemId: string;
+    price: number;
+    isLive: boolean;
+  };
+  revenueEntries: RecordOf<'revenueEntry'>;
+  desks: RecordOf<'desk'>;
+  cashEntries: RecordOf<'cashEntry'>;
+}
+
+export interface Tables extends CompanyTables {
+  users: User & { passwordHash: string };
+  sessions: {
+    id: string;
+    userId: string;
+    generation: Generated<number>;
+    receivedGeneration: Generated<number>;
+    createdAt: string;
+    rotatedAt: string;
+  };
+  signInAttempts: { key: string; count: number; resetsAt: string };
+}

@@ -1,0 +1,36 @@
+import { sql, type SqlBool } from 'kysely';
+
+import { dayOf } from '@unbolt/data/days';
+import type { homeRoutes } from '@unbolt/data/home/routes';
+
+import type { ReadsFor } from '../../records/Reads';
+
+const count = sql<number>`count(*)`.as('count');
+
+export const homeReads: ReadsFor<typeof homeRoutes> = {
+  async getToday({ data, member, now }) {
+    const day = dayOf(now, member.timeZone);
+    const midnight = (daysAhead: number) =>
+      sql`(${day}::date + ${sql.lit(daysAhead)})::timestamp at time zone ${member.timeZone}`;
+    const revenue = data
+      .from('revenueEntries')
+      .select(sql<number>`coalesce(sum(amount), 0)`.as('sum'))
+      .where('day', '=', day);
+    const deals = data.from('deals').select(count).where('issuedOn', '=', day);
+    const newItems = data
+      .from('items')
+      .select(count)
+      .where(
+        sql<SqlBool>`not deleted and "createdAt" >= ${midnight(0)} and "createdAt" < ${midnight(1)}`,
+      );
+    const figures = await data
+      .from('companies')
+      .select([
+        sql<number>`${revenue}`.as('revenue'),
+        sql<number>`${deals}`.as('deals'),
+        sql<number>`${newItems}`.as('newItems'),
+      ])
+      .executeTakeFirstOrThrow();
+    return { day, ...figures };
+  },
+};

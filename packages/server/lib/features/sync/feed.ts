@@ -1,0 +1,63 @@
+import { type Kind, kindNames, kinds } from '@unbolt/data/records/kinds';
+import { can, type Standing } from '@unbolt/data/rights';
+import { type Change, changeOf } from '@unbolt/data/sync/schema';
+
+import { type CompanyData, isAnyOf } from '../../records/CompanyData';
+
+export const visibleKinds = (standing: Standing) =>
+  kindNames.filter(kind => can(standing, kinds[kind].right));
+
+/** The position of the company's latest committed change. */
+export async function feedHead(data: CompanyData): Promise<number> {
+  const counter = await data
+    .from('counters')
+    .select('value')
+    .where('name', '=', 'changes')
+    .executeTakeFirst();
+  return counter?.value ?? 0;
+}
+
+interface FeedPage {
+  changes: Change[];
+  position: number;
+  hasMore: boolean;
+}
+
+/**
+ * Records are read as they are now. One that changes during the read moves
+ * past the head, so the next read brings it.
+ */
+export async function readFeed(
+  data: CompanyData,
+  after: number,
+  wanted: readonly Kind[],
+  limit: number,
+): Promise<FeedPage> {
+  const head = await feedHead(data);
+  const entries = await data
+    .from('changes')
+    .select(['kind', 'id', 'position'])
+    .where('position', '>', after)
+    .where('position', '<=', head)
+    .where(isAnyOf('kind', wanted))
+    .orderBy('position')
+    .limit(limit)
+    .execute();
+
+  const found = new Map<string, Change>();
+  for (const kind of new Set(entries.map(entry => entry.kind))) {
+    const ids = entries.flatMap(entry => (entry.kind === kind ? entry.id : []));
+    for (const record of await data.getMany(kind, ids)) {
+      found.set(kind + record.id, changeOf(kind, record.id, record));
+    }
+  }
+
+  const position = entries[limit - 1]?.position ?? head;
+  return {
+    changes: entries.map(
+      ({ kind, id }) => found.get(kind + id) ?? changeOf(kind, id, null),
+    ),
+    position,
+    hasMore: position < head,
+  };
+}

@@ -1,0 +1,18 @@
+import type { syncRoutes } from '@unbolt/data/sync/routes';
+
+import type { ReadsFor } from '../../records/Reads';
+import { readFeed, visibleKinds } from './feed';
+
+export const syncReads: ReadsFor<typeof syncRoutes> = {
+  async listChanges({ data, member }, { cursor = '', kinds, limit }) {
+    const wanted = visibleKinds(member).filter(
+      kind => kinds?.includes(kind) ?? true,
+    );
+    const page = await readFeed(data, Number(cursor), wanted, limit);
+    return {
+      data: page.changes,
+      nextCursor: String(page.position),
+      hasMore: page.hasMore,
+    };
+  },
+};

@@ -1,0 +1,124 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { admit } from '@unbolt/data/admit';
+import {
+  type AccountRouteName,
+  api,
+  type CommandName,
+  type ParsedInput,
+  type ReadName,
+  routeNames,
+} from '@unbolt/data/api';
+import type { Outcome } from '@unbolt/data/commands';
+import { chooseMembership } from '@unbolt/data/companies/membership';
+import type { Membership } from '@unbolt/data/companies/schema';
+import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
+import { serializeFor } from '@unbolt/data/rights';
+
+import type { Clock } from '../Clock';
+import type { Database } from '../database/connect';
+import type { Gatekeeper } from '../features/auth/Gatekeeper';
+import { type AccountHandlers, bearerToken } from '../features/auth/handlers';
+import { reads } from '../reads';
+import { CompanyData } from '../records/CompanyData';
+import { WritePath } from '../write/WritePath';
+import { PROBLEM_JSON } from './problems';
+
+interface Services {
+  database: Database;
+  clock: Clock;
+  gatekeeper: Gatekeeper;
+  accounts: AccountHandlers;
+}
+
+const MAX_HEADER = 200;
+
+function header({ headers }: FastifyRequest, name: string): string | undefined {
+  const value = headers[name]?.toString();
+  if (value && value.length > MAX_HEADER) {
+    refuse('malformed_request', {
+      reason: `${name} is longer than ${MAX_HEADER} characters.`,
+    });
+  }
+  return value || undefined;
+}
+
+function inputOf({ method, query, body, params }: FastifyRequest): object {
+  const sent = method === 'GET' ? query : (body ?? {});
+  if (typeof sent !== 'object' || Array.isArray(sent)) {
+    refuse('malformed_request', { reason: 'the body must be a JSON object.' });
+  }
+  return { ...sent, ...(params as object) };
+}
+
+/** Serves each route of the contract. No route is registered any other way. */
+export function registerApiRoutes(
+  app: FastifyInstance,
+  { database, clock, gatekeeper, accounts }: Services,
+): void {
+  const writePath = new WritePath(database, clock);
+
+  const forAccount =
+    <Name extends AccountRouteName>(name: Name) =>
+    (request: FastifyRequest, reply: FastifyReply) => {
+      const input = parseOrRefuse<unknown>(api[name].input, inputOf(request));
+      return accounts[name](input as ParsedInput<Name>, request, reply);
+    };
+
+  const forMember =
+    (
+      handle: (member: Membership, request: FastifyRequest) => Promise<Outcome>,
+    ) =>
+    async (request: FastifyRequest, reply: FastifyReply) => {
+      const { memberships } = await gatekeeper.identify(bearerToken(request));
+      const companyId = header(request, 'x-company-id');
+      const member = chooseMembership(memberships, companyId);
+      const { status, body } = await handle(member, request);
+      return reply
+        .status(status)
+        .type(status < 400 ? 'application/json; charset=utf-8' : PROBLEM_JSON)
+        .send(serializeFor(member, body));
+    };
+
+  const forRead = <Name extends ReadName>(name: Name) =>
+    forMember(async (member, request) => {
+      const input = admit(member, name, inputOf(request));
+      const data = new CompanyData(database.sql, member.companyId);
+      const body = await reads[name]({ data, member, now: clock.now() }, input);
+      return { status: 200, body };
+    });
+
+  const forCommand = (name: CommandName) =>
+    forMember(async (member, request) => {
+      const outcome = await writePath.run(
+        { ...member, deviceId: header(request, 'x-device-id') },
+        name,
+        inputOf(request),
+        header(request, 'idempotency-key'),
+      );
+      // The author's next request may come before PostgreSQL's notification does.
+      if (api[name].access === 'company.manage') {
+        gatekeeper.forget(member.companyId);
+      }
+      return outcome;
+    });
+
+  for (const name of routeNames) {
+    const { method, path, access } = api[name];
+    const isForMembers = access !== 'anyone' && access !== 'user';
+    app.route({
+      method,
+      url: `/api${path}`,
+      exposeHeadRoute: false,
+      onRequest(_request, reply, done) {
+        void reply.header('cache-control', 'no-store');
+        done();
+      },
+      handler: !isForMembers
+        ? forAccount(name as AccountRouteName)
+        : method === 'GET'
+          ? forRead(name as ReadName)
+          : forCommand(name as CommandName),
+    });
+  }
+}

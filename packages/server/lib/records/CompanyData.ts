@@ -1,0 +1,82 @@
+import {
+  type AliasedRawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+
+import { refuse } from '@unbolt/data/Problem';
+import {
+  type Kind,
+  kindNames,
+  kinds,
+  type RecordOf,
+} from '@unbolt/data/records/kinds';
+
+import type { Sql } from '../database/statements';
+import type { CompanyTables, Tables } from '../database/tables';
+import { stores } from './stores';
+
+type TableOf<K extends Kind> = {
+  [Table in keyof CompanyTables]: CompanyTables[Table] extends RecordOf<K>
+    ? Table
+    : never;
+}[keyof CompanyTables];
+
+export type RecordQuery<K extends Kind> = SelectQueryBuilder<
+  Tables,
+  TableOf<K>,
+  RecordOf<K>
+>;
+
+// Built once: compiling forty column references for each query costs more than running it.
+const columnLists = Object.fromEntries(
+  kindNames.map(kind => {
+    const columns = Object.keys(kinds[kind].schema.shape)
+      .filter(field => field !== 'id')
+      .concat('id')
+      .map(field => `"${stores[kind].table}"."${field}"`);
+    return [kind, sql.raw(columns.join(', ')).as('id')];
+  }),
+) as Record<Kind, AliasedRawBuilder<unknown, 'id'>>;
+
+/** Unlike IN, one statement serves a list of any length. */
+export const isAnyOf = (column: string, values: readonly unknown[]) =>
+  sql<SqlBool>`${sql.ref(column)} = any(${sql.val(values)})`;
+
+/** The one path to a company's rows. Features never see an unscoped table. */
+export class CompanyData {
+  constructor(
+    private readonly database: Sql,
+    readonly companyId: string,
+  ) {}
+
+  from<Table extends keyof CompanyTables>(table: Table) {
+    const query = this.database.selectFrom(
+      table,
+    ) as unknown as SelectQueryBuilder<Tables, Table, object>;
+    return query.where(
+      sql<SqlBool>`${sql.id(table, 'companyId')} = ${this.companyId}`,
+    );
+  }
+
+  records<K extends Kind>(kind: K) {
+    return this.from(stores[kind].table).select(
+      columnLists[kind],
+    ) as unknown as RecordQuery<K>;
+  }
+
+  async get<K extends Kind>(kind: K, id: string): Promise<RecordOf<K>> {
+    const [record] = await this.records(kind)
+      .where(sql<SqlBool>`id = ${id}`)
+      .execute();
+    return (record as RecordOf<K> | undefined) ?? refuse('not_found');
+  }
+
+  async getMany<K extends Kind>(kind: K, ids: readonly string[]) {
+    const records = await this.records(kind)
+      .where(isAnyOf('id', ids))
+      .execute();
+    return records as RecordOf<K>[];
+  }
+}

@@ -1,0 +1,18 @@
+import type { ParsedInput, ReadName, Reply } from '@unbolt/data/api';
+import type { Membership } from '@unbolt/data/companies/schema';
+
+import type { CompanyData } from './CompanyData';
+
+export interface ReadContext {
+  data: CompanyData;
+  member: Membership;
+  now: Date;
+}
+
+/** A handler for each read among these routes. Rights and input are checked before it. */
+export type ReadsFor<Routes> = {
+  [Name in keyof Routes & ReadName]: (
+    context: ReadContext,
+    input: ParsedInput<Name>,
+  ) => Promise<Reply<Name>>;
+};

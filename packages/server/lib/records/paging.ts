@@ -1,0 +1,75 @@
+import {
+  type Expression,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+
+import { refuseFields } from '@unbolt/data/Problem';
+import type { Page, Paging } from '@unbolt/data/route';
+
+import { isBadValue } from '../database/errors';
+
+export interface Order {
+  /** Together these are unique and never null. */
+  columns: readonly (string | Expression<unknown>)[];
+  descending?: boolean;
+}
+
+export const oldestFirst: Order = { columns: ['createdAt', 'id'] };
+export const newestFirst: Order = { ...oldestFirst, descending: true };
+
+const refuseCursor = () => refuseFields({ field: 'cursor', code: 'invalid' });
+
+function readCursor(cursor: string, { columns }: Order): unknown[] {
+  try {
+    const values: unknown = JSON.parse(
+      Buffer.from(cursor, 'base64url').toString(),
+    );
+    if (Array.isArray(values) && values.length === columns.length)
+      return values;
+  } catch {
+    // Refused below, like any other cursor that is not ours.
+  }
+  return refuseCursor();
+}
+
+/**
+ * One page by keyset, so a deep page costs what the first does. `keyOf` gives
+ * a row's values for the order's columns, where the row does not hold them all.
+ */
+export async function pageOf<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  order: Order,
+  { limit, cursor }: Paging,
+  keyOf = (row: Row): unknown[] =>
+    order.columns.map(column => row[column as keyof Row]),
+): Promise<Page<Row>> {
+  const columns = order.columns.map(column =>
+    typeof column === 'string' ? sql.ref(column) : column,
+  );
+  let paged = query.limit(limit + 1);
+  for (const column of columns) {
+    paged = paged.orderBy(column, order.descending ? 'desc' : 'asc');
+  }
+  if (cursor) {
+    const beyond = sql.raw(order.descending ? '<' : '>');
+    const values = sql.join(readCursor(cursor, order));
+    paged = paged.where(
+      sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${values})`,
+    );
+  }
+
+  const rows = (await paged.execute().catch((error: unknown) => {
+    if (cursor && isBadValue(error)) refuseCursor();
+    throw error;
+  })) as Row[];
+  const data = rows.slice(0, limit);
+  const last = rows.length > limit ? data.at(-1) : undefined;
+  return {
+    data,
+    nextCursor: last
+      ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url')
+      : null,
+  };
+}

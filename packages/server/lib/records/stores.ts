@@ -1,0 +1,20 @@
+import type { Kind } from '@unbolt/data/records/kinds';
+
+import { dealStore } from '../features/deals/store';
+import { donorStore } from '../features/donors/store';
+import { itemStore } from '../features/items/store';
+import { shelfStore } from '../features/warehouses/store';
+import type { Store } from './Store';
+
+export const stores: { [K in Kind]: Store<K> } = {
+  company: { table: 'companies' },
+  warehouse: { table: 'warehouses' },
+  shelf: shelfStore,
+  donor: donorStore,
+  item: itemStore,
+  comment: { table: 'comments' },
+  deal: dealStore,
+  revenueEntry: { table: 'revenueEntries' },
+  desk: { table: 'desks' },
+  cashEntry: { table: 'cashEntries' },
+};

@@ -1,0 +1,63 @@
+import { api } from '@unbolt/data/api';
+import { newId } from '@unbolt/data/records/record';
+import { requestFor } from '@unbolt/data/request';
+
+/** One request by route name. Gives `{ status, body, headers }`, whatever the status. */
+export async function send(serverUrl, name, input = {}, headers = {}) {
+  const { method, url, body } = requestFor(name, input);
+  const response = await fetch(serverUrl + url, {
+    method,
+    body: body && JSON.stringify(body),
+    headers: {
+      ...(body && { 'content-type': 'application/json' }),
+      ...headers,
+    },
+  });
+  const isJson = response.headers.get('content-type')?.includes('json');
+  return {
+    status: response.status,
+    headers: response.headers,
+    body: isJson
+      ? await response.json()
+      : Buffer.from(await response.arrayBuffer()),
+  };
+}
+
+/** A signed-in member. It signs in again when a moved clock has expired its token. */
+export async function signIn(serverUrl, { login, password }, companyId) {
+  const newToken = async () =>
+    (await send(serverUrl, 'signIn', { login, password })).body.token;
+
+  const client = {
+    login,
+    password,
+    companyId,
+    token: await newToken(),
+
+    async attempt(name, input, headers) {
+      const request = () =>
+        send(serverUrl, name, input, {
+          authorization: `Bearer ${client.token}`,
+          'x-company-id': companyId,
+          'idempotency-key': newId(),
+          ...headers,
+        });
+      const response = await request();
+      if (response.status !== 401) return response;
+      client.token = await newToken();
+      return request();
+    },
+
+    /** Gives the reply, after checking it against the contract. Throws on a refusal. */
+    async call(name, input, headers) {
+      const { status, body } = await client.attempt(name, input, headers);
+      if (status !== 200) throw new Error(`${name}: ${status} ${body.detail}`);
+      api[name].reply.parse(body);
+      return body;
+    },
+
+    /** A PUT under a new id. */
+    create: (name, fields) => client.call(name, { id: newId(), ...fields }),
+  };
+  return client;
+}
