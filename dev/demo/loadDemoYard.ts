@@ -1,0 +1,41 @@
+import type { Database } from '@unbolt/server/database/connect';
+import { findUser } from '@unbolt/server/features/auth/users';
+
+import { testLogin } from '../logins';
+import { planComments } from './comments';
+import { foundCompany, hireStaff, planShop } from './companies';
+import { planDeals } from './deals';
+import { DAY_MS, DAYS_OF_TRADE, DemoYard } from './DemoYard';
+import { planDonors } from './donors';
+import { planItemEdits } from './items';
+import { planWarehouses } from './warehouses';
+
+const features = [
+  planWarehouses,
+  planDonors,
+  planItemEdits,
+  planComments,
+  planDeals,
+];
+
+async function loadDemoYard(database: Database): Promise<void> {
+  const now = new Date();
+  const founded = new Date(now.getTime() - (DAYS_OF_TRADE + 7) * DAY_MS);
+  const owner = await foundCompany(database, 'North Yard', founded);
+  const yard = new DemoYard(database, await hireStaff(database, owner), now);
+  for (const plan of features) plan(yard);
+  planShop(yard, await foundCompany(database, 'Harbour Parts', founded));
+  await yard.play();
+}
+
+/** All its commands share one transaction, so a load that is cut short leaves nothing. */
+export async function loadDemoYardOnce(database: Database): Promise<void> {
+  if (await findUser(database.sql, testLogin('owner').login)) return;
+  await database.transaction(transaction =>
+    loadDemoYard({
+      ...database,
+      sql: transaction.sql,
+      transaction: run => run(transaction),
+    }),
+  );
+}
