@@ -2,11 +2,11 @@ import type { WebSocket } from '@fastify/websocket';
 
 import type { Membership } from '@unbolt/data/companies/schema';
 import { kindNames } from '@unbolt/data/records/kinds';
-import { serializeFor } from '@unbolt/data/rights';
 import type { SocketMessage } from '@unbolt/data/sync/schema';
+import { frameFor } from '@unbolt/data/sync/visibility';
 
 import type { CompanyData } from '../../records/CompanyData';
-import { feedHead, readFeed, visibleKinds } from './feed';
+import { feedHead, readFeed } from './feed';
 
 const BATCH = 500;
 
@@ -69,15 +69,13 @@ export class CompanyChannel {
     });
   }
 
-  private broadcast(message: SocketMessage & { type: 'changes' }): void {
+  private broadcast(message: SocketMessage): void {
     const framesByRights = new Map<string, Buffer>();
     for (const [socket, member] of this.members) {
       const rights = `${member.role} ${member.enabledSections.join()}`;
       let frame = framesByRights.get(rights);
       if (!frame) {
-        const visible = visibleKinds(member);
-        const data = message.data.filter(({ kind }) => visible.includes(kind));
-        frame = Buffer.from(serializeFor(member, { ...message, data }));
+        frame = Buffer.from(frameFor(member, message));
         framesByRights.set(rights, frame);
       }
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();

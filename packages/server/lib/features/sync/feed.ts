@@ -1,11 +1,7 @@
-import { type Kind, kindNames, kinds } from '@unbolt/data/records/kinds';
-import { can, type Standing } from '@unbolt/data/rights';
+import type { Kind } from '@unbolt/data/records/kinds';
 import { type Change, changeOf } from '@unbolt/data/sync/schema';
 
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
-
-export const visibleKinds = (standing: Standing) =>
-  kindNames.filter(kind => can(standing, kinds[kind].right));
 
 /** The position of the company's latest committed change. */
 export async function feedHead(data: CompanyData): Promise<number> {

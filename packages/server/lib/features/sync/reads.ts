@@ -1,13 +1,12 @@
 import type { syncRoutes } from '@unbolt/data/sync/routes';
+import { visibleKinds } from '@unbolt/data/sync/visibility';
 
 import type { ReadsFor } from '../../records/Reads';
-import { readFeed, visibleKinds } from './feed';
+import { readFeed } from './feed';
 
 export const syncReads: ReadsFor<typeof syncRoutes> = {
   async listChanges({ data, member }, { cursor = '', kinds, limit }) {
-    const wanted = visibleKinds(member).filter(
-      kind => kinds?.includes(kind) ?? true,
-    );
+    const wanted = visibleKinds(member, kinds);
     const page = await readFeed(data, Number(cursor), wanted, limit);
     return {
       data: page.changes,

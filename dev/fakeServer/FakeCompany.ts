@@ -1,0 +1,96 @@
+import type { CommandName, ParsedInput, ReadName } from '@unbolt/data/api';
+import { type Outcome, outcomeOf, perform } from '@unbolt/data/commands';
+import type { Membership } from '@unbolt/data/companies/schema';
+import { Problem, refuse } from '@unbolt/data/Problem';
+import { newId } from '@unbolt/data/records/record';
+import { type Actor, Work } from '@unbolt/data/records/Work';
+import type { SocketMessage } from '@unbolt/data/sync/schema';
+
+import { companyReads } from './companyReads';
+import type { MemoryStorage } from './MemoryStorage';
+import { moneyReads } from './moneyReads';
+import type { Reads } from './Reads';
+import { stockReads } from './stockReads';
+
+const reads: Reads = { ...companyReads, ...moneyReads, ...stockReads };
+
+export function refusalOf(error: unknown): Outcome {
+  if (error instanceof Problem) return outcomeOf(error);
+  throw error;
+}
+
+type Member = Pick<Membership, 'id' | 'userId' | 'role' | 'name'>;
+
+/** One company on the fake server: its members, its write path and its listeners. */
+export class FakeCompany {
+  readonly members: Member[] = [];
+  readonly listeners = new Set<(message: SocketMessage) => void>();
+  private readonly outcomes = new Map<string, [string, Promise<Outcome>]>();
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    readonly id: string,
+    readonly storage: MemoryStorage,
+    private readonly now: () => Date,
+  ) {}
+
+  membershipOf(member: Member): Membership {
+    const company = this.storage.get('company', this.id);
+    const { name: companyName, timeZone, currency, enabledSections } = company;
+    const details = { companyName, timeZone, currency, enabledSections };
+    return { ...member, companyId: this.id, ...details };
+  }
+
+  async read<Name extends ReadName>(
+    member: Membership,
+    name: Name,
+    input: ParsedInput<Name>,
+  ): Promise<Outcome> {
+    const read = reads[name];
+    if (!read) throw new Error(`Give the fake server a reply for ${name}.`);
+    const body = await read(this.storage, input, { member, now: this.now() });
+    return { status: 200, body };
+  }
+
+  command<Name extends CommandName>(
+    actor: Actor,
+    name: Name,
+    input: ParsedInput<Name>,
+    key = newId(),
+  ): Promise<Outcome> {
+    const claim = `${actor.userId} ${key}`;
+    const request = name + JSON.stringify(input);
+    const [firstRequest, outcome] = this.outcomes.get(claim) ?? [
+      request,
+      this.write(actor, work => perform(work, name, input)).catch(refusalOf),
+    ];
+    this.outcomes.set(claim, [firstRequest, outcome]);
+    return request === firstRequest ? outcome : refuse('key_reused');
+  }
+
+  /** Writes take turns, which stands in for the database's locks. */
+  write<Result>(actor: Actor, run: (work: Work) => Promise<Result>) {
+    const written = this.lastWrite.then(async () => {
+      const before = this.storage.position;
+      const result = await this.storage.transaction(async draft => {
+        const work = new Work(draft, actor, this.now());
+        const reply = await run(work);
+        draft.keepJournal(work);
+        return reply;
+      });
+      this.announceSince(before);
+      return result;
+    });
+    this.lastWrite = Promise.allSettled([written]);
+    return written;
+  }
+
+  private announceSince(after: number): void {
+    const data = this.storage.changesAfter(after).map(({ change }) => change);
+    if (data.length === 0) return;
+    const cursor = String(this.storage.position);
+    for (const listener of this.listeners) {
+      listener({ type: 'changes', after: String(after), cursor, data });
+    }
+  }
+}

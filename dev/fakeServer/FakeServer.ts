@@ -1,0 +1,144 @@
+import { admit } from '@unbolt/data/admit';
+import {
+  type AccountRouteName,
+  api,
+  type CommandName,
+  type ParsedInput,
+  type ReadName,
+  type Reply,
+  type RouteName,
+} from '@unbolt/data/api';
+import type { Account } from '@unbolt/data/auth/schema';
+import type { Outcome } from '@unbolt/data/commands';
+import { chooseMembership } from '@unbolt/data/companies/membership';
+import type { Membership } from '@unbolt/data/companies/schema';
+import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
+import type { Actor } from '@unbolt/data/records/Work';
+import { serializeFor } from '@unbolt/data/rights';
+import type { SocketHello, SocketMessage } from '@unbolt/data/sync/schema';
+import { frameFor } from '@unbolt/data/sync/visibility';
+
+import { FakeAccounts } from './FakeAccounts';
+import { type FakeCompany, refusalOf } from './FakeCompany';
+import { type FakeRequest, routeOf } from './routing';
+
+type Replier<Name extends RouteName> = (
+  input: ParsedInput<Name>,
+) => Reply<Name> | Promise<Reply<Name>>;
+
+type Repliers = { [Name in RouteName]?: Replier<Name> };
+
+const isForAccount = (name: RouteName): name is AccountRouteName =>
+  api[name].access === 'anyone' || api[name].access === 'user';
+
+/** The API in memory, with no transport. Its decisions are those of `Data/`. */
+export class FakeServer {
+  readonly accounts = new FakeAccounts();
+  readonly companies = new Map<string, FakeCompany>();
+  /** What clients have asked through `handle`, oldest first. */
+  readonly requests: { name: RouteName; input: object }[] = [];
+  private readonly fixedReplies: Repliers = {};
+
+  constructor(readonly now = () => new Date()) {}
+
+  /**
+   * Fixes a route's reply. Rights and input are still checked first, and a
+   * function may throw a Problem to refuse.
+   */
+  reply<Name extends RouteName>(
+    name: Name,
+    reply: Reply<Name> | Replier<Name>,
+  ) {
+    const replier = typeof reply === 'function' ? reply : () => reply;
+    Object.assign(this.fixedReplies, { [name]: replier });
+  }
+
+  async handle(request: FakeRequest): Promise<Outcome> {
+    const { headers = {} } = request;
+    const token = headers.authorization?.replace(/^Bearer +/i, '') ?? '';
+    try {
+      const { name, input } = routeOf(request);
+      this.requests.push({ name, input });
+      if (isForAccount(name)) return await this.forAccount(name, input, token);
+      const companyId = headers['x-company-id'];
+      const member = this.memberFor({ token, companyId });
+      const actor = { ...member, deviceId: headers['x-device-id'] };
+      return await this.run(actor, name, input, headers['idempotency-key']);
+    } catch (error) {
+      return refusalOf(error);
+    }
+  }
+
+  /** Answers a member who is identified already. */
+  async run<Name extends ReadName | CommandName>(
+    actor: Actor,
+    name: Name,
+    sent: object,
+    key?: string,
+  ): Promise<Outcome> {
+    const input = admit(actor, name, sent);
+    const company = this.companyOf(actor);
+    const fixed = this.fixedReplies[name];
+    const { status, body } = fixed
+      ? { status: 200, body: await fixed(input) }
+      : api[name].method === 'GET'
+        ? await company.read(actor, name as ReadName, input as never)
+        : await company.command(
+            actor,
+            name as CommandName,
+            input as never,
+            key,
+          );
+    return { status, body: JSON.parse(serializeFor(actor, body)) };
+  }
+
+  /**
+   * Calls back with each frame that the member's socket would get, its position
+   * first. Gives the function that stops it. Throws a Problem to refuse.
+   */
+  subscribe(hello: SocketHello, onFrame: (frame: string) => void): () => void {
+    const member = this.memberFor(hello);
+    const { storage, listeners } = this.companyOf(member);
+    const listener = (message: SocketMessage) =>
+      onFrame(frameFor(member, message));
+    listener({ type: 'position', cursor: String(storage.position) });
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  memberFor({ token, companyId }: SocketHello): Membership {
+    return chooseMembership(this.accountOf(token).memberships, companyId);
+  }
+
+  private async forAccount<Name extends AccountRouteName>(
+    name: Name,
+    sent: object,
+    token: string,
+  ): Promise<Outcome> {
+    const repliers: Repliers = {
+      signIn: input => this.accounts.signIn(input),
+      refresh: input => this.accounts.refresh(input),
+      signOut: input => this.accounts.signOut(input),
+      getAccount: () => this.accountOf(token),
+      ...this.fixedReplies,
+    };
+    const reply = repliers[name];
+    if (!reply) throw new Error(`Give the fake server a reply for ${name}.`);
+    const input = parseOrRefuse<unknown>(api[name].input, sent);
+    return { status: 200, body: await reply(input as ParsedInput<Name>) };
+  }
+
+  private accountOf(token: string): Account {
+    const user = this.accounts.identify(token);
+    const memberships = [...this.companies.values()].flatMap(company =>
+      company.members
+        .filter(member => member.userId === user.id)
+        .map(member => company.membershipOf(member)),
+    );
+    return { user, memberships };
+  }
+
+  private companyOf({ companyId }: Membership): FakeCompany {
+    return this.companies.get(companyId) ?? refuse('not_a_member');
+  }
+}

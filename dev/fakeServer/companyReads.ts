@@ -1,0 +1,21 @@
+import { visibleKinds } from '@unbolt/data/sync/visibility';
+
+import type { Reads } from './Reads';
+
+export const companyReads: Reads = {
+  getCompany: (storage, _input, { member }) =>
+    storage.get('company', member.companyId),
+
+  listChanges(storage, { cursor = '', kinds, limit }, { member }) {
+    const wanted = visibleKinds(member, kinds);
+    const entries = storage
+      .changesAfter(Number(cursor))
+      .filter(({ change }) => wanted.includes(change.kind));
+    const position = entries[limit - 1]?.position ?? storage.position;
+    return {
+      data: entries.slice(0, limit).map(({ change }) => change),
+      nextCursor: String(position),
+      hasMore: position < storage.position,
+    };
+  },
+};

@@ -1,0 +1,107 @@
+import type { CommandName, Input, ReadName, Reply } from '@unbolt/data/api';
+import type { Company } from '@unbolt/data/companies/schema';
+import type { ProblemDocument } from '@unbolt/data/Problem';
+import type { Draft } from '@unbolt/data/records/kinds';
+import { newId } from '@unbolt/data/records/record';
+import { Work } from '@unbolt/data/records/Work';
+import { type Role, sections } from '@unbolt/data/rights';
+import { blankWarehouse } from '@unbolt/data/warehouses/schema';
+
+import { FAKE_PASSWORD } from './FakeAccounts';
+import { FakeCompany } from './FakeCompany';
+import type { FakeServer } from './FakeServer';
+import { MemoryStorage } from './MemoryStorage';
+
+interface Person {
+  /** An email in lower case. One that has an account joins with it. */
+  login?: string;
+  name?: string;
+}
+
+function addMember(
+  server: FakeServer,
+  company: FakeCompany,
+  role: Role,
+  {
+    login = `${role}-${newId().slice(-8)}@example.com`,
+    name = `Test ${role}`,
+  }: Person = {},
+) {
+  const userId = server.accounts.userFor(login, name).id;
+  const member = { id: newId(), userId, role, name };
+  company.members.push(member);
+
+  /** Acts as this member on a device of their own. Throws on a refusal. */
+  async function call<Name extends ReadName | CommandName>(
+    route: Name,
+    input?: Input<Name>,
+  ) {
+    const actor = company.membershipOf(member);
+    const { status, body } = await server.run(actor, route, input ?? {});
+    if (status === 200) return body as Reply<Name>;
+    throw new Error(`${route}: ${status} ${(body as ProblemDocument).detail}`);
+  }
+
+  /** A PUT under a new id. */
+  const create = <Name extends CommandName>(
+    route: Name,
+    fields: Omit<Input<Name>, 'id'>,
+  ) => call(route, { id: newId(), ...fields } as Input<Name>);
+
+  return { ...member, login, password: FAKE_PASSWORD, call, create };
+}
+
+/** A company as `create-company` makes it, with a member of each role. */
+export function seedCompany(
+  server: FakeServer,
+  details: Partial<Omit<Draft<'company'>, 'id'>> = {},
+) {
+  const id = newId();
+  const storage = new MemoryStorage(() =>
+    [...server.companies.values()].flatMap(other =>
+      other.id === id ? [] : other.storage,
+    ),
+  );
+  const company = new FakeCompany(id, storage, server.now);
+  server.companies.set(id, company);
+
+  const now = server.now();
+  const record: Company = {
+    name: 'North Yard',
+    timeZone: 'Asia/Vladivostok',
+    currency: 'RUB',
+    enabledSections: sections,
+    ...details,
+    id,
+    companyId: id,
+    version: 1,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  };
+  storage.insert('company', [record]);
+
+  const add = (role: Role, person?: Person) =>
+    addMember(server, company, role, person);
+  const owner = add('owner');
+  const work = new Work(storage, company.membershipOf(owner), now);
+  work.journal.push({ kind: 'company', id, version: 1 });
+  const warehouse = work.create('warehouse', {
+    ...blankWarehouse,
+    id: newId(),
+    name: 'Main warehouse',
+  });
+  const desk = work.create('desk', {
+    id: newId(),
+    name: 'Main desk',
+    archived: false,
+  });
+  storage.keepJournal(work);
+
+  const members = {
+    owner,
+    manager: add('manager'),
+    warehouse: add('warehouse'),
+    sales: add('sales'),
+  };
+  return { id, warehouseId: warehouse.id, deskId: desk.id, members, add };
+}
