@@ -37,6 +37,81 @@ export const problemTypes = {
   deal_step_not_allowed: [422, 'Deal #{{deal}} is not ready for this step.'],
   deal_frozen: [422, 'Deal #{{deal}} is paid, so it cannot be changed.'],
   deal_empty: [422, 'Add a part to the deal first.'],
+  deal_archived: [422, 'Deal #{{deal}} is archived.'],
+  deal_not_draft: [422, 'Step deal #{{deal}} back to a draft to archive it.'],
+  deal_not_reserved: [
+    422,
+    'Deal #{{deal}} is not reserved, so it has no deadline.',
+  ],
+  deal_not_paid: [422, 'Deal #{{deal}} is not paid, so it has no receipt.'],
+  deal_needs_customer: [
+    422,
+    'Choose a customer for deal #{{deal}} to use a balance.',
+  ],
+  deal_has_return: [
+    422,
+    'Deal #{{deal}} cannot step back while return #{{document}} stands.',
+  ],
+  nothing_to_undo: [422, 'Deal #{{deal}} has nothing to undo.'],
+  nothing_to_pay_out: [422, 'Deal #{{deal}} has no refund due.'],
+  undo_needs_manager: [
+    403,
+    'You can undo only your own money steps of today. Ask a manager.',
+  ],
+
+  balance_too_low: [
+    422,
+    'The balance of {{name}} is {{lacking, money}} short.',
+  ],
+  balance_spent: [
+    422,
+    '{{name}} has already spent this money: the balance is {{lacking, money}} short.',
+  ],
+  customer_has_balance: [
+    422,
+    '{{name}} still has {{balance, money}} on the balance. Withdraw it first.',
+  ],
+
+  entry_reversed: [422, 'This entry has already been reversed.'],
+  entry_is_reversal: [422, 'A reversal cannot be reversed. Add a new entry.'],
+  entry_of_deal: [422, 'This entry can be undone only from its deal.'],
+  entry_of_customer: [
+    422,
+    "This entry can be undone only from its customer's balance.",
+  ],
+  last_desk: [422, 'A company needs at least one cash desk.'],
+  too_many_rows: [
+    422,
+    'A file holds at most {{limit}} rows. Choose a shorter period.',
+  ],
+
+  document_empty: [422, 'Add a part to the document first.'],
+  document_changed: [
+    422,
+    'Document #{{document}} has just changed. Check it and try again.',
+  ],
+  document_posted: [422, 'Document #{{document}} is already posted.'],
+  document_cancelled: [422, 'Document #{{document}} is cancelled.'],
+  document_part_changed: [
+    422,
+    '{{article}} {{name}} has changed since the document was posted.',
+  ],
+  return_not_sold: [
+    422,
+    '{{article}} {{name}} is not sold, so it cannot be returned.',
+  ],
+  return_sold_again: [
+    422,
+    '{{article}} {{name}} has since been sold again, in deal #{{deal}}.',
+  ],
+  return_paid_out: [
+    422,
+    'Return #{{document}} has been paid out in deal #{{deal}}.',
+  ],
+  return_deal_refunded: [
+    422,
+    'Deal #{{deal}} is refunded, which settled return #{{document}}.',
+  ],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ProblemCode = keyof typeof problemTypes;
