@@ -1,9 +1,9 @@
-import { api, type CommandName, type ParsedInput, type ReadName } from './api';
+import { api, type MemberRouteName, type ParsedInput } from './api';
 import { parseOrRefuse, refuse } from './Problem';
 import { hiddenFields, type Standing, whyDenied } from './rights';
 
 /** Checks a member's right to a route and to each field sent, and parses the input. */
-export function admit<Name extends ReadName | CommandName>(
+export function admit<Name extends MemberRouteName>(
   standing: Standing,
   name: Name,
   input: object,

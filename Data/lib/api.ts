@@ -1,10 +1,13 @@
 import type * as z from 'zod';
 
+import { analyticsRoutes } from './analytics/routes';
 import { authRoutes } from './auth/routes';
 import { cashRoutes } from './cash/routes';
 import { commentRoutes } from './comments/routes';
 import { companyRoutes } from './companies/routes';
+import { customerRoutes } from './customers/routes';
 import { dealRoutes } from './deals/routes';
+import { documentRoutes } from './documents/routes';
 import { donorRoutes } from './donors/routes';
 import { historyRoutes } from './history/routes';
 import { homeRoutes } from './home/routes';
@@ -16,11 +19,14 @@ import { warehouseRoutes } from './warehouses/routes';
 
 /** The whole HTTP API. Server routes, OpenAPI and the app's hooks all come from it. */
 export const api = {
+  ...analyticsRoutes,
   ...authRoutes,
   ...cashRoutes,
   ...commentRoutes,
   ...companyRoutes,
+  ...customerRoutes,
   ...dealRoutes,
+  ...documentRoutes,
   ...donorRoutes,
   ...historyRoutes,
   ...homeRoutes,
@@ -38,9 +44,18 @@ type NamesOf<Pattern> = {
   [Name in RouteName]: Api[Name] extends Pattern ? Name : never;
 }[RouteName];
 
-export type ReadName = NamesOf<{ method: 'GET'; access: Right }>;
+/** Reads that reply with a file instead of JSON. */
+export type FileRouteName = NamesOf<{ mediaType: string }>;
+export type ReadName = Exclude<
+  NamesOf<{ method: 'GET'; access: Right }>,
+  FileRouteName
+>;
 export type CommandName = NamesOf<{ method: 'PUT' | 'POST'; access: Right }>;
-export type AccountRouteName = Exclude<RouteName, ReadName | CommandName>;
+export type MemberRouteName = NamesOf<{ access: Right }>;
+export type AccountRouteName = Exclude<RouteName, MemberRouteName>;
+
+export const isFileRoute = (name: RouteName): name is FileRouteName =>
+  'mediaType' in api[name];
 
 /** What a client sends. */
 export type Input<Name extends RouteName> = z.input<Api[Name]['input']>;

@@ -1,7 +1,10 @@
 import type { CommandName, ParsedInput, Reply } from './api';
+import { cashCommands } from './cash/commands';
 import { commentCommands } from './comments/commands';
 import { companyCommands } from './companies/commands';
+import { customerCommands } from './customers/commands';
 import { dealCommands } from './deals/commands';
+import { documentCommands } from './documents/commands';
 import { donorCommands } from './donors/commands';
 import { itemCommands } from './items/commands';
 import { Problem } from './Problem';
@@ -14,9 +17,12 @@ const commands: {
     input: ParsedInput<Name>,
   ) => Promise<Reply<Name>>;
 } = {
+  ...cashCommands,
   ...commentCommands,
   ...companyCommands,
+  ...customerCommands,
   ...dealCommands,
+  ...documentCommands,
   ...donorCommands,
   ...itemCommands,
   ...warehouseCommands,

@@ -24,3 +24,8 @@ export function isTimeZone(name: string): boolean {
     return false;
   }
 }
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const addDays = (day: string, count: number) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);

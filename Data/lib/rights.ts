@@ -31,11 +31,15 @@ const grants = {
   member: { staff: ['warehouse', 'sales'] },
   'company.manage': { staff: [] },
   'costs.read': { staff: [] },
+  'money.undo': { staff: [] },
   'stock.read': { staff: ['warehouse', 'sales'], section: 'stock' },
   'stock.edit': { staff: ['warehouse'], section: 'stock' },
   'stock.manage': { staff: [], section: 'stock' },
   'donors.read': { staff: ['warehouse', 'sales'], section: 'donors' },
   'donors.edit': { staff: ['warehouse'], section: 'donors' },
+  'payback.read': { staff: [], section: 'donors' },
+  'documents.work': { staff: ['warehouse', 'sales'], section: 'documents' },
+  'documents.manage': { staff: [], section: 'documents' },
   'deals.work': { staff: ['sales'], section: 'deals' },
   'customers.work': { staff: ['sales'], section: 'customers' },
   'cash.manage': { staff: [], section: 'cash' },
@@ -70,6 +74,7 @@ export const can = (standing: Standing, right: Right) =>
 const guardedFields: Record<string, Right> = {
   cost: 'costs.read',
   purchaseCost: 'costs.read',
+  refundAmount: 'deals.work',
 };
 
 export function hiddenFields(standing: Standing): string[] {

@@ -21,6 +21,8 @@ export interface Route extends RouteRules {
   /** Path parameters together with the query of a GET or the body of a write. */
   input: z.ZodObject;
   reply: z.ZodType;
+  /** The reply is a file of this type, not JSON. */
+  mediaType?: string;
 }
 
 export function route<
@@ -36,6 +38,33 @@ export function route<
     input: z.strictObject(input),
     reply: definition.reply as Reply,
   };
+}
+
+export const mediaTypes = {
+  pdf: 'application/pdf',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+const fileLanguage = z.enum(['en', 'ru']).default('en');
+export type FileLanguage = z.output<typeof fileLanguage>;
+
+/** A GET that replies with a file, worded in the `language` asked for. */
+export function fileRoute<Shape extends z.ZodRawShape>({
+  mediaType,
+  input,
+  ...rules
+}: Pick<RouteRules, 'path' | 'summary'> & {
+  access: Right;
+  mediaType: string;
+  input: Shape;
+}) {
+  const read = route({
+    ...rules,
+    method: 'GET',
+    input: { ...input, language: fileLanguage },
+    reply: z.unknown(),
+  });
+  return { ...read, mediaType };
 }
 
 export const pathFields = ({ path }: RouteRules) =>

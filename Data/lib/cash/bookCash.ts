@@ -15,7 +15,13 @@ async function deskInUse(work: Work, deskId?: string): Promise<Desk> {
 }
 
 type Movement = Pick<CashEntry, 'direction' | 'amount' | 'source'> &
-  Partial<Pick<CashEntry, 'dealId' | 'customerId' | 'note'>>;
+  Partial<Pick<CashEntry, 'id' | 'dealId' | 'customerId' | 'note'>>;
+
+const madeNow = (work: Work) => ({
+  authorId: work.actor.userId,
+  at: work.now,
+  day: work.today,
+});
 
 export async function bookCash(
   work: Work,
@@ -32,8 +38,21 @@ export async function bookCash(
     customerId: null,
     reversesId: null,
     ...movement,
-    authorId: work.actor.userId,
-    at: work.now,
-    day: work.today,
+    ...madeNow(work),
+  });
+}
+
+/** A linked negative row in the same direction, desk and method, dated now. */
+export async function reverseCash(
+  work: Work,
+  entryId: string,
+): Promise<CashEntry> {
+  const entry = await work.load('cashEntry', entryId, 'none');
+  return work.create('cashEntry', {
+    ...entry,
+    id: newId(),
+    amount: -entry.amount,
+    reversesId: entry.id,
+    ...madeNow(work),
   });
 }

@@ -1,10 +1,12 @@
 import * as z from 'zod';
 
-import { day, id, moment, requiredText, text } from '../fields';
+import { day, id, moment, money, requiredText, text } from '../fields';
 import { recordOf } from '../records/record';
 
 export const cashMethods = ['cash', 'bank', 'acquiring'] as const;
 export type CashMethod = (typeof cashMethods)[number];
+
+export const cashDirections = ['in', 'out'] as const;
 
 export const cashSources = [
   'manual',
@@ -22,7 +24,7 @@ export const deskSchema = recordOf({
 export type Desk = z.infer<typeof deskSchema>;
 
 export const cashEntrySchema = recordOf({
-  direction: z.enum(['in', 'out']),
+  direction: z.enum(cashDirections),
   amount: z.int().describe('Negative in a reversal.'),
   method: z.enum(cashMethods),
   deskId: id,
@@ -37,9 +39,26 @@ export const cashEntrySchema = recordOf({
 });
 export type CashEntry = z.infer<typeof cashEntrySchema>;
 
+/** An entry with what the cash book shows beside it. */
+export const cashRowSchema = cashEntrySchema.extend({
+  deskName: z.string(),
+  dealNumber: z.int().nullable(),
+  customerName: z.string().nullable(),
+  authorName: z.string(),
+  isReversed: z.boolean(),
+});
+export type CashRow = z.infer<typeof cashRowSchema>;
+
 /** How money changes hands. */
 export const tillFields = {
   method: z.enum(cashMethods).default('cash'),
   deskId: id.optional().describe('By default the first desk.'),
 };
 export type Till = z.output<z.ZodObject<typeof tillFields>>;
+
+/** Money that somebody types in: a manual entry, a top-up or a withdrawal. */
+export const typedMoneyFields = {
+  amount: money.refine(amount => amount !== 0, 'money_zero'),
+  ...tillFields,
+  note: cashEntrySchema.shape.note.default(''),
+};

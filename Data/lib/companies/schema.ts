@@ -5,8 +5,28 @@ import { id, requiredText, text } from '../fields';
 import { recordOf } from '../records/record';
 import { roles, sections } from '../rights';
 
+/** What invoices and receipts say of the company. */
+const detailFields = {
+  legalName: text(200),
+  address: text(300),
+  phone: text(60),
+  taxId: text(60),
+  bankDetails: text(600),
+  warrantyText: text(4000),
+};
+
+export const blankCompanyDetails: Record<keyof typeof detailFields, string> = {
+  legalName: '',
+  address: '',
+  phone: '',
+  taxId: '',
+  bankDetails: '',
+  warrantyText: '',
+};
+
 export const companyFields = {
   name: requiredText(100),
+  ...detailFields,
   enabledSections: z.array(z.enum(sections)).max(sections.length),
 };
 

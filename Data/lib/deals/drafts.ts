@@ -1,14 +1,21 @@
+import { requireActive } from '../customers/balance';
 import { requireUndeleted } from '../items/state';
 import { sum } from '../money';
 import { refuse, refuseFields } from '../Problem';
 import type { Work } from '../records/Work';
 import { loadParts, releaseParts, reserveParts } from './parts';
 import type { Deal, DealLine } from './schema';
-import { isEditable } from './steps';
+import { canChooseCustomer, isEditable } from './steps';
 
 interface WantedLine {
   itemId: string;
   price?: number;
+}
+
+interface DealEdit {
+  lines?: readonly WantedLine[];
+  customerId?: string | null;
+  reservedUntil?: string;
 }
 
 export const signature = ({ actor, now }: Work) => ({
@@ -39,21 +46,32 @@ async function priceLines(
   return { items, lines, total: sum(lines.map(line => line.price)) };
 }
 
+async function buyer(work: Work, customerId: string | null) {
+  if (!customerId) return { customerId, customerName: null };
+  const customer = await work.load('customer', customerId, 'refer');
+  requireActive(customer, 'customerId');
+  return { customerId, customerName: customer.name };
+}
+
 export async function createDraft(
   work: Work,
   id: string,
-  wanted: readonly WantedLine[],
+  { lines: wanted = [], customerId = null }: DealEdit,
 ): Promise<Deal> {
+  const customer = await buyer(work, customerId);
   const { lines, total } = await priceLines(work, wanted, []);
   return work.create('deal', {
     id,
     number: await work.storage.nextNumber('deal'),
-    customerId: null,
+    ...customer,
     status: 'draft',
     lines,
     total,
     payMethod: null,
     history: [{ status: 'draft', ...signature(work) }],
+    undoneSteps: [],
+    returns: [],
+    refundDue: 0,
     reservedUntil: null,
     issuedOn: null,
     archived: false,
@@ -61,11 +79,11 @@ export async function createDraft(
 }
 
 /** A reserved deal reserves the parts that join it and releases those that leave. */
-export async function changeLines(
+async function changeLines(
   work: Work,
   deal: Deal,
   wanted: readonly WantedLine[],
-): Promise<Deal> {
+): Promise<Partial<Deal>> {
   if (!isEditable(deal)) refuse('deal_frozen', { deal: deal.number });
   const { items, lines, total } = await priceLines(work, wanted, deal.lines);
   if (deal.status === 'reserved') {
@@ -80,5 +98,32 @@ export async function changeLines(
       items.filter(item => item.dealId !== deal.id),
     );
   }
-  return work.update('deal', deal, { lines, total });
+  return { lines, total };
+}
+
+export function futureDeadline({ now }: Work, wanted: string): string {
+  const deadline = new Date(wanted).toISOString();
+  return deadline > now
+    ? deadline
+    : refuseFields({ field: 'reservedUntil', code: 'in_the_past' });
+}
+
+export async function changeDeal(
+  work: Work,
+  deal: Deal,
+  { lines, customerId = deal.customerId, reservedUntil }: DealEdit,
+): Promise<Deal> {
+  const params = { deal: deal.number };
+  if (deal.archived) refuse('deal_archived', params);
+  const patch: Partial<Deal> = {};
+  if (customerId !== deal.customerId) {
+    if (!canChooseCustomer(deal)) refuse('deal_frozen', params);
+    Object.assign(patch, await buyer(work, customerId));
+  }
+  if (reservedUntil && reservedUntil !== deal.reservedUntil) {
+    if (deal.status !== 'reserved') refuse('deal_not_reserved', params);
+    patch.reservedUntil = futureDeadline(work, reservedUntil);
+  }
+  if (lines) Object.assign(patch, await changeLines(work, deal, lines));
+  return work.update('deal', deal, patch);
 }

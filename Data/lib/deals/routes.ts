@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import { tillFields } from '../cash/schema';
-import { id, money, version } from '../fields';
+import { day, id, moment, money, queryFlag, text, version } from '../fields';
 import { editOf } from '../records/record';
-import { pageOf, paging, route } from '../route';
-import { dealSchema, dealStatuses, MAX_DEAL_LINES } from './schema';
+import { fileRoute, mediaTypes, pageOf, paging, route } from '../route';
+import { dealSchema, dealStatuses, MAX_DEAL_LINES, payMethods } from './schema';
 
 const dealStep = <Shape extends z.ZodRawShape>(
   name: string,
@@ -21,6 +21,47 @@ const dealStep = <Shape extends z.ZodRawShape>(
     reply: dealSchema,
   });
 
+const dealPaper = (name: string, summary: string) =>
+  fileRoute({
+    path: `/deals/:id/${name}`,
+    summary,
+    access: 'deals.work',
+    mediaType: mediaTypes.pdf,
+    input: { id },
+  });
+
+const dealFilterFields = {
+  q: text(200)
+    .optional()
+    .describe(
+      "A deal's number, a phone, or words of the customer's name, articles and part names.",
+    ),
+  status: z.enum(dealStatuses).optional(),
+  open: queryFlag.optional().describe('Reserved or paid.'),
+  overdue: queryFlag.optional().describe('Reserved, and past the deadline.'),
+  refundDue: queryFlag.optional(),
+  archived: queryFlag.optional().describe('The archived drafts instead.'),
+  customerId: id.optional(),
+  issuedOn: day.optional().describe("The deals behind that day's count."),
+  from: day.optional().describe('Moved revenue on this day or later.'),
+  to: day.optional().describe('Moved revenue on this day or earlier.'),
+  clerkId: id.optional().describe("Moved this user's revenue."),
+  donorId: id.optional().describe('Has a sold part of this donor.'),
+};
+export type DealFilter = z.output<z.ZodObject<typeof dealFilterFields>>;
+
+const reserveFields = {
+  reservedUntil: moment.optional().describe('By default in three days.'),
+};
+
+const payBackFields = {
+  ...tillFields,
+  toBalance: z
+    .boolean()
+    .default(false)
+    .describe("Leave the money on the customer's balance."),
+};
+
 export const dealRoutes = {
   listDeals: route({
     method: 'GET',
@@ -28,7 +69,7 @@ export const dealRoutes = {
     summary: 'Deals, newest first',
     access: 'deals.work',
     kind: 'deal',
-    input: { status: z.enum(dealStatuses).optional(), ...paging },
+    input: { ...dealFilterFields, ...paging },
     reply: pageOf(dealSchema),
   }),
   countOpenDeals: route({
@@ -56,6 +97,8 @@ export const dealRoutes = {
     access: 'deals.work',
     kind: 'deal',
     input: editOf({
+      customerId: id.nullable(),
+      reservedUntil: moment.describe('Only while the deal is reserved.'),
       lines: z
         .array(
           z.strictObject({
@@ -73,13 +116,42 @@ export const dealRoutes = {
     summary: 'Make a deal of one part and reserve it, all or nothing',
     access: 'deals.work',
     kind: 'deal',
-    input: { itemId: id, dealId: id },
+    input: {
+      itemId: id,
+      dealId: id,
+      customerId: id.nullish(),
+      ...reserveFields,
+    },
     reply: dealSchema,
   }),
-  reserveDeal: dealStep('reserve', 'Reserve all the parts of a draft', {}),
+  reserveDeal: dealStep(
+    'reserve',
+    'Reserve all the parts of a draft',
+    reserveFields,
+  ),
   payDeal: dealStep('pay', 'Take payment for a reserved deal', {
-    payMethod: z.literal('cash'),
+    payMethod: z.enum(payMethods),
     ...tillFields,
   }),
   issueDeal: dealStep('issue', 'Hand over a paid deal', {}),
+  refundDeal: dealStep(
+    'refund',
+    'Take back the parts of a paid or issued deal, and pay its money back',
+    payBackFields,
+  ),
+  stepBackDeal: dealStep('step-back', "Undo the deal's last step", {}),
+  payOutDeal: dealStep('pay-out', 'Pay the refund that returns made due', {
+    documentId: id.optional().describe('By default every unpaid return.'),
+    ...payBackFields,
+  }),
+  undoPayOut: dealStep('undo-pay-out', "Reverse a return's mistaken payout", {
+    documentId: id,
+  }),
+  archiveDeal: dealStep('archive', 'Archive a dropped draft', {}),
+  restoreDeal: dealStep('restore', 'Bring an archived draft back', {}),
+  getInvoice: dealPaper('invoice', "The deal's invoice"),
+  getReceipt: dealPaper(
+    'receipt',
+    'The sales receipt of a paid deal. It is not a fiscal receipt',
+  ),
 };

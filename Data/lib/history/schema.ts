@@ -10,6 +10,7 @@ export const historyActions = [
   'reserved',
   'released',
   'sold',
+  'returned',
 ] as const;
 export type HistoryAction = (typeof historyActions)[number];
 

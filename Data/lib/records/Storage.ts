@@ -9,7 +9,7 @@ export type Match<K extends Kind> = {
 /** `change` waits for other writers; `refer` only keeps them out; `none` just looks. */
 export type Lock = 'change' | 'refer' | 'none';
 
-export type Counter = 'deal' | 'donor';
+export type Counter = 'deal' | 'document' | 'donor';
 
 /** One company's data inside one transaction: all that a command asks of a server. */
 export interface Storage {

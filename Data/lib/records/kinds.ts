@@ -3,7 +3,9 @@ import type * as z from 'zod';
 import { cashEntrySchema, deskSchema } from '../cash/schema';
 import { commentSchema } from '../comments/schema';
 import { companySchema } from '../companies/schema';
+import { balanceEntrySchema, customerSchema } from '../customers/schema';
 import { dealSchema, revenueEntrySchema } from '../deals/schema';
+import { documentSchema } from '../documents/schema';
 import { donorSchema } from '../donors/schema';
 import { itemSchema } from '../items/schema';
 import type { Right } from '../rights';
@@ -28,7 +30,18 @@ export const kinds = {
   donor: { schema: donorSchema, right: 'donors.read' },
   item: { schema: itemSchema, right: 'stock.read', untracked: ['lastShelfId'] },
   comment: { schema: commentSchema, right: 'stock.read', isLedger: true },
-  deal: { schema: dealSchema, right: 'deals.work', untracked: ['history'] },
+  document: { schema: documentSchema, right: 'documents.work' },
+  customer: { schema: customerSchema, right: 'customers.work' },
+  balanceEntry: {
+    schema: balanceEntrySchema,
+    right: 'customers.work',
+    isLedger: true,
+  },
+  deal: {
+    schema: dealSchema,
+    right: 'deals.work',
+    untracked: ['history', 'undoneSteps'],
+  },
   revenueEntry: {
     schema: revenueEntrySchema,
     right: 'analytics.read',

@@ -5,6 +5,12 @@ import type { HistoryEntry } from '@unbolt/data/history/schema';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 import type { Role } from '@unbolt/data/rights';
 
+interface Sales {
+  companyId: string;
+  revenue: number;
+  parts: number;
+}
+
 /** Columns are named as the API's fields are, so rows need no mapping. */
 export interface CompanyTables {
   companies: RecordOf<'company'>;
@@ -48,7 +54,14 @@ export interface CompanyTables {
   itemNumbers: { companyId: string; key: string; itemId: string };
   comments: RecordOf<'comment'>;
 
-  deals: RecordOf<'deal'>;
+  documents: RecordOf<'document'>;
+  customers: RecordOf<'customer'> & {
+    nameOrder: string;
+    phoneDigits: string;
+    searchText: string;
+  };
+  balanceEntries: RecordOf<'balanceEntry'>;
+  deals: RecordOf<'deal'> & { searchText: string };
   dealLines: {
     companyId: string;
     dealId: string;
@@ -59,6 +72,13 @@ export interface CompanyTables {
   revenueEntries: RecordOf<'revenueEntry'>;
   desks: RecordOf<'desk'>;
   cashEntries: RecordOf<'cashEntry'>;
+
+  cashDays: Pick<
+    RecordOf<'cashEntry'>,
+    'companyId' | 'day' | 'deskId' | 'method'
+  > & { income: number; expense: number; payments: number };
+  revenueDays: Sales & { day: string; clerkId: string };
+  donorSales: Sales & { donorId: string };
 }
 
 export interface Tables extends CompanyTables {

@@ -5,6 +5,8 @@ import {
   type AccountRouteName,
   api,
   type CommandName,
+  type FileRouteName,
+  isFileRoute,
   type ParsedInput,
   type ReadName,
   routeNames,
@@ -19,7 +21,7 @@ import type { Clock } from '../Clock';
 import type { Database } from '../database/connect';
 import type { Gatekeeper } from '../features/auth/Gatekeeper';
 import { type AccountHandlers, bearerToken } from '../features/auth/handlers';
-import { reads } from '../reads';
+import { files, reads } from '../reads';
 import { CompanyData } from '../records/CompanyData';
 import { WritePath } from '../write/WritePath';
 import { PROBLEM_JSON } from './problems';
@@ -65,14 +67,23 @@ export function registerApiRoutes(
       return accounts[name](input as ParsedInput<Name>, request, reply);
     };
 
+  async function memberOf(request: FastifyRequest): Promise<Membership> {
+    const { memberships } = await gatekeeper.identify(bearerToken(request));
+    return chooseMembership(memberships, header(request, 'x-company-id'));
+  }
+
+  const readContext = (member: Membership) => ({
+    data: new CompanyData(database.sql, member.companyId),
+    member,
+    now: clock.now(),
+  });
+
   const forMember =
     (
       handle: (member: Membership, request: FastifyRequest) => Promise<Outcome>,
     ) =>
     async (request: FastifyRequest, reply: FastifyReply) => {
-      const { memberships } = await gatekeeper.identify(bearerToken(request));
-      const companyId = header(request, 'x-company-id');
-      const member = chooseMembership(memberships, companyId);
+      const member = await memberOf(request);
       const { status, body } = await handle(member, request);
       return reply
         .status(status)
@@ -83,10 +94,21 @@ export function registerApiRoutes(
   const forRead = <Name extends ReadName>(name: Name) =>
     forMember(async (member, request) => {
       const input = admit(member, name, inputOf(request));
-      const data = new CompanyData(database.sql, member.companyId);
-      const body = await reads[name]({ data, member, now: clock.now() }, input);
+      const body = await reads[name](readContext(member), input);
       return { status: 200, body };
     });
+
+  const forFile =
+    <Name extends FileRouteName>(name: Name) =>
+    async (request: FastifyRequest, reply: FastifyReply) => {
+      const member = await memberOf(request);
+      const input = admit(member, name, inputOf(request));
+      const file = await files[name](readContext(member), input);
+      return reply
+        .type(api[name].mediaType)
+        .header('content-disposition', `attachment; filename="${file.name}"`)
+        .send(file.content);
+    };
 
   const forCommand = (name: CommandName) =>
     forMember(async (member, request) => {
@@ -116,9 +138,11 @@ export function registerApiRoutes(
       },
       handler: !isForMembers
         ? forAccount(name as AccountRouteName)
-        : method === 'GET'
-          ? forRead(name as ReadName)
-          : forCommand(name as CommandName),
+        : isFileRoute(name)
+          ? forFile(name)
+          : method === 'GET'
+            ? forRead(name as ReadName)
+            : forCommand(name as CommandName),
     });
   }
 }

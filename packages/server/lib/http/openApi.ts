@@ -44,7 +44,7 @@ const writeHeaders = readHeaders.extend({
 });
 
 function describe(route: Route): ZodOpenApiOperationObject {
-  const { method, access, summary, input, reply } = route;
+  const { method, access, summary, input, reply, mediaType } = route;
   const inPath = pathFields(route);
   const fields = (isInPath: boolean) =>
     z.strictObject(
@@ -73,7 +73,9 @@ function describe(route: Route): ZodOpenApiOperationObject {
     responses: {
       200: {
         description: 'Done',
-        content: { 'application/json': { schema: reply } },
+        content: mediaType
+          ? { [mediaType]: { schema: { type: 'string', format: 'binary' } } }
+          : { 'application/json': { schema: reply } },
       },
       default: {
         description: 'A problem document (RFC 9457)',

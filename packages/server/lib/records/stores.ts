@@ -1,5 +1,6 @@
 import type { Kind } from '@unbolt/data/records/kinds';
 
+import { customerStore } from '../features/customers/store';
 import { dealStore } from '../features/deals/store';
 import { donorStore } from '../features/donors/store';
 import { itemStore } from '../features/items/store';
@@ -13,6 +14,9 @@ export const stores: { [K in Kind]: Store<K> } = {
   donor: donorStore,
   item: itemStore,
   comment: { table: 'comments' },
+  document: { table: 'documents' },
+  customer: customerStore,
+  balanceEntry: { table: 'balanceEntries' },
   deal: dealStore,
   revenueEntry: { table: 'revenueEntries' },
   desk: { table: 'desks' },

@@ -6,6 +6,12 @@ create table companies (
   "createdAt" timestamptz(3) not null,
   "updatedAt" timestamptz(3) not null,
   name text not null,
+  "legalName" text not null,
+  address text not null,
+  phone text not null,
+  "taxId" text not null,
+  "bankDetails" text not null,
+  "warrantyText" text not null,
   "timeZone" text not null,
   currency text not null,
   "enabledSections" text[] not null

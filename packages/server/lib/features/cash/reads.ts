@@ -1,33 +1,43 @@
-import { sql } from 'kysely';
-
 import type { cashRoutes } from '@unbolt/data/cash/routes';
+import { sum } from '@unbolt/data/money';
 
 import { oldestFirst, pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
-
-const total = (direction: 'in' | 'out') =>
-  sql<number>`coalesce(sum(amount) filter (where direction = ${sql.lit(direction)}), 0)`;
+import { cashOrder, cashRows } from './rows';
+import { cashTotals, netMoney } from './totals';
 
 export const cashReads: ReadsFor<typeof cashRoutes> = {
   listDesks: ({ data }, paging) =>
     pageOf(data.records('desk'), oldestFirst, paging),
 
-  async listCash({ data }, { from, to, ...paging }) {
-    const entries = data
-      .records('cashEntry')
-      .where('day', '>=', from)
-      .where('day', '<=', to);
-    const [page, { income, expense }] = await Promise.all([
-      pageOf(
-        entries,
-        { columns: ['day', 'at', 'id'], descending: true },
-        paging,
-      ),
-      entries
-        .clearSelect()
-        .select([total('in').as('income'), total('out').as('expense')])
-        .executeTakeFirstOrThrow(),
+  async listDeskMoney({ data }, paging) {
+    const [page, held] = await Promise.all([
+      pageOf(data.records('desk'), oldestFirst, paging),
+      data
+        .from('cashDays')
+        .select(['deskId', 'method', netMoney.as('money')])
+        .groupBy(['deskId', 'method'])
+        .execute(),
     ]);
-    return { ...page, income, expense, balance: income - expense };
+    const desks = page.data.map(desk => {
+      const byMethod = { cash: 0, bank: 0, acquiring: 0 };
+      for (const { deskId, method, money } of held) {
+        if (deskId === desk.id) byMethod[method] = money;
+      }
+      return { ...desk, byMethod, money: sum(Object.values(byMethod)) };
+    });
+    return { ...page, data: desks };
+  },
+
+  async listCash({ data }, query) {
+    const [page, totals] = await Promise.all([
+      pageOf(
+        cashRows(data, query),
+        { columns: cashOrder, descending: true },
+        query,
+      ),
+      cashTotals(data, query),
+    ]);
+    return { ...page, ...totals };
   },
 };

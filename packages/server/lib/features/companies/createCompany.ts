@@ -1,7 +1,11 @@
 import type * as z from 'zod';
 
 import { deskSchema } from '@unbolt/data/cash/schema';
-import { companySchema, type Membership } from '@unbolt/data/companies/schema';
+import {
+  blankCompanyDetails,
+  companySchema,
+  type Membership,
+} from '@unbolt/data/companies/schema';
 import { parseOrRefuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
 import { Work } from '@unbolt/data/records/Work';
@@ -39,6 +43,7 @@ export function createCompany(
     const storage = new PostgresStorage(transaction, companyId);
     storage.insert('company', [
       {
+        ...blankCompanyDetails,
         ...details,
         id: companyId,
         companyId,

@@ -1,25 +1,22 @@
-import { sql } from 'kysely';
-
 import type { dealRoutes } from '@unbolt/data/deals/routes';
 
 import { pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
+import { count } from '../analytics/aggregates';
+import { matchingDeals } from './queries';
 
 export const dealReads: ReadsFor<typeof dealRoutes> = {
-  listDeals: ({ data }, { status, ...paging }) =>
+  listDeals: (context, query) =>
     pageOf(
-      data
-        .records('deal')
-        .where(where => where.and({ status, archived: false })),
+      matchingDeals(context, query),
       { columns: ['number'], descending: true },
-      paging,
+      query,
     ),
 
-  countOpenDeals: ({ data }) =>
-    data
-      .from('deals')
-      .select(sql<number>`count(*)`.as('count'))
-      .where('status', 'in', ['reserved', 'paid'])
+  countOpenDeals: context =>
+    matchingDeals(context, { open: true })
+      .clearSelect()
+      .select(count)
       .executeTakeFirstOrThrow(),
 
   getDeal: ({ data }, { id }) => data.get('deal', id),

@@ -1,20 +1,20 @@
 import { sql, type SqlBool } from 'kysely';
 
-import { dayOf } from '@unbolt/data/days';
+import { addDays, dayOf } from '@unbolt/data/days';
 import type { homeRoutes } from '@unbolt/data/home/routes';
 
 import type { ReadsFor } from '../../records/Reads';
-
-const count = sql<number>`count(*)`.as('count');
+import { count, totalOf } from '../analytics/aggregates';
+import { startOfDay } from '../analytics/stock';
 
 export const homeReads: ReadsFor<typeof homeRoutes> = {
   async getToday({ data, member, now }) {
     const day = dayOf(now, member.timeZone);
     const midnight = (daysAhead: number) =>
-      sql`(${day}::date + ${sql.lit(daysAhead)})::timestamp at time zone ${member.timeZone}`;
+      startOfDay(addDays(day, daysAhead), member.timeZone);
     const revenue = data
-      .from('revenueEntries')
-      .select(sql<number>`coalesce(sum(amount), 0)`.as('sum'))
+      .from('revenueDays')
+      .select(totalOf('revenue').as('sum'))
       .where('day', '=', day);
     const deals = data.from('deals').select(count).where('issuedOn', '=', day);
     const newItems = data

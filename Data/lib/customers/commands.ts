@@ -1,0 +1,72 @@
+import { bookCash } from '../cash/bookCash';
+import { refuse, refuseFields } from '../Problem';
+import { requireNewIds } from '../records/requireNewIds';
+import type { CommandsFor } from '../route';
+import {
+  moveBalance,
+  requireActive,
+  reverseBalance,
+  whyBalanceStays,
+} from './balance';
+import type { customerRoutes } from './routes';
+import { blankCustomer } from './schema';
+
+type Commands = CommandsFor<typeof customerRoutes>;
+
+const throughTill =
+  (source: 'top_up' | 'withdrawal'): Commands['topUpBalance'] =>
+  async (work, { id, entryId, amount, note, ...till }) => {
+    const customer = await work.load('customer', id);
+    requireActive(customer, 'id');
+    await requireNewIds(work, 'balanceEntry', 'entryId', [entryId]);
+    const isTopUp = source === 'top_up';
+    const cash = await bookCash(work, till, {
+      direction: isTopUp ? 'in' : 'out',
+      amount,
+      source,
+      note,
+      customerId: id,
+    });
+    return moveBalance(work, customer, {
+      id: entryId,
+      amount: isTopUp ? amount : -amount,
+      source,
+      note,
+      cashEntryId: cash.id,
+    });
+  };
+
+export const customerCommands: Commands = {
+  async saveCustomer(work, { id, baseVersion, ...fields }) {
+    const before = await work.loadForEdit('customer', id, baseVersion);
+    if (!before) {
+      if (!fields.name) refuseFields({ field: 'name', code: 'required' });
+      const blank = { ...blankCustomer, balance: 0, archived: false };
+      return work.create('customer', { id, ...blank, ...fields });
+    }
+
+    const { name, balance } = before;
+    if (fields.archived && balance > 0) {
+      refuse('customer_has_balance', { name, balance });
+    }
+    const customerName = fields.name ?? name;
+    if (customerName !== name) {
+      const deals = await work.findAll('deal', { customerId: id });
+      work.updateMany('deal', deals, () => ({ customerName }), 'derived');
+    }
+    return work.update('customer', before, fields);
+  },
+
+  topUpBalance: throughTill('top_up'),
+  withdrawBalance: throughTill('withdrawal'),
+
+  async reverseBalanceEntry(work, { id, entryId }) {
+    const entry = await work.load('balanceEntry', entryId);
+    if (entry.customerId !== id) refuse('not_found');
+    const isReversed = await work.exists('balanceEntry', {
+      reversesId: entryId,
+    });
+    const refusal = whyBalanceStays({ ...entry, isReversed }, work);
+    return refusal ? refuse(refusal) : reverseBalance(work, entryId);
+  },
+};

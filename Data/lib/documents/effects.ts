@@ -1,0 +1,28 @@
+import { loadParts } from '../deals/parts';
+import { refuse } from '../Problem';
+import type { Work } from '../records/Work';
+import type { WantedLine } from './routes';
+import { lineParams } from './rules';
+import type { DocumentLine, StockDocument } from './schema';
+
+/** What is particular to one type of document. */
+export interface DocumentEffects {
+  /** A draft's lines, each part once. It refuses no part, so that nothing scanned is lost. */
+  describe(
+    work: Work,
+    wanted: readonly WantedLine[],
+    current: readonly DocumentLine[],
+  ): Promise<DocumentLine[]>;
+  /** Moves the goods, and gives the lines with their `itemVersion`. */
+  post(work: Work, document: StockDocument): Promise<DocumentLine[]>;
+  cancel(work: Work, document: StockDocument): Promise<void>;
+}
+
+/** A posted document can be undone only while its parts are as it left them. */
+export async function loadUnchangedParts(work: Work, { lines }: StockDocument) {
+  const items = await loadParts(work, lines);
+  const changed = items.find(
+    (item, index) => item.version !== lines[index]?.itemVersion,
+  );
+  return changed ? refuse('document_part_changed', lineParams(changed)) : items;
+}

@@ -1,0 +1,65 @@
+import { sql, type SqlBool } from 'kysely';
+
+import type { DealFilter } from '@unbolt/data/deals/routes';
+import { searchWords } from '@unbolt/data/search/folding';
+
+import type { CompanyData } from '../../records/CompanyData';
+import { containing } from '../../records/containing';
+import type { ReadContext } from '../../records/Reads';
+import { hasPhone } from '../customers/phones';
+
+/** One or two digits are in most articles, so they match only as a whole word. */
+const wholeIfShort = (spelling: string) =>
+  /^\d\d?$/.test(spelling) ? ` ${spelling} ` : spelling;
+
+function answering(data: CompanyData, q: string) {
+  const [, sign, number] = /^([#№])?\s*(\d{1,15})$/.exec(q) ?? [];
+  const hasNumber = number && sql<SqlBool>`number = ${number}`;
+  if (sign && hasNumber) return hasNumber;
+
+  const words = searchWords(q).map(word => containing(word.map(wholeIfShort)));
+  const phone = hasPhone(q);
+  const callers = phone && data.from('customers').select('id').where(phone);
+  const tests = [
+    sql.join([sql`true`, ...words], sql` and `),
+    hasNumber,
+    callers && sql`"customerId" = any(array${callers})`,
+  ];
+  return sql<SqlBool>`(${sql.join(tests.filter(Boolean), sql` or `)})`;
+}
+
+function movedRevenue(data: CompanyData, { from, to, clerkId }: DealFilter) {
+  let entries = data.from('revenueEntries').select('dealId');
+  if (from) entries = entries.where('day', '>=', from);
+  if (to) entries = entries.where('day', '<=', to);
+  return clerkId ? entries.where('clerkId', '=', clerkId) : entries;
+}
+
+export function matchingDeals({ data, now }: ReadContext, filter: DealFilter) {
+  const { q, status, customerId, issuedOn, donorId } = filter;
+  // Literals, so that a prepared statement can use the partial indexes.
+  let deals = data
+    .records('deal')
+    .where('archived', '=', sql.lit(filter.archived ?? false))
+    .where(where => where.and({ customerId, issuedOn }));
+  if (status) deals = deals.where('status', '=', sql.lit(status));
+  if (filter.open)
+    deals = deals.where(sql<SqlBool>`status in ('reserved', 'paid')`);
+  if (filter.overdue) {
+    deals = deals.where(
+      sql<SqlBool>`status = 'reserved' and "reservedUntil" < ${now}`,
+    );
+  }
+  if (filter.refundDue) deals = deals.where('refundDue', '>', sql.lit(0));
+  if (filter.from || filter.to || filter.clerkId) {
+    deals = deals.where('id', 'in', movedRevenue(data, filter));
+  }
+  if (donorId) {
+    const soldParts = data
+      .from('items')
+      .select('dealId')
+      .where(where => where.and({ donorId, status: 'sold' }));
+    deals = deals.where(sql<SqlBool>`id = any(array${soldParts})`);
+  }
+  return q ? deals.where(answering(data, q)) : deals;
+}
