@@ -11,12 +11,17 @@ export const day = z.iso.date().regex(/^[12]/);
 export const version = z.int32().min(1);
 export const money = z.int().min(0).max(MAX_MONEY, 'money_too_big');
 
-export const text = (maxLength: number) =>
-  z
-    .string()
+const storable = (string: z.ZodString, maxLength: number) =>
+  string
     .trim()
     .max(maxLength)
     .refine(value => !UNSTORABLE.test(value), 'bad_character');
+
+export const text = (maxLength: number) => storable(z.string(), maxLength);
+
+/** Measured after the change of case, which makes some letters longer. */
+export const capitals = (maxLength: number) =>
+  storable(z.string().toUpperCase(), maxLength);
 
 export const requiredText = (maxLength: number) => text(maxLength).min(1);
 

@@ -4,22 +4,26 @@ import type { Membership } from '@unbolt/data/companies/schema';
 import { Problem, refuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
 import { type Actor, Work } from '@unbolt/data/records/Work';
-import type { SocketMessage } from '@unbolt/data/sync/schema';
+import type { Change, SocketMessage } from '@unbolt/data/sync/schema';
 
+import { cashReads } from './cashReads';
 import { companyReads } from './companyReads';
+import { dealReads } from './dealReads';
 import type { MemoryStorage } from './MemoryStorage';
-import { moneyReads } from './moneyReads';
-import type { Reads } from './Reads';
+import { type Member, needsFixedReply, type Reads } from './Reads';
 import { stockReads } from './stockReads';
 
-const reads: Reads = { ...companyReads, ...moneyReads, ...stockReads };
+const reads: Reads = {
+  ...cashReads,
+  ...companyReads,
+  ...dealReads,
+  ...stockReads,
+};
 
 export function refusalOf(error: unknown): Outcome {
   if (error instanceof Problem) return outcomeOf(error);
   throw error;
 }
-
-type Member = Pick<Membership, 'id' | 'userId' | 'role' | 'name'>;
 
 /** One company on the fake server: its members, its write path and its listeners. */
 export class FakeCompany {
@@ -47,9 +51,9 @@ export class FakeCompany {
     input: ParsedInput<Name>,
   ): Promise<Outcome> {
     const read = reads[name];
-    if (!read) throw new Error(`Give the fake server a reply for ${name}.`);
-    const body = await read(this.storage, input, { member, now: this.now() });
-    return { status: 200, body };
+    if (!read) needsFixedReply(name);
+    const context = { member, members: this.members, now: this.now() };
+    return { status: 200, body: await read(this.storage, input, context) };
   }
 
   command<Name extends CommandName>(
@@ -83,6 +87,15 @@ export class FakeCompany {
     });
     this.lastWrite = Promise.allSettled([written]);
     return written;
+  }
+
+  /** Plays an event as though another device had caused it: reads, feed and sockets agree. */
+  async replay(change: Change): Promise<void> {
+    this.lastWrite = this.lastWrite.then(() => {
+      this.storage.apply(change);
+      this.announceSince(this.storage.position - 1);
+    });
+    await this.lastWrite;
   }
 
   private announceSince(after: number): void {

@@ -3,6 +3,8 @@ import {
   type AccountRouteName,
   api,
   type CommandName,
+  isFileRoute,
+  type MemberRouteName,
   type ParsedInput,
   type ReadName,
   type Reply,
@@ -20,6 +22,7 @@ import { frameFor } from '@unbolt/data/sync/visibility';
 
 import { FakeAccounts } from './FakeAccounts';
 import { type FakeCompany, refusalOf } from './FakeCompany';
+import { needsFixedReply } from './Reads';
 import { type FakeRequest, routeOf } from './routing';
 
 type Replier<Name extends RouteName> = (
@@ -70,7 +73,7 @@ export class FakeServer {
   }
 
   /** Answers a member who is identified already. */
-  async run<Name extends ReadName | CommandName>(
+  async run<Name extends MemberRouteName>(
     actor: Actor,
     name: Name,
     sent: object,
@@ -89,6 +92,7 @@ export class FakeServer {
             input as never,
             key,
           );
+    if (isFileRoute(name)) return { status, body };
     return { status, body: JSON.parse(serializeFor(actor, body)) };
   }
 
@@ -123,7 +127,7 @@ export class FakeServer {
       ...this.fixedReplies,
     };
     const reply = repliers[name];
-    if (!reply) throw new Error(`Give the fake server a reply for ${name}.`);
+    if (!reply) needsFixedReply(name);
     const input = parseOrRefuse<unknown>(api[name].input, sent);
     return { status: 200, body: await reply(input as ParsedInput<Name>) };
   }

@@ -5,7 +5,7 @@ import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 import type { Match, Storage } from '@unbolt/data/records/Storage';
 import type { Work } from '@unbolt/data/records/Work';
 import { codeKey } from '@unbolt/data/search/folding';
-import { changeOf } from '@unbolt/data/sync/schema';
+import { type Change, changeOf } from '@unbolt/data/sync/schema';
 
 import { oldestFirst } from './lists';
 
@@ -49,8 +49,12 @@ export class MemoryStorage implements Storage {
     return oldestFirst(matching);
   }
 
+  find<K extends Kind>(kind: K, id: string): RecordOf<K> | null {
+    return this.state.records[kind]?.[id] ?? null;
+  }
+
   get<K extends Kind>(kind: K, id: string): RecordOf<K> {
-    return this.state.records[kind]?.[id] ?? refuse('not_found');
+    return this.find(kind, id) ?? refuse('not_found');
   }
 
   async select<K extends Kind>(
@@ -62,6 +66,7 @@ export class MemoryStorage implements Storage {
   }
 
   insert<K extends Kind>(kind: K, fresh: RecordOf<K>[]): void {
+    if (fresh.some(({ id }) => this.isElsewhere(kind, id))) refuse('not_found');
     const { records } = this.state;
     const added = Object.fromEntries(fresh.map(record => [record.id, record]));
     this.state = {
@@ -97,7 +102,7 @@ export class MemoryStorage implements Storage {
   }
 
   async isAnotherCompanys(kind: Kind, id: string) {
-    return this.otherCompanies().some(({ state }) => state.records[kind]?.[id]);
+    return this.isElsewhere(kind, id);
   }
 
   async changedElsewhere(id: string, afterVersion: number, deviceId: string) {
@@ -116,6 +121,18 @@ export class MemoryStorage implements Storage {
       ...this.state,
       history: [...this.state.history, ...remembered],
       changes: [...this.state.changes, ...journal],
+    };
+  }
+
+  /** Takes a change that no command made. */
+  apply({ kind, id, record }: Change): void {
+    const { records, changes } = this.state;
+    const { [id]: _before, ...others } = records[kind] ?? {};
+    const after = record ? { ...others, [id]: record } : others;
+    this.state = {
+      ...this.state,
+      records: { ...records, [kind]: after },
+      changes: [...changes, { kind, id }],
     };
   }
 
@@ -140,8 +157,12 @@ export class MemoryStorage implements Storage {
       .sort((a, b) => a.position - b.position)
       .map(({ kind, id, position }) => ({
         position,
-        change: changeOf(kind, id, this.get(kind, id)),
+        change: changeOf(kind, id, this.find(kind, id)),
       }));
+  }
+
+  private isElsewhere(kind: Kind, id: string): boolean {
+    return this.otherCompanies().some(other => other.find(kind, id));
   }
 
   private codes(): Map<string, string> {

@@ -3,10 +3,17 @@ import type { Membership } from '@unbolt/data/companies/schema';
 
 import type { MemoryStorage } from './MemoryStorage';
 
+export type Member = Pick<Membership, 'id' | 'userId' | 'role' | 'name'>;
+
+/** Fails the test, where an empty answer would let it pass by mistake. */
+export function needsFixedReply(what: string): never {
+  throw new Error(`Give the fake server a reply for ${what}.`);
+}
+
 export type Reads = {
   [Name in ReadName]?: (
     storage: MemoryStorage,
     input: ParsedInput<Name>,
-    asker: { member: Membership; now: Date },
+    context: { member: Membership; members: Member[]; now: Date },
   ) => Reply<Name> | Promise<Reply<Name>>;
 };

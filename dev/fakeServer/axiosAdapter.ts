@@ -26,8 +26,8 @@ export function axiosAdapter(
     const response = {
       status,
       statusText: '',
-      headers: { 'content-type': 'application/json' },
-      data: JSON.stringify(body),
+      headers: {},
+      data: body,
       config,
       request,
     };

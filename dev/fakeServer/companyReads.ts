@@ -1,3 +1,4 @@
+import { requireKnownPosition } from '@unbolt/data/sync/cursor';
 import { visibleKinds } from '@unbolt/data/sync/visibility';
 
 import type { Reads } from './Reads';
@@ -7,6 +8,7 @@ export const companyReads: Reads = {
     storage.get('company', member.companyId),
 
   listChanges(storage, { cursor = '', kinds, limit }, { member }) {
+    requireKnownPosition(Number(cursor), storage.position);
     const wanted = visibleKinds(member, kinds);
     const entries = storage
       .changesAfter(Number(cursor))

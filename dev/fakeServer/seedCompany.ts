@@ -1,5 +1,8 @@
 import type { CommandName, Input, ReadName, Reply } from '@unbolt/data/api';
-import type { Company } from '@unbolt/data/companies/schema';
+import {
+  blankCompanyDetails,
+  type Company,
+} from '@unbolt/data/companies/schema';
 import type { ProblemDocument } from '@unbolt/data/Problem';
 import type { Draft } from '@unbolt/data/records/kinds';
 import { newId } from '@unbolt/data/records/record';
@@ -37,7 +40,8 @@ function addMember(
     input?: Input<Name>,
   ) {
     const actor = company.membershipOf(member);
-    const { status, body } = await server.run(actor, route, input ?? {});
+    const sent: object = JSON.parse(JSON.stringify(input ?? {}));
+    const { status, body } = await server.run(actor, route, sent);
     if (status === 200) return body as Reply<Name>;
     throw new Error(`${route}: ${status} ${(body as ProblemDocument).detail}`);
   }
@@ -67,6 +71,7 @@ export function seedCompany(
 
   const now = server.now();
   const record: Company = {
+    ...blankCompanyDetails,
     name: 'North Yard',
     timeZone: 'Asia/Vladivostok',
     currency: 'RUB',

@@ -58,6 +58,30 @@ export async function signIn(serverUrl, { login, password }, companyId) {
 
     /** A PUT under a new id. */
     create: (name, fields) => client.call(name, { id: newId(), ...fields }),
+
+    /** Gives the problem document of a 422. Throws on any other answer. */
+    async refusal(name, input, headers) {
+      const { status, body } = await client.attempt(name, input, headers);
+      if (status !== 422) throw new Error(`${name}: ${status}, not a refusal`);
+      return body;
+    },
+
+    /** The rows of every page of a list. */
+    async all(name, input) {
+      const { data, nextCursor: cursor } = await client.call(name, input);
+      return cursor
+        ? [...data, ...(await client.all(name, { ...input, cursor }))]
+        : data;
+    },
+
+    /** Follows the change feed to its end. */
+    async changesAfter(cursor, input) {
+      const page = await client.call('listChanges', { ...input, cursor });
+      const rest = page.hasMore
+        ? await client.changesAfter(page.nextCursor, input)
+        : { changes: [], cursor: page.nextCursor };
+      return { ...rest, changes: [...page.data, ...rest.changes] };
+    },
   };
   return client;
 }

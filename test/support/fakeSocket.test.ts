@@ -68,7 +68,7 @@ test('the fake socket carries changes and replayed events until rights change', 
 
   const item = await owner.create('saveItem', { name: 'Door', cost: 5 });
   const removal = changeOf('item', item.id, null);
-  sockets.replay(removal);
+  await sockets.replay(removal);
   await owner.call('saveCompany', { enabledSections: ['stock'] });
 
   const { cost, ...visible } = item;
@@ -76,7 +76,7 @@ test('the fake socket carries changes and replayed events until rights change', 
   expect(heard).toEqual([
     { type: 'position', cursor: '3' },
     { type: 'changes', after: '3', cursor: '4', data: [update] },
-    { type: 'changes', after: '4', cursor: '4', data: [removal] },
+    { type: 'changes', after: '4', cursor: '5', data: [removal] },
     ACCESS_CHANGED,
   ]);
 });

@@ -16,8 +16,6 @@ class FakeSocket {
   onmessage = null;
   onclose = null;
   onerror = null;
-  /** The position of the last frame that was delivered. */
-  cursor = '0';
   unsubscribe = () => {};
 
   constructor(url, server, isReachable) {
@@ -56,7 +54,6 @@ class FakeSocket {
 
   /** Sends the client any message, such as one that leaves a gap or comes twice. */
   deliver(message) {
-    this.cursor = message.cursor;
     later(() => {
       if (this.readyState !== OPEN) return;
       this.onmessage?.({ data: JSON.stringify(message) });
@@ -92,11 +89,15 @@ export function fakeSockets(server, isOffline = () => false) {
       all.push(socket);
       return socket;
     },
-    /** Sends these events (see `changeOf`) to each open socket, and moves no cursor. */
-    replay(...data) {
-      for (const socket of open()) {
-        const { cursor } = socket;
-        socket.deliver({ type: 'changes', after: cursor, cursor, data });
+    /** Plays these events (see `changeOf`) in turn, each at the next cursor. */
+    async replay(...changes) {
+      for (const change of changes) {
+        const company = [...server.companies.values()].find(
+          ({ id, storage }) =>
+            id === change.record?.companyId ||
+            storage.find(change.kind, change.id),
+        );
+        await company.replay(change);
       }
     },
     drop: () => all.forEach(socket => socket.drop()),

@@ -12,7 +12,7 @@ import { signIn } from './apiClient';
 export const PASSWORD = 'a test password';
 
 /** Real time, until a test sets or advances it. */
-function movableClock() {
+export function movableClock() {
   let offset = 0;
   return {
     now: () => new Date(Date.now() + offset),

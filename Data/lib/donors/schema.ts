@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { money, requiredText, text } from '../fields';
+import { capitals, money, requiredText, text } from '../fields';
 import { recordOf } from '../records/record';
 
 export const steeringSides = ['L', 'R'] as const;
@@ -9,16 +9,16 @@ export const gearboxes = ['manual', 'automatic', 'variator', 'robot'] as const;
 
 export const donorFields = {
   /** The yard's own number for the car. Left empty, it is the next free one. */
-  number: text(20).toUpperCase(),
+  number: capitals(20),
   make: requiredText(60),
   model: requiredText(60),
   generation: text(60),
   body: text(60),
   engine: text(60),
   year: z.int().min(1900).max(2100).nullable(),
-  plate: text(20).toUpperCase(),
+  plate: capitals(20),
   // Frame numbers and bad check digits are normal, so only the length is checked.
-  vin: text(17).toUpperCase(),
+  vin: capitals(17),
   color: text(60),
   paintCode: text(30),
   steering: z.enum(steeringSides).nullable(),

@@ -3,7 +3,7 @@ import { refuseFields } from '../Problem';
 import { requireNewIds } from '../records/requireNewIds';
 import type { Work } from '../records/Work';
 import type { CommandsFor } from '../route';
-import { resolvePlace, warehouseInUse } from '../warehouses/places';
+import { resolvePlace } from '../warehouses/places';
 import { newItemState } from './blank';
 import type { itemRoutes } from './routes';
 import { saveItem } from './saveItem';
@@ -24,7 +24,6 @@ export const itemCommands: CommandsFor<typeof itemRoutes> = {
     const original = await work.load('item', id, 'refer');
     requireUndeleted(original);
     await requireNewIds(work, 'item', 'copyIds', copyIds);
-    await warehouseInUse(work, original.warehouseId);
     // Held so that the car and shelf code being copied cannot change meanwhile.
     if (original.donorId) await work.load('donor', original.donorId, 'refer');
     if (original.shelfId) await work.load('shelf', original.shelfId, 'refer');
@@ -77,6 +76,12 @@ export const itemCommands: CommandsFor<typeof itemRoutes> = {
   async moveItems(work, { ids, ...target }) {
     const place = await resolvePlace(work, target);
     const items = await loadInYard(work, ids);
-    return { data: work.updateMany('item', items, () => place) };
+    // With no shelf named, a part that is in the warehouse already keeps its own.
+    const data = work.updateMany('item', items, item =>
+      target.shelfId === undefined && item.warehouseId === place.warehouseId
+        ? {}
+        : place,
+    );
+    return { data };
   },
 };

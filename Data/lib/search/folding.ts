@@ -70,4 +70,6 @@ export const naturalOrder = (text: string) =>
   codeKey(text)
     .replaceAll('ё', 'е')
     .replace(/\d+/g, digits => digits.padStart(10, '0'))
-    .replace(/^(.{120}).+/su, '$1');
+    // JavaScript and PostgreSQL put these, emoji among them, in different places.
+    .replace(/[\u{10000}-\u{10ffff}]/gu, '\ufffd')
+    .slice(0, 120);

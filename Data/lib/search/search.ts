@@ -5,6 +5,7 @@ import type { Item } from '../items/schema';
 import type { Page, Paging } from '../route';
 import type { Shelf } from '../warehouses/schema';
 import { asLatinLayout, codeKey, numberKey, otherCodeKeys } from './folding';
+import { indexEntry, matcherFor } from './itemIndex';
 import { reasonByNumber, reasonByWords, wantedWords } from './itemText';
 import type { searchRoutes } from './routes';
 import type { Hit, MatchReason } from './schema';
@@ -43,13 +44,9 @@ async function byCodeKeys(index: StockIndex, keys: string[]): Promise<Hit[]> {
   ];
 }
 
-async function byCode(index: StockIndex, typed: string): Promise<Page<Hit>> {
+async function byCode(index: StockIndex, typed: string): Promise<Hit[]> {
   const literal = await byCodeKeys(index, [codeKey(typed)]);
-  const data =
-    literal.length > 0
-      ? literal
-      : await byCodeKeys(index, otherCodeKeys(typed));
-  return { data, nextCursor: null };
+  return literal.length > 0 ? literal : byCodeKeys(index, otherCodeKeys(typed));
 }
 
 async function byNumber(
@@ -85,8 +82,13 @@ export async function search(
   const query = { ...question, deleted: question.deleted ?? 'last' };
   if (mode === 'advanced') return byWords(index, query);
   if (mode === 'number') return byNumber(index, query);
-  const page = await byCode(index, query.q ?? '');
-  return mode === 'home' || page.data.length > 0
-    ? page
-    : byNumber(index, query);
+  const { q = '', ...filters } = query;
+  const hits = await byCode(index, q);
+  if (mode === 'scan' && hits.length === 0) return byNumber(index, query);
+  // Filtered last, so that a known tag never opens another card in its place.
+  const matches = matcherFor(filters);
+  const data = hits.filter(
+    hit => hit.kind === 'shelf' || matches(indexEntry(hit.item)),
+  );
+  return { data, nextCursor: null };
 }

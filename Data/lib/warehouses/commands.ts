@@ -13,9 +13,10 @@ import { blankWarehouse, type Warehouse } from './schema';
 async function closeDown(work: Work, { id, name }: Warehouse) {
   const inUse = await work.findAll('warehouse', { archived: false });
   if (inUse.length === 1) refuse('last_warehouse');
+  // Locked first: whoever is putting a part on a shelf holds only that shelf.
+  const shelves = await work.findAll('shelf', { warehouseId: id });
   const stock = { warehouseId: id, status: stockStatuses, deleted: false };
   if (await work.exists('item', stock)) refuse('warehouse_not_empty', { name });
-  const shelves = await work.findAll('shelf', { warehouseId: id });
   work.updateMany('shelf', shelves, () => ({ archived: true }));
 }
 
