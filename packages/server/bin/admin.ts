@@ -40,6 +40,16 @@ async function passwordFor(database: Database, login: string) {
     : (await text(process.stdin)).split(/\r?\n/)[0];
 }
 
+async function requireCompany(database: Database, id: string) {
+  await database.sql
+    .selectFrom('companies')
+    .select('id')
+    .where(where => where(where.cast('id', 'text'), '=', id.toLowerCase()))
+    .executeTakeFirstOrThrow(
+      () => new SetupError(`No company has the id ${id}.`),
+    );
+}
+
 interface CompanyOptions {
   name: string;
   owner: string;
@@ -93,6 +103,7 @@ program
   .option('--name <name>', "the person's name")
   .action(
     withDatabase<MemberOptions>(async (database, { company, ...person }) => {
+      await requireCompany(database, company);
       const password = await passwordFor(database, person.login);
       const member = await database.transaction(transaction =>
         addMember(transaction, { ...person, companyId: company, password }),

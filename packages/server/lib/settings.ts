@@ -6,6 +6,8 @@ import * as z from 'zod';
 
 import { SetupError } from './SetupError';
 
+const networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
+
 /** Each description completes the sentence "Set NAME to …". */
 const settingsSchema = z.object({
   DATABASE_URL: z
@@ -34,8 +36,11 @@ const settingsSchema = z.object({
     .describe('at least 32 random characters, or leave it unset'),
   TRUSTED_PROXIES: z
     .string()
+    .refine(list => networks.safeParse(list.trim().split(/\s*,\s*/)).success)
     .optional()
-    .describe('the addresses of your reverse proxies, separated by commas'),
+    .describe(
+      'the IP addresses or ranges of your reverse proxies, separated by commas',
+    ),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -13,7 +13,7 @@ import { findUser, isRightPassword } from './users';
 export const ACCESS_LIFE_MS = 15 * 60_000;
 export const REFRESH_LIFE_MS = 90 * 24 * 60 * 60_000;
 
-/** This soon after a rotation, a spent token is a slow duplicate and not a theft. */
+/** This soon after it was spent, a token is a slow duplicate and not a theft. */
 const DUPLICATE_WINDOW_MS = 2 * 60_000;
 
 /** One session per signed-in device. Each refresh moves it to its next generation. */
@@ -66,9 +66,10 @@ export class Sessions {
     if (session.generation === next && session.receivedGeneration < next) {
       return this.tokens(sessionId, next);
     }
-    if (now.getTime() - Date.parse(session.rotatedAt) > DUPLICATE_WINDOW_MS) {
-      await this.end(refreshToken);
-    }
+    const isSlowDuplicate =
+      session.generation === next &&
+      now.getTime() - Date.parse(session.rotatedAt) <= DUPLICATE_WINDOW_MS;
+    if (!isSlowDuplicate) await this.end(refreshToken);
     return refuse('session_expired');
   }
 

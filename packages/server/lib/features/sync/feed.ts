@@ -1,4 +1,5 @@
 import type { Kind } from '@unbolt/data/records/kinds';
+import { requireKnownPosition } from '@unbolt/data/sync/cursor';
 import { type Change, changeOf } from '@unbolt/data/sync/schema';
 
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
@@ -30,6 +31,7 @@ export async function readFeed(
   limit: number,
 ): Promise<FeedPage> {
   const head = await feedHead(data);
+  requireKnownPosition(after, head);
   const entries = await data
     .from('changes')
     .select(['kind', 'id', 'position'])
