@@ -3,6 +3,7 @@ import {
   PostgresDialect,
   type PostgresPool,
   type PostgresPoolClient,
+  sql,
 } from 'kysely';
 import type pg from 'pg';
 
@@ -10,14 +11,18 @@ import type { Tables } from './tables';
 
 export type Sql = Kysely<Tables>;
 
+const REPLAN = '/* replan */';
+
+/** Marks a statement whose best plan depends on its values, or whose shapes are endless. */
+export const plannedEachTime = sql.raw(REPLAN);
+
 const MAX_PREPARED = 400;
 const preparedNames = new Map<string, string>();
 
 /** Naming a statement makes each connection parse and plan it once. */
 function preparedName(text: string): string | undefined {
   const known = preparedNames.get(text);
-  // The best plan for a LIKE depends on its pattern, and its shapes are endless.
-  if (known || preparedNames.size >= MAX_PREPARED || text.includes(' like ')) {
+  if (known || preparedNames.size >= MAX_PREPARED || text.includes(REPLAN)) {
     return known;
   }
   const name = `s${preparedNames.size}`;

@@ -21,6 +21,12 @@ function sqlOn(client: pg.PoolClient): Sql {
   return sql;
 }
 
+/** Statements that are sent together leave in one system call. */
+function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 /**
  * Connections are pipelined: BEGIN travels with the first read, and the writes
  * with COMMIT, so the locks that they take are not held across a round trip.
@@ -31,10 +37,12 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   const failures: unknown[] = [];
-  const sendText = (text: string, values: readonly unknown[] = []) =>
-    runStatement(client, text, values).catch((error: unknown) => {
+  function sendText(text: string, values: readonly unknown[] = []) {
+    gatherWrites(client);
+    return runStatement(client, text, values).catch((error: unknown) => {
       failures.push(error);
     });
+  }
 
   let isBroken = false;
   try {

@@ -40,9 +40,14 @@ const columnLists = Object.fromEntries(
   }),
 ) as Record<Kind, AliasedRawBuilder<unknown, 'id'>>;
 
-/** Unlike IN, one statement serves a list of any length. */
+/**
+ * Unlike IN, one statement serves a list of any length. A single value has its
+ * own, because PostgreSQL would plan the general one anew for each.
+ */
 export const isAnyOf = (column: string, values: readonly unknown[]) =>
-  sql<SqlBool>`${sql.ref(column)} = any(${sql.val(values)})`;
+  values.length === 1
+    ? sql<SqlBool>`${sql.ref(column)} = ${values[0]}`
+    : sql<SqlBool>`${sql.ref(column)} = any(${sql.val(values)})`;
 
 /** The one path to a company's rows. Features never see an unscoped table. */
 export class CompanyData {

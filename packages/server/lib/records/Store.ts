@@ -1,8 +1,5 @@
-import type { Compilable } from 'kysely';
-
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 
-import type { Sql } from '../database/statements';
 import type { CompanyTables } from '../database/tables';
 
 interface Derived<K extends Kind> {
@@ -27,6 +24,4 @@ export interface Store<K extends Kind> {
     Derived<K> & { value(record: RecordOf<K>): unknown }
   >;
   sideTables?: SideTable<K>[];
-  /** Further statements for new records, such as running totals. */
-  afterInsert?(sql: Sql, records: RecordOf<K>[]): Compilable[];
 }

@@ -1,14 +1,24 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-const likePattern = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+import { plannedEachTime } from '../database/statements';
+
+const likePattern = (pieces: string[]) =>
+  `%${pieces.map(piece => piece.replace(/[\\%_]/g, '\\$&')).join('%')}%`;
+
+function holds(text: Expression<unknown>, word: string) {
+  // A trigram index reads a list of rows for each trigram of the pattern. Those
+  // that overlap narrow the search little, so a long word is asked for by the rest.
+  const trigrams = word.match(/.{3}/gu) ?? [];
+  return trigrams.length < 2
+    ? sql`${text} like ${likePattern([word])}`
+    : sql`${text} like ${likePattern(trigrams)} and strpos(${text}, ${word}) <> 0`;
+}
 
 /** The folded text holds any one spelling of a typed word. */
 export function containing(
   spellings: readonly string[],
   foldedText: Expression<unknown> = sql.ref('searchText'),
 ) {
-  const tests = spellings.map(
-    spelling => sql`${foldedText} like ${likePattern(spelling)}`,
-  );
-  return sql<SqlBool>`(${sql.join(tests, sql` or `)})`;
+  const tests = spellings.map(spelling => holds(foldedText, spelling));
+  return sql<SqlBool>`(${sql.join(tests, sql` or `)} ${plannedEachTime})`;
 }

@@ -6,7 +6,7 @@ import {
 } from 'kysely';
 
 import { refuseFields } from '@unbolt/data/Problem';
-import type { Page, Paging } from '@unbolt/data/route';
+import { type Page, type Paging, paging } from '@unbolt/data/route';
 
 import { isBadValue } from '../database/errors';
 
@@ -18,6 +18,8 @@ export interface Order {
 
 export const oldestFirst: Order = { columns: ['createdAt', 'id'] };
 export const newestFirst: Order = { ...oldestFirst, descending: true };
+
+const USUAL_LIMIT = paging.limit.parse(undefined);
 
 const refuseCursor = () => refuseFields({ field: 'cursor', code: 'invalid' });
 
@@ -48,7 +50,10 @@ export async function pageOf<Schema, Table extends keyof Schema, Row>(
   const columns = order.columns.map(column =>
     typeof column === 'string' ? sql.ref(column) : column,
   );
-  let paged = query.limit(limit + 1);
+  // PostgreSQL keeps a page's plan only if its length is in the text.
+  let paged = query.limit(
+    limit === USUAL_LIMIT ? sql.lit(limit + 1) : limit + 1,
+  );
   for (const column of columns) {
     paged = paged.orderBy(column, order.descending ? 'desc' : 'asc');
   }

@@ -1,4 +1,4 @@
-import { CompiledQuery, sql, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import { ARTICLE_PREFIX, FIRST_ARTICLE } from '@unbolt/data/codes';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
@@ -12,23 +12,19 @@ import { codeKey } from '@unbolt/data/search/folding';
 
 import type { Transaction } from '../database/transaction';
 import { CompanyData, isAnyOf } from '../records/CompanyData';
-import type { Store } from '../records/Store';
 import { stores } from '../records/stores';
-
-type IsAffected = (derived: { from: readonly string[] }) => boolean;
-
-/** Rows travel as one JSON value, so one statement serves any number of them. */
-const rowsOf = (table: string) =>
-  `json_populate_recordset(null::"${table}", $1)`;
+import { RowWriter } from './RowWriter';
 
 export class PostgresStorage implements Storage {
   private readonly data: CompanyData;
+  private readonly writer: RowWriter;
 
   constructor(
     private readonly transaction: Transaction,
     private readonly companyId: string,
   ) {
     this.data = new CompanyData(transaction.sql, companyId);
+    this.writer = new RowWriter(transaction, companyId);
   }
 
   async select<K extends Kind>(
@@ -41,30 +37,21 @@ export class PostgresStorage implements Storage {
       const values: unknown[] = Array.isArray(wanted) ? wanted : [wanted];
       if (values.length === 0) return [];
       query =
-        values.length > 1
-          ? query.where(isAnyOf(field, values))
-          : query.where(
-              sql.ref(field),
-              wanted === null ? 'is' : '=',
-              values[0],
-            );
+        wanted === null
+          ? query.where(sql.ref(field), 'is', null)
+          : query.where(isAnyOf(field, values));
     }
     // One order for all, so that two commands lock the same rows in turn.
     query = limit ? query.limit(limit) : query.orderBy(sql`"createdAt", id`);
     if (lock === 'change') query = query.forNoKeyUpdate();
     if (lock === 'refer') query = query.forShare();
-    return (await query.execute()) as RecordOf<K>[];
+    const records = (await query.execute()) as RecordOf<K>[];
+    if (lock === 'change') this.writer.noteStored(kind, records);
+    return records;
   }
 
   insert<K extends Kind>(kind: K, records: RecordOf<K>[]): void {
-    const store: Store<K> = stores[kind];
-    const rows = this.withColumns(store, records, () => true);
-    this.insertRows(store.table, rows);
-    this.writeSideTables(store, records);
-    for (const more of store.afterInsert?.(this.transaction.sql, records) ??
-      []) {
-      this.transaction.send(more);
-    }
+    this.writer.insert(kind, records);
   }
 
   update<K extends Kind>(
@@ -72,22 +59,7 @@ export class PostgresStorage implements Storage {
     records: RecordOf<K>[],
     changedFields: ReadonlySet<string>,
   ): void {
-    const store: Store<K> = stores[kind];
-    const isAffected: IsAffected = ({ from }) =>
-      from.some(field => changedFields.has(field));
-    const rows = this.withColumns(store, records, isAffected);
-    // Setting every field keeps the number of distinct statements small.
-    const assignments = Object.keys(rows[0] ?? {})
-      .filter(column => column !== 'id' && column !== 'companyId')
-      .sort()
-      .map(column => `"${column}" = fresh."${column}"`);
-    this.send(
-      `update "${store.table}" as stored set ${assignments.join(', ')}
-       from ${rowsOf(store.table)} as fresh
-       where stored.id = fresh.id and stored.id = any($2)`,
-      [JSON.stringify(rows), records.map(record => record.id)],
-    );
-    this.writeSideTables(store, records, isAffected);
+    this.writer.update(kind, records, changedFields);
   }
 
   nextNumber(counter: Counter): Promise<number> {
@@ -151,57 +123,5 @@ export class PostgresStorage implements Storage {
       .returning('value')
       .executeTakeFirstOrThrow();
     return value;
-  }
-
-  private withColumns<K extends Kind>(
-    { columns = {} }: Store<K>,
-    records: RecordOf<K>[],
-    isAffected: IsAffected,
-  ): object[] {
-    const affected = Object.entries(columns).filter(([, column]) =>
-      isAffected(column),
-    );
-    return records.map(record => ({
-      ...record,
-      ...Object.fromEntries(
-        affected.map(([name, column]) => [name, column.value(record)]),
-      ),
-    }));
-  }
-
-  /** With `isAffected` the records are not new, and their old rows go first. */
-  private writeSideTables<K extends Kind>(
-    { sideTables = [] }: Store<K>,
-    records: RecordOf<K>[],
-    isAffected?: IsAffected,
-  ): void {
-    for (const side of isAffected
-      ? sideTables.filter(isAffected)
-      : sideTables) {
-      if (isAffected) {
-        this.send(
-          `delete from "${side.table}" where "${side.owner}" = any($1)`,
-          [records.map(record => record.id)],
-        );
-      }
-      const rows = records.flatMap(record =>
-        side.rows(record).map(row => ({
-          ...row,
-          companyId: this.companyId,
-          [side.owner]: record.id,
-        })),
-      );
-      if (rows.length > 0) this.insertRows(side.table, rows);
-    }
-  }
-
-  private insertRows(table: string, rows: object[]): void {
-    this.send(`insert into "${table}" select * from ${rowsOf(table)}`, [
-      JSON.stringify(rows),
-    ]);
-  }
-
-  private send(text: string, values: unknown[]): void {
-    this.transaction.send({ compile: () => CompiledQuery.raw(text, values) });
   }
 }

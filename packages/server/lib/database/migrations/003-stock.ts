@@ -88,17 +88,24 @@ create table items (${recordColumns},
   ${sameCompany('warehouseId', 'warehouses')},
   ${sameCompany('donorId', 'donors')}
 ) with (fillfactor = 90);
-create index on items ("companyId", deleted, "createdAt", id);
+-- All partial, so that a look-up by id can never be planned as a walk along one.
+create index on items ("companyId", "createdAt", id) where not deleted;
+create index on items ("companyId", "createdAt", id) where deleted;
 create index on items ("companyId", "articleOrder", id) where not deleted;
 create index on items ("companyId", "nameOrder", id) where not deleted;
 create index on items ("companyId", "shelfOrder", id) where not deleted;
 create index on items ("companyId", price, id) where not deleted;
-create index on items ("companyId", "createdAt", id) where status = 'reserved';
+create index on items ("companyId", status, "createdAt", id) where status <> 'in_stock';
+create index on items ("companyId", "createdAt", id)
+  where "shelfId" is null and status in ('in_stock', 'reserved') and not deleted;
+create index on items ("warehouseId") where not deleted;
 create index on items ("donorId") where "donorId" is not null;
 create index on items ("shelfId") where "shelfId" is not null;
 -- Every search reads the whole pending list, so it is kept short.
 create index on items using gin ("searchText" gin_trgm_ops)
   with (gin_pending_list_limit = 128) where not deleted;
+create index on items using gin ("searchText" gin_trgm_ops)
+  with (fastupdate = off) where deleted;
 
 -- Articles and shelf codes. A code without a record is printed on a blank tag.
 create table codes (

@@ -6,7 +6,8 @@ import type { Page } from '@unbolt/data/route';
 import { wantedWords } from '@unbolt/data/search/itemText';
 import type { ItemQuery } from '@unbolt/data/search/search';
 
-import { type CompanyData, isAnyOf } from '../../records/CompanyData';
+import { plannedEachTime } from '../../database/statements';
+import type { CompanyData } from '../../records/CompanyData';
 import { containing } from '../../records/containing';
 import { pageOf } from '../../records/paging';
 import { articleOrder, nameOrder, shelfOrder } from './store';
@@ -19,6 +20,9 @@ const sorts: Record<ItemSort, [column: string, (item: Item) => unknown]> = {
   price: ['price', item => item.price],
 };
 
+// Literals, here and below, so that a prepared statement can use the partial indexes.
+export const inYard = sql<SqlBool>`not deleted and status in (${sql.join(stockStatuses.map(sql.lit))})`;
+
 const searchLinesAt = (indexes: number[]) =>
   sql`concat_ws(' ', ${sql.join(
     indexes.map(
@@ -29,24 +33,19 @@ const searchLinesAt = (indexes: number[]) =>
 export function matchingItems(
   data: CompanyData,
   filter: Partial<ItemQuery>,
-  deleted: boolean,
+  deleted?: boolean,
 ) {
-  // Literals, so that a prepared statement can use the partial indexes.
-  let items = data
-    .records('item')
-    .where(sql.raw<SqlBool>(deleted ? 'deleted' : 'not deleted'));
-  for (const field of exactFilters) {
-    const value = filter[field];
-    if (value === undefined) continue;
-    items = items.where(
-      sql.ref(field),
-      '=',
-      field === 'status' ? sql.lit(value) : value,
-    );
+  let items = data.records('item');
+  if (deleted !== undefined) {
+    items = items.where(sql.raw<SqlBool>(deleted ? 'deleted' : 'not deleted'));
   }
-  if (filter.inYard || filter.noShelf) {
-    items = items.where(isAnyOf('status', deleted ? [] : stockStatuses));
+  const exact = exactFilters.filter(field => filter[field] !== undefined);
+  for (const field of exact) {
+    items = items.where(sql.ref(field), '=', filter[field]);
   }
+  // One warehouse or status may hold nearly every part, and another a handful.
+  if (exact.length > 0) items = items.modifyEnd(plannedEachTime);
+  if (filter.inYard || filter.noShelf) items = items.where(inYard);
   if (filter.noShelf) items = items.where('shelfId', 'is', null);
   if (filter.numberKey !== undefined) {
     const holders = data
@@ -71,6 +70,17 @@ export async function findItems(
 ): Promise<Page<Item>> {
   const { deleted = 'hidden', sort, descending = !sort, cursor = '' } = query;
   const [column, valueOf] = sorts[sort ?? 'createdAt'];
+  // Few cards share a number, so one query can sort the deleted ones last.
+  if (query.numberKey !== undefined && deleted === 'last') {
+    const rank = sql`(deleted <> ${sql.lit(descending)})`;
+    return pageOf(
+      matchingItems(data, query),
+      { columns: [rank, column, 'id'], descending },
+      query,
+      item => [item.deleted !== descending, valueOf(item), item.id],
+    );
+  }
+
   const pageAmong = (isDeleted: boolean, limit: number, from: string) =>
     pageOf(
       matchingItems(data, query, isDeleted),
