@@ -62,6 +62,7 @@ export async function payFromBalance(
   deal: Deal,
 ): Promise<MoneyMove> {
   const customer = await customerOf(work, deal);
+  if (deal.total === 0) return signature(work);
   const balanceEntryId = throughBalance(work, deal, customer, {
     amount: -deal.total,
     source: 'payment',
@@ -83,7 +84,7 @@ export async function payBack(
     amount,
     source,
   });
-  if (!customer) return { ...signature(work), cash };
+  if (!customer || amount === 0) return { ...signature(work), cash };
 
   const topUp = await throughTill(work, deal, till, {
     direction: 'in',
