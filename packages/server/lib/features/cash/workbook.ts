@@ -21,6 +21,12 @@ interface CashBook {
 const moneyColumn = { width: 16, style: { numFmt: '#,##0.00' } };
 const inMajorUnits = (amount: number) => amount / 100;
 
+/** XLSX reads `_x0041_` as "A" unless its underscore is escaped, which exceljs leaves to us. */
+const literal = (cell: ExcelJS.CellValue) =>
+  typeof cell === 'string'
+    ? cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
+    : cell;
+
 /** A spreadsheet's times have no zone, so they are written as the company's clock shows them. */
 function wallClock(timeZone: string) {
   // Swedish dates read as ISO 8601 does.
@@ -76,7 +82,7 @@ async function addEntries(
       row.authorName,
       row.note || null,
     ];
-    sheet.addRow(cells).commit();
+    sheet.addRow(cells.map(literal)).commit();
   }
   sheet.commit();
 }
@@ -99,7 +105,7 @@ function addTotals(
     bold: true,
   };
   for (const { name, opening, closing } of totals.desks) {
-    sheet.addRow([name, inMajorUnits(opening), inMajorUnits(closing)]);
+    sheet.addRow([literal(name), inMajorUnits(opening), inMajorUnits(closing)]);
   }
   sheet.commit();
 }

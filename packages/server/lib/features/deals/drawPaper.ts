@@ -8,12 +8,12 @@ import type { PaperText, Passage } from './paperText';
 type Pdf = PDFKit.PDFDocument;
 
 // PDF's built-in fonts have no Cyrillic.
-const inter = (weight: string) =>
+const roboto = (weight: string) =>
   createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+    `@expo-google-fonts/roboto/${weight}/Roboto_${weight}.ttf`,
   );
-const REGULAR = inter('400Regular');
-const BOLD = inter('600SemiBold');
+const REGULAR = roboto('400Regular');
+const BOLD = roboto('600SemiBold');
 
 const styles = {
   title: { font: BOLD, size: 20, color: '#111111' },
