@@ -1,10 +1,12 @@
 import { sql, type SqlBool } from 'kysely';
 
 import type { DealFilter } from '@unbolt/data/deals/routes';
+import type { Paging } from '@unbolt/data/route';
 import { searchWords } from '@unbolt/data/search/folding';
 
 import type { CompanyData } from '../../records/CompanyData';
 import { containing } from '../../records/containing';
+import { pageOf } from '../../records/paging';
 import type { ReadContext } from '../../records/Reads';
 import { hasPhone } from '../customers/phones';
 
@@ -12,8 +14,10 @@ import { hasPhone } from '../customers/phones';
 const wholeIfShort = (spelling: string) =>
   /^\d\d?$/.test(spelling) ? ` ${spelling} ` : spelling;
 
+const DEAL_NUMBER = /^([#№])?\s*(\d{1,15})$/;
+
 function answering(data: CompanyData, q: string) {
-  const [, sign, number] = /^([#№])?\s*(\d{1,15})$/.exec(q) ?? [];
+  const [, sign, number] = DEAL_NUMBER.exec(q) ?? [];
   const hasNumber = number && sql<SqlBool>`number = ${number}`;
   if (sign && hasNumber) return hasNumber;
 
@@ -62,4 +66,16 @@ export function matchingDeals({ data, now }: ReadContext, filter: DealFilter) {
     deals = deals.where(sql<SqlBool>`id = any(array${soldParts})`);
   }
   return q ? deals.where(answering(data, q)) : deals;
+}
+
+/** Newest first, but the deal whose number was typed comes before all. */
+export function findDeals(context: ReadContext, query: DealFilter & Paging) {
+  const [, , typed] = DEAL_NUMBER.exec(query.q ?? '') ?? [];
+  const columns = typed ? [sql`(number = ${typed})`, 'number'] : ['number'];
+  return pageOf(
+    matchingDeals(context, query),
+    { columns, descending: true },
+    query,
+    ({ number }) => (typed ? [number === Number(typed), number] : [number]),
+  );
 }

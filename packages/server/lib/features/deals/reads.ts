@@ -1,17 +1,11 @@
 import type { dealRoutes } from '@unbolt/data/deals/routes';
 
-import { pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
 import { count } from '../analytics/aggregates';
-import { matchingDeals } from './queries';
+import { findDeals, matchingDeals } from './queries';
 
 export const dealReads: ReadsFor<typeof dealRoutes> = {
-  listDeals: (context, query) =>
-    pageOf(
-      matchingDeals(context, query),
-      { columns: ['number'], descending: true },
-      query,
-    ),
+  listDeals: findDeals,
 
   countOpenDeals: context =>
     matchingDeals(context, { open: true })
