@@ -2,12 +2,15 @@ import type { Database } from '@unbolt/server/database/connect';
 import { findUser } from '@unbolt/server/features/auth/users';
 
 import { testLogin } from '../logins';
+import { planCashBook } from './cash';
 import { planComments } from './comments';
 import { foundCompany, hireStaff, planShop } from './companies';
+import { planCustomers } from './customers';
 import { planDeals } from './deals';
 import { DAY_MS, DAYS_OF_TRADE, DemoYard } from './DemoYard';
 import { planDonors } from './donors';
 import { planItemEdits } from './items';
+import { planRefunds } from './refunds';
 import { planWarehouses } from './warehouses';
 
 const features = [
@@ -16,6 +19,9 @@ const features = [
   planItemEdits,
   planComments,
   planDeals,
+  planCustomers,
+  planRefunds,
+  planCashBook,
 ];
 
 async function loadDemoYard(database: Database): Promise<void> {
