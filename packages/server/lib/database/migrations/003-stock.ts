@@ -89,7 +89,7 @@ create table items (${recordColumns},
   ${sameCompany('donorId', 'donors')}
 ) with (fillfactor = 90);
 -- All partial, so that a look-up by id can never be planned as a walk along one.
-create index on items ("companyId", "createdAt", id) where not deleted;
+create index on items ("companyId", "createdAt", id) include (price) where not deleted;
 create index on items ("companyId", "createdAt", id) where deleted;
 create index on items ("companyId", "articleOrder", id) where not deleted;
 create index on items ("companyId", "nameOrder", id) where not deleted;
@@ -98,6 +98,7 @@ create index on items ("companyId", price, id) where not deleted;
 create index on items ("companyId", status, "createdAt", id) where status <> 'in_stock';
 create index on items ("companyId", "createdAt", id)
   where "shelfId" is null and status in ('in_stock', 'reserved') and not deleted;
+create index on items ("companyId", condition) where condition <> 'used';
 create index on items ("warehouseId") where not deleted;
 create index on items ("donorId") where "donorId" is not null;
 create index on items ("shelfId") where "shelfId" is not null;

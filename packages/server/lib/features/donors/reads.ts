@@ -15,6 +15,7 @@ const matching = (data: CompanyData, q: string) =>
 
 export const donorReads: ReadsFor<typeof donorRoutes> = {
   listDonors({ data }, { q = '', ...paging }) {
+    if (!q) return pageOf(data.records('donor'), newestFirst, paging);
     const number = q.toUpperCase();
     const columns = [sql`(number = ${number})`, ...newestFirst.columns];
     return pageOf(

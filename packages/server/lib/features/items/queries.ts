@@ -3,7 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import { exactFilters, type ItemSort } from '@unbolt/data/items/filters';
 import { type Item, stockStatuses } from '@unbolt/data/items/schema';
 import type { Page } from '@unbolt/data/route';
-import { wantedWords } from '@unbolt/data/search/itemText';
+import { type WantedWord, wantedWords } from '@unbolt/data/search/itemText';
 import type { ItemQuery } from '@unbolt/data/search/search';
 
 import { plannedEachTime } from '../../database/statements';
@@ -61,6 +61,19 @@ export function matchingItems(
   return items;
 }
 
+/**
+ * Parts with a word in common lie together by name, shelf and price, maybe at
+ * the far end. Wrapping the column makes PostgreSQL find them first and then sort.
+ */
+function sortKey(column: string, query: ItemQuery) {
+  const isIndexed = ({ spellings }: WantedWord) =>
+    spellings.every(spelling => spelling.length >= 3);
+  const isByAge = column === 'createdAt' || column === 'articleOrder';
+  return !isByAge && wantedWords(query).some(isIndexed)
+    ? sql`coalesce(${sql.ref(column)})`
+    : column;
+}
+
 /** Starts a cursor that has passed the last undeleted card. */
 const AMONG_DELETED = '~';
 
@@ -84,7 +97,7 @@ export async function findItems(
   const pageAmong = (isDeleted: boolean, limit: number, from: string) =>
     pageOf(
       matchingItems(data, query, isDeleted),
-      { columns: [column, 'id'], descending },
+      { columns: [sortKey(column, query), 'id'], descending },
       { limit, cursor: from },
       item => [valueOf(item), item.id],
     );

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+
+import { dropDatabase, ensureDatabase } from '../../../../dev/databases';
+import { containing } from '../records/containing';
+import { connectDatabase } from './connect';
+
+const name = `unbolt_test_${randomUUID().slice(0, 8)}`;
+const database = await connectDatabase(await ensureDatabase(name));
+afterAll(() => database.close().then(() => dropDatabase(name)));
+
+const valueOf = async (expression, on = database.sql) =>
+  (await sql`select (${expression}) as value`.execute(on)).rows[0].value;
+
+test.each(['000', '500', '120', '007', '999'])(
+  'a moment with %s milliseconds comes back as it was stored',
+  async milliseconds => {
+    const moment = `2027-01-07T23:59:00.${milliseconds}Z`;
+    expect(await valueOf(sql`${moment}::timestamptz`)).toBe(moment);
+  },
+);
+
+test('options in the address do not shift moments', async () => {
+  const url = new URL(database.url);
+  url.searchParams.set('options', '-c TimeZone=Asia/Tokyo');
+  const other = await connectDatabase(url.href);
+  const moment = '2027-01-07T23:59:00.000Z';
+  const read = valueOf(sql`${moment}::timestamptz`, other.sql);
+  expect(await read.finally(other.close)).toBe(moment);
+});
+
+test('a table that has outgrown its statistics is analysed', async () => {
+  await sql`create table grown (n integer) with (autovacuum_enabled = off)`.execute(
+    database.sql,
+  );
+  // PostgreSQL publishes its row counts late, so each try commits some more.
+  const growAndEstimate = () =>
+    database.transaction(async transaction => {
+      await sql`insert into grown select generate_series(1, 200)`.execute(
+        transaction.sql,
+      );
+      const rows = sql`select reltuples from pg_class where relname = 'grown'`;
+      return valueOf(rows, transaction.sql);
+    });
+  await expect
+    .poll(growAndEstimate, { interval: 200, timeout: 30_000 })
+    .toBeGreaterThanOrEqual(200);
+});
+
+test.each([
+  ['shock absorber', 'absorber', true],
+  ['abs unit orbit', 'absorber', false],
+  ['absorbent', 'absorber', false],
+  ['100%_off\\', '100%_off\\', true],
+  ['100xxxoff', '100%_off', false],
+  ['a1b', 'a_b', false],
+])('"%s" holds "%s": %s', async (text, word, holds) => {
+  expect(await valueOf(containing([word], sql`${text}::text`))).toBe(holds);
+});
