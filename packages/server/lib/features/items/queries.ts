@@ -3,6 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import { exactFilters, type ItemSort } from '@unbolt/data/items/filters';
 import { type Item, stockStatuses } from '@unbolt/data/items/schema';
 import type { Page } from '@unbolt/data/route';
+import { sortKeys } from '@unbolt/data/search/itemIndex';
 import { type WantedWord, wantedWords } from '@unbolt/data/search/itemText';
 import type { ItemQuery } from '@unbolt/data/search/search';
 
@@ -10,14 +11,13 @@ import { plannedEachTime } from '../../database/statements';
 import type { CompanyData } from '../../records/CompanyData';
 import { containing } from '../../records/containing';
 import { pageOf } from '../../records/paging';
-import { articleOrder, nameOrder, shelfOrder } from './store';
 
-const sorts: Record<ItemSort, [column: string, (item: Item) => unknown]> = {
-  createdAt: ['createdAt', item => item.createdAt],
-  article: ['articleOrder', articleOrder],
-  name: ['nameOrder', nameOrder],
-  shelf: ['shelfOrder', shelfOrder],
-  price: ['price', item => item.price],
+const sortColumns: Record<ItemSort, string> = {
+  createdAt: 'createdAt',
+  article: 'articleOrder',
+  name: 'nameOrder',
+  shelf: 'shelfOrder',
+  price: 'price',
 };
 
 // Literals, here and below, so that a prepared statement can use the partial indexes.
@@ -82,7 +82,8 @@ export async function findItems(
   query: ItemQuery,
 ): Promise<Page<Item>> {
   const { deleted = 'hidden', sort, descending = !sort, cursor = '' } = query;
-  const [column, valueOf] = sorts[sort ?? 'createdAt'];
+  const column = sortColumns[sort ?? 'createdAt'];
+  const valueOf = sortKeys[sort ?? 'createdAt'];
   // Few cards share a number, so one query can sort the deleted ones last.
   if (query.numberKey !== undefined && deleted === 'last') {
     const rank = sql`(deleted <> ${sql.lit(descending)})`;

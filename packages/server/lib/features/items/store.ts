@@ -1,12 +1,8 @@
-import type { Item } from '@unbolt/data/items/schema';
-import { codeKey, naturalOrder } from '@unbolt/data/search/folding';
+import { codeKey } from '@unbolt/data/search/folding';
+import { sortKeys } from '@unbolt/data/search/itemIndex';
 import { numberKeys, searchLines } from '@unbolt/data/search/itemText';
 
 import type { Store } from '../../records/Store';
-
-export const articleOrder = (item: Item) => naturalOrder(item.article);
-export const nameOrder = (item: Item) => naturalOrder(item.name);
-export const shelfOrder = (item: Item) => naturalOrder(item.shelfCode ?? '');
 
 const numbers = ['article', 'oemNumber', 'crossNumbers'] as const;
 
@@ -17,9 +13,9 @@ export const itemStore: Store<'item'> = {
       from: [...numbers, 'name', 'car'],
       value: item => searchLines(item).join('\n'),
     },
-    articleOrder: { from: ['article'], value: articleOrder },
-    nameOrder: { from: ['name'], value: nameOrder },
-    shelfOrder: { from: ['shelfCode'], value: shelfOrder },
+    articleOrder: { from: ['article'], value: sortKeys.article },
+    nameOrder: { from: ['name'], value: sortKeys.name },
+    shelfOrder: { from: ['shelfCode'], value: sortKeys.shelf },
   },
   sideTables: [
     {
