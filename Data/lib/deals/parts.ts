@@ -50,6 +50,7 @@ function bookRevenue(work: Work, deal: Deal, items: Item[], quantity: 1 | -1) {
     linesOf(deal, items).map(({ itemId, price }) => ({
       id: newId(),
       dealId: deal.id,
+      dealNumber: deal.number,
       itemId,
       clerkId: issue?.by ?? work.actor.userId,
       quantity,

@@ -79,6 +79,7 @@ export type Deal = z.infer<typeof dealSchema>;
 /** Revenue is a ledger of deal lines, so a past day never changes. */
 export const revenueEntrySchema = recordOf({
   dealId: id,
+  dealNumber: z.int(),
   itemId: id,
   clerkId: id.describe('Who issued the deal, also in a refund.'),
   quantity: z

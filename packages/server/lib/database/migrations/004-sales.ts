@@ -137,6 +137,7 @@ ${neverChanges('balanceEntries')}
 
 create table "revenueEntries" (${recordColumns},
   "dealId" uuid not null,
+  "dealNumber" bigint not null,
   "itemId" uuid not null,
   "clerkId" uuid not null,
   quantity smallint not null check (quantity in (1, -1)),
@@ -145,7 +146,8 @@ create table "revenueEntries" (${recordColumns},
   ${sameCompany('dealId', 'deals')},
   ${sameCompany('itemId', 'items')}
 );
-create index on "revenueEntries" ("companyId", day) include ("dealId", "clerkId");
+create index on "revenueEntries" ("companyId", day)
+  include ("dealId", "dealNumber", "clerkId");
 create index on "revenueEntries" ("dealId");
 ${neverChanges('revenueEntries')}
 

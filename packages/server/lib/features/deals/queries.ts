@@ -4,15 +4,18 @@ import type { DealFilter } from '@unbolt/data/deals/routes';
 import type { Paging } from '@unbolt/data/route';
 import { searchWords } from '@unbolt/data/search/folding';
 
+import { plannedEachTime } from '../../database/statements';
 import type { CompanyData } from '../../records/CompanyData';
 import { containing } from '../../records/containing';
 import { pageOf } from '../../records/paging';
 import type { ReadContext } from '../../records/Reads';
 import { hasPhone } from '../customers/phones';
 
-/** One or two digits are in most articles, so they match only as a whole word. */
-const wholeIfShort = (spelling: string) =>
-  /^\d\d?$/.test(spelling) ? ` ${spelling} ` : spelling;
+/** One or two characters are inside most deals: digits match a whole word, letters its start. */
+function anchoredIfShort(spelling: string): string {
+  if (spelling.length > 2) return spelling;
+  return /^\d+$/.test(spelling) ? ` ${spelling} ` : ` ${spelling}`;
+}
 
 const DEAL_NUMBER = /^([#№])?\s*(\d{1,15})$/;
 
@@ -21,7 +24,9 @@ function answering(data: CompanyData, q: string) {
   const hasNumber = number && sql<SqlBool>`number = ${number}`;
   if (sign && hasNumber) return hasNumber;
 
-  const words = searchWords(q).map(word => containing(word.map(wholeIfShort)));
+  const words = searchWords(q).map(word =>
+    containing(word.map(anchoredIfShort)),
+  );
   const phone = hasPhone(q);
   const callers = phone && data.from('customers').select('id').where(phone);
   const tests = [
@@ -33,7 +38,7 @@ function answering(data: CompanyData, q: string) {
 }
 
 function movedRevenue(data: CompanyData, { from, to, clerkId }: DealFilter) {
-  let entries = data.from('revenueEntries').select('dealId');
+  let entries = data.from('revenueEntries');
   if (from) entries = entries.where('day', '>=', from);
   if (to) entries = entries.where('day', '<=', to);
   return clerkId ? entries.where('clerkId', '=', clerkId) : entries;
@@ -56,7 +61,13 @@ export function matchingDeals({ data, now }: ReadContext, filter: DealFilter) {
   }
   if (filter.refundDue) deals = deals.where('refundDue', '>', sql.lit(0));
   if (filter.from || filter.to || filter.clerkId) {
-    deals = deals.where('id', 'in', movedRevenue(data, filter));
+    const entries = movedRevenue(data, filter);
+    const newest = entries.select(({ fn }) => fn.max('dealNumber').as('max'));
+    // The bound spares a walk through every deal made since.
+    deals = deals
+      .where('id', 'in', entries.select('dealId'))
+      .where('number', '<=', newest)
+      .modifyEnd(plannedEachTime);
   }
   if (donorId) {
     const soldParts = data
