@@ -1,0 +1,34 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { addDays, dayOf, isTimeZone } from './days';
+
+test.for([
+  ['2026-12-31T13:59:59.999Z', 'Asia/Vladivostok', '2026-12-31'],
+  ['2026-12-31T14:00:00.000Z', 'Asia/Vladivostok', '2027-01-01'],
+  ['2028-03-01T07:59:00.000Z', 'America/Los_Angeles', '2028-02-29'],
+  ['2027-01-01T18:15:00.000Z', 'Asia/Kathmandu', '2027-01-02'],
+  // The clocks go forward between these two nights.
+  ['2027-03-27T22:30:00.000Z', 'Europe/Berlin', '2027-03-27'],
+  ['2027-03-28T22:30:00.000Z', 'Europe/Berlin', '2027-03-29'],
+])('%s in %s falls on %s', ([moment, timeZone, day]) => {
+  expect(dayOf(moment, timeZone)).toBe(day);
+});
+
+test('where the offset is fixed, days follow from it', () => {
+  const hours = count => count * 3_600_000;
+  const times = fc.integer({ min: Date.UTC(2020), max: Date.UTC(2100) });
+  fc.assert(
+    fc.property(times, fc.integer({ min: -800, max: 800 }), (time, days) => {
+      const day = dayOf(new Date(time), 'Asia/Vladivostok');
+      const local = new Date(time + hours(10 + 24 * days));
+      expect(addDays(day, days)).toBe(local.toISOString().slice(0, 10));
+    }),
+    { seed: 10, numRuns: 500 },
+  );
+});
+
+test('only a real time zone is taken', () => {
+  const names = ['Asia/Vladivostok', 'UTC', 'Asia/Atlantis', 'Moscow', ''];
+  expect(names.filter(isTimeZone)).toEqual(['Asia/Vladivostok', 'UTC']);
+});
