@@ -1,5 +1,9 @@
 import { api, type RouteName } from './api';
 
+/** A field's length limit can cut an emoji in half, and a half cannot be encoded. */
+const encode = (value: unknown) =>
+  encodeURIComponent(String(value).replace(/[\ud800-\udfff]/gu, '\ufffd'));
+
 /** Where a route's input goes in an HTTP request. */
 export function requestFor(name: RouteName, input: object) {
   const { method, path } = api[name];
@@ -7,7 +11,7 @@ export function requestFor(name: RouteName, input: object) {
     Object.entries(input).filter(([, value]) => value !== undefined),
   );
   const url = `/api${path}`.replace(/:(\w+)/g, (_, field: string) => {
-    const value = encodeURIComponent(String(fields.get(field)));
+    const value = encode(fields.get(field));
     fields.delete(field);
     return value;
   });
@@ -15,7 +19,7 @@ export function requestFor(name: RouteName, input: object) {
     return { method, url, body: Object.fromEntries(fields) };
   const query = Array.from(
     fields,
-    ([field, value]) => `${field}=${encodeURIComponent(String(value))}`,
+    ([field, value]) => `${field}=${encode(value)}`,
   ).join('&');
   return { method, url: query ? `${url}?${query}` : url };
 }

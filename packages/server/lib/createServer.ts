@@ -4,6 +4,7 @@ import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, type LogLevel } from 'fastify';
 import { sql } from 'kysely';
 
+import { refuse } from '@unbolt/data/Problem';
 import { SOCKET_PATH } from '@unbolt/data/sync/schema';
 
 import type { Clock } from './Clock';
@@ -86,7 +87,13 @@ export async function createServer({
     const { openApiDocument } = await import('./http/openApi');
     return openApiDocument;
   });
-  app.get(SOCKET_PATH, { websocket: true }, socket => hub.accept(socket));
+  app.route({
+    method: 'GET',
+    url: SOCKET_PATH,
+    exposeHeadRoute: false,
+    wsHandler: socket => hub.accept(socket),
+    handler: () => refuse('not_found'),
+  });
   registerApiRoutes(app, {
     database,
     clock,

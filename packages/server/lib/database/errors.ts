@@ -14,11 +14,14 @@ export const isDeadlock = (error: unknown) => stateOf(error) === '40P01';
 /** PostgreSQL could not read a value as its column's type. */
 export const isBadValue = (error: unknown) => stateOf(error).startsWith('22');
 
+const NETWORK_FAILURE =
+  /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
+
 export function isUnavailable(error: unknown): boolean {
-  const { code, message } = error as NodeJS.ErrnoException;
+  const { code = '', message } = error as NodeJS.ErrnoException;
   return (
-    /^(08|53|57P)/.test(stateOf(error)) ||
-    code === 'ECONNREFUSED' ||
+    /^(08|28|3D|53|57P)/.test(stateOf(error)) ||
+    NETWORK_FAILURE.test(code) ||
     // pg gives its own connection failures no code.
     /^Connection terminated|trying to connect$|not queryable$/.test(message)
   );

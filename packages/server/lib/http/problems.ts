@@ -40,6 +40,8 @@ export function sendProblem(
 
 /** For requests that Node's own parser gives up on, before any route is known. */
 export function answerUnparsed(error: NodeJS.ErrnoException, socket: Socket) {
+  // Any 4xx would be a final refusal. A cut connection makes the client try again.
+  if (error.code === 'ERR_HTTP_REQUEST_TIMEOUT') return void socket.destroy();
   const statusCode = error.code === 'HPE_HEADER_OVERFLOW' ? 413 : 400;
   const { document } = asProblem({ statusCode, message: error.message });
   const body = JSON.stringify(document);

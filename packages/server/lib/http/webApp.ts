@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { refuse } from '@unbolt/data/Problem';
 
-const NOT_A_SCREEN = /^\/(api|assets)(\/|$)/;
+const NOT_A_SCREEN = /^\/(api|assets)([/?]|$)/;
 
 /** Serves the built web app, whose screens all start from its one page. */
 export async function serveWebApp(app: FastifyInstance, root?: string) {

@@ -1,0 +1,189 @@
+import { sql } from 'kysely';
+import { afterAll, describe, expect, test } from 'vitest';
+
+import { api } from '@unbolt/data/api';
+import { kindNames } from '@unbolt/data/records/kinds';
+import { newId } from '@unbolt/data/records/record';
+
+import { listenAs } from '../../support/liveSocket';
+import { startRealServer } from '../../support/realServer';
+import {
+  fieldsOf,
+  inputsFor,
+  isRead,
+  kindAt,
+  memberRoutes,
+  variedInputsFor,
+} from './samples';
+import { COST, tradingYard } from './tradingYard';
+
+const server = await startRealServer();
+afterAll(server.stop);
+
+const reads = memberRoutes.filter(name => isRead(name) && !api[name].mediaType);
+const writes = memberRoutes.filter(name => !isRead(name));
+
+/** Every row that a company has, in every table. */
+async function rowsOf({ id }) {
+  const run = async query => (await query.execute(server.database.sql)).rows;
+  const tables = await run(sql`
+    select table_name as name from information_schema.columns
+    where column_name = 'companyId' order by 1`);
+  const selects = tables.map(
+    ({ name }) =>
+      sql`select ${name}::text || kept as row from ${sql.id(name)} kept where "companyId" = ${id}`,
+  );
+  return run(sql`${sql.join(selects, sql` union all `)} order by 1`);
+}
+
+const ours = await tradingYard(server);
+const { owner, idsOf } = ours;
+
+const questions = reads.flatMap(name =>
+  variedInputsFor(name, { idsOf }).map(input => [name, input]),
+);
+const askAll = async () => {
+  const answers = [];
+  for (const question of questions) {
+    answers.push([...question, (await owner.attempt(...question)).body]);
+  }
+  return answers;
+};
+const answersWhenAlone = await askAll();
+
+const theirs = await tradingYard(server);
+const theirRows = await rowsOf(theirs);
+
+test('no list, search or figure changes when another company starts trading', async () => {
+  expect(await askAll()).toEqual(answersWhenAlone);
+});
+
+test.for(memberRoutes)(
+  '%s is closed to a member of another company',
+  async name => {
+    const [input] = inputsFor(name, theirs);
+    const { status, body } = await owner.attempt(name, input, {
+      'x-company-id': theirs.id,
+    });
+    expect([status, body.code]).toEqual([404, 'not_a_member']);
+  },
+);
+
+const isTakenByUs = ({ errors = [] }) =>
+  errors.some(
+    ({ value }) =>
+      ours.allIds().includes(value) && theirs.allIds().includes(value),
+  );
+
+const idFields = memberRoutes.flatMap(name =>
+  fieldsOf(name).flatMap(({ path, isId }) => (isId ? [[name, path]] : [])),
+);
+
+test.for(idFields)(
+  "%s gives nothing for another company's %s",
+  async ([name, path]) => {
+    const [theirId] = theirs.idsOf(kindAt(name, path));
+    const generate = isRead(name) ? inputsFor : variedInputsFor;
+
+    for (const input of generate(name, {
+      idsOf,
+      values: { [path]: theirId },
+    })) {
+      const { status, body } = await ours.attempt(owner, name, input);
+      if (status === 404 || !theirs.allIds().includes(theirId)) continue;
+
+      const sent = JSON.stringify(input);
+      const sendWith = id =>
+        ours.attempt(owner, name, JSON.parse(sent.replaceAll(theirId, id)));
+
+      if (!isRead(name) && (status === 200 || isTakenByUs(body))) {
+        // The field names a new record of some other kind, so that kind's ids must fail.
+        const statuses = [];
+        for (const kind of kindNames) {
+          statuses.push((await sendWith(theirs.idsOf(kind)[0])).status);
+        }
+        return expect(statuses, sent).toContain(404);
+      }
+
+      // It is a filter that matches nothing, or a refusal for some other reason.
+      expect(status, sent).toBe(isRead(name) ? 200 : 422);
+      expect(body.data ?? [], sent).toEqual([]);
+      expect(body, sent).toEqual((await sendWith(newId())).body);
+    }
+  },
+);
+
+test("none of that changed a row of the other company's", async () => {
+  expect(theirRows.length).toBeGreaterThan(theirs.allIds().length);
+  expect(await rowsOf(theirs)).toEqual(theirRows);
+});
+
+describe('all that a member is sent, by every route, the feed and the socket', () => {
+  const costs = new RegExp(`"\\w*(cost|payback)\\w*":|${COST}`, 'gi');
+  const amounts = /"(refundAmount|refundDue|total|balance|amount)":/g;
+
+  /** Tries every route in a yard of their own. Gives each reply and frame, by its source. */
+  async function everythingSentTo(role) {
+    const yard = await tradingYard(server);
+    const client = await yard.add(role);
+    const socket = await listenAs(server.url, client);
+    await theirs.addItem();
+    await yard.sell(await yard.addItem({ cost: COST, price: 100 }));
+
+    const sent = [];
+    // A change to the company closes its sockets, so that comes last.
+    const isLast = name => api[name].access === 'company.manage';
+    for (const names of [
+      reads,
+      writes.filter(name => !isLast(name)),
+      writes.filter(isLast),
+    ]) {
+      await socket.catchUp();
+      for (const name of names) {
+        for (const input of variedInputsFor(name, yard)) {
+          const { status, body } = await yard.attempt(client, name, input);
+          expect(status, `${name} ${JSON.stringify(input)}`).toBeLessThan(500);
+          if (status === 200) api[name].reply.parse(body);
+          sent.push([`${name} ${status}`, JSON.stringify(body)]);
+        }
+      }
+    }
+    sent.push(['socket', JSON.stringify(socket.frames)]);
+
+    const sourcesOf = pattern => [
+      ...new Set(
+        sent.flatMap(([source, text]) => (text.match(pattern) ? source : [])),
+      ),
+    ];
+    expect(sourcesOf(theirs.allIds().join('|'))).toEqual([]);
+    return sourcesOf;
+  }
+
+  test('a manager is sent costs in each of these ways', async () => {
+    const sourcesOf = await everythingSentTo('manager');
+    expect(sourcesOf(costs)).toEqual(
+      expect.arrayContaining([
+        'search 200',
+        'saveItem 409',
+        'saveDonor 409',
+        'listItemHistory 200',
+        'listChanges 200',
+        'socket',
+      ]),
+    );
+    expect(sourcesOf(amounts)).toContain('getDocument 200');
+  });
+
+  test('a sales clerk is sent no cost', async () => {
+    expect((await everythingSentTo('sales'))(costs)).toEqual([]);
+  });
+
+  test('a warehouse worker is sent no cost, and no amount of a deal or a return', async () => {
+    const sourcesOf = await everythingSentTo('warehouse');
+    expect(sourcesOf(costs)).toEqual([]);
+    expect(sourcesOf(amounts)).toEqual([]);
+    expect(sourcesOf('"article":')).toEqual(
+      expect.arrayContaining(['saveItem 409', 'getDocument 200', 'socket']),
+    );
+  });
+});
