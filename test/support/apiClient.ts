@@ -1,3 +1,5 @@
+import { request as httpRequest } from 'undici';
+
 import { api } from '@unbolt/data/api';
 import { newId } from '@unbolt/data/records/record';
 import { requestFor } from '@unbolt/data/request';
@@ -5,7 +7,7 @@ import { requestFor } from '@unbolt/data/request';
 /** One request by route name. Gives `{ status, body, headers }`, whatever the status. */
 export async function send(serverUrl, name, input = {}, headers = {}) {
   const { method, url, body } = requestFor(name, input);
-  const response = await fetch(serverUrl + url, {
+  const response = await httpRequest(serverUrl + url, {
     method,
     body: body && JSON.stringify(body),
     headers: {
@@ -13,13 +15,13 @@ export async function send(serverUrl, name, input = {}, headers = {}) {
       ...headers,
     },
   });
-  const isJson = response.headers.get('content-type')?.includes('json');
+  const isJson = response.headers['content-type']?.includes('json');
   return {
-    status: response.status,
-    headers: response.headers,
+    status: response.statusCode,
+    headers: new Headers(response.headers),
     body: isJson
-      ? await response.json()
-      : Buffer.from(await response.arrayBuffer()),
+      ? await response.body.json()
+      : Buffer.from(await response.body.arrayBuffer()),
   };
 }
 

@@ -19,6 +19,19 @@ const plainValues = [
 
 const MAX_INPUTS = 40;
 
+function oncePerSchema(compute) {
+  const known = new Map();
+  return schema => {
+    if (!known.has(schema)) known.set(schema, compute(schema));
+    return known.get(schema);
+  };
+}
+
+const isOptional = oncePerSchema(schema => schema.safeParse(undefined).success);
+const plainValueFor = oncePerSchema(schema =>
+  plainValues.find(value => schema.safeParse(value).success),
+);
+
 /** Without the optional, nullable or default around it. */
 const bare = schema =>
   schema.def.innerType ? bare(schema.def.innerType) : schema;
@@ -72,7 +85,6 @@ export function inputsFor(
   const wanted = [...Object.keys(values), ...including];
   const isWanted = path =>
     wanted.some(each => `${each}.`.startsWith(`${path}.`));
-  const isOptional = schema => schema.safeParse(undefined).success;
 
   function samples(schema, path) {
     if (path in values) return [values[path]];
@@ -93,7 +105,7 @@ export function inputsFor(
       });
       return product(entries).map(Object.fromEntries);
     }
-    const value = plainValues.find(each => schema.safeParse(each).success);
+    const value = plainValueFor(schema);
     if (value !== undefined || isOptional(schema)) return [value];
     throw new Error(
       `Add a value that suits ${path} of ${name} to plainValues.`,

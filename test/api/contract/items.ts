@@ -2,12 +2,9 @@ import { expect, test } from 'vitest';
 
 import { newId } from '@unbolt/data/records/record';
 
-import { startBothServers } from '../support/bothServers';
-import { newYard } from '../support/newYard';
+import { newYard } from '../../support/newYard';
 
-const { onEach } = await startBothServers();
-
-onEach(server => {
+export function itemTests(server) {
   test('an item needs only a name, and keeps every field that it is given', async () => {
     const { owner, addItem, reread, warehouse } = await newYard(server);
     expect(await addItem()).toMatchObject({
@@ -259,4 +256,4 @@ onEach(server => {
     await owner.refusal('addComment', { ...input, text: 'Like new' });
     expect(await owner.all('listComments', { itemId })).toEqual([comment]);
   });
-});
+}

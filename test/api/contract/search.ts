@@ -1,11 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { startBothServers } from '../support/bothServers';
-import { newYard } from '../support/newYard';
+import { newYard } from '../../support/newYard';
 
-const { onEach } = await startBothServers();
-
-onEach(server => {
+export function searchTests(server) {
   let owner;
 
   beforeAll(async () => {
@@ -136,4 +133,4 @@ onEach(server => {
       await owner.call('countItems', { q: 'фара', deleted: 'last' }),
     ).toEqual({ count: 3, value: 300 });
   });
-});
+}

@@ -2,14 +2,11 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { newId } from '@unbolt/data/records/record';
 
-import { startBothServers } from '../support/bothServers';
-import { newYard } from '../support/newYard';
-
-const { onEach } = await startBothServers();
+import { newYard } from '../../support/newYard';
 
 const [FIRST_DAY, LAST_DAY] = ['2027-03-01', '2027-03-09'];
 
-onEach(server => {
+export function saleTests(server) {
   let owner, customer, donor, sale, document, office;
 
   beforeAll(async () => {
@@ -96,4 +93,4 @@ onEach(server => {
       }),
     ).toMatchObject({ data: [], balance: 0, desks: [{ closing: -4 }] });
   });
-});
+}

@@ -2,15 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { afterAll, describe } from 'vitest';
-
 import { FakeServer } from '../../dev/fakeServer/FakeServer';
 import { seedCompany } from '../../dev/fakeServer/seedCompany';
 import { signIn } from './apiClient';
-import { movableClock, startRealServer } from './realServer';
+import { movableClock } from './realServer';
 
 /** The fake server on a loopback port, so that one client drives it and the real one. */
-async function startFakeServer() {
+export async function startFakeServer() {
   const clock = movableClock();
   const fake = new FakeServer(clock.now);
   const http = createServer(async (request, response) => {
@@ -39,19 +37,4 @@ async function startFakeServer() {
     http.closeAllConnections();
   }
   return { url, clock, newCompany, stop };
-}
-
-/** Both servers, until the test file ends. */
-export async function startBothServers() {
-  const real = await startRealServer();
-  const fake = await startFakeServer();
-  afterAll(real.stop);
-  afterAll(fake.stop);
-
-  /** Declares the same tests once for each server. */
-  function onEach(declareTests) {
-    describe('on the real server', () => declareTests(real));
-    describe('on the fake server', () => declareTests(fake));
-  }
-  return { real, fake, onEach };
 }

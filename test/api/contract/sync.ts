@@ -2,16 +2,13 @@ import { expect, test } from 'vitest';
 
 import { newId } from '@unbolt/data/records/record';
 
-import { send } from '../support/apiClient';
-import { startBothServers } from '../support/bothServers';
-import { newYard } from '../support/newYard';
-
-const { onEach } = await startBothServers();
+import { send } from '../../support/apiClient';
+import { newYard } from '../../support/newYard';
 
 const newKey = () => ({ 'idempotency-key': newId() });
 const outcome = ({ status, body }) => ({ status, body });
 
-onEach(server => {
+export function syncTests(server) {
   test('a session is opened, refreshed and ended', async () => {
     const { id, owner } = await server.newCompany();
     const { login, password } = owner;
@@ -212,4 +209,4 @@ onEach(server => {
       { field: 'cursor', code: 'invalid' },
     ]);
   });
-});
+}
