@@ -1,4 +1,9 @@
-import { exactFilters, type ItemOrder, type ItemSort } from '../items/filters';
+import {
+  exactFilters,
+  type ItemFilter,
+  type ItemOrder,
+  type ItemSort,
+} from '../items/filters';
 import type { Item } from '../items/schema';
 import { isInYard } from '../items/state';
 import { hasWord, naturalOrder } from './folding';
@@ -8,7 +13,6 @@ import {
   type WantedWord,
   wantedWords,
 } from './itemText';
-import type { ItemQuery } from './search';
 
 /** All that filters, words and sorts read of an item, folded once. It is plain JSON. */
 export function indexEntry(item: Item) {
@@ -42,7 +46,7 @@ function holds(searchText: string, { spellings, lines }: WantedWord): boolean {
 }
 
 /** The test of whether an item answers a query, for stock that is kept in memory. */
-export function matcherFor(query: Partial<ItemQuery>) {
+export function matcherFor(query: ItemFilter & { numberKey?: string }) {
   const { deleted = 'hidden', inYard, noShelf, numberKey } = query;
   const exact = exactFilters.filter(field => query[field] !== undefined);
   const words = wantedWords(query);

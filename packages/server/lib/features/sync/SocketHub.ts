@@ -120,8 +120,10 @@ export class SocketHub {
       listener.hasAnswered = false;
       listener.socket.once('pong', () => (listener.hasAnswered = true));
       listener.socket.ping();
-      // Browsers cannot see pings, so they are sent a message too.
-      listener.channel.tellPosition(listener.socket);
+      // Browsers cannot see pings, so they are sent a message too. It takes
+      // its turn because a channel's position is stale until a join has read it.
+      const { channel, socket } = listener;
+      channel.inTurn(async () => channel.tellPosition(socket));
     }
   }
 }
