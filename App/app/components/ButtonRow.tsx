@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Actions, offered } from './Action';
+import Button from './Button';
+
+export default function ButtonRow({ actions }: { actions: Actions }) {
+  const buttons = offered(actions);
+  if (buttons.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {buttons.map(action => (
+        <Button key={action.label} {...action} style={styles.button} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  button: { flexGrow: 1, minWidth: 100, maxWidth: '100%' },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import {
+  type GestureResponderEvent,
+  Platform,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { usePalette } from '@app/theme';
+
+type Handler = (event: GestureResponderEvent) => void;
+
+interface Props extends Pick<
+  PressableProps,
+  'role' | 'testID' | (keyof PressableProps & `aria-${string}`)
+> {
+  onPress: Handler;
+  /** A long press, or a right click. */
+  onMenu?: Handler;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export default function Touchable({
+  role = 'button',
+  onMenu,
+  isDisabled,
+  children,
+  ...props
+}: Props) {
+  const { pressed } = usePalette();
+  const rightClick = Platform.OS === 'web' &&
+    onMenu && {
+      onContextMenu(event: GestureResponderEvent) {
+        event.preventDefault();
+        onMenu(event);
+      },
+    };
+  return (
+    <TouchableRipple
+      {...props}
+      {...rightClick}
+      role={role}
+      borderless
+      disabled={isDisabled}
+      rippleColor={pressed}
+      underlayColor={pressed}
+      onLongPress={onMenu}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

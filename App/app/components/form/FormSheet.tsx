@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '@app/device/Device';
+import type { Form } from '@app/hooks/useForm';
+import { GUTTER } from '@app/theme';
+
+import FailureBanner from '../FailureBanner';
+import Sheet, { type SheetProps } from '../page/Sheet';
+import { usePrompts } from '../prompts/prompts';
+
+interface Props<Values extends object> extends Omit<SheetProps, 'action'> {
+  form: Form<Values>;
+  /** "Save" by default. */
+  submitLabel?: string;
+  isDisabled?: boolean;
+  /** Nothing of worth is typed here, so leaving asks no question. */
+  isThrowaway?: boolean;
+}
+
+/** An editor. Enter never saves it, since a hand scanner ends each code with one. */
+export default function FormSheet<Values extends object>({
+  form,
+  submitLabel,
+  isDisabled,
+  isThrowaway,
+  children,
+  ...sheet
+}: Props<Values>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = usePrompts();
+  const { desk } = useDevice();
+  const isGuarded = form.isDirty && !isThrowaway;
+
+  useEffect(
+    () => (isGuarded ? desk?.askBeforeLeaving() : undefined),
+    [desk, isGuarded],
+  );
+  usePreventRemove(isGuarded, async ({ data }) => {
+    const mayLeave =
+      form.isSaving.current ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        text: t('common.discardText'),
+        action: t('common.discard'),
+        refusal: t('common.keepEditing'),
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return (
+    <Sheet
+      {...sheet}
+      action={{
+        label: submitLabel ?? t('common.save'),
+        onPress: form.submit,
+        isBusy: form.isSubmitting,
+        isDisabled,
+      }}
+    >
+      {form.failure && (
+        <View style={styles.failure}>
+          <FailureBanner failure={form.failure} />
+        </View>
+      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  content: { gap: 12, padding: GUTTER, paddingBottom: 24 },
+});

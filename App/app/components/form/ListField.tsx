@@ -1,0 +1,21 @@
+import type { Binding } from '@app/hooks/useForm';
+
+import ParsedField from './ParsedField';
+import type { FieldLook } from './TextField';
+
+/** One entry a line. Codes may also be pasted with commas or semicolons between them. */
+export default function ListField(field: FieldLook & Binding<string[]>) {
+  const separator = field.isCode ? /[\n,;]/ : '\n';
+  return (
+    <ParsedField<string[]>
+      multiline
+      {...field}
+      format={entries => entries.join('\n')}
+      parse={text =>
+        [...new Set(text.split(separator).map(entry => entry.trim()))].filter(
+          Boolean,
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import type { Binding } from '@app/hooks/useForm';
+import { codeFontFamily, fontFamily, GUTTER, usePalette } from '@app/theme';
+
+import Text from '../Text';
+import FieldError from './FieldError';
+
+export interface FieldLook extends Omit<
+  TextInputProps,
+  'value' | 'onChange' | 'onBlur' | 'style'
+> {
+  label: string;
+  isCode?: boolean;
+  /** A unit, or a button. */
+  trailing?: ReactNode;
+}
+
+export default function TextField({
+  label,
+  value,
+  onChange,
+  onBlur,
+  error,
+  focusRequest = 0,
+  isCode,
+  trailing,
+  ...inputProps
+}: FieldLook & Binding<string>) {
+  const palette = usePalette();
+  const input = useRef<TextInput>(null);
+  const errorId = useId();
+  const [isFocused, setIsFocused] = useState(false);
+  useEffect(() => {
+    if (focusRequest > 0) input.current?.focus();
+  }, [focusRequest]);
+
+  const ink = error ? 'danger' : isFocused ? 'accent' : 'secondary';
+  return (
+    <View>
+      {(isFocused || Boolean(error)) && (
+        <View style={[styles.edge, { backgroundColor: palette[ink] }]} />
+      )}
+      <Text size="detail" ink={ink} aria-hidden style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.line}>
+        <TextInput
+          ref={input}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error && errorId}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          autoComplete="off"
+          placeholderTextColor={palette.placeholder}
+          {...(isCode && { autoCapitalize: 'characters', autoCorrect: false })}
+          {...inputProps}
+          style={[
+            styles.input,
+            isCode && styles.code,
+            inputProps.multiline ? styles.multiline : styles.underLabel,
+            { color: inputProps.readOnly ? palette.secondary : palette.text },
+          ]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      <FieldError id={errorId} error={error} />
+    </View>
+  );
+}
+
+const LABEL_HEIGHT = 26;
+
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', top: 0, bottom: 0, width: 3 },
+  label: { paddingHorizontal: GUTTER, paddingTop: 8 },
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 10,
+    fontSize: 16,
+    fontFamily,
+  },
+  // The input reaches up over its label, so that the whole row is the target.
+  underLabel: { marginTop: -LABEL_HEIGHT, paddingTop: LABEL_HEIGHT + 2 },
+  multiline: { minHeight: 76, paddingTop: 2, textAlignVertical: 'top' },
+  code: { fontFamily: codeFontFamily },
+  trailing: { paddingRight: GUTTER, paddingBottom: 9 },
+});

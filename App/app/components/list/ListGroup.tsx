@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { List } from '@app/data/hooks/useList';
+
+import Group from '../Group';
+import Row from '../Row';
+import { useFailureText } from '../useFailureText';
+
+interface Props<Entry> {
+  caption: string;
+  list: List<Entry>;
+  renderRow(entry: Entry): ReactElement;
+}
+
+/** A short list inside a card, which grows on request. An empty one shows nothing. */
+export default function ListGroup<Entry>({
+  caption,
+  list,
+  renderRow,
+}: Props<Entry>) {
+  const { t } = useTranslation();
+  const word = useFailureText();
+  return (
+    <Group caption={caption}>
+      {list.data?.map(renderRow)}
+      {list.hasMore && (
+        <Row
+          label={t('common.showMore')}
+          ink="accent"
+          onPress={list.loadMore}
+        />
+      )}
+      {list.failure && !list.data && (
+        <Row
+          label={t('common.retry')}
+          detail={word(list.failure)}
+          ink="accent"
+          onPress={list.retry}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+
+import type { List } from '@app/data/hooks/useList';
+import { GUTTER, RADIUS, usePalette } from '@app/theme';
+
+import EmptyState, { type EmptyStateProps } from '../EmptyState';
+import Pending from '../Pending';
+
+export interface RowListProps<Row> {
+  list: List<Row>;
+  keyOf(row: Row): string;
+  renderRow(row: Row): ReactElement;
+  empty: EmptyStateProps;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  /** The rows continue a table's head, so they have no margin and a square top. */
+  isTable?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const NO_ANCHORING = { disabled: true };
+
+/** Any number of rows on one inset card, with the list's loading, empty and failed states. */
+export default function RowList<Row>({
+  list,
+  keyOf,
+  renderRow,
+  empty,
+  header,
+  isTable,
+  style,
+}: RowListProps<Row>) {
+  const { card } = usePalette();
+  const scroller = useRef<FlashListRef<Row>>(null);
+  const rows = list.data ?? [];
+  useEffect(() => {
+    scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.key]);
+
+  return (
+    <FlashList
+      ref={scroller}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            { backgroundColor: card },
+            index === 0 && !isTable && styles.first,
+            index === rows.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <Divider style={!isTable && styles.inset} />}
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        header ? <View style={styles.header}>{header}</View> : null
+      }
+      ListEmptyComponent={
+        list.data ? <EmptyState {...empty} /> : <Pending read={list} />
+      }
+      ListFooterComponent={
+        list.hasMore ? (
+          <Pending read={{ ...list, retry: list.loadMore }} />
+        ) : null
+      }
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={[
+        styles.content,
+        !isTable && styles.margins,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 24 },
+  margins: { paddingHorizontal: GUTTER },
+  header: { gap: 12, paddingBottom: 12 },
+  row: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  inset: { marginLeft: GUTTER },
+});

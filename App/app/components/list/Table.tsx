@@ -1,0 +1,75 @@
+import { useMemo, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import type { Selection } from '@app/hooks/useSelection';
+
+import type { Column, Sorting } from './Column';
+import RowList, { type RowListProps } from './RowList';
+import TableHead from './TableHead';
+import TableRow from './TableRow';
+
+export interface TableProps<Row> extends Pick<
+  RowListProps<Row>,
+  'list' | 'keyOf' | 'empty'
+> {
+  /** Memoize them, so that a live change redraws only its row. */
+  columns: readonly Column<Row>[];
+  sorting?: Sorting;
+  selection?: Selection;
+  /** The row whose card is in the pane. */
+  openKey?: string;
+  onOpen(row: Row): void;
+  onMenu?(event: GestureResponderEvent, row: Row): void;
+}
+
+export default function Table<Row>({
+  columns,
+  sorting,
+  selection,
+  openKey,
+  onOpen,
+  onMenu,
+  ...rows
+}: TableProps<Row>) {
+  const [width, setWidth] = useState(Infinity);
+  const fitting = useMemo(
+    () => columns.filter(({ needsWidth = 0 }) => needsWidth <= width),
+    [columns, width],
+  );
+  const { list, keyOf } = rows;
+
+  return (
+    <View
+      role="table"
+      style={styles.table}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {Boolean(list.data?.length) && (
+        <TableHead
+          columns={fitting}
+          sorting={sorting}
+          selection={selection}
+          loadedKeys={(selection && list.data?.map(keyOf)) ?? []}
+        />
+      )}
+      <RowList
+        {...rows}
+        isTable
+        renderRow={row => (
+          <TableRow
+            row={row}
+            rowKey={keyOf(row)}
+            columns={fitting}
+            isOpen={keyOf(row) === openKey}
+            isSelected={selection?.keys.has(keyOf(row)) ?? false}
+            onOpen={onOpen}
+            onMenu={onMenu}
+            onToggle={selection?.toggle}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ table: { flex: 1 } });

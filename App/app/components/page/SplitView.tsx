@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { useShortcut } from '@app/hooks/useShortcut';
+import { usePalette } from '@app/theme';
+
+import { ExitContext } from './exit';
+
+interface Props {
+  /** From `useDetailPane`. */
+  pane: { id?: string; close(): void };
+  /** The card's own screen. */
+  card(props: { id: string }): ReactNode;
+  children: ReactNode;
+}
+
+/** A list with the open card beside it. */
+export default function SplitView({ pane, card: Card, children }: Props) {
+  const { t } = useTranslation();
+  const { hairline } = usePalette();
+  useShortcut('Escape', pane.id ? pane.close : undefined);
+  return (
+    <View style={styles.split}>
+      <View style={styles.list}>{children}</View>
+      {pane.id ? (
+        <View
+          role="complementary"
+          style={[styles.pane, { borderColor: hairline }]}
+        >
+          <ExitContext
+            value={{
+              kind: 'close',
+              label: t('common.close'),
+              leave: pane.close,
+            }}
+          >
+            <Card key={pane.id} id={pane.id} />
+          </ExitContext>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
+  pane: { width: 392, borderLeftWidth: 1, paddingTop: 8 },
+});

@@ -1,0 +1,112 @@
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { mdiCheck } from '@mdi/js';
+
+import { useIsDesk } from '@app/hooks/useIsDesk';
+import { GUTTER, RADIUS, usePalette } from '@app/theme';
+
+import type { Action } from '../Action';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+const WIDTH = 270;
+const DESK_LINE = 40;
+const MARGIN = 8;
+
+export default function Menu({
+  actions,
+  near,
+}: {
+  actions: Action[];
+  near: Point;
+}) {
+  const { card, hairline } = usePalette();
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const maxHeight = height * 0.7;
+  const menuHeight = Math.min(actions.length * DESK_LINE, maxHeight);
+  const place = isDesk
+    ? {
+        width: WIDTH,
+        left: Math.min(near.x, width - WIDTH - MARGIN),
+        top: Math.min(near.y, height - menuHeight - MARGIN),
+      }
+    : { left: MARGIN, right: MARGIN, bottom: bottom + MARGIN };
+
+  return (
+    <View
+      style={[
+        styles.menu,
+        place,
+        { maxHeight, backgroundColor: card, borderColor: hairline },
+      ]}
+    >
+      <ScrollView role="menu">
+        {actions.map(
+          ({ label, icon, isChecked, isDestructive, ...action }, index) => (
+            <Touchable
+              key={index}
+              role="menuitem"
+              aria-current={isChecked}
+              isDisabled={action.isDisabled}
+              onPress={action.onPress}
+              style={[
+                styles.line,
+                isDesk && styles.deskLine,
+                action.isDisabled && styles.disabled,
+              ]}
+            >
+              {icon && (
+                <Icon
+                  path={icon}
+                  size={20}
+                  ink={isDestructive ? 'danger' : 'secondary'}
+                />
+              )}
+              <Text
+                ink={isDestructive ? 'danger' : 'text'}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+              {isChecked && <Icon path={mdiCheck} size={20} ink="accent" />}
+            </Touchable>
+          ),
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    position: 'absolute',
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    overflow: 'hidden',
+    boxShadow: '0 8px 28px rgba(0, 0, 0, 0.18)',
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 54,
+    paddingHorizontal: GUTTER,
+  },
+  deskLine: { minHeight: DESK_LINE },
+  label: { flex: 1 },
+  disabled: { opacity: 0.4 },
+});

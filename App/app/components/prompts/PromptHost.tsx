@@ -1,0 +1,94 @@
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type GestureResponderEvent, Keyboard, Platform } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { useIsDesk } from '@app/hooks/useIsDesk';
+
+import { type Action, offered } from '../Action';
+import Dialog from './Dialog';
+import Menu, { type Point } from './Menu';
+import Overlay from './Overlay';
+import { type Prompts, PromptsContext, type Question } from './prompts';
+
+type Prompt =
+  | { question: Question; resolve(isYes: boolean): void }
+  | { actions: Action[]; near: Point };
+
+const SMALL_CONTROL = 280;
+
+/** Under a small control, or at the pointer on a wide row. */
+function placeOf(event?: Partial<GestureResponderEvent>): Point {
+  const box = event?.currentTarget?.getBoundingClientRect?.();
+  if (!box) return { x: 0, y: 0 };
+  const { pageX, pageY } = event?.nativeEvent ?? {};
+  return box.width > SMALL_CONTROL && pageX && pageY
+    ? { x: pageX, y: pageY }
+    : { x: box.left, y: box.bottom + 4 };
+}
+
+/** Each screen has its own, since iOS shows an overlay only from the screen in front. */
+export default function PromptHost({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const [prompt, setPrompt] = useState<Prompt>();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const whenGone = useRef<() => void>(undefined);
+
+  const prompts = useMemo(
+    (): Prompts => ({
+      confirm: question =>
+        new Promise(resolve => setPrompt({ question, resolve })),
+      showMenu(event, actions) {
+        Keyboard.dismiss();
+        setPrompt({ actions: offered(actions), near: placeOf(event) });
+      },
+    }),
+    [],
+  );
+
+  function finish() {
+    const next = whenGone.current;
+    whenGone.current = undefined;
+    setPrompt(undefined);
+    setIsLeaving(false);
+    next?.();
+  }
+
+  /** iOS cannot present the next screen until this overlay has gone. */
+  function closeThen(next: () => void) {
+    whenGone.current = next;
+    if (Platform.OS === 'ios') setIsLeaving(true);
+    else finish();
+  }
+
+  const isQuestion = prompt && 'question' in prompt;
+  const answer = (isYes: boolean) =>
+    closeThen(() => isQuestion && prompt.resolve(isYes));
+
+  return (
+    <PromptsContext value={prompts}>
+      {children}
+      {prompt && (
+        <Overlay
+          label={isQuestion ? prompt.question.title : t('common.menu')}
+          isVisible={!isLeaving}
+          isClear={isDesk && !isQuestion}
+          onClose={() => answer(false)}
+          onGone={isLeaving ? finish : undefined}
+        >
+          {isQuestion ? (
+            <Dialog {...prompt.question} onAnswer={answer} />
+          ) : (
+            <Menu
+              near={prompt.near}
+              actions={prompt.actions.map(action => ({
+                ...action,
+                onPress: event => closeThen(() => action.onPress(event)),
+              }))}
+            />
+          )}
+        </Overlay>
+      )}
+    </PromptsContext>
+  );
+}

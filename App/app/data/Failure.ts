@@ -1,0 +1,27 @@
+import type { ProblemDocument } from '@unbolt/data/Problem';
+import type { ProblemCode } from '@unbolt/data/problemTypes';
+
+import type { failures } from '@app/locales/en/failures';
+
+/** Why a request gave no reply: the server's refusal, or something on the way. */
+export interface Failure extends Partial<
+  Pick<ProblemDocument, 'status' | 'params' | 'errors' | 'record'>
+> {
+  code: ProblemCode | keyof typeof failures;
+}
+
+export class RequestError extends Error {
+  constructor(readonly failure: Failure) {
+    super(failure.code);
+  }
+}
+
+export function failureOf(error: unknown): Failure {
+  if (error instanceof RequestError) return error.failure;
+  console.error(error);
+  return { code: 'unexpected' };
+}
+
+/** The server may or may not have done it, so it is safe to repeat only under the same key. */
+export const isUndecided = ({ status }: Failure) =>
+  status === undefined || status === 429 || status >= 500;

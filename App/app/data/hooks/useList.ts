@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import type { Input, ReadName, Reply } from '@unbolt/data/api';
+import type { Page } from '@unbolt/data/route';
+
+import { replies } from '../cache/replies';
+import type { Failure } from '../Failure';
+import { useLiveRefresh } from './useLiveRefresh';
+import type { Read } from './useRead';
+
+type ListName = {
+  [Name in ReadName]: Reply<Name> extends Page<unknown> ? Name : never;
+}[ReadName];
+
+type RowOf<Name extends ListName> =
+  Reply<Name> extends Page<infer Row> ? Row : never;
+
+export interface List<Row> extends Read<Row[]> {
+  /** Differs for each question, so that a list can return to its top. */
+  key: string;
+  hasMore: boolean;
+  loadMore(): void;
+}
+
+/** Deeper than this, rows still change in place but the pages are not fetched again. */
+const MAX_REFRESHED_PAGES = 6;
+
+/** A paged route's rows, kept live. The last rows stay while a new question loads. */
+export function useList<Name extends ListName>(
+  name: Name,
+  input: Input<Name> | null,
+): List<RowOf<Name>> & { firstPage: Reply<Name> | undefined } {
+  const question = input ? { name, input } : undefined;
+  const result = replies.endpoints.list.useInfiniteQuery(
+    question ?? skipToken,
+    {
+      refetchCachedPages: false,
+    },
+  );
+  const pages = (result.error || !question ? result.currentData : result.data)
+    ?.pages;
+  const refresh = () => result.refetch({ refetchCachedPages: true });
+  const isShallow = (pages?.length ?? 0) <= MAX_REFRESHED_PAGES;
+  useLiveRefresh(isShallow ? question : undefined, refresh);
+
+  const rows = useMemo(() => pages?.flatMap(page => page.data), [pages]);
+  return {
+    key: JSON.stringify(input),
+    data: rows as RowOf<Name>[] | undefined,
+    firstPage: pages?.[0] as Reply<Name> | undefined,
+    failure: result.error as Failure | undefined,
+    retry: () => void refresh(),
+    hasMore: result.hasNextPage,
+    loadMore() {
+      if (!result.hasNextPage) return;
+      const wasRefreshing = result.isFetching && !result.isFetchingNextPage;
+      // During a refresh the call only joins it, and must be made again.
+      void result.fetchNextPage().then(() => {
+        if (wasRefreshing) void result.fetchNextPage();
+      });
+    },
+  };
+}

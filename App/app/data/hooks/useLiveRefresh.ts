@@ -1,0 +1,71 @@
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+
+import { api } from '@unbolt/data/api';
+import type { Change } from '@unbolt/data/sync/schema';
+
+import { type Question, replies } from '../cache/replies';
+import { useRuntime } from '../Runtime';
+
+const PAUSE_MS = 600;
+
+/** The id of the one record that a question asks for. */
+export const recordIdOf = ({ name, input }: Question) =>
+  api[name].path.endsWith('/:id') ? (input as { id: string }).id : undefined;
+
+function alters(question: Question, change: Change): boolean {
+  const { kind, follows } = api[question.name];
+  const id = recordIdOf(question) ?? change.id;
+  return (
+    (change.kind === kind && change.id === id) ||
+    Boolean(follows?.includes(change.kind))
+  );
+}
+
+/** Asks again when a change may alter the reply: not too often, and only while in view. */
+export function useLiveRefresh(
+  question: Question | undefined,
+  refetch: () => PromiseLike<unknown>,
+) {
+  const { changes, store } = useRuntime();
+  const navigation = useContext(NavigationContext);
+  const isAlteredBy = useEffectEvent(
+    (batch?: readonly Change[]) =>
+      question && (batch?.some(change => alters(question, change)) ?? true),
+  );
+  const askAgain = useEffectEvent(() => question && refetch());
+
+  useEffect(() => {
+    let isDue = false;
+    let isBusy = false;
+    let isMounted = true;
+
+    async function catchUp() {
+      if (isBusy) return;
+      isBusy = true;
+      while (isDue && (navigation?.isFocused() ?? true)) {
+        // A request already on its way may have been answered before the change.
+        await Promise.all(
+          store.dispatch(replies.util.getRunningQueriesThunk()),
+        );
+        if (!isMounted) return;
+        isDue = false;
+        await askAgain();
+        await new Promise<void>(resume => setTimeout(resume, PAUSE_MS));
+      }
+      isBusy = false;
+    }
+
+    const stopWatchingFocus = navigation?.addListener('focus', catchUp);
+    const unsubscribe = changes.subscribe(batch => {
+      if (!isAlteredBy(batch)) return;
+      isDue = true;
+      void catchUp();
+    });
+    return () => {
+      isMounted = isDue = false;
+      stopWatchingFocus?.();
+      unsubscribe();
+    };
+  }, [changes, navigation, store]);
+}

@@ -1,0 +1,37 @@
+import {
+  api,
+  type CommandName,
+  type Input,
+  type Reply,
+} from '@unbolt/data/api';
+import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
+import { changeOf } from '@unbolt/data/sync/schema';
+
+import { recordsIn } from './cache/records';
+import { RequestError } from './Failure';
+import { notify } from './notices';
+import type { Runtime } from './Runtime';
+
+/** Sends a write and shows its result on every screen, without waiting for the socket. */
+export async function sendCommand<Name extends CommandName>(
+  { client, store, changes }: Runtime,
+  name: Name,
+  input: Input<Name>,
+  key: string,
+): Promise<Reply<Name>> {
+  const reply = await client.request(name, input, { key }).catch(error => {
+    const failure = error instanceof RequestError ? error.failure : undefined;
+    if (failure?.code !== 'updated_elsewhere') throw error;
+    store.dispatch(notify({ code: failure.code }));
+    return failure.record as Reply<Name>;
+  });
+
+  const { kind } = api[name];
+  changes.publish(
+    kind &&
+      recordsIn(reply, name, kind).map(record =>
+        changeOf(kind, record.id, record as RecordOf<Kind>),
+      ),
+  );
+  return reply;
+}

@@ -1,0 +1,16 @@
+import type { AxiosAdapter } from 'axios';
+
+export type Socket = Pick<
+  WebSocket,
+  'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'
+>;
+
+export interface Connection {
+  /** A browser knows its server. Without it, sign-in asks for the address. */
+  serverUrl?: string;
+  /** How requests travel, when it is not axios's own way. */
+  httpAdapter?: AxiosAdapter;
+  openSocket(url: string): Socket;
+  /** The network changed or the app came forward: a good time to try the server. */
+  onChange(listener: () => void): () => void;
+}

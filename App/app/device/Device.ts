@@ -1,0 +1,20 @@
+import { createRequiredContext } from '@app/hooks/createRequiredContext';
+
+import type { Connection } from './Connection';
+import type { Desk } from './Desk';
+import type { DeviceStorage } from './DeviceStorage';
+import type { Files } from './Files';
+
+/** All that the app asks of what it runs on. Each entry hands in its own. */
+export interface Device {
+  connection: Connection;
+  storage: DeviceStorage;
+  files: Files;
+  desk?: Desk;
+  /** A BCP 47 tag, such as ru-RU. */
+  language: string;
+  buzz(outcome: 'good' | 'bad'): void;
+}
+
+export const [DeviceContext, useDevice] =
+  createRequiredContext<Device>('Device');

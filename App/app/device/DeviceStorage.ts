@@ -1,0 +1,18 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+
+export interface Keychain {
+  read(key: string): Promise<string | undefined>;
+  write(key: string, value: string): Promise<unknown>;
+  remove(key: string): Promise<unknown>;
+}
+
+export interface DeviceStorage {
+  open(name: string): AsyncStorage;
+  /** Absent in a browser, whose refresh token is an httpOnly cookie. */
+  keychain?: Keychain;
+  /** Runs one task of a name at a time, across a browser's tabs too. */
+  exclusively<Result>(
+    name: string,
+    task: () => Promise<Result>,
+  ): Promise<Result>;
+}

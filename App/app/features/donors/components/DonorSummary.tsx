@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { mdiCarSide, mdiCheck } from '@mdi/js';
+
+import { carTitle } from '@unbolt/data/donors/car';
+import type { Donor } from '@unbolt/data/donors/schema';
+
+import Icon from '@app/components/Icon';
+import Summary from '@app/components/list/Summary';
+import Thumbnail from '@app/components/Thumbnail';
+
+export default function DonorSummary({
+  row: donor,
+  isChecked,
+}: {
+  row: Donor;
+  isChecked?: boolean;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Summary
+      picture={<Thumbnail icon={mdiCarSide} />}
+      title={carTitle(donor)}
+      detail={[donor.body, donor.engine, donor.color]
+        .filter(Boolean)
+        .join(' · ')}
+      codes={donor.vin || donor.plate}
+      amount={t('donors.numbered', { number: donor.number })}
+      amountInk="secondary"
+      badges={isChecked && <Icon path={mdiCheck} ink="accent" />}
+    />
+  );
+}

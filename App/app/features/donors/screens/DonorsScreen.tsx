@@ -1,0 +1,109 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { mdiCarOutline, mdiCarSide, mdiPlus } from '@mdi/js';
+
+import { carTitle } from '@unbolt/data/donors/car';
+import type { Donor } from '@unbolt/data/donors/schema';
+
+import type { Column } from '@app/components/list/Column';
+import ListPage from '@app/components/list/ListPage';
+import TitleCell from '@app/components/list/TitleCell';
+import SplitView from '@app/components/page/SplitView';
+import SearchField from '@app/components/SearchField';
+import Thumbnail from '@app/components/Thumbnail';
+import { useList } from '@app/data/hooks/useList';
+import { useRead } from '@app/data/hooks/useRead';
+import { useCan } from '@app/data/session/member';
+import { useAsk } from '@app/hooks/useAsk';
+import { useDetailPane } from '@app/hooks/useDetailPane';
+import { useSearchText } from '@app/hooks/useSearchText';
+
+import DonorSummary from '../components/DonorSummary';
+import DonorCardScreen from './DonorCardScreen';
+
+export default function DonorsScreen({ open }: { open?: string }) {
+  const { t } = useTranslation();
+  const ask = useAsk();
+  const pane = useDetailPane('Donor', open);
+  const [q, searchField] = useSearchText();
+  const donors = useList('listDonors', { q });
+  const count = useRead('countDonors', { q }).data?.count;
+  const newDonor = useCan('donors.edit') && {
+    label: t('donors.new'),
+    icon: mdiPlus,
+    isPrimary: true,
+    async onPress() {
+      const donor = await ask('DonorEditor', {});
+      if (donor) pane.open(donor.id);
+    },
+  };
+
+  const columns = useMemo(
+    (): Column<Donor>[] => [
+      {
+        title: t('donors.numberColumn'),
+        width: 76,
+        isCode: true,
+        render: donor => donor.number,
+      },
+      {
+        title: t('donors.car'),
+        render: donor => (
+          <TitleCell
+            picture={<Thumbnail icon={mdiCarSide} size={40} />}
+            title={carTitle(donor)}
+            detail={[donor.body, donor.engine].filter(Boolean).join(' · ')}
+          />
+        ),
+      },
+      {
+        title: t('donors.fields.color'),
+        width: 160,
+        needsWidth: 900,
+        render: donor => donor.color,
+      },
+      {
+        title: t('donors.fields.plate'),
+        width: 130,
+        needsWidth: 680,
+        isCode: true,
+        render: donor => donor.plate,
+      },
+      {
+        title: t('donors.fields.vin'),
+        width: 180,
+        needsWidth: 520,
+        isCode: true,
+        render: donor => donor.vin,
+      },
+    ],
+    [t],
+  );
+
+  return (
+    <SplitView pane={pane} card={DonorCardScreen}>
+      <ListPage
+        bar={{
+          title: t('donors.title'),
+          subtitle: count ? t('donors.count', { count }) : undefined,
+          actions: [newDonor],
+        }}
+        list={donors}
+        keyOf={donor => donor.id}
+        columns={columns}
+        summary={DonorSummary}
+        openKey={pane.id}
+        onOpen={donor => pane.open(donor.id)}
+        empty={{
+          icon: mdiCarOutline,
+          title: t(q ? 'search.nothing' : 'donors.empty'),
+          hint: t(q ? 'search.fewerWordsHint' : 'donors.emptyHint'),
+          actions: [newDonor],
+        }}
+      >
+        <SearchField placeholder={t('donors.search')} {...searchField} />
+      </ListPage>
+    </SplitView>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import Grid from '@app/components/Grid';
+import Page from '@app/components/page/Page';
+import { useCan } from '@app/data/session/member';
+import CompanySwitch from '@app/features/auth/components/CompanySwitch';
+import { useEntrances } from '@app/hooks/useEntrances';
+import { useIsDesk } from '@app/hooks/useIsDesk';
+
+import CodeSearch from '../components/CodeSearch';
+import RecentItems from '../components/RecentItems';
+import SectionTile from '../components/SectionTile';
+import TodayFigures from '../components/TodayFigures';
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const entrances = useEntrances();
+  const isDesk = useIsDesk();
+  const hasStock = useCan('stock.read');
+  return (
+    <Page title={t('home.title')} leading={<CompanySwitch />}>
+      {hasStock && <CodeSearch />}
+      <TodayFigures />
+      <Grid columns={isDesk ? 4 : 2}>
+        {entrances.map(
+          entrance =>
+            entrance.tile && (
+              <SectionTile
+                key={entrance.screen}
+                {...entrance}
+                {...entrance.tile}
+              />
+            ),
+        )}
+      </Grid>
+      {hasStock && <RecentItems />}
+    </Page>
+  );
+}

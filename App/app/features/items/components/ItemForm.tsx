@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+
+import { blankItemFields } from '@unbolt/data/items/blank';
+import {
+  type Item,
+  type ItemFields,
+  itemFields,
+} from '@unbolt/data/items/schema';
+
+import ChoiceField from '@app/components/form/ChoiceField';
+import FormSheet from '@app/components/form/FormSheet';
+import ListField from '@app/components/form/ListField';
+import TextField from '@app/components/form/TextField';
+import Group from '@app/components/Group';
+import Columns from '@app/components/page/Columns';
+import Row from '@app/components/Row';
+import { useCan } from '@app/data/session/member';
+import DonorField from '@app/features/donors/components/DonorField';
+import PlaceFields from '@app/features/warehouses/components/PlaceFields';
+import { useEditor } from '@app/hooks/useEditor';
+
+import { useItemOptions } from '../hooks/useItemOptions';
+import PriceFields from './PriceFields';
+
+interface Props {
+  title: string;
+  item: Item | undefined;
+  preset: Partial<ItemFields>;
+  onSaved(item: Item): void;
+}
+
+const blank: ItemFields = { ...blankItemFields, warehouseId: '' };
+
+export default function ItemForm({ title, item, preset, onSaved }: Props) {
+  const { t } = useTranslation();
+  const options = useItemOptions();
+  const hasDonors = useCan('donors.read');
+  const form = useEditor('saveItem', {
+    fields: itemFields,
+    record: item,
+    blank,
+    preset,
+    onSaved,
+  });
+  const field = <Name extends Exclude<keyof ItemFields, 'donorId' | 'shelfId'>>(
+    name: Name,
+  ) => ({
+    label: t(
+      `items.fields.${name as Exclude<keyof ItemFields, 'donorId' | 'shelfId'>}`,
+    ),
+    ...form.field(name),
+  });
+
+  return (
+    <FormSheet title={title} form={form} size="wide">
+      <Columns>
+        <>
+          <Group caption={t('items.part')}>
+            <TextField {...field('name')} autoFocus={!item} />
+            <Row
+              label={t('items.fields.article')}
+              value={item?.article ?? t('items.articleOnSave')}
+              isCode={Boolean(item)}
+            />
+            {hasDonors && <DonorField {...form.field('donorId')} />}
+            <ChoiceField {...field('condition')} options={options.condition} />
+            <ChoiceField {...field('side')} options={options.side} none />
+            <ChoiceField
+              {...field('frontRear')}
+              options={options.frontRear}
+              none
+            />
+          </Group>
+          <Group caption={t('items.numbers')}>
+            <TextField {...field('oemNumber')} isCode />
+            <ListField
+              {...field('crossNumbers')}
+              isCode
+              placeholder={t('items.oneALine')}
+            />
+            <TextField {...field('maker')} />
+            <TextField {...field('marking')} isCode />
+          </Group>
+          <PlaceFields
+            warehouse={form.field('warehouseId')}
+            shelf={form.field('shelfId')}
+          />
+        </>
+        <>
+          <PriceFields form={form} />
+          <Group caption={t('items.listing')}>
+            <ListField
+              {...field('applicability')}
+              placeholder={t('items.oneALine')}
+            />
+            <TextField {...field('textBlock')} multiline />
+            <TextField {...field('exportGroup')} />
+          </Group>
+        </>
+      </Columns>
+    </FormSheet>
+  );
+}

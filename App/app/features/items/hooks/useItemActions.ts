@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  mdiContentDuplicate,
+  mdiDeleteOutline,
+  mdiDeleteRestore,
+} from '@mdi/js';
+
+import type { Item } from '@unbolt/data/items/schema';
+
+import type { Actions } from '@app/components/Action';
+import { usePrompts } from '@app/components/prompts/prompts';
+import { useCommand } from '@app/data/hooks/useCommand';
+import { useNotices } from '@app/data/hooks/useNotices';
+import { useCan } from '@app/data/session/member';
+import { useSaleActions } from '@app/features/deals/hooks/useSaleActions';
+
+/** What this member can do with an item: its card's buttons, and the rest for a menu. */
+export function useItemActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = usePrompts();
+  const { tellFailure } = useNotices();
+  const saleActionsFor = useSaleActions();
+  const deleteItem = useCommand('deleteItem');
+  const restoreItem = useCommand('restoreItem');
+  const canEdit = useCan('stock.edit');
+  const canManage = useCan('stock.manage');
+
+  async function confirmDeletion({ id, article, name }: Item) {
+    const isSure = await confirm({
+      title: t('items.deleteTitle', { article, name }),
+      text: t('items.deleteText'),
+      action: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isSure) await deleteItem.run({ id }).catch(tellFailure);
+  }
+
+  return (item: Item): { main: Actions; more: Actions } => {
+    const { id } = item;
+    if (item.deleted) {
+      const onPress = () => restoreItem.run({ id }).catch(tellFailure);
+      return {
+        main: [],
+        more: [
+          canManage && {
+            label: t('items.restore'),
+            icon: mdiDeleteRestore,
+            onPress,
+          },
+        ],
+      };
+    }
+    return {
+      main: [
+        ...saleActionsFor(item),
+        canEdit && {
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('ItemEditor', { id }),
+        },
+        {
+          label: t('comments.action'),
+          onPress: () => navigation.navigate('NewComment', { itemId: id }),
+        },
+      ],
+      more: [
+        canEdit && {
+          label: t('items.duplicate'),
+          icon: mdiContentDuplicate,
+          onPress: () => navigation.navigate('Duplicate', { id }),
+        },
+        canManage && {
+          label: t('common.delete'),
+          icon: mdiDeleteOutline,
+          isDestructive: true,
+          onPress: () => confirmDeletion(item),
+        },
+      ],
+    };
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  mdiAirbag,
+  mdiCarBattery,
+  mdiCarBrakeAbs,
+  mdiCarCog,
+  mdiCarDoor,
+  mdiCarLightDimmed,
+  mdiCarLightHigh,
+  mdiCarSeat,
+  mdiCarShiftPattern,
+  mdiCarSide,
+  mdiCarTurbocharger,
+  mdiCarWindshieldOutline,
+  mdiChip,
+  mdiDisc,
+  mdiEngine,
+  mdiFan,
+  mdiMirrorRectangle,
+  mdiRadiator,
+  mdiSpeedometer,
+  mdiSteering,
+  mdiTire,
+  mdiWiper,
+} from '@mdi/js';
+
+const iconsByName: [RegExp, string][] = [
+  [/headl|фара/i, mdiCarLightHigh],
+  [/light|lamp|фонар/i, mdiCarLightDimmed],
+  [/mirror|зеркал/i, mdiMirrorRectangle],
+  [/door|двер/i, mdiCarDoor],
+  [/\babs\b|абс/i, mdiCarBrakeAbs],
+  [/control unit|\becu\b|блок управ/i, mdiChip],
+  [/engine|двигател/i, mdiEngine],
+  [/gearbox|transmission|кпп|коробк/i, mdiCarShiftPattern],
+  [/turbo|турб/i, mdiCarTurbocharger],
+  [/\bfan\b|blower|compressor|вентил|компресс/i, mdiFan],
+  [/radiator|condenser|радиатор/i, mdiRadiator],
+  [/seat|сиден/i, mdiCarSeat],
+  [/steering|рул[ье]/i, mdiSteering],
+  [/alternator|starter|battery|генератор|стартер|аккум/i, mdiCarBattery],
+  [/airbag|подушка без/i, mdiAirbag],
+  [/wiper|дворник|стеклоочист/i, mdiWiper],
+  [/glass|window|windshield|стекл/i, mdiCarWindshieldOutline],
+  [/cluster|dashboard|прибор/i, mdiSpeedometer],
+  [/brake|caliper|hub|тормоз|суппорт|ступиц/i, mdiDisc],
+  [/wheel|t[iy]re|колес|шина|диск/i, mdiTire],
+  [
+    /bumper|fender|wing|hood|bonnet|boot|trunk|tailgate|бампер|крыло|капот/i,
+    mdiCarSide,
+  ],
+];
+
+/** Stands where the photo of a part would, so that rows can be told apart at a glance. */
+export const partIcon = (name: string) =>
+  iconsByName.find(([words]) => words.test(name))?.[1] ?? mdiCarCog;

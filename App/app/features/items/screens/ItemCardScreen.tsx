@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { mdiDeleteOutline } from '@mdi/js';
+
+import Banner from '@app/components/Banner';
+import ButtonRow from '@app/components/ButtonRow';
+import Columns from '@app/components/page/Columns';
+import Page from '@app/components/page/Page';
+import PendingPage from '@app/components/page/PendingPage';
+import { useRead } from '@app/data/hooks/useRead';
+import CommentsGroup from '@app/features/comments/components/CommentsGroup';
+import HistoryGroup from '@app/features/history/components/HistoryGroup';
+import { itemViewed } from '@app/features/home/slice';
+
+import ItemFacts from '../components/ItemFacts';
+import ItemHero from '../components/ItemHero';
+import { useItemActions } from '../hooks/useItemActions';
+import { type ShownItem, useItemViews } from '../hooks/useItemViews';
+
+export default function ItemCardScreen({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const read = useRead('getItem', { id });
+  const actionsFor = useItemActions();
+  const views = useItemViews();
+  const item = read.data;
+  const companyId = item?.companyId;
+  useEffect(() => {
+    if (companyId) dispatch(itemViewed({ id, companyId }));
+  }, [dispatch, id, companyId]);
+
+  if (!item) return <PendingPage read={read} />;
+  const { main, more } = actionsFor(item);
+  return (
+    <Page title={item.article} isCode menu={more}>
+      <Columns>
+        <>
+          <ItemHero item={item} />
+          {item.deleted && (
+            <Banner
+              tone="secondary"
+              icon={mdiDeleteOutline}
+              text={t('items.viewOnly')}
+            />
+          )}
+          <ButtonRow actions={main} />
+          <ItemFacts item={item} />
+        </>
+        <>
+          <CommentsGroup itemId={id} />
+          <HistoryGroup<ShownItem>
+            route="listItemHistory"
+            id={id}
+            views={views}
+          />
+        </>
+      </Columns>
+    </Page>
+  );
+}

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Facts from '@app/components/Facts';
+import ChoiceField from '@app/components/form/ChoiceField';
+import Group from '@app/components/Group';
+import Columns from '@app/components/page/Columns';
+import Page from '@app/components/page/Page';
+import { optionsOf } from '@app/components/prompts/useChoiceMenu';
+import Row from '@app/components/Row';
+import { useCan, useMember } from '@app/data/session/member';
+import { selectSession } from '@app/data/session/slice';
+import { useDevice } from '@app/device/Device';
+import SignOutRow from '@app/features/auth/components/SignOutRow';
+import { useCompanyMenu } from '@app/features/auth/hooks/useCompanyMenu';
+import { useFormat } from '@app/hooks/useFormat';
+import { type Language, languageNames } from '@app/locales/createI18n';
+
+import { preferencesChanged, selectPreferences } from '../slice';
+
+const languages = Object.keys(languageNames) as Language[];
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const member = useMember();
+  const { account, serverUrl } = useSelector(selectSession);
+  const preferences = useSelector(selectPreferences);
+  const { currencySign } = useFormat();
+  const openCompanyMenu = useCompanyMenu();
+  const canManage = useCan('company.manage');
+  const isServerChosen = !useDevice().connection.serverUrl;
+
+  return (
+    <Page title={t('settings.title')}>
+      <Columns>
+        <>
+          <Facts
+            caption={t('settings.profile')}
+            facts={[
+              { label: t('settings.name'), value: member.name },
+              { label: t('settings.email'), value: account?.user.email },
+              { label: t('settings.phone'), value: account?.user.phone },
+              {
+                label: t('settings.role'),
+                value: t(`auth.roles.${member.role}`),
+              },
+            ]}
+          />
+          <Group caption={t('settings.company')}>
+            <Row
+              label={t('settings.companyName')}
+              value={member.companyName}
+              onPress={openCompanyMenu}
+            />
+            <Row
+              label={t('settings.timeZone')}
+              value={member.timeZone.replaceAll('_', ' ')}
+            />
+            <Row
+              label={t('settings.currency')}
+              value={`${member.currency} · ${currencySign}`}
+            />
+            {isServerChosen && (
+              <Row label={t('auth.server')} value={serverUrl} />
+            )}
+            {canManage && (
+              <Row
+                label={t('settings.sections')}
+                onPress={() => navigation.navigate('Sections')}
+              />
+            )}
+          </Group>
+        </>
+        <>
+          <Group caption={t('settings.device')}>
+            <ChoiceField
+              label={t('settings.language')}
+              none={t('settings.automatic')}
+              options={optionsOf(
+                languages,
+                language => languageNames[language],
+              )}
+              value={preferences.language}
+              onChange={language => dispatch(preferencesChanged({ language }))}
+            />
+            <ChoiceField
+              label={t('settings.appearance')}
+              none={t('settings.automatic')}
+              options={optionsOf(['light', 'dark'] as const, look =>
+                t(`settings.${look}`),
+              )}
+              value={preferences.appearance}
+              onChange={appearance =>
+                dispatch(preferencesChanged({ appearance }))
+              }
+            />
+          </Group>
+          <Group>
+            <SignOutRow />
+          </Group>
+        </>
+      </Columns>
+    </Page>
+  );
+}

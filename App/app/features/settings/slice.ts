@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Language } from '@app/locales/createI18n';
+
+/** `null` follows the device. */
+interface Preferences {
+  language: Language | null;
+  appearance: 'light' | 'dark' | null;
+}
+
+const initialState: Preferences = { language: null, appearance: null };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+  selectors: { selectPreferences: state => state },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
+export const { selectPreferences } = preferencesSlice.selectors;

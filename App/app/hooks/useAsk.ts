@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import type { Answers, Routes } from '@app/routes';
+
+const waiting = new Map<keyof Answers, (answer: never) => void>();
+
+function settle(name: keyof Answers, answer?: unknown) {
+  waiting.get(name)?.(answer as never);
+  waiting.delete(name);
+}
+
+/** Opens a picker or an editor and gives its answer, or nothing if it is cancelled. */
+export function useAsk() {
+  const navigation = useNavigation();
+  return <Name extends keyof Answers>(name: Name, params: Routes[Name]) =>
+    new Promise<Answers[Name] | undefined>(resolve => {
+      const isOpen = waiting.has(name);
+      settle(name);
+      waiting.set(name, resolve);
+      if (!isOpen) navigation.dispatch(StackActions.push(name, params));
+    });
+}
+
+/** For the screen that was asked: closes it and hands its answer back. */
+export function useAnswer<Name extends keyof Answers>(name: Name) {
+  const navigation = useNavigation();
+  useEffect(() => () => settle(name), [name]);
+  return (answer: Answers[Name]) => {
+    // A second tap must not close the screen beneath as well.
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    settle(name, answer);
+  };
+}

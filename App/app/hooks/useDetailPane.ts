@@ -1,0 +1,28 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { Routes } from '@app/routes';
+
+import { useIsDesk } from './useIsDesk';
+
+type CardScreen = {
+  [Name in keyof Routes]: Routes[Name] extends { id: string } ? Name : never;
+}[keyof Routes];
+
+/**
+ * A list's rows open beside it on a desk, where the screen's `open` parameter
+ * keeps the card in the URL, and as a screen of their own on a phone.
+ */
+export function useDetailPane(screen: CardScreen, openId: string | undefined) {
+  const navigation = useNavigation();
+  const isDesk = useIsDesk();
+  const show = (open?: string) =>
+    navigation.dispatch(CommonActions.setParams({ open }));
+  return {
+    id: isDesk ? openId : undefined,
+    open: (id: string) =>
+      isDesk
+        ? show(id)
+        : navigation.dispatch(CommonActions.navigate(screen, { id })),
+    close: () => show(undefined),
+  };
+}

@@ -1,0 +1,68 @@
+import 'dayjs/locale/ru';
+
+import { useTranslation } from 'react-i18next';
+
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+
+import type { Membership } from '@unbolt/data/companies/schema';
+import { dayOf } from '@unbolt/data/days';
+import { formatMoney } from '@unbolt/data/money';
+
+import { useMember } from '@app/data/session/member';
+
+function createFormat(
+  { timeZone, currency }: Membership,
+  language: string,
+  t: TFunction,
+) {
+  const currencySign = new Intl.NumberFormat(language, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  })
+    .format(0)
+    .replace(/0([.,]0+)?|\s/g, '');
+  const clock = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  const today = () => dayOf(new Date(), timeZone);
+  const time = (at: string) => clock.format(new Date(at));
+  const day = (date: string) =>
+    dayjs(date)
+      .locale(language)
+      .format(dayjs(date).isSame(today(), 'year') ? 'D MMM' : 'D MMM YYYY');
+
+  return {
+    currencySign,
+    today,
+    time,
+    day,
+    dayOf: (at: string) => day(dayOf(at, timeZone)),
+    money: (amount: number) => `${formatMoney(amount)}\u00a0${currencySign}`,
+    moment(at: string) {
+      const date = dayOf(at, timeZone);
+      return `${date === today() ? t('common.today') : day(date)} ${time(at)}`;
+    },
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+// Intl formatters are slow to make, and every row of a list asks for them.
+const formats = new Map<string, Format>();
+
+/** Money and times as the company has them, in the user's language. */
+export function useFormat(): Format {
+  const member = useMember();
+  const { i18n } = useTranslation();
+  const { language } = i18n;
+  const key = `${member.timeZone} ${member.currency} ${language}`;
+  const format =
+    formats.get(key) ??
+    createFormat(member, language, i18n.getFixedT(language));
+  formats.set(key, format);
+  return format;
+}

@@ -1,0 +1,31 @@
+import { useCallback, useState } from 'react';
+
+export interface Selection {
+  keys: ReadonlySet<string>;
+  /** Adds these keys, or removes them if all are selected already. */
+  toggle(keys: string[]): void;
+  clear(): void;
+}
+
+const none: ReadonlySet<string> = new Set();
+
+/** Rows chosen in a list. Another `listKey` empties it, so no unseen row is acted on. */
+export function useSelection(listKey: string): Selection {
+  const [chosen, setChosen] = useState({ listKey, keys: none });
+  if (chosen.listKey !== listKey) setChosen({ listKey, keys: none });
+
+  const toggle = useCallback((toggled: string[]) => {
+    setChosen(before => {
+      const keys = new Set(before.keys);
+      const isRemoving = toggled.every(key => keys.has(key));
+      for (const key of toggled) keys[isRemoving ? 'delete' : 'add'](key);
+      return { ...before, keys };
+    });
+  }, []);
+
+  return {
+    keys: chosen.keys,
+    toggle,
+    clear: () => setChosen({ listKey, keys: none }),
+  };
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { api, type FileRouteName, type Input } from '@unbolt/data/api';
+
+import { useNotices } from '@app/data/hooks/useNotices';
+import { useRuntime } from '@app/data/Runtime';
+import { useDevice } from '@app/device/Device';
+import type { Files } from '@app/device/Files';
+
+/** Fetches a file that the server makes, then prints or saves it. */
+export function useServerFile<Name extends FileRouteName>(route: Name) {
+  const { client } = useRuntime();
+  const { files } = useDevice();
+  const { tellFailure } = useNotices();
+  const [isFetching, setIsFetching] = useState(false);
+
+  async function fetchAnd(use: keyof Files, input: Input<Name>, name: string) {
+    setIsFetching(true);
+    try {
+      const bytes: unknown = await client.request(route, input, {
+        isFile: true,
+      });
+      await files[use]({
+        name,
+        type: api[route].mediaType,
+        bytes: bytes as ArrayBuffer,
+      });
+    } catch (error) {
+      tellFailure(error);
+    } finally {
+      setIsFetching(false);
+    }
+  }
+
+  return { fetchAnd, isFetching };
+}

@@ -1,0 +1,3 @@
+export const deals = {
+  reserve: 'Reserve',
+};

@@ -1,0 +1,13 @@
+export const history = {
+  title: 'History',
+  actions: {
+    created: 'Card created',
+    edited: 'Edited',
+    deleted: 'Card deleted',
+    restored: 'Card restored',
+    reserved: 'Put in reserve',
+    released: 'Back in stock',
+    returned: 'Returned by the customer',
+    sold: 'Handed over',
+  },
+};

@@ -1,0 +1,33 @@
+export const search = {
+  byNumber: 'Number',
+  byWords: 'Name',
+  advanced: 'Advanced',
+  advancedTitle: 'Advanced search',
+  byNumberField: 'Article, OEM or cross number',
+  byWordsField: 'Article, name or number',
+  find: 'Search',
+  reset: 'Clear filters',
+  nothing: 'Nothing found',
+  checkCode: 'Check the code and try again.',
+  wholeNumberHint:
+    'Number search needs the whole number. Spaces, dots and hyphens do not matter.',
+  fewerWordsHint: 'Try fewer or shorter words.',
+  tryWords: 'Search part of it',
+  pickOne: 'Pick a card',
+  match: 'Matched by',
+  filters: {
+    name: 'Name',
+    number: 'Manufacturer number',
+    car: 'Car',
+    noShelf: 'No shelf',
+    deleted: 'Only deleted cards',
+  },
+  reasons: {
+    article: 'Article',
+    oem: 'OEM number',
+    cross: 'Cross number',
+    name: 'Name',
+    car: 'Car',
+    shelf: 'Shelf',
+  },
+};

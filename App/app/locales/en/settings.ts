@@ -1,0 +1,22 @@
+export const settings = {
+  title: 'Settings',
+  more: 'More',
+  profile: 'Profile',
+  name: 'Name',
+  email: 'Email',
+  phone: 'Phone',
+  role: 'Role',
+  company: 'Company',
+  companyName: 'Working in',
+  timeZone: 'Time zone',
+  currency: 'Currency',
+  sections: 'Sections',
+  sectionsHint:
+    'A section that is off is hidden from everyone in the company. Its data is kept.',
+  device: 'This device',
+  language: 'Language',
+  appearance: 'Appearance',
+  automatic: 'Automatic',
+  light: 'Light',
+  dark: 'Dark',
+};

@@ -1,0 +1,37 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../Translation';
+
+export const common: Translation<typeof english> = {
+  all: 'Все',
+  archive: 'В архив',
+  archived: 'в архиве',
+  back: 'Назад',
+  cancel: 'Отмена',
+  clear: 'Очистить',
+  close: 'Закрыть',
+  create: 'Создать',
+  delete: 'Удалить',
+  discard: 'Не сохранять',
+  discardText: 'Введённые данные пропадут.',
+  discardTitle: 'Выйти без сохранения?',
+  edit: 'Изменить',
+  keepEditing: 'Остаться',
+  loading: 'Загрузка…',
+  menu: 'Меню',
+  moreActions: 'Другие действия',
+  notSet: 'Не указано',
+  ok: 'ОК',
+  retry: 'Повторить',
+  save: 'Сохранить',
+  select: 'Выбрать',
+  selectAll: 'Выбрать все показанные',
+  showMore: 'Показать ещё',
+  today: 'Сегодня',
+  unarchive: 'Вернуть из архива',
+  groups: {
+    warehouse: 'Склад',
+    sales: 'Продажи',
+    money: 'Деньги',
+    team: 'Команда',
+  },
+};

@@ -1,0 +1,41 @@
+import { analytics } from './analytics';
+import { auth } from './auth';
+import { cash } from './cash';
+import { comments } from './comments';
+import { common } from './common';
+import { customers } from './customers';
+import { deals } from './deals';
+import { documents } from './documents';
+import { donors } from './donors';
+import { failures } from './failures';
+import { history } from './history';
+import { home } from './home';
+import { items } from './items';
+import { faults, problems } from './problems';
+import { scan } from './scan';
+import { search } from './search';
+import { settings } from './settings';
+import { sync } from './sync';
+import { warehouses } from './warehouses';
+
+export const ru = {
+  analytics,
+  auth,
+  cash,
+  comments,
+  common,
+  customers,
+  deals,
+  documents,
+  donors,
+  history,
+  home,
+  items,
+  scan,
+  search,
+  settings,
+  sync,
+  warehouses,
+  faults,
+  problems: { ...problems, ...failures },
+};

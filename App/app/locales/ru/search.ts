@@ -1,0 +1,35 @@
+import type { search as english } from '../en/search';
+import type { Translation } from '../Translation';
+
+export const search: Translation<typeof english> = {
+  byNumber: 'Номер',
+  byWords: 'Название',
+  advanced: 'Фильтры',
+  advancedTitle: 'Расширенный поиск',
+  byNumberField: 'Артикул, OEM или кросс-номер',
+  byWordsField: 'Артикул, название или номер',
+  find: 'Найти',
+  reset: 'Сбросить фильтры',
+  nothing: 'Ничего не найдено',
+  checkCode: 'Проверьте код и попробуйте снова.',
+  wholeNumberHint: 'Введите номер целиком. Пробелы, точки и дефисы не важны.',
+  fewerWordsHint: 'Попробуйте ввести меньше слов или сократить их.',
+  tryWords: 'Искать по части',
+  pickOne: 'Выберите карточку',
+  match: 'Совпадение',
+  filters: {
+    name: 'Название',
+    number: 'Номер производителя',
+    car: 'Автомобиль',
+    noShelf: 'Без полки',
+    deleted: 'Только удалённые',
+  },
+  reasons: {
+    article: 'Артикул',
+    oem: 'OEM-номер',
+    cross: 'Кросс-номер',
+    name: 'Название',
+    car: 'Автомобиль',
+    shelf: 'Полка',
+  },
+};

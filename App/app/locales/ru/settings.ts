@@ -1,0 +1,25 @@
+import type { settings as english } from '../en/settings';
+import type { Translation } from '../Translation';
+
+export const settings: Translation<typeof english> = {
+  title: 'Настройки',
+  more: 'Ещё',
+  profile: 'Профиль',
+  name: 'Имя',
+  email: 'Почта',
+  phone: 'Телефон',
+  role: 'Роль',
+  company: 'Компания',
+  companyName: 'Название',
+  timeZone: 'Часовой пояс',
+  currency: 'Валюта',
+  sections: 'Разделы',
+  sectionsHint:
+    'Выключенный раздел скрыт от всех сотрудников. Его данные сохраняются.',
+  device: 'Это устройство',
+  language: 'Язык',
+  appearance: 'Оформление',
+  automatic: 'Как в системе',
+  light: 'Светлое',
+  dark: 'Тёмное',
+};

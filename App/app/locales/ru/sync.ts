@@ -1,0 +1,6 @@
+import type { sync as english } from '../en/sync';
+import type { Translation } from '../Translation';
+
+export const sync: Translation<typeof english> = {
+  noConnection: 'Нет связи.',
+};

@@ -1,0 +1,38 @@
+import type { warehouses as english } from '../en/warehouses';
+import type { Translation } from '../Translation';
+
+export const warehouses: Translation<typeof english> = {
+  title: 'Склады',
+  new: 'Новый склад',
+  rename: 'Переименовать склад',
+  name: 'Название',
+  parts: 'Деталей',
+  allParts: 'Все товары этого склада',
+  archiveTitle: 'Убрать в архив: {{name}}?',
+  archiveText: 'Там не должно быть товаров. Позже можно вернуть из архива.',
+  shelf: 'Полка {{code}}',
+  code: 'Код полки',
+  count_one: '{{count}} полка',
+  count_few: '{{count}} полки',
+  count_many: '{{count}} полок',
+  count_other: '{{count}} полки',
+  noShelf: 'Без полки',
+  noShelves: 'Полок пока нет',
+  noShelvesHint: 'Можно добавить сразу весь стеллаж, например от S-01 до S-40.',
+  addShelves: 'Добавить полки',
+  firstCode: 'Первый код',
+  lastCode: 'Последний код',
+  rangeHint: 'Для одной полки оставьте последний код пустым.',
+  added_one: 'Добавлена {{count}} полка',
+  added_few: 'Добавлено {{count}} полки',
+  added_many: 'Добавлено {{count}} полок',
+  added_other: 'Добавлено {{count}} полки',
+  existAlready: 'Такие полки уже есть.',
+  pickShelf: 'Выберите полку',
+  changeCode: 'Изменить код',
+  changeCodeHint: 'Старая бирка полки перестанет сканироваться.',
+  emptyShelf: 'Полка пуста',
+  emptyShelfHint:
+    'Товар появится здесь, если выбрать эту полку в его карточке.',
+  shelfArchived: 'Полка в архиве',
+};

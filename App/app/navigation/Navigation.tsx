@@ -1,0 +1,99 @@
+import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type ParamListBase,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useTheme } from 'react-native-paper';
+
+import { can, sectionGroups, sectionOf } from '@unbolt/data/rights';
+
+import { useMember } from '@app/data/session/member';
+import {
+  EntrancesContext,
+  type OpenEntrance,
+  SectionTitlesContext,
+} from '@app/hooks/useEntrances';
+import { useIsDesk } from '@app/hooks/useIsDesk';
+import { usePalette } from '@app/theme';
+
+import { linking, stateFor } from './linking';
+import { screenNames, screens, sectionTitles, tabOf, TABS } from './screens';
+import { loadScreensAhead, modalScreens, Stack } from './stack';
+import Tabs from './Tabs';
+
+const LOAD_AHEAD_DELAY_MS = 500;
+
+export default function Navigation({
+  startsAtHome,
+}: {
+  startsAtHome: boolean;
+}) {
+  const container = useNavigationContainerRef<ParamListBase>();
+  const member = useMember();
+  const isDesk = useIsDesk();
+  const palette = usePalette();
+  const { dark } = useTheme();
+
+  const entrances = useMemo(
+    () =>
+      screenNames.flatMap((screen): OpenEntrance[] => {
+        const { entrance, right = 'member' } = screens[screen];
+        if (!entrance || !can(member, right)) return [];
+        const section = sectionOf(right);
+        const open = () =>
+          isDesk || entrance.tabPosition !== undefined
+            ? container.navigate(tabOf(screen), { screen, pop: true })
+            : container.navigate(screen);
+        return [
+          {
+            ...entrance,
+            screen,
+            open,
+            group: section && sectionGroups[section],
+          },
+        ];
+      }),
+    [container, isDesk, member],
+  );
+
+  useEffect(() => {
+    // A phone's bundle holds every screen already.
+    if (Platform.OS !== 'web') return undefined;
+    let isWanted = true;
+    setTimeout(() => loadScreensAhead(() => isWanted), LOAD_AHEAD_DELAY_MS);
+    return () => void (isWanted = false);
+  }, []);
+
+  const colors = { ...DefaultTheme.colors, background: palette.page };
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      initialState={startsAtHome ? stateFor({ name: 'Home' }) : undefined}
+      theme={{ ...DefaultTheme, dark, colors }}
+      documentTitle={{
+        formatter: options =>
+          [options?.title, 'Unbolt'].filter(Boolean).join(' · '),
+      }}
+    >
+      <SectionTitlesContext value={sectionTitles}>
+        <EntrancesContext value={entrances}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name={TABS} component={Tabs} />
+            <Stack.Group
+              screenOptions={{
+                presentation:
+                  Platform.OS === 'web' ? 'transparentModal' : 'modal',
+              }}
+            >
+              {modalScreens}
+            </Stack.Group>
+          </Stack.Navigator>
+        </EntrancesContext>
+      </SectionTitlesContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactNode, Suspense, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { whyDenied } from '@unbolt/data/rights';
+
+import FailureView from '@app/components/FailureView';
+import { ExitContext } from '@app/components/page/exit';
+import Page from '@app/components/page/Page';
+import PromptHost from '@app/components/prompts/PromptHost';
+import Spinner from '@app/components/Spinner';
+import { useMember } from '@app/data/session/member';
+import type { Routes } from '@app/routes';
+
+import { screens } from './screens';
+
+/** What every screen gets: its right checked, a way back, dialogs, and a net for crashes. */
+export default function ScreenFrame({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const member = useMember();
+  const { right = 'member', isModal } = screens[route.name as keyof Routes];
+  const denial = whyDenied(member, right);
+
+  const exit = useMemo(() => {
+    const routes = navigation.getState()?.routes ?? [];
+    const beneath =
+      routes[routes.findIndex(({ key }) => key === route.key) - 1];
+    if (!beneath) return undefined;
+    const title = screens[beneath.name as keyof Routes]?.entrance?.title;
+    return {
+      kind: 'back' as const,
+      label: t(title ?? 'common.back'),
+      leave: () => navigation.goBack(),
+    };
+  }, [navigation, route.key, t]);
+
+  return (
+    <View role={isModal ? undefined : 'main'} style={styles.screen}>
+      <ExitContext value={exit}>
+        {/* New rights empty the cache, so the screen starts over and reads again. */}
+        <PromptHost key={`${member.role} ${member.enabledSections.join()}`}>
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <Page title="">
+                <FailureView
+                  failure={{ code: 'unexpected' }}
+                  onRetry={resetErrorBoundary}
+                />
+              </Page>
+            )}
+          >
+            {denial ? (
+              <Page title="">
+                <FailureView failure={{ code: denial }} />
+              </Page>
+            ) : (
+              <Suspense fallback={<Spinner />}>{children}</Suspense>
+            )}
+          </ErrorBoundary>
+        </PromptHost>
+      </ExitContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,34 @@
+import { lazy, Suspense, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import Spinner from '@app/components/Spinner';
+import { MemberContext } from '@app/data/session/member';
+import { selectMember, selectSession } from '@app/data/session/slice';
+import CompanyPickerScreen from '@app/features/auth/screens/CompanyPickerScreen';
+import SignInScreen from '@app/features/auth/screens/SignInScreen';
+
+const Navigation = lazy(() => import('./Navigation'));
+
+/** Navigation starts after sign-in, so a link that was opened before it still lands. */
+export default function SessionGate() {
+  const { account } = useSelector(selectSession);
+  const member = useSelector(selectMember);
+  // The URL belongs to the first visit; whoever comes next in this window starts at Home.
+  const [visit, setVisit] = useState({ memberId: member?.id, isLater: false });
+  if (visit.memberId !== member?.id) {
+    setVisit({
+      memberId: member?.id,
+      isLater: visit.isLater || Boolean(visit.memberId),
+    });
+  }
+
+  if (!account) return <SignInScreen />;
+  if (!member) return <CompanyPickerScreen memberships={account.memberships} />;
+  return (
+    <MemberContext value={member}>
+      <Suspense fallback={<Spinner />}>
+        <Navigation key={member.id} startsAtHome={visit.isLater} />
+      </Suspense>
+    </MemberContext>
+  );
+}

@@ -1,0 +1,99 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Icon from '@app/components/Icon';
+import Mark from '@app/components/Mark';
+import PromptHost from '@app/components/prompts/PromptHost';
+import Text from '@app/components/Text';
+import Touchable from '@app/components/Touchable';
+import CompanySwitch from '@app/features/auth/components/CompanySwitch';
+import {
+  inGroups,
+  type OpenEntrance,
+  useEntrances,
+} from '@app/hooks/useEntrances';
+import { usePalette } from '@app/theme';
+
+interface Props {
+  isCurrent(entrance: OpenEntrance): boolean;
+}
+
+export default function Sidebar({ isCurrent }: Props) {
+  const { t } = useTranslation();
+  const { card, hairline, wash } = usePalette();
+  const { top } = useSafeAreaInsets();
+  const entrances = useEntrances().filter(({ isPhoneOnly }) => !isPhoneOnly);
+
+  function renderLink(entrance: OpenEntrance) {
+    const isActive = isCurrent(entrance);
+    return (
+      <Touchable
+        key={entrance.screen}
+        aria-current={isActive ? 'page' : undefined}
+        style={[styles.link, isActive && { backgroundColor: wash.accent }]}
+        onPress={entrance.open}
+      >
+        <Icon
+          path={(isActive && entrance.activeIcon) || entrance.icon}
+          ink={isActive ? 'accent' : 'secondary'}
+          size={20}
+        />
+        <Text
+          ink={isActive ? 'accent' : 'text'}
+          weight={isActive ? 'semibold' : undefined}
+        >
+          {t(entrance.title)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[
+        styles.sidebar,
+        { backgroundColor: card, borderColor: hairline, paddingTop: top },
+      ]}
+    >
+      <View style={styles.brand}>
+        <Mark size={36} />
+        <View style={styles.names}>
+          <Text size="heading">Unbolt</Text>
+          <PromptHost>
+            <CompanySwitch isQuiet />
+          </PromptHost>
+        </View>
+      </View>
+      <ScrollView contentContainerStyle={styles.groups}>
+        {inGroups(entrances).map(({ group, members }, index) => (
+          <View key={index}>
+            {group && (
+              <Text size="caption" ink="secondary" style={styles.caption}>
+                {t(`common.groups.${group}`)}
+              </Text>
+            )}
+            {members.map(renderLink)}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { width: 224, borderRightWidth: 1 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 16 },
+  names: { flex: 1, alignItems: 'flex-start' },
+  groups: { paddingHorizontal: 10, paddingBottom: 16, gap: 14 },
+  caption: { paddingHorizontal: 10, paddingBottom: 4 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 40,
+    paddingHorizontal: 10,
+    borderRadius: 8,
+  },
+});

@@ -1,0 +1,52 @@
+import { type Section, sectionOf } from '@unbolt/data/rights';
+
+import { analyticsScreens } from '@app/features/analytics/routes';
+import { cashScreens } from '@app/features/cash/routes';
+import { commentScreens } from '@app/features/comments/routes';
+import { customerScreens } from '@app/features/customers/routes';
+import { dealScreens } from '@app/features/deals/routes';
+import { documentScreens } from '@app/features/documents/routes';
+import { donorScreens } from '@app/features/donors/routes';
+import { homeScreens } from '@app/features/home/routes';
+import { itemScreens } from '@app/features/items/routes';
+import { scanScreens } from '@app/features/scan/routes';
+import { searchScreens } from '@app/features/search/routes';
+import { settingsScreens } from '@app/features/settings/routes';
+import { syncScreens } from '@app/features/sync/routes';
+import { warehouseScreens } from '@app/features/warehouses/routes';
+import type { Entrance, Routes, Screens } from '@app/routes';
+
+/** Every screen. Entrances appear in this order. */
+export const screens: Screens = {
+  ...homeScreens,
+  ...itemScreens,
+  ...commentScreens,
+  ...searchScreens,
+  ...scanScreens,
+  ...donorScreens,
+  ...warehouseScreens,
+  ...documentScreens,
+  ...dealScreens,
+  ...customerScreens,
+  ...cashScreens,
+  ...analyticsScreens,
+  ...syncScreens,
+  ...settingsScreens,
+};
+
+export const screenNames = Object.keys(screens) as (keyof Routes)[];
+
+/** A section goes by the title of its first entrance. */
+export const sectionTitles = new Map<Section, Entrance['title']>();
+for (const name of screenNames) {
+  const { entrance, right = 'member' } = screens[name];
+  const section = sectionOf(right);
+  if (entrance && section && !sectionTitles.has(section)) {
+    sectionTitles.set(section, entrance.title);
+  }
+}
+
+/** The root stack's first screen, which holds a tab for each entrance. */
+export const TABS = 'Tabs';
+
+export const tabOf = (screen: string) => `${screen}Tab`;

@@ -1,0 +1,9 @@
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+
+import { AppRegistry } from 'react-native';
+
+import { name } from './app.json';
+import PhoneApp from './native/PhoneApp';
+
+AppRegistry.registerComponent(name, () => PhoneApp);

@@ -1,0 +1,18 @@
+import Share from 'react-native-share';
+
+import { fromByteArray } from 'base64-js';
+
+import type { DownloadedFile, Files } from '@app/device/Files';
+
+async function share({ name, type, bytes }: DownloadedFile) {
+  await Share.open({
+    url: `data:${type};base64,${fromByteArray(new Uint8Array(bytes))}`,
+    filename: name,
+    type,
+    useInternalStorage: true,
+    failOnCancel: false,
+  });
+}
+
+/** The share sheet offers both printing and saving. */
+export const files: Files = { print: share, save: share };

@@ -1,0 +1,30 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
+
+import { Mutex } from 'async-mutex';
+
+import type { DeviceStorage } from '@app/device/DeviceStorage';
+
+// Without `none`, every read would ask for a fingerprint from a gloved hand.
+const keychainOptions = {
+  service: 'app.unbolt',
+  accessControl: 'none',
+} as const;
+
+const locks = new Map<string, Mutex>();
+
+export const storage: DeviceStorage = {
+  open: createAsyncStorage,
+
+  keychain: {
+    read: async key => (await getItem(key, keychainOptions))?.value,
+    write: (key, value) => setItem(key, value, keychainOptions),
+    remove: key => deleteItem(key, keychainOptions),
+  },
+
+  exclusively(name, task) {
+    const lock = locks.get(name) ?? new Mutex();
+    locks.set(name, lock);
+    return lock.runExclusive(task);
+  },
+};

@@ -1,0 +1,27 @@
+import type { Desk } from '@app/device/Desk';
+
+import { listen } from './listen';
+
+const isBusy = ({ target }: KeyboardEvent) =>
+  target instanceof Element && target.closest('input, textarea, [aria-modal]');
+
+export const desk: Desk = {
+  // Dialogs take Escape on its way up, and keep it from getting here.
+  onShortcut: (key, listener) =>
+    listen([key === 'Escape' ? 'keyup' : 'keydown'], event => {
+      const isPressed =
+        key === '/'
+          ? (event.key === '/' || event.code === 'Slash') && !isBusy(event)
+          : event.key === key;
+      if (!isPressed || event.ctrlKey || event.metaKey) return;
+      event.preventDefault();
+      listener();
+    }),
+
+  askBeforeLeaving: () =>
+    listen(['beforeunload'], event => event.preventDefault()),
+
+  setLanguage(language) {
+    document.documentElement.lang = language;
+  },
+};

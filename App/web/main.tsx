@@ -1,0 +1,6 @@
+import App from '@app/App';
+
+import { browser } from './browser';
+import { mount } from './mount';
+
+mount(<App device={browser} />);

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from '../support/chromium';
+
+export default defineConfig({
+  testMatch: '*.journey.ts',
+  outputDir: '../../test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,34 @@
+const path = require('node:path');
+
+const rootDir = path.join(__dirname, '../..');
+
+// These are published as ES modules or with JSX, so Babel must see them.
+const needBabel = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  rootDir,
+  preset: '@react-native/jest-preset',
+  roots: ['test/screens'],
+  testMatch: ['**/*.test.tsx'],
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { configFile: path.join(rootDir, 'App/babel.config.js') },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!${needBabel.join('|')})`],
+  setupFiles: ['@shopify/flash-list/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+  testTimeout: 180_000,
+};

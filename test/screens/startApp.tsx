@@ -1,0 +1,70 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import App from '@app/App';
+
+import { axiosAdapter } from '../../dev/fakeServer/axiosAdapter';
+import { FakeServer } from '../../dev/fakeServer/FakeServer';
+import { seedCompany } from '../../dev/fakeServer/seedCompany';
+import { fakeSockets } from '../support/fakeSocket';
+import { memoryStorage } from '../support/memoryStorage';
+
+export const findButton = async name =>
+  (await screen.findAllByRole('button', { name })).at(-1);
+export const findHeading = async name =>
+  (await screen.findAllByRole('heading', { name })).at(-1);
+export const tap = async name => fireEvent.press(await findButton(name));
+export const openTab = async name =>
+  fireEvent.press(await screen.findByRole('tab', { name }));
+
+export async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  fireEvent.changeText(input, text);
+  return input;
+}
+
+/** A company on the fake server, and a phone to run the whole app on. */
+export function newYard() {
+  const server = new FakeServer();
+  server.reply('getToday', {
+    day: '2027-01-01',
+    revenue: 4850000,
+    deals: 7,
+    newItems: 34,
+  });
+  const company = seedCompany(server);
+  const network = { isOffline: false };
+  const sockets = fakeSockets(server, () => network.isOffline);
+  const phone = {
+    connection: {
+      httpAdapter: axiosAdapter(server, () => network.isOffline),
+      openSocket: sockets.connect,
+      onChange: () => () => {},
+    },
+    storage: memoryStorage(),
+    files: { print: jest.fn(), save: jest.fn() },
+    language: 'en-US',
+    buzz: jest.fn(),
+  };
+
+  /** `abilities` adds to the phone or replaces parts of it. */
+  async function signIn(
+    { login, password } = company.members.owner,
+    abilities = {},
+  ) {
+    render(<App device={{ ...phone, ...abilities }} />);
+    await type('Server address', 'yard.example.com');
+    await type('Email or phone', login);
+    await type('Password', password);
+    await tap('Sign in');
+  }
+
+  return {
+    ...company,
+    owner: company.members.owner,
+    server,
+    network,
+    sockets,
+    phone,
+    signIn,
+  };
+}

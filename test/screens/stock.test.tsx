@@ -1,0 +1,61 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { newId } from '@unbolt/data/records/record';
+
+import { findHeading, newYard, openTab, tap, type } from './startApp';
+
+test('Acceptance 2: Home search opens a shelf and ignores cross numbers', async () => {
+  const { owner, warehouseId, signIn } = newYard();
+  const shelf = { id: newId(), code: 'S-01' };
+  await owner.call('addShelves', { warehouseId, shelves: [shelf] });
+  await owner.create('saveItem', { name: 'Radiator', shelfId: shelf.id });
+  await owner.create('saveItem', { name: 'Mirror', crossNumbers: ['S-01'] });
+  await signIn();
+
+  fireEvent(await type('Article or shelf code', 's-01'), 'submitEditing');
+
+  await findHeading('Shelf S-01');
+  expect(await screen.findByText('Radiator')).toBeOnTheScreen();
+  expect(screen.queryByText('Mirror')).toBeNull();
+});
+
+test('Acceptance 3: a deleted card comes last, labelled and without Edit', async () => {
+  const { owner, signIn } = newYard();
+  const oemNumber = '81170-33670';
+  await owner.create('saveItem', { name: 'Kept headlight', oemNumber });
+  const { id } = await owner.create('saveItem', {
+    name: 'Gone headlight',
+    oemNumber,
+  });
+  await owner.call('deleteItem', { id });
+  await signIn();
+
+  await openTab('Stock');
+  await tap('Number');
+  await type('Article, OEM or cross number', '8117033670');
+
+  await screen.findByText('Deleted');
+  const [first, last] = screen.getAllByRole('button', { name: /headlight/ });
+  expect(first).toHaveTextContent(/^Kept headlight.*OEM number$/);
+  expect(last).toHaveTextContent(/^Gone headlight.*Deleted$/);
+  fireEvent.press(last);
+  await findHeading('Gone headlight');
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+test('Acceptance 8: a price of 1500 is shown as 1500', async () => {
+  const { owner, signIn } = newYard();
+  const { id } = await owner.create('saveItem', { name: 'Radiator' });
+  await signIn();
+  await openTab('Stock');
+  await tap(/Radiator/);
+
+  await tap('Edit');
+  await type('Price', '1500.00');
+  await tap('Save');
+  await screen.findByText(/^1500\s₽$/);
+  await tap('Edit');
+
+  expect(await screen.findByLabelText('Price')).toHaveDisplayValue('1500');
+  expect((await owner.call('getItem', { id })).price).toBe(150000);
+});
