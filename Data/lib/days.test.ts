@@ -29,6 +29,6 @@ test('where the offset is fixed, days follow from it', () => {
 });
 
 test('only a real time zone is taken', () => {
-  const names = ['Asia/Vladivostok', 'UTC', 'Asia/Atlantis', 'Moscow', ''];
+  const names = ['Asia/Vladivostok', 'UTC', 'Asia/Atlantis', 'BST', ''];
   expect(names.filter(isTimeZone)).toEqual(['Asia/Vladivostok', 'UTC']);
 });

@@ -17,6 +17,8 @@ export function dayOf(moment: Date | string, timeZone: string): string {
 }
 
 export function isTimeZone(name: string): boolean {
+  // Intl and PostgreSQL read abbreviations such as BST as different zones.
+  if (!name.includes('/') && name !== 'UTC') return false;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: name });
     return true;

@@ -7,4 +7,4 @@ jest.mock(
 );
 
 // A screen is compiled the first time that it is opened.
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 30_000 });

@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -10,7 +10,6 @@ import FailureView from '@app/components/FailureView';
 import { ExitContext } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import PromptHost from '@app/components/prompts/PromptHost';
-import Spinner from '@app/components/Spinner';
 import { useMember } from '@app/data/session/member';
 import type { Routes } from '@app/routes';
 
@@ -58,7 +57,7 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
                 <FailureView failure={{ code: denial }} />
               </Page>
             ) : (
-              <Suspense fallback={<Spinner />}>{children}</Suspense>
+              children
             )}
           </ErrorBoundary>
         </PromptHost>

@@ -1,7 +1,9 @@
-import { type ComponentType, use } from 'react';
+import { type ComponentType, useEffect, useReducer } from 'react';
 import type { ParamListBase, RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useErrorBoundary } from 'react-error-boundary';
 
+import Spinner from '@app/components/Spinner';
 import type { Routes } from '@app/routes';
 
 import ScreenFrame from './ScreenFrame';
@@ -11,33 +13,31 @@ export const Stack = createNativeStackNavigator();
 
 type Screen = ComponentType<object>;
 
-// Unlike React.lazy, a screen that was fetched ahead shows without suspending.
+// Unlike with React.lazy, a screen that was fetched ahead shows on its first render.
 const loaded = new Map<string, Screen>();
-const loading = new Map<string, Promise<void>>();
 
-function load(name: keyof Routes): Promise<void> {
-  const request =
-    loading.get(name) ??
-    screens[name].load().then(module => {
-      loaded.set(name, module.default as Screen);
-    });
-  loading.set(name, request);
-  return request;
+async function load(name: keyof Routes): Promise<void> {
+  loaded.set(name, (await screens[name].load()).default as Screen);
 }
 
 /** Fetches the screens one by one, so that no tap waits for code. */
 export async function loadScreensAhead(isWanted: () => boolean): Promise<void> {
   for (const name of screenNames) {
-    if (!isWanted()) return;
-    await load(name).catch(() => loading.delete(name));
+    // A screen that fails here is tried again when it is opened.
+    if (isWanted()) await load(name).catch(() => {});
   }
 }
 
 function RoutedScreen({ route }: { route: RouteProp<ParamListBase> }) {
-  if (!loaded.has(route.name)) use(load(route.name as keyof Routes));
-  const Loaded = loaded.get(route.name) as Screen;
+  const { showBoundary } = useErrorBoundary();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const Loaded = loaded.get(route.name);
+  useEffect(() => {
+    if (!Loaded) load(route.name as keyof Routes).then(redraw, showBoundary);
+  }, [Loaded, route.name, showBoundary]);
+
   const { id } = (route.params ?? {}) as { id?: string };
-  return <Loaded key={id} {...route.params} />;
+  return Loaded ? <Loaded key={id} {...route.params} /> : <Spinner />;
 }
 
 const stackScreens = (isModal: boolean) =>

@@ -132,4 +132,16 @@ export function placeTests(server) {
     expect(await move()).toMatchObject([{ warehouseId, shelfId }, onFloor]);
     expect(await move({ shelfId: null })).toMatchObject([onFloor, onFloor]);
   });
+
+  test("a shelf under the id of another company's item leaves that item's code alone", async () => {
+    const { owner, warehouse } = await newYard(server);
+    const theirs = await newYard(server);
+    const { id } = await theirs.addItem();
+    const shelves = [{ id, code: 'S-1' }];
+    await owner.call('addShelves', { warehouseId: warehouse.id, shelves });
+    await owner.call('saveShelf', { id, code: 'S-2' });
+
+    const hits = await theirs.owner.all('search', { mode: 'home', q: 'A100' });
+    expect(hits).toMatchObject([{ item: { id } }]);
+  });
 }

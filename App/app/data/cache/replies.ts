@@ -27,7 +27,7 @@ const askServer: BaseQueryFn<Question, unknown, Failure> = async (
 export const replies = createApi({
   reducerPath: 'replies',
   baseQuery: askServer,
-  keepUnusedDataFor: 10 * 60,
+  keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   endpoints: build => ({
     read: build.query<unknown, Question>({ query: question => question }),

@@ -98,8 +98,8 @@ export class RowWriter {
     });
     if (changed.length === 0) return;
     this.send(
-      `delete from "${side.table}" where "${side.owner}" = ${anyIdOf('$1')}`,
-      [changed.map(record => record.id)],
+      `delete from "${side.table}" where "${side.owner}" = ${anyIdOf('$1')} and "companyId" = $2`,
+      [changed.map(record => record.id), this.companyId],
     );
     this.insertSideRows(side, changed);
   }
