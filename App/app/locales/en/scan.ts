@@ -1,1 +1,1 @@
-export const scan = {};
+export const scan = { pickPart: 'Add a part' };

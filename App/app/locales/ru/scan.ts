@@ -1,4 +1,6 @@
 import type { scan as english } from '../en/scan';
 import type { Translation } from '../Translation';
 
-export const scan: Translation<typeof english> = {};
+export const scan: Translation<typeof english> = {
+  pickPart: 'Добавить запчасть',
+};
