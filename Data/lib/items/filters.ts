@@ -1,9 +1,15 @@
 import * as z from 'zod';
 
-import { id, queryFlag, text } from '../fields';
+import { id, moment, queryFlag, text } from '../fields';
 import { conditions, ends, itemStatuses, sides } from './schema';
 
 const words = text(200).optional();
+
+/** Spelled as `createdAt` is, so that the two compare as text. */
+const stamp = moment
+  .regex(/^[12]/)
+  .transform(value => new Date(value).toISOString())
+  .optional();
 
 /** Filters that an item's field of the same name must equal. */
 const exactFields = {
@@ -27,6 +33,8 @@ export const itemFilterFields = {
   number: words.describe('Part of the OEM number or of a cross number.'),
   car: words,
   ...exactFields,
+  addedFrom: stamp.describe('Cards made at this moment or later.'),
+  addedBefore: stamp.describe('Cards made before this moment.'),
   inYard: queryFlag.optional().describe('In stock or reserved.'),
   noShelf: queryFlag.optional().describe('In the yard, but on no shelf.'),
   deleted: z

@@ -48,6 +48,7 @@ function holds(searchText: string, { spellings, lines }: WantedWord): boolean {
 /** The test of whether an item answers a query, for stock that is kept in memory. */
 export function matcherFor(query: ItemFilter & { numberKey?: string }) {
   const { deleted = 'hidden', inYard, noShelf, numberKey } = query;
+  const { addedFrom, addedBefore } = query;
   const exact = exactFilters.filter(field => query[field] !== undefined);
   const words = wantedWords(query);
   return (entry: IndexEntry): boolean =>
@@ -55,6 +56,8 @@ export function matcherFor(query: ItemFilter & { numberKey?: string }) {
     exact.every(field => entry[field] === query[field]) &&
     (!(inYard || noShelf) || isInYard(entry)) &&
     (!noShelf || entry.shelfId === null) &&
+    (!addedFrom || entry.createdAt >= addedFrom) &&
+    (!addedBefore || entry.createdAt < addedBefore) &&
     (numberKey === undefined || entry.numberKeys.includes(numberKey)) &&
     words.every(word => holds(entry.searchText, word));
 }

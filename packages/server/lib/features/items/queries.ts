@@ -47,6 +47,9 @@ export function matchingItems(
   if (exact.length > 0) items = items.modifyEnd(plannedEachTime);
   if (filter.inYard || filter.noShelf) items = items.where(inYard);
   if (filter.noShelf) items = items.where('shelfId', 'is', null);
+  const { addedFrom, addedBefore } = filter;
+  if (addedFrom) items = items.where('createdAt', '>=', addedFrom);
+  if (addedBefore) items = items.where('createdAt', '<', addedBefore);
   if (filter.numberKey !== undefined) {
     const holders = data
       .from('itemNumbers')
