@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
+import type { Period } from '@unbolt/data/cash/period';
 import type { Membership } from '@unbolt/data/companies/schema';
 import { dayOf } from '@unbolt/data/days';
 import { formatMoney } from '@unbolt/data/money';
@@ -30,16 +31,26 @@ function createFormat(
   });
   const today = () => dayOf(new Date(), timeZone);
   const time = (at: string) => clock.format(new Date(at));
+  const dayAs = (date: string, pattern: string) =>
+    dayjs(date).locale(language).format(pattern);
   const day = (date: string) =>
-    dayjs(date)
-      .locale(language)
-      .format(dayjs(date).isSame(today(), 'year') ? 'D MMM' : 'D MMM YYYY');
+    dayAs(date, dayjs(date).isSame(today(), 'year') ? 'D MMM' : 'D MMM YYYY');
 
   return {
     currencySign,
     today,
     time,
     day,
+    dayAs,
+    fullDay: (date: string) => dayAs(date, 'D MMMM YYYY'),
+    month: (date: string) =>
+      dayAs(date, 'MMMM YYYY').replace(/^./, first => first.toUpperCase()),
+    period({ from, to }: Period) {
+      if (from === to) return day(from);
+      return dayjs(from).isSame(to, 'year')
+        ? `${dayAs(from, 'D MMM')} – ${day(to)}`
+        : [from, to].map(end => dayAs(end, 'D MMM YYYY')).join(' – ');
+    },
     dayOf: (at: string) => day(dayOf(at, timeZone)),
     money: (amount: number) => `${formatMoney(amount)}\u00a0${currencySign}`,
     moment(at: string) {

@@ -1,6 +1,7 @@
 import { type Section, sectionOf } from '@unbolt/data/rights';
 
 import { analyticsScreens } from '@app/features/analytics/routes';
+import { calendarScreens } from '@app/features/calendar/routes';
 import { cashScreens } from '@app/features/cash/routes';
 import { commentScreens } from '@app/features/comments/routes';
 import { customerScreens } from '@app/features/customers/routes';
@@ -28,6 +29,7 @@ export const screens: Screens = {
   ...documentScreens,
   ...dealScreens,
   ...customerScreens,
+  ...calendarScreens,
   ...cashScreens,
   ...analyticsScreens,
   ...syncScreens,

@@ -1,1 +1,5 @@
-export const cash = {};
+export const cash = {
+  desk: 'Desk',
+  method: 'Method',
+  methods: { cash: 'Cash', bank: 'Bank account', acquiring: 'Card' },
+};

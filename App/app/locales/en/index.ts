@@ -1,5 +1,6 @@
 import { analytics } from './analytics';
 import { auth } from './auth';
+import { calendar } from './calendar';
 import { cash } from './cash';
 import { comments } from './comments';
 import { common } from './common';
@@ -21,6 +22,7 @@ import { warehouses } from './warehouses';
 export const en = {
   analytics,
   auth,
+  calendar,
   cash,
   comments,
   common,

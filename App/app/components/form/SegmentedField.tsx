@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Binding } from '@app/hooks/useForm';
+import { TARGET, usePalette } from '@app/theme';
+
+import type { Option } from '../prompts/useChoiceMenu';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import FieldError from './FieldError';
+
+interface Props<Value> extends Binding<Value> {
+  /** For screen readers: the options speak for themselves. */
+  label: string;
+  options: readonly Option<NoInfer<Value>>[];
+}
+
+/** Two or three choices side by side, each one tap away. */
+export default function SegmentedField<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: Props<Value>) {
+  const { accent } = usePalette();
+  return (
+    <View>
+      <View role="radiogroup" aria-label={label} style={styles.segments}>
+        {options.map(option => {
+          const isChecked = option.value === value;
+          return (
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-checked={isChecked}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isChecked && { backgroundColor: accent }]}
+            >
+              <Text
+                ink={isChecked ? 'onAccent' : 'text'}
+                weight="medium"
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { flexDirection: 'row', gap: 4, padding: 4 },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TARGET,
+    paddingHorizontal: 4,
+    borderRadius: 9,
+  },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,31 @@
+import type { Period } from '@unbolt/data/cash/period';
+
+import type { Screens } from '@app/routes';
+
+/** Days are the company's, as YYYY-MM-DD. */
+export interface DayLimits {
+  min?: string;
+  max?: string;
+}
+
+declare module '@app/routes' {
+  interface Routes {
+    DayPicker: DayLimits & { title: string; day?: string };
+    PeriodPicker: DayLimits & Partial<Period>;
+  }
+  interface Answers {
+    DayPicker: string;
+    PeriodPicker: Period;
+  }
+}
+
+export const calendarScreens = {
+  DayPicker: {
+    isModal: true,
+    load: () => import('./screens/DayPickerScreen'),
+  },
+  PeriodPicker: {
+    isModal: true,
+    load: () => import('./screens/PeriodPickerScreen'),
+  },
+} satisfies Partial<Screens>;

@@ -1,0 +1,13 @@
+import type { calendar as english } from '../en/calendar';
+import type { Translation } from '../Translation';
+
+export const calendar: Translation<typeof english> = {
+  previousYear: 'Предыдущий год',
+  previousMonth: 'Предыдущий месяц',
+  nextMonth: 'Следующий месяц',
+  nextYear: 'Следующий год',
+  period: 'Период',
+  pickFirst: 'Выберите первый день, затем последний.',
+  pickLast: 'Выберите последний день или оставьте один этот.',
+  show: 'Показать',
+};
