@@ -1,0 +1,63 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { changeOf } from '@unbolt/data/sync/schema';
+
+import {
+  findButton,
+  findHeading,
+  newYard,
+  openTab,
+  tap,
+  type,
+} from './startApp';
+
+test('a wrong password is named, and the form keeps what was typed', async () => {
+  const { owner, signIn } = newYard();
+  await signIn({ login: owner.login, password: 'not the password' });
+
+  await screen.findByText('Wrong email, phone or password.');
+  expect(screen.getByLabelText('Server address')).toHaveDisplayValue(
+    'yard.example.com',
+  );
+
+  await type('Password', owner.password);
+  await tap('Sign in');
+  expect(await findHeading('Home')).toBeOnTheScreen();
+});
+
+test('an expired token is renewed unseen, and an expired session returns to sign-in', async () => {
+  const { owner, server, signIn } = newYard();
+  await owner.create('saveItem', { name: 'Radiator' });
+  await signIn();
+  await findHeading('Home');
+
+  server.accounts.expireTokens();
+  await openTab('Stock');
+  await findButton(/Radiator/);
+
+  server.accounts.expireSessions();
+  await tap(/Radiator/);
+  await screen.findByText('Please sign in again to go on.');
+  expect(screen.getByLabelText('Email or phone')).toHaveDisplayValue(
+    owner.login,
+  );
+});
+
+test('an open card follows the socket, and catches up after a drop', async () => {
+  const { owner, network, sockets, signIn } = newYard();
+  const item = await owner.create('saveItem', { name: 'Radiator' });
+  await signIn();
+  await openTab('Stock');
+  await tap(/Radiator/);
+  await findHeading('Radiator');
+
+  const renamed = { ...item, name: 'Heater core', version: 2 };
+  await act(() => sockets.replay(changeOf('item', item.id, renamed)));
+  await findHeading('Heater core');
+
+  network.isOffline = true;
+  await act(async () => sockets.drop());
+  await owner.call('saveItem', { id: item.id, name: 'Oil cooler' });
+  network.isOffline = false;
+  expect(await findHeading('Oil cooler')).toBeOnTheScreen();
+});
