@@ -1,6 +1,7 @@
 import { api, type MemberRouteName, type ParsedInput } from './api';
 import { parseOrRefuse, refuse } from './Problem';
-import { hiddenFields, type Standing, whyDenied } from './rights';
+import { requireRight } from './requireRight';
+import { hiddenFields, type Standing } from './rights';
 
 /** Checks a member's right to a route and to each field sent, and parses the input. */
 export function admit<Name extends MemberRouteName>(
@@ -8,8 +9,7 @@ export function admit<Name extends MemberRouteName>(
   name: Name,
   input: object,
 ): ParsedInput<Name> {
-  const denial = whyDenied(standing, api[name].access);
-  if (denial) refuse(denial);
+  requireRight(standing, api[name].access);
   if (hiddenFields(standing).some(field => field in input)) refuse('forbidden');
   return parseOrRefuse<unknown>(api[name].input, input) as ParsedInput<Name>;
 }

@@ -96,6 +96,10 @@ export const problemTypes = {
     422,
     '{{article}} {{name}} has changed since the document was posted.',
   ],
+  transfer_already_there: [
+    422,
+    '{{article}} {{name}} is already in that warehouse.',
+  ],
   return_not_sold: [
     422,
     '{{article}} {{name}} is not sold, so it cannot be returned.',

@@ -39,6 +39,7 @@ const grants = {
   'donors.edit': { staff: ['warehouse'], section: 'donors' },
   'payback.read': { staff: [], section: 'donors' },
   'documents.work': { staff: ['warehouse', 'sales'], section: 'documents' },
+  'documents.stock': { staff: ['warehouse'], section: 'documents' },
   'documents.manage': { staff: [], section: 'documents' },
   'deals.work': { staff: ['sales'], section: 'deals' },
   'customers.work': { staff: ['sales'], section: 'customers' },

@@ -16,6 +16,12 @@ export async function newYard(server, details) {
   const pay = ({ id, version }) =>
     owner.call('payDeal', { id, version, payMethod: 'cash' });
 
+  const draft = (fields, items) =>
+    owner.create('saveDocument', {
+      ...fields,
+      lines: items.map(item => ({ itemId: item.id })),
+    });
+
   return {
     ...company,
     warehouse,
@@ -28,6 +34,9 @@ export async function newYard(server, details) {
     remove: ({ id }) => owner.call('deleteItem', { id }),
     reserve,
     pay,
+    draft,
+    post: async (fields, items) =>
+      owner.call('postDocument', { id: (await draft(fields, items)).id }),
     async sell(item) {
       const { id, version } = await pay(await reserve(item));
       return owner.call('issueDeal', { id, version });

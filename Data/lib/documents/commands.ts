@@ -1,12 +1,16 @@
 import { refuse, refuseFields } from '../Problem';
+import { requireRight } from '../requireRight';
 import type { CommandsFor } from '../route';
 import type { DocumentEffects } from './effects';
 import { returnEffects } from './returns';
 import type { documentRoutes } from './routes';
-import { mayCancel } from './rules';
+import { documentRights, mayCancel } from './rules';
 import type { DocumentType, StockDocument } from './schema';
+import { transferEffects, writeOffEffects } from './stockMoves';
 
 const effects: Record<DocumentType, DocumentEffects> = {
+  write_off: writeOffEffects,
+  transfer: transferEffects,
   return: returnEffects,
 };
 
@@ -15,17 +19,27 @@ function requireDraft({ status, number }: StockDocument): void {
 }
 
 export const documentCommands: CommandsFor<typeof documentRoutes> = {
-  async saveDocument(work, { id, baseVersion, type, reason, lines: wanted }) {
+  async saveDocument(work, { id, baseVersion, lines: wanted, ...fields }) {
     const draft = await work.loadForEdit('document', id, baseVersion);
+    const { type = draft?.type, reason, toWarehouseId } = fields;
+    if (!type) refuseFields({ field: 'type', code: 'required' });
+    if (draft && type !== draft.type) {
+      refuseFields({ field: 'type', code: 'read_only' });
+    }
+    requireRight(work.actor, documentRights[type]);
+    if (toWarehouseId) {
+      await work.load('warehouse', toWarehouseId, 'none');
+      if (type !== 'transfer') {
+        refuseFields({ field: 'toWarehouseId', code: 'invalid' });
+      }
+    }
+
     if (draft) {
       requireDraft(draft);
       const lines =
-        wanted &&
-        (await effects[draft.type].describe(work, wanted, draft.lines));
-      return work.update('document', draft, { reason, lines });
+        wanted && (await effects[type].describe(work, wanted, draft.lines));
+      return work.update('document', draft, { reason, toWarehouseId, lines });
     }
-
-    if (!type) refuseFields({ field: 'type', code: 'required' });
     return work.create('document', {
       id,
       type,
@@ -33,7 +47,7 @@ export const documentCommands: CommandsFor<typeof documentRoutes> = {
       lines: await effects[type].describe(work, wanted ?? [], []),
       number: await work.storage.nextNumber('document'),
       reason: reason ?? '',
-      toWarehouseId: null,
+      toWarehouseId: toWarehouseId ?? null,
       authorName: work.actor.name,
       postedAt: null,
       cancelledAt: null,
@@ -42,6 +56,7 @@ export const documentCommands: CommandsFor<typeof documentRoutes> = {
 
   async postDocument(work, { id, version }) {
     const draft = await work.load('document', id);
+    requireRight(work.actor, documentRights[draft.type]);
     requireDraft(draft);
     if (version && version !== draft.version) {
       refuse('document_changed', { document: draft.number });

@@ -1,5 +1,6 @@
 import { loadParts } from '../deals/parts';
 import { refuse } from '../Problem';
+import type { Lock } from '../records/Storage';
 import type { Work } from '../records/Work';
 import type { WantedLine } from './routes';
 import { lineParams } from './rules';
@@ -17,6 +18,17 @@ export interface DocumentEffects {
   post(work: Work, document: StockDocument): Promise<DocumentLine[]>;
   cancel(work: Work, document: StockDocument): Promise<void>;
 }
+
+export const loadDeals = (
+  work: Work,
+  holders: readonly { dealId?: string | null }[],
+  lock?: Lock,
+) =>
+  work.loadMany(
+    'deal',
+    holders.flatMap(holder => holder.dealId ?? []),
+    lock,
+  );
 
 /** A posted document can be undone only while its parts are as it left them. */
 export async function loadUnchangedParts(work: Work, { lines }: StockDocument) {

@@ -5,22 +5,9 @@ import type { Deal } from '../deals/schema';
 import type { Item } from '../items/schema';
 import { sum } from '../money';
 import { refuse } from '../Problem';
-import type { Lock } from '../records/Storage';
-import type { Work } from '../records/Work';
-import { type DocumentEffects, loadUnchangedParts } from './effects';
+import { type DocumentEffects, loadDeals, loadUnchangedParts } from './effects';
 import { lineParams, whyNoReturn } from './rules';
 import type { DocumentLine } from './schema';
-
-const loadDeals = (
-  work: Work,
-  holders: readonly { dealId?: string | null }[],
-  lock?: Lock,
-) =>
-  work.loadMany(
-    'deal',
-    holders.flatMap(holder => holder.dealId ?? []),
-    lock,
-  );
 
 const lineFor = ({ id, article, name }: Item, deal?: Deal): DocumentLine => {
   const sold = deal?.lines.find(line => line.itemId === id);

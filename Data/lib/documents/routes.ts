@@ -50,7 +50,8 @@ export const documentRoutes = {
     path: '/documents/:id',
     summary: 'Create or change a draft. Its lines are judged when it is posted',
     input: editOf({
-      ...documentSchema.pick({ type: true, reason: true }).shape,
+      ...documentSchema.pick({ type: true, reason: true, toWarehouseId: true })
+        .shape,
       lines: z.array(wantedLineSchema).max(MAX_DOCUMENT_LINES),
     }),
   }),

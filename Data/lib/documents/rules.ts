@@ -1,6 +1,13 @@
 import type { Item } from '../items/schema';
-import { can, type Standing } from '../rights';
-import type { StockDocument } from './schema';
+import { can, type Right, type Standing } from '../rights';
+import type { DocumentLine, DocumentType, StockDocument } from './schema';
+
+/** Who drafts and posts each type. All who work with documents can read them all. */
+export const documentRights: Record<DocumentType, Right> = {
+  write_off: 'documents.stock',
+  transfer: 'documents.stock',
+  return: 'documents.work',
+};
 
 /** Why a part cannot be returned, if it cannot. `seenDealId` is the sale that is meant. */
 export function whyNoReturn(item: Item, seenDealId?: string | null) {
@@ -11,6 +18,27 @@ export function whyNoReturn(item: Item, seenDealId?: string | null) {
     : undefined;
 }
 
+export function whyNoWriteOff({ deleted, status }: Item) {
+  if (deleted) return 'item_deleted';
+  return status === 'in_stock' ? undefined : (`item_${status}` as const);
+}
+
+/** A reserved part can be transferred: it is still in the yard. */
+export function whyNoTransfer(item: Item, toWarehouseId?: string | null) {
+  const refusal = whyNoWriteOff(item);
+  if (refusal && refusal !== 'item_reserved') return refusal;
+  return item.warehouseId === toWarehouseId
+    ? 'transfer_already_there'
+    : undefined;
+}
+
+/** A part's line in a write-off or a transfer. */
+export function stockLine(item: Item): DocumentLine {
+  const { id, article, name, warehouseId, shelfId, shelfCode } = item;
+  const from = { warehouseId, shelfId, shelfCode };
+  return { itemId: id, article, name, dealId: null, dealNumber: null, from };
+}
+
 /** The values that name a refused line. */
 export const lineParams = ({ id, article, name, dealNumber }: Item) => ({
   itemId: id,
@@ -19,7 +47,10 @@ export const lineParams = ({ id, article, name, dealNumber }: Item) => ({
   deal: dealNumber ?? undefined,
 });
 
-/** Anyone drops a draft; only a manager undoes what was posted. */
-export const mayCancel = ({ status }: StockDocument, standing: Standing) =>
-  status === 'draft' ||
+/** Whoever may write a draft may drop it; only a manager undoes what was posted. */
+export const mayCancel = (
+  { type, status }: StockDocument,
+  standing: Standing,
+) =>
+  (status === 'draft' && can(standing, documentRights[type])) ||
   (status === 'posted' && can(standing, 'documents.manage'));

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { id, moment, text, version } from '../fields';
 import { recordOf } from '../records/record';
 
-export const documentTypes = ['return'] as const;
+export const documentTypes = ['write_off', 'transfer', 'return'] as const;
 export type DocumentType = (typeof documentTypes)[number];
 
 export const documentStatuses = ['draft', 'posted', 'cancelled'] as const;
@@ -21,6 +21,14 @@ const lineSchema = z.object({
     .int()
     .optional()
     .describe('In a return: the price that it was sold at.'),
+  from: z
+    .object({
+      warehouseId: id,
+      shelfId: id.nullable(),
+      shelfCode: z.string().nullable(),
+    })
+    .optional()
+    .describe('In a write-off or a transfer: where the part lay.'),
   itemVersion: version.optional().describe('Of the card, as posting left it.'),
 });
 export type DocumentLine = z.infer<typeof lineSchema>;

@@ -11,6 +11,8 @@ export const historyActions = [
   'released',
   'sold',
   'returned',
+  'written_off',
+  'transferred',
 ] as const;
 export type HistoryAction = (typeof historyActions)[number];
 

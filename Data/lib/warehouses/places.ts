@@ -11,11 +11,11 @@ export interface Place {
 export async function warehouseInUse(
   work: Work,
   id: string,
+  field = 'warehouseId',
 ): Promise<Warehouse> {
   const warehouse = await work.load('warehouse', id, 'refer');
   if (warehouse.archived) {
-    const value = warehouse.name;
-    refuseFields({ field: 'warehouseId', code: 'archived', value });
+    refuseFields({ field, code: 'archived', value: warehouse.name });
   }
   return warehouse;
 }

@@ -9,5 +9,7 @@ export const history = {
     released: 'Back in stock',
     returned: 'Returned by the customer',
     sold: 'Handed over',
+    written_off: 'Written off',
+    transferred: 'Transferred',
   },
 };

@@ -12,5 +12,7 @@ export const history: Translation<typeof english> = {
     released: 'Товар снова в наличии',
     returned: 'Возвращён покупателем',
     sold: 'Товар выдан',
+    written_off: 'Товар списан',
+    transferred: 'Товар перемещён',
   },
 };

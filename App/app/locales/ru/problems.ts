@@ -71,6 +71,7 @@ export const problems: Record<ProblemCode, string> = {
   document_cancelled: 'Документ №{{document}} отменён.',
   document_part_changed:
     'Деталь {{article}} «{{name}}» изменилась после проведения документа.',
+  transfer_already_there: 'Деталь {{article}} «{{name}}» уже на этом складе.',
   return_not_sold:
     'Деталь {{article}} «{{name}}» не продана, вернуть её нельзя.',
   return_sold_again:
