@@ -16,6 +16,8 @@ import Touchable from './Touchable';
 interface Props extends Action {
   /** Text alone, as in a bar. */
   isPlain?: boolean;
+  /** Takes no tap for a moment, and looks as usual. */
+  isHeld?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,7 +36,7 @@ export default function Button({
   return (
     <Touchable
       onPress={onPress}
-      isDisabled={state.isDisabled || state.isBusy}
+      isDisabled={state.isDisabled || state.isBusy || state.isHeld}
       aria-busy={state.isBusy}
       style={[
         styles.button,

@@ -3,13 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { type Actions, offered } from './Action';
 import Button from './Button';
 
-export default function ButtonRow({ actions }: { actions: Actions }) {
+interface Props {
+  actions: Actions;
+  isHeld?: boolean;
+}
+
+export default function ButtonRow({ actions, isHeld }: Props) {
   const buttons = offered(actions);
   if (buttons.length === 0) return null;
   return (
     <View style={styles.row}>
       {buttons.map(action => (
-        <Button key={action.label} {...action} style={styles.button} />
+        <Button
+          key={action.label}
+          {...action}
+          isHeld={isHeld}
+          style={styles.button}
+        />
       ))}
     </View>
   );

@@ -24,6 +24,8 @@ export interface RowProps {
   /** In a list of choices, where it replaces the chevron. */
   isChecked?: boolean;
   isDisabled?: boolean;
+  /** It was undone or reversed. */
+  isStruck?: boolean;
   onPress?: Action['onPress'];
   onMenu?: Action['onPress'];
 }
@@ -45,7 +47,11 @@ export default function Row({
     <>
       {icon ? <Icon path={icon} ink={ink} size={22} /> : props.leading}
       <View style={styles.labels}>
-        <Text ink={ink} selectable={!onPress}>
+        <Text
+          ink={ink}
+          selectable={!onPress}
+          style={props.isStruck && styles.struck}
+        >
           {label}
         </Text>
         {detail ? (
@@ -62,6 +68,7 @@ export default function Row({
           style={[
             styles.value,
             String(value).length > SHORT_VALUE && styles.longValue,
+            props.isStruck && styles.struck,
           ]}
         >
           {value}
@@ -104,5 +111,6 @@ const styles = StyleSheet.create({
   longValue: { flexGrow: 100, flexBasis: '40%' },
   value: { flexShrink: 0, textAlign: 'right' },
   chevron: { marginHorizontal: -6 },
+  struck: { textDecorationLine: 'line-through' },
   disabled: { opacity: 0.4 },
 });

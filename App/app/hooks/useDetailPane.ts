@@ -9,14 +9,18 @@ type CardScreen = {
 }[keyof Routes];
 
 /**
- * A list's rows open beside it on a desk, where the screen's `open` parameter
+ * A list's rows open beside it on a desk, where a parameter of the screen
  * keeps the card in the URL, and as a screen of their own on a phone.
  */
-export function useDetailPane(screen: CardScreen, openId: string | undefined) {
+export function useDetailPane(
+  screen: CardScreen,
+  openId: string | undefined,
+  parameter = 'open',
+) {
   const navigation = useNavigation();
   const isDesk = useIsDesk();
-  const show = (open?: string) =>
-    navigation.dispatch(CommonActions.setParams({ open }));
+  const show = (id?: string) =>
+    navigation.dispatch(CommonActions.setParams({ [parameter]: id }));
   return {
     id: isDesk ? openId : undefined,
     open: (id: string) =>

@@ -46,7 +46,7 @@ export default function Navigation({
         const open = () =>
           isDesk || entrance.tabPosition !== undefined
             ? container.navigate(tabOf(screen), { screen, pop: true })
-            : container.navigate(screen);
+            : container.navigate<string>(screen);
         return [
           {
             ...entrance,

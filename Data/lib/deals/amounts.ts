@@ -1,5 +1,5 @@
 import { sum } from '../money';
-import type { Deal, DealReturn } from './schema';
+import type { Deal, DealReturn, DealStatus } from './schema';
 
 type Returns = Pick<Deal, 'status' | 'returns'>;
 
@@ -30,3 +30,28 @@ export const withReturns = ({ status }: Deal, returns: DealReturn[]) => ({
   returns,
   refundDue: refundDueOf({ status, returns }),
 });
+
+/** The money that stands, oldest first. What went back to the customer is negative. */
+export function paymentsOf(deal: Deal) {
+  const steps = (status: DealStatus) =>
+    deal.history.filter(step => step.status === status);
+  return [
+    ...steps('paid').map(step => ({
+      ...step,
+      source: 'payment' as const,
+      amount: deal.total,
+    })),
+    ...deal.returns
+      .flatMap(({ payout, amount }) =>
+        payout
+          ? { ...payout, source: 'return_payout' as const, amount: -amount }
+          : [],
+      )
+      .sort((a, b) => Date.parse(a.at) - Date.parse(b.at)),
+    ...steps('refunded').map(step => ({
+      ...step,
+      source: 'refund' as const,
+      amount: -refundOf(deal),
+    })),
+  ];
+}

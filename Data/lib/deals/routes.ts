@@ -30,7 +30,7 @@ const dealPaper = (name: string, summary: string) =>
     input: { id },
   });
 
-const dealFilterFields = {
+export const dealFilterFields = {
   q: text(200)
     .optional()
     .describe(

@@ -1,5 +1,5 @@
 import { type Asker, mayUndoMoney } from '../cash/undoing';
-import { DAY_MS } from '../days';
+import { DAY_MS, dayOf } from '../days';
 import type { ProblemCode } from '../problemTypes';
 import { unpaidReturns } from './amounts';
 import type {
@@ -138,3 +138,13 @@ const RESERVE_DAYS = 3;
 
 export const defaultDeadline = (now: string) =>
   new Date(Date.parse(now) + RESERVE_DAYS * DAY_MS).toISOString();
+
+const MINUTE_MS = 60_000;
+
+/** The last minute of one of the company's days. */
+export function deadlineOn(day: string, timeZone: string): string {
+  // A day ends last at UTC−12, and zones are whole quarters of an hour apart.
+  let at = Date.parse(day) + 1.5 * DAY_MS - MINUTE_MS;
+  while (dayOf(new Date(at), timeZone) > day) at -= 15 * MINUTE_MS;
+  return new Date(at).toISOString();
+}

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useIsNew } from '@app/hooks/doubleTap';
 import { usePalette } from '@app/theme';
 
 interface Props {
@@ -32,6 +33,7 @@ export default function Overlay({
   ...props
 }: Props) {
   const { scrim } = usePalette();
+  const isNew = useIsNew();
   return (
     <Modal
       aria-label={label}
@@ -54,7 +56,7 @@ export default function Overlay({
           aria-hidden
           tabIndex={-1}
           style={styles.outside}
-          onPress={onClose}
+          onPress={isNew ? undefined : onClose}
         />
       </View>
     </Modal>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiMenuDown } from '@mdi/js';
 
-import type { Action } from '../Action';
+import { type Action, type Actions, offered } from '../Action';
 import { usePrompts } from './prompts';
 
 export interface Option<Value> {
@@ -53,5 +53,11 @@ export function useChoiceMenu() {
     };
   }
 
-  return { choose, filterChip };
+  /** An `onPress` that offers the actions, or takes the only one. With none, there is none. */
+  function oneOf(actions: Actions): Action['onPress'] | undefined {
+    const [first, second] = offered(actions);
+    return second ? event => showMenu(event, actions) : first?.onPress;
+  }
+
+  return { choose, filterChip, oneOf };
 }

@@ -1,1 +1,37 @@
-export const customers = {};
+export const customers = {
+  title: 'Customers',
+  new: 'New customer',
+  edit: 'Edit customer',
+  pick: 'Choose a customer',
+  search: 'Name, phone or car',
+  held: '{{amount}} on balances',
+  empty: 'No customers yet',
+  emptyHint: 'Add a buyer to keep their car, deals and balance in one place.',
+  filters: { hasBalance: 'With a balance', archived: 'Archived' },
+  fields: {
+    name: 'Name',
+    phone: 'Phone',
+    email: 'Email',
+    car: 'Car',
+    note: 'Note',
+  },
+  isArchived: 'This customer is archived, and is not offered in new deals.',
+  allDeals: 'All deals',
+
+  balance: 'Balance',
+  amount: 'Amount',
+  topUpBalance: { title: 'Top up the balance', action: 'Top up' },
+  withdrawBalance: { title: 'Withdraw from the balance', action: 'Withdraw' },
+  ledger: 'Balance ledger',
+  sources: {
+    top_up: 'Top-up',
+    withdrawal: 'Withdrawal',
+    payment: 'Payment for deal #{{number}}',
+    refund: 'Refund from deal #{{number}}',
+  },
+  reverse: 'Reverse',
+  reversalOf: 'Reversal: {{entry}}',
+  reverseTitle: 'Reverse this entry?',
+  reverseText:
+    '{{entry}}, {{amount}}. The balance and the cash book each get an opposite entry, dated now.',
+};

@@ -1,1 +1,34 @@
-export const documents = {};
+export const documents = {
+  title: 'Documents',
+  document: 'Document',
+  new: 'New document',
+  numbered: '{{name}} #{{number}}',
+  empty: 'No documents yet',
+  emptyHint: 'Scan parts into a document, then post it to change the stock.',
+  type: 'Type',
+  types: {
+    return: {
+      name: 'Return',
+      new: 'New return',
+      hint: 'A return puts sold parts back on their shelves. The money is paid out in each part’s deal.',
+      cancelText: 'Its parts become sold again, and no refund is due for them.',
+    },
+  },
+  statusLabel: 'Status',
+  status: { draft: 'Draft', posted: 'Posted', cancelled: 'Cancelled' },
+  reason: 'Reason',
+  author: 'Author',
+  createdAt: 'Created',
+  postedAt: 'Time of posting',
+  cancelledAt: 'Time of cancelling',
+  fromDeal: 'Return from deal #{{number}}',
+  whichParts: 'Which parts came back',
+  removePart: 'Remove from the document',
+  post: 'Post',
+  saveDraft: 'Save as a draft',
+  drop: 'Drop the draft',
+  dropText:
+    'The stock stays as it is. The draft stays in the list as cancelled.',
+  cancel: 'Cancel the document',
+  keep: 'Keep it',
+};

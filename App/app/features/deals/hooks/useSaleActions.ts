@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@unbolt/data/items/schema';
@@ -13,20 +15,36 @@ import { useCan } from '@app/data/session/member';
 /** The selling buttons of an item's card. */
 export function useSaleActions() {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { tellFailure } = useNotices();
-  const reserve = useCommand('reserveItem');
+  const reserveItem = useCommand('reserveItem');
   const canSell = useCan('deals.work');
   const isOnline = useIsOnline();
+  // One for each state of a card, so that a retry is the same request.
+  const dealIds = useRef<Record<string, string>>({});
 
-  return (item: Item): Actions => [
-    canSell &&
+  async function reserve({ id: itemId, version }: Item) {
+    const dealId = (dealIds.current[`${itemId} ${version}`] ??= newId());
+    const { id } = await reserveItem.run({ itemId, dealId });
+    navigate('Deal', { id });
+  }
+
+  return (item: Item): Actions => {
+    if (!canSell) return [];
+    const { dealId, dealNumber: number } = item;
+    return [
       canReserve(item) && {
         label: t('deals.reserve'),
         isPrimary: true,
-        isBusy: reserve.isRunning,
+        isBusy: reserveItem.isRunning,
         isDisabled: !isOnline,
-        onPress: () =>
-          reserve.run({ itemId: item.id, dealId: newId() }).catch(tellFailure),
+        onPress: () => reserve(item).catch(tellFailure),
       },
-  ];
+      dealId !== null && {
+        label: t('deals.numbered', { number }),
+        isPrimary: item.status === 'reserved',
+        onPress: () => navigate('Deal', { id: dealId }),
+      },
+    ];
+  };
 }

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { mdiPlusCircleOutline } from '@mdi/js';
+
+import type { Customer } from '@unbolt/data/customers/schema';
+
+import Group from '@app/components/Group';
+import ListRow from '@app/components/list/ListRow';
+import Pending from '@app/components/Pending';
+import Row from '@app/components/Row';
+import { useRead } from '@app/data/hooks/useRead';
+import DealSummary from '@app/features/deals/components/DealSummary';
+import { useNewDeal } from '@app/features/deals/hooks/useNewDeal';
+
+const SHOWN = 5;
+
+export default function CustomerDeals({ customer }: { customer: Customer }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const customerId = customer.id;
+  const latest = useRead('listDeals', { customerId, limit: SHOWN });
+  const open = (id: string) => navigate('Deal', { id });
+  const { label, isDisabled, onPress } = useNewDeal(open, customerId);
+
+  return (
+    <Group caption={t('deals.title')}>
+      {!customer.archived && (
+        <Row
+          label={label}
+          icon={mdiPlusCircleOutline}
+          ink="accent"
+          isDisabled={isDisabled}
+          onPress={onPress}
+        />
+      )}
+      {!latest.data && <Pending read={latest} />}
+      {latest.data?.data.map(deal => (
+        <ListRow
+          key={deal.id}
+          row={deal}
+          summary={DealSummary}
+          onOpen={({ id }) => open(id)}
+        />
+      ))}
+      {Boolean(latest.data?.nextCursor) && (
+        <Row
+          label={t('customers.allDeals')}
+          onPress={() => navigate('Deals', { customerId })}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { mdiAccountGroupOutline, mdiPlus } from '@mdi/js';
+
+import type { Customer } from '@unbolt/data/customers/schema';
+
+import Chips from '@app/components/Chips';
+import type { Column } from '@app/components/list/Column';
+import ListPage from '@app/components/list/ListPage';
+import TitleCell from '@app/components/list/TitleCell';
+import SplitView from '@app/components/page/SplitView';
+import SearchField from '@app/components/SearchField';
+import { useList } from '@app/data/hooks/useList';
+import { useRead } from '@app/data/hooks/useRead';
+import { useAsk } from '@app/hooks/useAsk';
+import { useDetailPane } from '@app/hooks/useDetailPane';
+import { useFormat } from '@app/hooks/useFormat';
+import { useSearchText } from '@app/hooks/useSearchText';
+
+import CustomerSummary from '../components/CustomerSummary';
+import CustomerScreen from './CustomerScreen';
+
+const flags = ['hasBalance', 'archived'] as const;
+
+export default function CustomersScreen({ open }: { open?: string }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const ask = useAsk();
+  const pane = useDetailPane('Customer', open);
+  const [q, searchField] = useSearchText();
+  const [flag, setFlag] = useState<(typeof flags)[number]>();
+  const filter = { q, ...(flag && { [flag]: true }) };
+  const customers = useList('listCustomers', filter);
+  const totals = useRead('countCustomers', filter).data;
+  const newCustomer = {
+    label: t('customers.new'),
+    icon: mdiPlus,
+    isPrimary: true,
+    async onPress() {
+      const customer = await ask('CustomerEditor', { typed: q || undefined });
+      if (customer) pane.open(customer.id);
+    },
+  };
+
+  const columns = useMemo(
+    (): Column<Customer>[] => [
+      {
+        title: t('customers.fields.name'),
+        render: ({ name, car, archived }) => (
+          <TitleCell title={name} detail={car} isGreyed={archived} />
+        ),
+      },
+      {
+        title: t('customers.fields.email'),
+        width: 260,
+        needsWidth: 900,
+        render: customer => customer.email,
+      },
+      {
+        title: t('customers.fields.phone'),
+        width: 180,
+        needsWidth: 520,
+        render: customer => customer.phone,
+      },
+      {
+        title: t('customers.balance'),
+        width: 120,
+        isNumber: true,
+        render: ({ balance }) => (balance ? money(balance) : ''),
+      },
+    ],
+    [t, money],
+  );
+
+  return (
+    <SplitView pane={pane} card={CustomerScreen}>
+      <ListPage
+        bar={{
+          title: t('customers.title'),
+          subtitle: totals?.balance
+            ? t('customers.held', { amount: money(totals.balance) })
+            : undefined,
+          actions: [newCustomer],
+        }}
+        list={customers}
+        keyOf={customer => customer.id}
+        columns={columns}
+        summary={CustomerSummary}
+        openKey={pane.id}
+        onOpen={customer => pane.open(customer.id)}
+        empty={{
+          icon: mdiAccountGroupOutline,
+          title: t(q || flag ? 'search.nothing' : 'customers.empty'),
+          hint: flag ? undefined : t('customers.emptyHint'),
+          actions: [!flag && newCustomer],
+        }}
+      >
+        <SearchField placeholder={t('customers.search')} {...searchField} />
+        <Chips
+          chips={[undefined, ...flags].map(each => ({
+            label: t(each ? `customers.filters.${each}` : 'common.all'),
+            isChecked: each === flag,
+            onPress: () => setFlag(each),
+          }))}
+        />
+      </ListPage>
+    </SplitView>
+  );
+}

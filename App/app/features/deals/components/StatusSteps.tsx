@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { mdiCheckCircle, mdiCircleOutline, mdiRadioboxMarked } from '@mdi/js';
+
+import { dayOf } from '@unbolt/data/days';
+import { type Deal, dealStatuses } from '@unbolt/data/deals/schema';
+
+import Icon from '@app/components/Icon';
+import Text from '@app/components/Text';
+import { useMember } from '@app/data/session/member';
+import { useFormat } from '@app/hooks/useFormat';
+import { RADIUS, usePalette } from '@app/theme';
+
+const marks = {
+  done: { path: mdiCheckCircle, ink: 'good' },
+  current: { path: mdiRadioboxMarked, ink: 'accent' },
+  ahead: { path: mdiCircleOutline, ink: 'secondary' },
+} as const;
+
+export default function StatusSteps({ deal }: { deal: Deal }) {
+  const { t } = useTranslation();
+  const { card } = usePalette();
+  const { timeZone } = useMember();
+  const format = useFormat();
+  const statuses =
+    deal.status === 'refunded'
+      ? deal.history.map(step => step.status)
+      : dealStatuses.filter(status => status !== 'refunded');
+  const when = (at: string) =>
+    dayOf(at, timeZone) === format.today() ? format.time(at) : format.dayOf(at);
+
+  return (
+    <View
+      role="group"
+      accessible
+      aria-label={t('deals.statusIs', {
+        status: t(`deals.status.${deal.status}`),
+      })}
+      style={[styles.steps, { backgroundColor: card }]}
+    >
+      {statuses.map(status => {
+        const taken = deal.history.find(step => step.status === status);
+        const isLast = status === deal.status;
+        const mark = isLast && status !== 'issued' ? 'current' : 'done';
+        return (
+          <View key={status} style={styles.step}>
+            <Icon {...marks[taken ? mark : 'ahead']} />
+            <Text
+              size="detail"
+              ink={taken ? 'text' : 'secondary'}
+              weight={isLast ? 'semibold' : undefined}
+              style={styles.words}
+            >
+              {t(`deals.status.${status}`)}
+            </Text>
+            {taken && (
+              <Text size="tiny" ink="secondary" style={styles.words}>
+                {when(taken.at)}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: {
+    flexDirection: 'row',
+    paddingHorizontal: 4,
+    paddingVertical: 12,
+    borderRadius: RADIUS,
+  },
+  step: { flex: 1, alignItems: 'center', gap: 1 },
+  words: { textAlign: 'center' },
+});

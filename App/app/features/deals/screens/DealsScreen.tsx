@@ -1,0 +1,64 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { mdiHandshakeOutline } from '@mdi/js';
+import * as z from 'zod';
+
+import { dealFilterFields } from '@unbolt/data/deals/routes';
+
+import Chips from '@app/components/Chips';
+import ListPage from '@app/components/list/ListPage';
+import SplitView from '@app/components/page/SplitView';
+import SearchField from '@app/components/SearchField';
+import { useList } from '@app/data/hooks/useList';
+import { useDetailPane } from '@app/hooks/useDetailPane';
+import { useSearchText } from '@app/hooks/useSearchText';
+import type { Routes } from '@app/routes';
+
+import DealSummary from '../components/DealSummary';
+import { useDealChips } from '../hooks/useDealChips';
+import { useDealColumns } from '../hooks/useDealColumns';
+import { useNewDeal } from '../hooks/useNewDeal';
+import DealScreen from './DealScreen';
+
+const filterSchema = z.object(dealFilterFields).omit({ q: true });
+
+export default function DealsScreen(params: NonNullable<Routes['Deals']>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pane = useDetailPane('Deal', params.card, 'card');
+  const [q, searchField] = useSearchText(params.q);
+  const filter = filterSchema.safeParse(params).data ?? {};
+  const deals = useList('listDeals', { ...filter, q });
+  const columns = useDealColumns();
+  const newDeal = useNewDeal(pane.open, filter.customerId);
+  const chips = useDealChips(
+    filter,
+    patch => navigation.dispatch(CommonActions.setParams(patch)),
+    deals.data,
+  );
+  const isNarrowed = [q, ...Object.values(filter)].some(Boolean);
+
+  return (
+    <SplitView pane={pane} card={DealScreen}>
+      <ListPage
+        bar={{ title: t('deals.title'), actions: [newDeal] }}
+        list={deals}
+        keyOf={deal => deal.id}
+        columns={columns}
+        summary={DealSummary}
+        openKey={pane.id}
+        onOpen={deal => pane.open(deal.id)}
+        empty={{
+          icon: mdiHandshakeOutline,
+          title: t(isNarrowed ? 'search.nothing' : 'deals.empty'),
+          hint: t(isNarrowed ? 'deals.nothingHint' : 'deals.emptyHint'),
+          actions: [!isNarrowed && newDeal],
+        }}
+      >
+        <SearchField placeholder={t('deals.search')} {...searchField} />
+        <Chips chips={chips} />
+      </ListPage>
+    </SplitView>
+  );
+}

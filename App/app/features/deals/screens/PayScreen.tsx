@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Input } from '@unbolt/data/api';
+import type { Till } from '@unbolt/data/cash/schema';
+import { shortfall } from '@unbolt/data/customers/balance';
+import { payMethods } from '@unbolt/data/deals/schema';
+
+import SegmentedField from '@app/components/form/SegmentedField';
+import Group from '@app/components/Group';
+import { optionsOf } from '@app/components/prompts/useChoiceMenu';
+import Row from '@app/components/Row';
+import TillFields from '@app/features/cash/components/TillFields';
+import { useCustomer } from '@app/features/customers/hooks/useCustomer';
+import { useCommandForm } from '@app/hooks/useCommandForm';
+import { useFormat } from '@app/hooks/useFormat';
+import type { Routes } from '@app/routes';
+
+import DealSheet from '../components/DealSheet';
+import TotalRow from '../components/TotalRow';
+
+export default function PayScreen({ deal }: Routes['Pay']) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { id, version, number, total } = deal;
+  const customer = useCustomer(deal.customerId);
+  const form = useCommandForm<'payDeal', Input<'payDeal'> & Till>('payDeal', {
+    id,
+    version,
+    payMethod: 'cash',
+    method: 'cash',
+  });
+  const lacking = customer ? shortfall(customer, total) : 0;
+
+  return (
+    <DealSheet
+      deal={deal}
+      form={form}
+      title={t('deals.payTitle', { number })}
+      submitLabel={t('deals.pay')}
+    >
+      <Group>
+        <TotalRow
+          label={t('deals.toPay')}
+          detail={deal.customerName ?? t('deals.walkIn')}
+          amount={total}
+        />
+        {customer && (
+          <SegmentedField
+            label={t('deals.payWith')}
+            options={optionsOf(payMethods, way => t(`deals.payMethods.${way}`))}
+            {...form.field('payMethod')}
+          />
+        )}
+      </Group>
+      {customer && form.values.payMethod === 'balance' ? (
+        <Group footer={lacking ? t('deals.topUpHint') : undefined}>
+          <Row label={t('customers.balance')} value={money(customer.balance)} />
+          {lacking ? (
+            <Row
+              label={t('deals.lacking')}
+              ink="danger"
+              value={money(lacking)}
+            />
+          ) : (
+            <Row
+              label={t('deals.remains')}
+              value={money(customer.balance - total)}
+            />
+          )}
+        </Group>
+      ) : (
+        <TillFields method={form.field('method')} desk={form.field('deskId')} />
+      )}
+    </DealSheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { lineParams } from '@unbolt/data/documents/rules';
+import type { DocumentLine, DocumentType } from '@unbolt/data/documents/schema';
+
+import { type Actions, offered } from '@app/components/Action';
+import Badge from '@app/components/Badge';
+import FieldError from '@app/components/form/FieldError';
+import { usePrompts } from '@app/components/prompts/prompts';
+import Touchable from '@app/components/Touchable';
+import { useFailureText } from '@app/components/useFailureText';
+import { useRead } from '@app/data/hooks/useRead';
+import { useCan } from '@app/data/session/member';
+import LineSummary from '@app/features/deals/components/LineSummary';
+
+import { typeTable } from '../typeTable';
+
+interface Props {
+  line: DocumentLine;
+  /** Set in a draft, whose lines say what would stop it from being posted. */
+  draftOf: DocumentType | undefined;
+  menu: Actions;
+}
+
+export default function DocumentLineRow({ line, draftOf, menu }: Props) {
+  const { t } = useTranslation();
+  const { showMenu } = usePrompts();
+  const word = useFailureText();
+  const hasStock = useCan('stock.read');
+  const item = useRead(
+    'getItem',
+    draftOf && hasStock ? { id: line.itemId } : null,
+  ).data;
+  const code = item && draftOf && typeTable[draftOf].whyNot(item, line);
+  const number = line.dealNumber;
+
+  return (
+    <Touchable
+      isDisabled={offered(menu).length === 0}
+      onPress={event => showMenu(event, menu)}
+    >
+      <LineSummary
+        line={line}
+        amount={line.refundAmount}
+        badgeFor={() =>
+          number !== null && (
+            <Badge tone="secondary" label={t('deals.numbered', { number })} />
+          )
+        }
+      />
+      <FieldError
+        error={item && code && word({ code, params: lineParams(item) })}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,143 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { mdiFileDocumentOutline, mdiPlus } from '@mdi/js';
+
+import {
+  type DocumentStatus,
+  documentStatuses,
+  type DocumentType,
+  documentTypes,
+  type StockDocument,
+} from '@unbolt/data/documents/schema';
+
+import type { Action } from '@app/components/Action';
+import Chips from '@app/components/Chips';
+import type { Column } from '@app/components/list/Column';
+import ListPage from '@app/components/list/ListPage';
+import TitleCell from '@app/components/list/TitleCell';
+import SplitView from '@app/components/page/SplitView';
+import {
+  optionsOf,
+  useChoiceMenu,
+} from '@app/components/prompts/useChoiceMenu';
+import Thumbnail from '@app/components/Thumbnail';
+import { useList } from '@app/data/hooks/useList';
+import { partNames } from '@app/features/deals/partNames';
+import { useAsk } from '@app/hooks/useAsk';
+import { useDetailPane } from '@app/hooks/useDetailPane';
+import { useFormat } from '@app/hooks/useFormat';
+
+import DocumentBadge from '../components/DocumentBadge';
+import DocumentSummary from '../components/DocumentSummary';
+import { documentTitle } from '../documentTitle';
+import { typeTable } from '../typeTable';
+import DocumentScreen from './DocumentScreen';
+
+export default function DocumentsScreen({ open }: { open?: string }) {
+  const { t } = useTranslation();
+  const { moment } = useFormat();
+  const { filterChip, oneOf } = useChoiceMenu();
+  const ask = useAsk();
+  const pane = useDetailPane('Document', open);
+  const [type, setType] = useState<DocumentType>();
+  const [status, setStatus] = useState<DocumentStatus>();
+  const documents = useList('listDocuments', { type, status });
+  const types = documentTypes;
+
+  const create = oneOf(
+    types.map(each => ({
+      label: t(`documents.types.${each}.name`),
+      icon: typeTable[each].icon,
+      async onPress() {
+        const saved = await ask('DocumentEditor', { type: each });
+        if (saved) pane.open(saved.id);
+      },
+    })),
+  );
+  const newDocument: Action | undefined = create && {
+    label: t('documents.new'),
+    icon: mdiPlus,
+    isPrimary: true,
+    onPress: create,
+  };
+
+  const columns = useMemo(
+    (): Column<StockDocument>[] => [
+      {
+        title: t('documents.document'),
+        render: row => (
+          <TitleCell
+            picture={<Thumbnail icon={typeTable[row.type].icon} size={40} />}
+            title={documentTitle(row, t)}
+            detail={partNames(row.lines)}
+            isGreyed={row.status === 'cancelled'}
+          />
+        ),
+      },
+      {
+        title: t('documents.reason'),
+        needsWidth: 1000,
+        render: row => row.reason,
+      },
+      {
+        title: t('documents.author'),
+        width: 170,
+        needsWidth: 760,
+        render: row => row.authorName,
+      },
+      {
+        title: t('documents.createdAt'),
+        width: 160,
+        needsWidth: 560,
+        render: row => moment(row.createdAt),
+      },
+      {
+        title: t('documents.statusLabel'),
+        width: 116,
+        render: row => <DocumentBadge status={row.status} />,
+      },
+    ],
+    [t, moment],
+  );
+
+  return (
+    <SplitView pane={pane} card={DocumentScreen}>
+      <ListPage
+        bar={{ title: t('documents.title'), actions: [newDocument] }}
+        list={documents}
+        keyOf={row => row.id}
+        columns={columns}
+        summary={DocumentSummary}
+        openKey={pane.id}
+        onOpen={row => pane.open(row.id)}
+        empty={{
+          icon: mdiFileDocumentOutline,
+          title: t(type || status ? 'search.nothing' : 'documents.empty'),
+          hint: t('documents.emptyHint'),
+          actions: [newDocument],
+        }}
+      >
+        <Chips
+          chips={[
+            types.length > 1 &&
+              filterChip(t('documents.type'), {
+                options: optionsOf(types, each =>
+                  t(`documents.types.${each}.name`),
+                ),
+                value: type,
+                onChange: setType,
+              }),
+            filterChip(t('documents.statusLabel'), {
+              options: optionsOf(documentStatuses, each =>
+                t(`documents.status.${each}`),
+              ),
+              value: status,
+              onChange: setStatus,
+            }),
+          ]}
+        />
+      </ListPage>
+    </SplitView>
+  );
+}
