@@ -4,12 +4,14 @@ import type { Device } from '@app/device/Device';
 
 import { connection } from './connection';
 import { files } from './files';
+import { scanner } from './scanner';
 import { storage } from './storage';
 
 export const phone: Device = {
   connection,
   storage,
   files,
+  scanner,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
   buzz: outcome =>
     trigger(outcome === 'good' ? 'notificationSuccess' : 'notificationError', {

@@ -3,12 +3,14 @@ import type { Device } from '@app/device/Device';
 import { connection } from './connection';
 import { desk } from './desk';
 import { files } from './files';
+import { scanner } from './scanner';
 import { storage } from './storage';
 
 export const browser: Device = {
   connection,
   storage,
   files,
+  scanner,
   desk,
   language: navigator.language,
   buzz(outcome) {

@@ -21,6 +21,8 @@ export const desk: Desk = {
   askBeforeLeaving: () =>
     listen(['beforeunload'], event => event.preventDefault()),
 
+  countOverlays: () => document.querySelectorAll('[aria-modal]').length,
+
   setLanguage(language) {
     document.documentElement.lang = language;
   },

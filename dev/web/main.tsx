@@ -2,5 +2,15 @@ import App from '@app/App';
 
 import { browser } from '../../App/web/browser';
 import { mount } from '../../App/web/mount';
+import Panel from './Panel';
+import { devScanner } from './scanner/devScanner';
+import ScannerControls from './scanner/ScannerControls';
 
-mount(<App device={browser} />);
+mount(
+  <>
+    <App device={{ ...browser, scanner: devScanner }} />
+    <Panel>
+      <ScannerControls />
+    </Panel>
+  </>,
+);

@@ -5,6 +5,7 @@ import App from '@app/App';
 import { axiosAdapter } from '../../dev/fakeServer/axiosAdapter';
 import { FakeServer } from '../../dev/fakeServer/FakeServer';
 import { seedCompany } from '../../dev/fakeServer/seedCompany';
+import { StandInScanner } from '../../dev/web/scanner/StandInScanner';
 import { fakeSockets } from '../support/fakeSocket';
 import { memoryStorage } from '../support/memoryStorage';
 
@@ -42,6 +43,7 @@ export function newYard() {
     },
     storage: memoryStorage(),
     files: { print: jest.fn(), save: jest.fn() },
+    scanner: new StandInScanner(),
     language: 'en-US',
     buzz: jest.fn(),
   };

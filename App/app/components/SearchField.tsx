@@ -1,10 +1,12 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
 
 import { useIsDesk } from '@app/hooks/useIsDesk';
+import { useScannedCode } from '@app/hooks/useScannedCode';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { fontFamily, RADIUS, TARGET, usePalette } from '@app/theme';
 
@@ -18,6 +20,8 @@ interface Props {
   value: string;
   onChange(text: string): void;
   onSubmit?(): void;
+  /** Takes a hand scanner's codes. A picker searches for them by default. */
+  onScan?(code: string): unknown;
   autoFocus?: boolean;
   action?: Action & { icon: string };
 }
@@ -37,6 +41,10 @@ export default function SearchField({
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useShortcut('/', () => input.current?.focus());
+  const navigation = useContext(NavigationContext);
+  // Only sheets sit in the root stack.
+  const isInSheet = !navigation?.getParent();
+  useScannedCode(props.onScan ?? (isInSheet ? onChange : undefined));
 
   return (
     <View

@@ -4,5 +4,7 @@ export type Shortcut = '/' | 'Escape';
 export interface Desk {
   onShortcut(key: Shortcut, listener: () => void): () => void;
   askBeforeLeaving(): () => void;
+  /** Open sheets, dialogs and menus together. */
+  countOverlays(): number;
   setLanguage(language: string): void;
 }

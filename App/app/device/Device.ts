@@ -4,12 +4,14 @@ import type { Connection } from './Connection';
 import type { Desk } from './Desk';
 import type { DeviceStorage } from './DeviceStorage';
 import type { Files } from './Files';
+import type { Scanner } from './Scanner';
 
 /** All that the app asks of what it runs on. Each entry hands in its own. */
 export interface Device {
   connection: Connection;
   storage: DeviceStorage;
   files: Files;
+  scanner: Scanner;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */
   language: string;

@@ -11,6 +11,7 @@ import { useTheme } from 'react-native-paper';
 import { can, sectionGroups, sectionOf } from '@unbolt/data/rights';
 
 import { useMember } from '@app/data/session/member';
+import HandScans from '@app/features/scan/components/HandScans';
 import {
   EntrancesContext,
   type OpenEntrance,
@@ -94,6 +95,7 @@ export default function Navigation({
           </Stack.Navigator>
         </EntrancesContext>
       </SectionTitlesContext>
+      <HandScans />
     </NavigationContainer>
   );
 }

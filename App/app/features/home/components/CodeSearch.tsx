@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiMagnify } from '@mdi/js';
+import { mdiBarcodeScan, mdiMagnify } from '@mdi/js';
 
 import Banner from '@app/components/Banner';
 import SearchField from '@app/components/SearchField';
@@ -31,6 +31,11 @@ export default function CodeSearch() {
         value={typed}
         onChange={setTyped}
         onSubmit={() => search().catch(tellFailure)}
+        action={{
+          label: t('scan.byCamera'),
+          icon: mdiBarcodeScan,
+          onPress: () => navigation.navigate('Scan'),
+        }}
       />
       {missed === code && (
         <Banner
