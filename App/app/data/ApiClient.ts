@@ -6,7 +6,7 @@ import type { Tokens } from '@unbolt/data/auth/schema';
 import type { Device } from '@app/device/Device';
 
 import { reachabilityChanged } from './connectivity';
-import { failureOf, RequestError } from './Failure';
+import { failureOf, RequestError, sessionExpired } from './Failure';
 import { type Envelope, sendRequest } from './http';
 import {
   accountLoaded,
@@ -19,9 +19,6 @@ const REFRESH_TOKEN = 'refresh-token';
 
 const isUnauthorized = (error: unknown) =>
   error instanceof RequestError && error.failure.status === 401;
-
-const expired = () =>
-  new RequestError({ code: 'session_expired', status: 401 });
 
 /** Calls the server as the signed-in member, and keeps their tokens fresh. */
 export class ApiClient {
@@ -50,7 +47,8 @@ export class ApiClient {
         'Idempotency-Key': key,
       };
       // What one user began is never sent as the next one.
-      if (this.session.account?.user.id !== account?.user.id) throw expired();
+      if (this.session.account?.user.id !== account?.user.id)
+        throw sessionExpired();
       return this.send(name, input, { serverUrl, headers, isFile });
     };
 
@@ -76,6 +74,11 @@ export class ApiClient {
       },
     );
     return this.accessToken;
+  }
+
+  /** Another tab has changed who is signed in. */
+  forgetToken(): void {
+    this.accessToken = undefined;
   }
 
   async reloadAccount(): Promise<void> {
@@ -110,12 +113,12 @@ export class ApiClient {
 
   private async refresh(): Promise<string> {
     const { serverUrl, account: known } = this.session;
-    if (!known) throw expired();
+    if (!known) throw sessionExpired();
     const refreshToken = await this.readRefreshToken();
     const tokens = await this.send('refresh', { refreshToken }, { serverUrl });
     const account = await this.adopt(serverUrl, tokens);
     // Tabs share the cookie, and another may have signed in as somebody else.
-    if (account.user.id !== known.user.id) throw expired();
+    if (account.user.id !== known.user.id) throw sessionExpired();
     this.getStore().dispatch(accountLoaded(account));
     return tokens.token;
   }

@@ -4,6 +4,7 @@ import { createRequiredContext } from '@app/hooks/createRequiredContext';
 import type { ApiClient } from './ApiClient';
 import type { DataStore } from './DataStore';
 import type { ChangeBus } from './live/ChangeBus';
+import type { Workspace } from './Workspace';
 
 /** The data layer's parts. It needs no screen, so tests can drive several at once. */
 export interface Runtime {
@@ -11,6 +12,8 @@ export interface Runtime {
   store: DataStore;
   client: ApiClient;
   changes: ChangeBus;
+  /** The signed-in member's. It throws when there is none. */
+  workspace(): Workspace;
 }
 
 export const [RuntimeContext, useRuntime] =

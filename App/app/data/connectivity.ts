@@ -14,6 +14,6 @@ export const connectivitySlice = createSlice({
 });
 
 export const { reachabilityChanged } = connectivitySlice.actions;
+export const { selectIsOnline } = connectivitySlice.selectors;
 
-export const useIsOnline = () =>
-  useSelector(connectivitySlice.selectors.selectIsOnline);
+export const useIsOnline = () => useSelector(selectIsOnline);

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Failure } from './Failure';
+import { sessionEnded } from './session/slice';
 
 export type Notice = string | Failure;
 
@@ -17,6 +18,9 @@ export const noticesSlice = createSlice({
       state.shownCount++;
     },
   },
+  // A notice may name a record, which is not for the next person to read.
+  extraReducers: builder =>
+    builder.addCase(sessionEnded, state => void (state.queue = [])),
   selectors: { selectNotices: state => state },
 });
 

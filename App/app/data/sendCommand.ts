@@ -8,26 +8,27 @@ import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 import { changeOf } from '@unbolt/data/sync/schema';
 
 import { recordsIn } from './cache/records';
-import { RequestError } from './Failure';
+import { type Failure, RequestError } from './Failure';
 import { notify } from './notices';
-import type { Runtime } from './Runtime';
+import type { Visit } from './Visit';
 
 /** Sends a write and shows its result on every screen, without waiting for the socket. */
 export async function sendCommand<Name extends CommandName>(
-  { client, store, changes }: Runtime,
+  { request, store, changes }: Visit,
   name: Name,
   input: Input<Name>,
   key: string,
+  ifStale: Failure = { code: 'updated_elsewhere' },
 ): Promise<Reply<Name>> {
-  const reply = await client.request(name, input, { key }).catch(error => {
+  const reply = await request(name, input, { key }).catch(error => {
     const failure = error instanceof RequestError ? error.failure : undefined;
     if (failure?.code !== 'updated_elsewhere') throw error;
-    store.dispatch(notify({ code: failure.code }));
+    store.dispatch(notify(ifStale));
     return failure.record as Reply<Name>;
   });
 
   const { kind } = api[name];
-  changes.publish(
+  changes.publishSaved(
     kind &&
       recordsIn(reply, name, kind).map(record =>
         changeOf(kind, record.id, record as RecordOf<Kind>),

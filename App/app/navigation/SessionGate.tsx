@@ -3,7 +3,12 @@ import { useSelector } from 'react-redux';
 
 import Spinner from '@app/components/Spinner';
 import { MemberContext } from '@app/data/session/member';
-import { selectMember, selectSession } from '@app/data/session/slice';
+import {
+  selectAuthor,
+  selectMember,
+  selectSession,
+} from '@app/data/session/slice';
+import { selectReadyFor } from '@app/data/syncStatus';
 import CompanyPickerScreen from '@app/features/auth/screens/CompanyPickerScreen';
 import SignInScreen from '@app/features/auth/screens/SignInScreen';
 
@@ -13,6 +18,7 @@ const Navigation = lazy(() => import('./Navigation'));
 export default function SessionGate() {
   const { account } = useSelector(selectSession);
   const member = useSelector(selectMember);
+  const isReady = useSelector(selectReadyFor) === useSelector(selectAuthor);
   // The URL belongs to the first visit; whoever comes next in this window starts at Home.
   const [visit, setVisit] = useState({ memberId: member?.id, isLater: false });
   if (visit.memberId !== member?.id) {
@@ -24,6 +30,7 @@ export default function SessionGate() {
 
   if (!account) return <SignInScreen />;
   if (!member) return <CompanyPickerScreen memberships={account.memberships} />;
+  if (!isReady) return <Spinner />;
   return (
     <MemberContext value={member}>
       <Suspense fallback={<Spinner />}>

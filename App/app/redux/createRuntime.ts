@@ -1,16 +1,23 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
+import { answer } from '@app/data/answer';
 import { ApiClient } from '@app/data/ApiClient';
+import { boundedReplies } from '@app/data/cache/bounds';
+import type { Answerer } from '@app/data/cache/Question';
 import { replies } from '@app/data/cache/replies';
 import { connectivitySlice } from '@app/data/connectivity';
 import { ChangeBus } from '@app/data/live/ChangeBus';
-import { LiveFeed } from '@app/data/live/LiveFeed';
 import { noticesSlice } from '@app/data/notices';
 import type { Runtime } from '@app/data/Runtime';
-import { selectScope, sessionSlice } from '@app/data/session/slice';
+import { sessionSlice } from '@app/data/session/slice';
+import { STATE_FORMAT } from '@app/data/stored';
+import { syncSlice } from '@app/data/syncStatus';
+import { Workspaces } from '@app/data/Workspaces';
 import { recentItemsSlice } from '@app/features/home/slice';
 import { preferencesSlice } from '@app/features/settings/slice';
+
+import { shareSession } from './shareSession';
 
 const reducer = combineSlices(
   sessionSlice,
@@ -18,18 +25,24 @@ const reducer = combineSlices(
   noticesSlice,
   preferencesSlice,
   recentItemsSlice,
-  replies,
+  syncSlice,
+  { [replies.reducerPath]: boundedReplies },
 );
 
 const persisted = [sessionSlice, preferencesSlice, recentItemsSlice];
 
 export function createRuntime(device: Runtime['device']) {
   const client = new ApiClient(device, (): Store => store);
+  const sharedSession = shareSession(device.storage.tabs);
+  const answerer: Answerer = (question, isCached) => {
+    const { visit, stock } = workspaces.current();
+    return answer(visit, stock, question, isCached);
+  };
   const store = configureStore({
     reducer: persistReducer(
       {
         key: 'state',
-        version: 1,
+        version: STATE_FORMAT,
         storage: device.storage.open('unbolt'),
         whitelist: persisted.map(slice => slice.name),
         // A slow disk must not be taken for an empty one.
@@ -39,33 +52,32 @@ export function createRuntime(device: Runtime['device']) {
     ),
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: client },
+        thunk: { extraArgument: answerer },
         // Both checks walk the whole cache on every action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(replies.middleware),
+      }).concat(replies.middleware, sharedSession.middleware),
   });
-  const runtime = { device, store, client, changes: new ChangeBus(store) };
+  const parts = { device, store, client, changes: new ChangeBus(store) };
+  const workspaces: Workspaces = new Workspaces(parts, client);
 
   /** Follows whoever is signed in, until the returned function is called. */
   function start(): () => void {
-    let scope = '';
-    let stopFeed: (() => void) | undefined;
-    function followScope() {
-      const before = scope;
-      scope = selectScope(store.getState());
-      if (scope === before) return;
-      stopFeed?.();
-      if (before) store.dispatch(replies.util.resetApiState());
-      stopFeed = scope ? new LiveFeed(runtime).start() : undefined;
-    }
-    followScope();
-    const unsubscribe = store.subscribe(followScope);
+    const stopFollowing = workspaces.follow();
+    const stopListening = sharedSession.listen(action => {
+      client.forgetToken();
+      store.dispatch(action);
+    });
     return () => {
-      unsubscribe();
-      stopFeed?.();
+      stopListening?.();
+      stopFollowing();
     };
   }
 
-  return { ...runtime, persistor: persistStore(store), start };
+  return {
+    ...parts,
+    workspace: () => workspaces.current(),
+    persistor: persistStore(store),
+    start,
+  };
 }

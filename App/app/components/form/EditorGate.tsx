@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Read } from '@app/data/hooks/useRead';
 
@@ -11,9 +11,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** Holds an editor back until its record has arrived. */
+/** Holds an editor back until its record has arrived, and never takes it away again. */
 export default function EditorGate({ title, awaits, children }: Props) {
-  if (!awaits || awaits.data) return children;
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen && awaits?.data) setIsOpen(true);
+  if (isOpen || !awaits) return children;
   return (
     <Sheet title={title}>
       <Pending read={awaits} />

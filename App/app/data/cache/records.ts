@@ -1,17 +1,24 @@
-import { api } from '@unbolt/data/api';
+import {
+  api,
+  type CommandName,
+  type ReadName,
+  routeNames,
+} from '@unbolt/data/api';
 import type { Kind } from '@unbolt/data/records/kinds';
 import type { Page } from '@unbolt/data/route';
 import type { Change } from '@unbolt/data/sync/schema';
 
 import type { DataState, DataStore } from '../DataStore';
-import { type Question, replies } from './replies';
+import type { Versioned } from '../outbox/entries';
+import type { Question } from './Question';
+import { replies } from './replies';
 
-interface Versioned {
-  id: string;
-  version: number;
-}
+/** `hasUnsent` marks the copy's answers that hold edits which the server may yet refuse. */
+type Rows = Page<object> & { hasUnsent?: true };
+type Cached = Partial<Rows & { pages: Rows[] }>;
 
-type Cached = Partial<Page<object> & { pages: Page<object>[] }>;
+const isConfirmed = (reply: Cached) =>
+  !(reply.pages ?? [reply]).some(page => page.hasUnsent);
 
 /** A reply is one record or pages of them. A search hit holds its record under the kind's name. */
 export function recordsIn(reply: unknown, name: keyof typeof api, kind: Kind) {
@@ -39,6 +46,7 @@ const cachedReplies = ({ replies: { queries } }: DataState) =>
 /** The newest copy of a record in any cached reply, so that a card opens at once. */
 export function findCached(state: DataState, kind: Kind, id: string) {
   return cachedReplies(state)
+    .filter(({ reply }) => isConfirmed(reply))
     .flatMap(({ question, reply }) => recordsIn(reply, question.name, kind))
     .filter(record => record.id === id)
     .sort((a, b) => b.version - a.version)[0];
@@ -66,4 +74,24 @@ export function patchCached(
       }),
     );
   }
+}
+
+/** Makes a write's reply the record's card, so that a new record never vanishes on being sent. */
+export function cacheSaved(
+  store: DataStore,
+  command: CommandName,
+  saved: Versioned,
+): void {
+  const { kind, reply } = api[command];
+  const name = routeNames.find(
+    (read): read is ReadName =>
+      api[read].method === 'GET' && api[read].reply === reply,
+  );
+  if (!name || !kind) return;
+  const cached = findCached(store.getState(), kind, saved.id);
+  const value = cached && cached.version > saved.version ? cached : saved;
+  const arg = { name, input: { id: saved.id } };
+  store.dispatch(
+    replies.util.upsertQueryEntries([{ endpointName: 'read', arg, value }]),
+  );
 }

@@ -1,23 +1,31 @@
-import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { createAction } from '@reduxjs/toolkit';
+import {
+  type BaseQueryFn,
+  type CombinedState,
+  createApi,
+  type EndpointDefinitions,
+} from '@reduxjs/toolkit/query/react';
 
-import type { Input, ReadName } from '@unbolt/data/api';
 import type { Page } from '@unbolt/data/route';
 
-import type { ApiClient } from '../ApiClient';
 import { type Failure, failureOf } from '../Failure';
+import type { Answerer, Question } from './Question';
 
-export interface Question {
-  name: ReadName;
-  input: object;
-}
+type Cache = CombinedState<EndpointDefinitions, never, 'replies'>;
 
-const askServer: BaseQueryFn<Question, unknown, Failure> = async (
-  { name, input },
-  { extra },
+export const repliesRestored = createAction<object>('replies/restored');
+
+/** What was cached came from a server whose data has since been replaced. */
+export const repliesOutdated = createAction('replies/outdated');
+
+const ask: BaseQueryFn<Question, unknown, Failure> = async (
+  question,
+  { extra, getState, queryCacheKey = '' },
 ) => {
+  const { queries } = (getState() as { replies: Cache }).replies;
+  const isCached = queries[queryCacheKey]?.data !== undefined;
   try {
-    const client = extra as ApiClient;
-    return { data: await client.request(name, input as Input<ReadName>) };
+    return { data: await (extra as Answerer)(question, isCached) };
   } catch (error) {
     return { error: failureOf(error) };
   }
@@ -26,9 +34,18 @@ const askServer: BaseQueryFn<Question, unknown, Failure> = async (
 /** Every read's latest reply. `useRead` and `useList` give it its types. */
 export const replies = createApi({
   reducerPath: 'replies',
-  baseQuery: askServer,
+  baseQuery: ask,
+  // `boundedReplies` drops replies by number, not by age.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
+  extractRehydrationInfo: action =>
+    repliesRestored.match(action)
+      ? ({
+          queries: action.payload,
+          mutations: {},
+          provided: { tags: {}, keys: {} },
+        } as Cache)
+      : undefined,
   endpoints: build => ({
     read: build.query<unknown, Question>({ query: question => question }),
     list: build.infiniteQuery<Page<unknown>, Question, string | null>({

@@ -11,6 +11,7 @@ import {
 import { newId } from '@unbolt/data/records/record';
 
 import { failureOf, isUndecided, RequestError } from '../Failure';
+import { queueRuleOf } from '../outbox/queueRules';
 import { useRuntime } from '../Runtime';
 import { sendCommand } from '../sendCommand';
 
@@ -22,6 +23,7 @@ interface Attempt<Name extends CommandName> {
 /**
  * A write. `run` throws when it is refused. A double tap joins the first, and
  * an attempt that got no answer is resolved under its own key before another.
+ * A command with a queue rule gives the expected reply when the server is away.
  */
 export function useCommand<Name extends CommandName>(name: Name) {
   const runtime = useRuntime();
@@ -32,7 +34,12 @@ export function useCommand<Name extends CommandName>(name: Name) {
   async function send(attempt: Attempt<Name>) {
     undecided.current = undefined;
     try {
-      return await sendCommand(runtime, name, attempt.input, attempt.key);
+      return await sendCommand(
+        runtime.workspace().visit,
+        name,
+        attempt.input,
+        attempt.key,
+      );
     } catch (error) {
       if (isUndecided(failureOf(error))) undecided.current = attempt;
       throw error;
@@ -54,11 +61,16 @@ export function useCommand<Name extends CommandName>(name: Name) {
     return send({ input, key: newId() });
   }
 
+  const submit = async (input: Input<Name>) =>
+    queueRuleOf(name)
+      ? runtime.workspace().outbox.submit(name, input)
+      : sendAfterUndecided(input);
+
   return {
     isRunning,
     run(input: Input<Name>): Promise<Reply<Name>> {
       setIsRunning(true);
-      running.current ??= sendAfterUndecided(input).finally(() => {
+      running.current ??= submit(input).finally(() => {
         running.current = undefined;
         setIsRunning(false);
       });

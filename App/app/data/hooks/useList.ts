@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import type { Input, ReadName, Reply } from '@unbolt/data/api';
@@ -6,7 +7,10 @@ import type { Page } from '@unbolt/data/route';
 
 import { replies } from '../cache/replies';
 import type { Failure } from '../Failure';
+import { overlayRows } from '../outbox/overlay';
+import { selectUnsent } from '../syncStatus';
 import { useLiveRefresh } from './useLiveRefresh';
+import { useQuestion } from './useQuestion';
 import type { Read } from './useRead';
 
 type ListName = {
@@ -31,7 +35,7 @@ export function useList<Name extends ListName>(
   name: Name,
   input: Input<Name> | null,
 ): List<RowOf<Name>> & { firstPage: Reply<Name> | undefined } {
-  const question = input ? { name, input } : undefined;
+  const question = useQuestion(name, input);
   const result = replies.endpoints.list.useInfiniteQuery(
     question ?? skipToken,
     {
@@ -42,9 +46,19 @@ export function useList<Name extends ListName>(
     ?.pages;
   const refresh = () => result.refetch({ refetchCachedPages: true });
   const isShallow = (pages?.length ?? 0) <= MAX_REFRESHED_PAGES;
-  useLiveRefresh(isShallow ? question : undefined, refresh);
+  useLiveRefresh(isShallow ? question : undefined, 'list', refresh);
 
-  const rows = useMemo(() => pages?.flatMap(page => page.data), [pages]);
+  const unsent = useSelector(selectUnsent);
+  const rows = useMemo(
+    () =>
+      question &&
+      overlayRows(
+        unsent,
+        question,
+        pages?.flatMap(page => page.data),
+      ),
+    [unsent, question, pages],
+  );
   return {
     key: JSON.stringify(input),
     data: rows as RowOf<Name>[] | undefined,

@@ -4,14 +4,11 @@ import { NavigationContext } from '@react-navigation/native';
 import { api } from '@unbolt/data/api';
 import type { Change } from '@unbolt/data/sync/schema';
 
-import { type Question, replies } from '../cache/replies';
+import { type Question, recordIdOf } from '../cache/Question';
+import { replies } from '../cache/replies';
 import { useRuntime } from '../Runtime';
 
 const PAUSE_MS = 600;
-
-/** The id of the one record that a question asks for. */
-export const recordIdOf = ({ name, input }: Question) =>
-  api[name].path.endsWith('/:id') ? (input as { id: string }).id : undefined;
 
 function alters(question: Question, change: Change): boolean {
   const { kind, follows } = api[question.name];
@@ -25,6 +22,7 @@ function alters(question: Question, change: Change): boolean {
 /** Asks again when a change may alter the reply: not too often, and only while in view. */
 export function useLiveRefresh(
   question: Question | undefined,
+  endpoint: 'read' | 'list',
   refetch: () => PromiseLike<unknown>,
 ) {
   const { changes, store } = useRuntime();
@@ -32,6 +30,13 @@ export function useLiveRefresh(
   const isAlteredBy = useEffectEvent(
     (batch?: readonly Change[]) =>
       question && (batch?.some(change => alters(question, change)) ?? true),
+  );
+  const runningRequest = useEffectEvent(
+    () =>
+      question &&
+      store.dispatch(
+        replies.util.getRunningQueryThunk(endpoint as 'read', question),
+      ),
   );
   const askAgain = useEffectEvent(() => question && refetch());
 
@@ -45,9 +50,7 @@ export function useLiveRefresh(
       isBusy = true;
       while (isDue && (navigation?.isFocused() ?? true)) {
         // A request already on its way may have been answered before the change.
-        await Promise.all(
-          store.dispatch(replies.util.getRunningQueriesThunk()),
-        );
+        await runningRequest();
         if (!isMounted) return;
         isDue = false;
         await askAgain();

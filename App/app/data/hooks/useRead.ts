@@ -1,13 +1,18 @@
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { api, type Input, type ReadName, type Reply } from '@unbolt/data/api';
 
+import { recordIdOf } from '../cache/Question';
 import { findCached } from '../cache/records';
 import { replies } from '../cache/replies';
-import type { Failure } from '../Failure';
+import { type Failure, isRefusal } from '../Failure';
+import { overlayRecord } from '../outbox/overlay';
 import { useRuntime } from '../Runtime';
-import { recordIdOf, useLiveRefresh } from './useLiveRefresh';
+import { selectUnsent } from '../syncStatus';
+import { useLiveRefresh } from './useLiveRefresh';
+import { useQuestion } from './useQuestion';
 
 export interface Read<Data> {
   data: Data | undefined;
@@ -21,15 +26,17 @@ export function useRead<Name extends ReadName>(
   input: Input<Name> | null,
 ): Read<Reply<Name>> {
   const { store } = useRuntime();
-  const question = input ? { name, input } : undefined;
+  const question = useQuestion(name, input);
   const { currentData, error, refetch } = replies.endpoints.read.useQuery(
     question ?? skipToken,
     { selectFromResult: ({ currentData, error }) => ({ currentData, error }) },
   );
-  useLiveRefresh(question, refetch);
+  useLiveRefresh(question, 'read', refetch);
 
   const { kind } = api[name];
-  const awaitedId = question && !currentData ? recordIdOf(question) : undefined;
+  const failure = error as Failure | undefined;
+  const isAwaited = !currentData && !(failure && isRefusal(failure));
+  const awaitedId = question && isAwaited ? recordIdOf(question) : undefined;
   const listed = useMemo(
     () =>
       kind && awaitedId
@@ -38,9 +45,17 @@ export function useRead<Name extends ReadName>(
     [store, kind, awaitedId],
   );
 
+  const known = currentData ?? listed;
+  const unsent = useSelector(selectUnsent);
+  const data = useMemo(
+    () => question && overlayRecord(unsent, question, known),
+    [unsent, question, known],
+  );
+
   return {
-    data: (currentData ?? listed) as Reply<Name> | undefined,
-    failure: error as Failure | undefined,
+    data: data as Reply<Name> | undefined,
+    // The server cannot know a record that is still waiting to be made.
+    failure: data && !known ? undefined : failure,
     retry: () => void refetch(),
   };
 }

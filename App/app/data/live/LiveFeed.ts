@@ -1,5 +1,4 @@
 import {
-  ACCESS_CHANGED,
   HEARTBEAT_MS,
   SOCKET_PATH,
   type SocketHello,
@@ -8,11 +7,19 @@ import {
 
 import type { Socket } from '@app/device/Connection';
 
-import type { Runtime } from '../Runtime';
+import type { ApiClient } from '../ApiClient';
+import { backoffMs } from '../Chore';
+import type { Visit } from '../Visit';
 
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 30_000;
 const SILENCE_MS = HEARTBEAT_MS * 1.5;
+
+interface Listeners {
+  /** The socket is new, so there may be changes to fetch and edits to send. */
+  onJoined(): void;
+  onMessage(message: SocketMessage): void;
+  /** The signal has gone, or the member's session or rights have changed. */
+  onLost(): void;
+}
 
 /** The signed-in member's one socket. After a drop it fetches what it missed by cursor. */
 export class LiveFeed {
@@ -22,22 +29,32 @@ export class LiveFeed {
   private failures = 0;
   private inbox = Promise.resolve();
 
-  constructor(private readonly runtime: Runtime) {}
+  constructor(
+    private readonly visit: Visit,
+    private readonly client: ApiClient,
+    private readonly listeners: Listeners,
+  ) {}
 
   /** Follows changes until the returned function is called. */
   start(): () => void {
     this.connect();
-    const stopWatching = this.runtime.device.connection.onChange(() => {
-      if (!this.socket) this.connect();
-    });
+    const stopWatching = this.visit.device.connection.onChange(() =>
+      this.reconnect(),
+    );
     return () => {
       stopWatching();
       this.disconnect();
     };
   }
 
+  /** Cuts short the wait after a drop. */
+  reconnect(): void {
+    if (!this.socket) this.connect();
+  }
+
   private connect(): void {
-    const { device, store, client } = this.runtime;
+    const { client } = this;
+    const { device, store } = this.visit;
     const { serverUrl, companyId } = store.getState().session;
     const socket = device.connection.openSocket(
       serverUrl.replace(/^http/, 'ws') + SOCKET_PATH,
@@ -63,25 +80,27 @@ export class LiveFeed {
       this.schedule(drop, SILENCE_MS);
       inOrder(() => this.receive(socket, JSON.parse(String(data))));
     };
-    socket.onclose = ({ code }) => {
-      if (code === ACCESS_CHANGED) client.reloadAccount().catch(() => {});
-      drop();
-    };
+    socket.onclose = drop;
   }
 
   private async receive(socket: Socket, message: SocketMessage): Promise<void> {
-    const { client, changes } = this.runtime;
+    const { request, changes } = this.visit;
     const from = Number(
       message.type === 'changes' ? message.after : message.cursor,
     );
-    // Screens may have read, or failed to, before the socket was listening.
-    if (this.cursor === undefined || this.failures > 0) changes.publish();
+    this.listeners.onMessage(message);
+    if (this.cursor === undefined || this.failures > 0) {
+      this.listeners.onJoined();
+      // Screens may have read, or failed to, before the socket was listening.
+      changes.publish();
+      // A server that was restored from a backup counts from further back.
+      this.cursor = Math.min(this.cursor ?? from, from);
+    }
     this.failures = 0;
-    this.cursor ??= from;
 
     while (this.cursor < from) {
       const cursor: string = String(this.cursor);
-      const missed = await client.request('listChanges', { cursor });
+      const missed = await request('listChanges', { cursor });
       if (this.socket !== socket) return;
       changes.publish(missed.data);
       this.cursor = Number(missed.nextCursor);
@@ -95,12 +114,8 @@ export class LiveFeed {
   private retryAfterLosing(socket: Socket): void {
     if (this.socket !== socket) return;
     this.disconnect();
-    const wait = Math.min(
-      FIRST_RETRY_MS * 2 ** this.failures++,
-      LONGEST_RETRY_MS,
-    );
-    // Jitter keeps a yard's phones from all returning in the same instant.
-    this.schedule(() => this.connect(), wait * (0.5 + Math.random() / 2));
+    this.schedule(() => this.connect(), backoffMs(this.failures++));
+    this.listeners.onLost();
   }
 
   private disconnect(): void {

@@ -37,8 +37,9 @@ export const sessionSlice = createSlice({
       expiredLogin: null,
     }),
     accountLoaded(state, { payload }: PayloadAction<Account>) {
-      if (state.account && !dequal(state.account, payload))
-        state.account = payload;
+      // A slow reply may be about whoever was signed in before.
+      const isCurrent = state.account?.user.id === payload.user.id;
+      if (isCurrent && !dequal(state.account, payload)) state.account = payload;
     },
     companyChosen(state, { payload }: PayloadAction<string>) {
       state.companyId = payload;
@@ -62,16 +63,16 @@ export const { signedIn, accountLoaded, companyChosen, sessionEnded } =
   sessionSlice.actions;
 export const { selectSession, selectMember } = sessionSlice.selectors;
 
+/** The server, user and company that an edit made now belongs to. */
+export function selectAuthor(state: { session: SessionState }): string {
+  const member = selectMember(state);
+  if (!member) return '';
+  return [state.session.serverUrl, member.userId, member.companyId].join(' ');
+}
+
 /** Whose data the caches hold, and under which rights. When it changes they are rebuilt. */
 export function selectScope(state: { session: SessionState }): string {
   const member = selectMember(state);
   if (!member) return '';
-  const { userId, companyId, role, enabledSections } = member;
-  return [
-    state.session.serverUrl,
-    userId,
-    companyId,
-    role,
-    enabledSections,
-  ].join(' ');
+  return [selectAuthor(state), member.role, member.enabledSections].join(' ');
 }

@@ -2,6 +2,12 @@
 export const failures = {
   offline: 'No connection to the server.',
   unexpected: 'Something went wrong. Try again.',
+  storage_failed:
+    'Could not save on this device. Free some space and try again.',
+  sent_over_another:
+    'Sent: {{title}}. This card was also updated elsewhere; see its history.',
+  article_replaced:
+    'Article {{article}} was already taken. The part is now {{title}}.',
   file_failed: 'The file could not be made. Try again.',
   earlier_attempt_went_through:
     'Your earlier attempt went through. Check it before you try again.',

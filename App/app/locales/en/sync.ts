@@ -1,3 +1,4 @@
 export const sync = {
   noConnection: 'No connection.',
+  badges: { queued: 'Queued', refused: 'Not saved' },
 };

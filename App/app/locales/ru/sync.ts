@@ -3,4 +3,5 @@ import type { Translation } from '../Translation';
 
 export const sync: Translation<typeof english> = {
   noConnection: 'Нет связи.',
+  badges: { queued: 'В очереди', refused: 'Не принято' },
 };

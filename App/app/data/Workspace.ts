@@ -1,0 +1,101 @@
+import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
+
+import type { ApiClient } from './ApiClient';
+import { findCached } from './cache/records';
+import { keepReplies } from './cache/savedReplies';
+import { Chore } from './Chore';
+import { selectIsOnline } from './connectivity';
+import { LiveFeed } from './live/LiveFeed';
+import { Outbox } from './outbox/Outbox';
+import { OUTBOX_TOPIC } from './outbox/StoredEntries';
+import { StockCopy } from './stock/StockCopy';
+import { isStockKind } from './stock/StockPages';
+import { selectUnsent, syncChanged } from './syncStatus';
+import type { Visit } from './Visit';
+import { watch } from './watch';
+
+/** The first screen is drawn before the index is read, unless a read needs it sooner. */
+const HEAD_START_MS = 700;
+
+/** A visit's outbox, stock copy and socket, and what sets each of them going. */
+export class Workspace {
+  readonly stock: StockCopy;
+  readonly outbox: Outbox;
+  /** Asks the server until it answers, which is how the app learns that it is back. */
+  private readonly probing: Chore;
+  private isCopyStarted = false;
+
+  constructor(
+    readonly visit: Visit,
+    private readonly client: ApiClient,
+  ) {
+    this.stock = new StockCopy(visit);
+    this.outbox = new Outbox(visit, (kind, id) => this.find(kind, id));
+    this.probing = new Chore(() => client.reloadAccount());
+  }
+
+  syncNow(): void {
+    this.outbox.sending.run();
+    if (this.isCopyStarted) this.stock.catchingUp.run();
+  }
+
+  /** Keeps the device in step until the returned function is called. */
+  start(): () => void {
+    const { visit, stock, outbox, probing } = this;
+    const { device, store, changes } = visit;
+    void this.readDisk();
+    const headStart = setTimeout(() => {
+      this.isCopyStarted = true;
+      stock.catchingUp.run();
+    }, HEAD_START_MS);
+
+    const feed = new LiveFeed(visit, this.client, {
+      onJoined: () => this.syncNow(),
+      onMessage: message => this.isCopyStarted && stock.follow(message),
+      onLost: () => probing.run(),
+    });
+    const stops = [
+      feed.start(),
+      device.connection.onChange(() => probing.run()),
+      device.storage.tabs?.listen(OUTBOX_TOPIC, () => outbox.sending.run()),
+      changes.onSaved(saved => stock.keep(saved)),
+      watch(store, selectUnsent, () => changes.publish()),
+      watch(store, selectIsOnline, isOnline => {
+        if (isOnline) {
+          feed.reconnect();
+          this.syncNow();
+        } else probing.runLater();
+        changes.publish();
+      }),
+    ];
+    return () => {
+      clearTimeout(headStart);
+      for (const stop of stops) stop?.();
+      for (const chore of [probing, outbox.sending, stock.catchingUp]) {
+        chore.stop();
+      }
+    };
+  }
+
+  private async readDisk(): Promise<void> {
+    const { store, author, isOver } = this.visit;
+    const reads = await Promise.allSettled([
+      this.outbox.load(),
+      this.stock.recallLastSync(),
+      keepReplies(this.visit),
+    ]);
+    if (isOver()) return;
+    const isStorageFailing = reads.some(({ status }) => status === 'rejected');
+    store.dispatch(syncChanged({ readyFor: author, isStorageFailing }));
+    this.outbox.sending.run();
+  }
+
+  private async find<K extends Kind>(kind: K, id: string) {
+    const cached = findCached(this.visit.store.getState(), kind, id);
+    if (cached || !isStockKind(kind)) return cached as RecordOf<K> | undefined;
+    const copied = await this.stock
+      .use(pages => pages.records(kind, [id]))
+      .catch(() => undefined);
+    return copied?.get(id) as RecordOf<K> | undefined;
+  }
+}

@@ -1,0 +1,74 @@
+import {
+  createPersistoid,
+  createTransform,
+  getStoredState,
+} from 'redux-persist';
+
+import { CACHE_FORMAT, openCache } from '../stored';
+import { syncChanged } from '../syncStatus';
+import type { Visit } from '../Visit';
+import { type RepliesState, worthKeeping } from './bounds';
+import { repliesRestored } from './replies';
+
+type Queries = RepliesState['queries'];
+
+export const MAX_SAVED_CHARACTERS = 1_500_000;
+const WRITE_PAUSE_MS = 500;
+
+const sizes = new WeakMap<object, number>();
+
+function sizeOf(reply: object): number {
+  const size = sizes.get(reply) ?? JSON.stringify(reply).length;
+  sizes.set(reply, size);
+  return size;
+}
+
+function toSave(queries: Queries) {
+  const saved: Record<string, object> = {};
+  let room = MAX_SAVED_CHARACTERS;
+  for (const { key, entry } of worthKeeping(queries)) {
+    if (!entry.data || sizeOf(entry.data) > room) continue;
+    room -= sizeOf(entry.data);
+    saved[key] = { ...entry, status: 'fulfilled', error: undefined };
+  }
+  return saved;
+}
+
+/** Puts back what the member saw last time, and saves what they see until the visit is over. */
+export async function keepReplies(visit: Visit): Promise<void> {
+  const { device, store, member, scope, isOver } = visit;
+  const { disk } = openCache(device.storage, member.companyId);
+  const config = {
+    key: `${CACHE_FORMAT} ${scope}`,
+    storage: {
+      getItem: (key: string) => disk.getItem(key),
+      removeItem: (key: string) => disk.removeItem(key),
+      // A write that was put off must not land after sign-out has cleared the cache.
+      setItem: async (key: string, text: string) =>
+        isOver() || disk.setItem(key, text),
+    },
+    throttle: WRITE_PAUSE_MS,
+    transforms: [createTransform(toSave, null)],
+    writeFailHandler: () =>
+      store.dispatch(syncChanged({ isStorageFailing: true })),
+  };
+
+  const saved: { queries?: Queries } | undefined = await getStoredState(
+    config,
+  ).catch(() => undefined);
+  if (isOver()) return;
+  const current = () => store.getState().replies.queries;
+  const unasked = Object.entries(saved?.queries ?? {}).filter(
+    ([key]) => !current()[key],
+  );
+  store.dispatch(repliesRestored(Object.fromEntries(unasked)));
+
+  const writer = createPersistoid(config);
+  let written = current();
+  const unsubscribe = store.subscribe(() => {
+    if (isOver()) return unsubscribe();
+    if (current() === written) return;
+    written = current();
+    writer.update({ queries: written });
+  });
+}

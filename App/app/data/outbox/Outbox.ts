@@ -1,0 +1,198 @@
+import { dequal } from 'dequal';
+
+import type { CommandName, Input, Reply } from '@unbolt/data/api';
+import { newId } from '@unbolt/data/records/record';
+
+import { cacheSaved } from '../cache/records';
+import { Chore } from '../Chore';
+import { selectIsOnline } from '../connectivity';
+import { type Failure, failureOf, isRefusal, RequestError } from '../Failure';
+import { notify } from '../notices';
+import { sendCommand } from '../sendCommand';
+import { selectUnsent, syncChanged } from '../syncStatus';
+import type { Visit } from '../Visit';
+import { draftEntry } from './draftEntry';
+import {
+  type Entry,
+  isStep,
+  stuckOn,
+  type Versioned,
+  waitsFor,
+  withUnsent,
+} from './entries';
+import { type Find, queueRuleOf } from './queueRules';
+import { StoredEntries } from './StoredEntries';
+
+/** Keeps each write on disk until the server has taken it, or its author gives it up. */
+export class Outbox {
+  readonly sending = new Chore(() => this.sendWaiting());
+  private readonly stored: StoredEntries;
+  /** Entries whose form is still open, waiting for the server's word. */
+  private readonly awaited = new Set<string>();
+
+  constructor(
+    private readonly visit: Visit,
+    private readonly findKnown: Find,
+  ) {
+    const { device, author } = visit;
+    this.stored = new StoredEntries(device.storage, author, () => this.show());
+  }
+
+  load(): Promise<void> {
+    return this.stored.load();
+  }
+
+  /**
+   * Gives the server's reply, or the expected one once the write is queued.
+   * Saving a record that was refused takes the refused fields along.
+   */
+  async submit<Name extends CommandName>(name: Name, input: Input<Name>) {
+    const { id } = input as { id: string };
+    const replaced = stuckOn(this.stored.all, id).filter(
+      stuck => stuck.name === name || isStep(stuck),
+    );
+    const entry = await this.draft(name, input, replaced);
+    if (!entry) return sendCommand(this.visit, name, input, newId());
+
+    this.awaited.add(entry.id);
+    try {
+      return (await this.sendOrQueue(entry, replaced)) as Reply<Name>;
+    } finally {
+      this.awaited.delete(entry.id);
+      this.show();
+      if (this.stored.all.length > 0) this.sending.run();
+    }
+  }
+
+  async retry(entry: Entry): Promise<void> {
+    await this.stored.put({ ...entry, key: newId(), refusal: undefined });
+    this.sending.run();
+  }
+
+  /** A record that will never be made takes its later edits with it. */
+  async discard(entry: Entry): Promise<void> {
+    const followers = stuckOn(this.stored.all, entry.record.id).filter(
+      stuck => entry.isNew || isStep(stuck),
+    );
+    await this.stored.remove([entry, ...followers]);
+    this.sending.run();
+  }
+
+  private async draft(name: CommandName, input: object, replaced: Entry[]) {
+    const inputs: { baseVersion?: number }[] = [
+      ...replaced.filter(entry => !isStep(entry)).map(entry => entry.input),
+      input,
+    ];
+    const merged = inputs.reduce((earlier, { baseVersion: _, ...later }) => ({
+      ...earlier,
+      ...later,
+    }));
+    const find = (async (kind, id) => {
+      const known = await this.findKnown(kind, id);
+      return withUnsent(this.stored.without(replaced), id, known);
+    }) as Find;
+    const draft = await draftEntry(name, merged, this.visit.member, find);
+    // The clock orders tabs that have not heard of each other, but it may be set back.
+    const afterLast = (this.stored.all.at(-1)?.position ?? 0) + 1;
+    return draft && { ...draft, position: Math.max(afterLast, Date.now()) };
+  }
+
+  private async sendOrQueue(entry: Entry, replaced: Entry[]) {
+    const { stored } = this;
+    const isKept = await stored.put(entry).then(
+      () => true,
+      () => false,
+    );
+    const isFree = !stored
+      .without(replaced)
+      .some(other => waitsFor(entry, other));
+    // An entry that cannot be removed is only repeated, under the same key.
+    const forget = (entries: Entry[]) => stored.remove(entries).catch(() => {});
+
+    if (isFree && selectIsOnline(this.visit.store.getState())) {
+      try {
+        const saved = await this.send(entry);
+        await forget([entry, ...replaced]);
+        return saved;
+      } catch (error) {
+        if (isRefusal(failureOf(error))) {
+          await forget([entry]);
+          throw error;
+        }
+      }
+    }
+    if (!isKept) throw new RequestError({ code: 'storage_failed' });
+    await forget(replaced);
+    return entry.record;
+  }
+
+  private async sendWaiting(): Promise<void> {
+    const { device, store, author } = this.visit;
+    if (!selectIsOnline(store.getState())) return this.stored.load();
+    await device.storage.exclusively(`outbox ${author}`, async () => {
+      await this.stored.load();
+      // A write that crashes the server must not hold up the others.
+      const crashed = new Set<string>();
+      for (let entry; (entry = this.next(crashed));) {
+        const failure = await this.settle(entry);
+        if (failure?.code === 'server_fault') crashed.add(entry.id);
+        else if (failure) throw new RequestError(failure);
+      }
+      if (crashed.size > 0) throw new RequestError({ code: 'server_fault' });
+    });
+  }
+
+  private next(passedOver: ReadonlySet<string>): Entry | undefined {
+    const { all } = this.stored;
+    return all.find(
+      entry =>
+        !entry.refusal &&
+        !passedOver.has(entry.id) &&
+        !this.awaited.has(entry.id) &&
+        !all.some(other => waitsFor(entry, other)),
+    );
+  }
+
+  /** Gives the failure that leaves the entry waiting, if there is one. */
+  private async settle(
+    entry: Entry,
+    notice?: Failure,
+  ): Promise<Failure | undefined> {
+    const rule = queueRuleOf(entry.name);
+    try {
+      const saved = await this.send(entry, {
+        code: 'sent_over_another',
+        params: { title: entry.title },
+      });
+      await this.stored.remove([entry]);
+      if (notice) {
+        const params = { ...notice.params, title: rule?.title(saved) };
+        this.visit.store.dispatch(notify({ ...notice, params }));
+      }
+    } catch (error) {
+      const refusal = failureOf(error);
+      if (!isRefusal(refusal)) return refusal;
+      const way = rule?.recover?.(entry.input, refusal);
+      const changed = way
+        ? { ...entry, input: way.input, key: newId() }
+        : { ...entry, refusal };
+      await this.stored.put(changed);
+      if (way) return this.settle(changed, way.notice);
+    }
+    return undefined;
+  }
+
+  private async send({ name, input, key }: Entry, ifStale?: Failure) {
+    const sent = input as Input<CommandName>;
+    const reply = await sendCommand(this.visit, name, sent, key, ifStale);
+    cacheSaved(this.visit.store, name, reply as Versioned);
+    return reply;
+  }
+
+  private show(): void {
+    const { store, isOver } = this.visit;
+    const unsent = this.stored.all.filter(({ id }) => !this.awaited.has(id));
+    if (isOver() || dequal(unsent, selectUnsent(store.getState()))) return;
+    store.dispatch(syncChanged({ unsent }));
+  }
+}

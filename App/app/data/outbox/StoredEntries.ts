@@ -1,0 +1,66 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+
+import { Mutex } from 'async-mutex';
+
+import type { DeviceStorage } from '@app/device/DeviceStorage';
+
+import { OUTBOX_FORMAT, parseStored, storageFailed } from '../stored';
+import { type Entry, inQueueOrder } from './entries';
+
+export const OUTBOX_TOPIC = 'outbox';
+
+/** An author's entries. Each has a key of its own, so no tab overwrites another's. */
+export class StoredEntries {
+  /** Never ahead of the disk. */
+  all: readonly Entry[] = [];
+  private readonly disk: AsyncStorage;
+  private readonly prefix: string;
+  private readonly turns = new Mutex();
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    author: string,
+    private readonly onChange: () => void,
+  ) {
+    this.disk = storage.open('unbolt-outbox');
+    this.prefix = `${OUTBOX_FORMAT} ${author} `;
+  }
+
+  load(): Promise<void> {
+    return this.change(async () => {
+      const keys = await this.disk.getAllKeys();
+      const own = keys.filter(key => key.startsWith(this.prefix));
+      return Object.values(await this.disk.getMany(own)).flatMap(
+        text => parseStored<Entry>(text) ?? [],
+      );
+    });
+  }
+
+  async put(entry: Entry): Promise<void> {
+    await this.change(async () => {
+      await this.disk.setItem(this.prefix + entry.id, JSON.stringify(entry));
+      return [...this.without([entry]), entry];
+    });
+    this.storage.tabs?.tell(OUTBOX_TOPIC);
+  }
+
+  async remove(entries: readonly Entry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await this.change(async () => {
+      await this.disk.removeMany(entries.map(({ id }) => this.prefix + id));
+      return this.without(entries);
+    });
+    this.storage.tabs?.tell(OUTBOX_TOPIC);
+  }
+
+  without(entries: readonly Entry[]): Entry[] {
+    return this.all.filter(kept => !entries.some(({ id }) => id === kept.id));
+  }
+
+  private change(write: () => Promise<Entry[]>): Promise<void> {
+    return this.turns.runExclusive(async () => {
+      this.all = (await write().catch(storageFailed)).sort(inQueueOrder);
+      this.onChange();
+    });
+  }
+}

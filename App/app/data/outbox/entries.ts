@@ -1,0 +1,72 @@
+import { api, type CommandName } from '@unbolt/data/api';
+import { changedFields } from '@unbolt/data/records/record';
+
+import type { Failure } from '../Failure';
+
+export interface Versioned {
+  id: string;
+  version: number;
+}
+
+/** A write that the server has not confirmed. It is stored as it is. */
+export interface Entry {
+  id: string;
+  position: number;
+  queuedAt: string;
+  /** The idempotency key. A refusal is final for it, so a retry gets another. */
+  key: string;
+  name: CommandName;
+  input: object;
+  title: string;
+  /** The record as this write left it on the device. */
+  record: Versioned;
+  /** The fields that it sets, to lay over a newer copy of the record. */
+  patch: object;
+  isNew: boolean;
+  /** Other records that the server must have first. */
+  needs: string[];
+  refusal?: Failure;
+}
+
+export const inQueueOrder = (a: Entry, b: Entry) =>
+  a.position - b.position || (a.id < b.id ? -1 : Number(a.id > b.id));
+
+export const waitsFor = (entry: Entry, other: Entry) =>
+  other.record.id === entry.record.id
+    ? inQueueOrder(other, entry) < 0
+    : other.isNew && entry.needs.includes(other.record.id);
+
+/** A step, such as posting, holds nothing that was typed. */
+export const isStep = ({ name }: Pick<Entry, 'name'>) =>
+  api[name].method === 'POST';
+
+/** A record's refused write, and its later ones. */
+export function stuckOn(entries: readonly Entry[], recordId: string): Entry[] {
+  const own = entries.filter(entry => entry.record.id === recordId);
+  const first = own.findIndex(entry => entry.refusal);
+  return first < 0 ? [] : own.slice(first);
+}
+
+/** The version goes up as it will on the server, so that a later step can name it. */
+export function patched<Row extends Versioned>(record: Row, patch: object) {
+  const changed = changedFields(record, patch);
+  return Object.keys(changed).length === 0
+    ? record
+    : { ...record, ...changed, version: record.version + 1 };
+}
+
+/** A record as its unsent writes leave it. What was typed shows even when refused. */
+export function withUnsent(
+  entries: readonly Entry[],
+  id: string,
+  known: Versioned | undefined,
+): Versioned | undefined {
+  const own = entries.filter(entry => entry.record.id === id);
+  const stuck = stuckOn(own, id);
+  return own
+    .filter(entry => !(isStep(entry) && stuck.includes(entry)))
+    .reduce(
+      (record, entry) => (record ? patched(record, entry.patch) : entry.record),
+      known,
+    );
+}

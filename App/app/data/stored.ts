@@ -1,0 +1,42 @@
+import { kinds } from '@unbolt/data/records/kinds';
+
+import type { DeviceStorage } from '@app/device/DeviceStorage';
+
+import { RequestError } from './Failure';
+
+/** Of the session and preferences. A new one needs a redux-persist migration. */
+export const STATE_FORMAT = 1;
+
+/** Starts each outbox key. A release that raises it must carry the older entries over. */
+export const OUTBOX_FORMAT = 1;
+
+/** Caches of another format are rebuilt. A record that gains a field changes it unasked. */
+export const CACHE_FORMAT = [
+  1,
+  ...Object.values(kinds).map(({ schema }) => Object.keys(schema.shape).length),
+].join('.');
+
+const cacheName = (companyId: string) => `unbolt-cache-${companyId}`;
+
+/** All that can be fetched again. It shares no store with the outbox. */
+export function openCache(storage: DeviceStorage, companyId: string) {
+  const name = cacheName(companyId);
+  return {
+    disk: storage.open(name),
+    inTurn: <Result>(task: () => Promise<Result>) =>
+      storage.exclusively(name, task),
+  };
+}
+
+/** Nothing, when the text is missing or damaged. */
+export function parseStored<Value>(text?: string | null): Value | undefined {
+  try {
+    return (JSON.parse(text ?? '') as Value | null) ?? undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export function storageFailed(): never {
+  throw new RequestError({ code: 'storage_failed' });
+}

@@ -1,0 +1,45 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Entry } from './outbox/entries';
+
+export interface SyncState {
+  /** Whose outbox and saved replies have been read from disk. */
+  readyFor: string | null;
+  unsent: Entry[];
+  syncedAt: string | null;
+  copiedItems: number;
+  /** Known only while the first download runs. */
+  totalItems: number | null;
+  isCopyComplete: boolean;
+  isStorageFailing: boolean;
+}
+
+const initialState: SyncState = {
+  readyFor: null,
+  unsent: [],
+  syncedAt: null,
+  copiedItems: 0,
+  totalItems: null,
+  isCopyComplete: false,
+  isStorageFailing: false,
+};
+
+/** What screens show of the outbox and the stock copy, which keep their own data. */
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncChanged(state, { payload }: PayloadAction<Partial<SyncState>>) {
+      Object.assign(state, payload);
+    },
+    authorLeft: () => initialState,
+  },
+  selectors: {
+    selectSync: state => state,
+    selectUnsent: state => state.unsent,
+    selectReadyFor: state => state.readyFor,
+  },
+});
+
+export const { syncChanged, authorLeft } = syncSlice.actions;
+export const { selectSync, selectUnsent, selectReadyFor } = syncSlice.selectors;
