@@ -1,0 +1,4 @@
+<resources>
+    <color name="mark">#E8620C</color>
+    <color name="page">#F2F3F7</color>
+</resources>
