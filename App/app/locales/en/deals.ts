@@ -15,7 +15,6 @@ export const deals = {
     status: 'Status',
   },
   filters: {
-    open: 'Open',
     overdue: 'Overdue',
     refundDue: 'Refund due',
     donor: 'One donor',
@@ -25,6 +24,7 @@ export const deals = {
     to: 'To {{day}}',
   },
   status: {
+    open: 'Open',
     draft: 'Draft',
     reserved: 'Reserved',
     paid: 'Paid',

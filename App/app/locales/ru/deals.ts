@@ -19,7 +19,6 @@ export const deals: Translation<typeof english> = {
     status: 'Статус',
   },
   filters: {
-    open: 'В работе',
     overdue: 'Просрочены',
     refundDue: 'К выплате',
     donor: 'Один донор',
@@ -29,6 +28,7 @@ export const deals: Translation<typeof english> = {
     to: 'По {{day}}',
   },
   status: {
+    open: 'В работе',
     draft: 'Черновик',
     reserved: 'Резерв',
     paid: 'Оплачена',

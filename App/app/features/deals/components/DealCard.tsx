@@ -33,10 +33,10 @@ export default function DealCard({ deal }: { deal: Deal }) {
   const { showMenu } = usePrompts();
   const isWide = useIsWide();
   const { failure, attempt } = useRefusal();
-  const edit = useDealEdit(deal, attempt);
+  const { edit, isSaving } = useDealEdit(deal, attempt);
   const { invoice, receipt } = usePapers(deal);
   const { next, others, menu, hint } = useDealActions(deal, attempt);
-  const isHeld = useIsNew(deal.version);
+  const isHeld = useIsNew(deal.version) || isSaving;
 
   const controls = (
     <View style={styles.controls}>

@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { mdiClose } from '@mdi/js';
 
 import type { DealFilter } from '@unbolt/data/deals/routes';
-import {
-  type Deal,
-  type DealStatus,
-  dealStatuses,
-} from '@unbolt/data/deals/schema';
+import { type Deal, dealStatuses } from '@unbolt/data/deals/schema';
 import { carTitle } from '@unbolt/data/donors/car';
 
 import type { Actions } from '@app/components/Action';
@@ -20,7 +16,8 @@ import { useCan } from '@app/data/session/member';
 import { useCustomer } from '@app/features/customers/hooks/useCustomer';
 import { useFormat } from '@app/hooks/useFormat';
 
-const flags = ['open', 'overdue', 'refundDue'] as const;
+const flags = ['overdue', 'refundDue'] as const;
+const states = ['open', ...dealStatuses, 'archived'] as const;
 
 /** These exclude each other, so choosing one clears the rest. */
 const anyState: DealFilter = {
@@ -62,15 +59,17 @@ export function useDealChips(
   };
 
   return [
-    filterChip<DealStatus | 'archived'>(t('deals.columns.status'), {
-      options: optionsOf([...dealStatuses, 'archived' as const], state =>
-        t(`deals.status.${state}`),
-      ),
-      value: filter.archived ? 'archived' : filter.status,
+    filterChip<(typeof states)[number]>(t('deals.columns.status'), {
+      options: optionsOf(states, state => t(`deals.status.${state}`)),
+      value:
+        (['open', 'archived'] as const).find(state => filter[state]) ??
+        filter.status,
       onChange: status =>
         change({
           ...anyState,
-          ...(status === 'archived' ? { archived: true } : { status }),
+          ...(status === 'open' || status === 'archived'
+            ? { [status]: true }
+            : { status }),
         }),
     }),
     ...flags.map(flag => ({

@@ -11,11 +11,11 @@ export type EditDeal = (
 ) => Promise<void>;
 
 /** Saves changes in turn, each on the result of the last, so that quick scans all count. */
-export function useDealEdit(shown: Deal, attempt: Attempt): EditDeal {
+export function useDealEdit(shown: Deal, attempt: Attempt) {
   const save = useCommand('saveDeal');
   const lastSave = useRef<Promise<Deal | undefined>>(undefined);
 
-  return change => {
+  const edit: EditDeal = change => {
     const earlier = lastSave.current;
     const saving = Promise.resolve(earlier).then(saved => {
       const deal = saved && saved.version > shown.version ? saved : shown;
@@ -28,4 +28,6 @@ export function useDealEdit(shown: Deal, attempt: Attempt): EditDeal {
     lastSave.current = saving.catch(() => earlier);
     return attempt(() => saving);
   };
+
+  return { edit, isSaving: save.isRunning };
 }
