@@ -6,7 +6,21 @@ export const documents = {
   empty: 'No documents yet',
   emptyHint: 'Scan parts into a document, then post it to change the stock.',
   type: 'Type',
+  toWarehouse: 'To warehouse',
   types: {
+    write_off: {
+      name: 'Write-off',
+      new: 'New write-off',
+      hint: 'A write-off takes broken or lost parts out of stock.',
+      cancelText: 'Its parts go back in stock, on the shelves that they left.',
+    },
+    transfer: {
+      name: 'Transfer',
+      new: 'New transfer',
+      hint: 'A transfer moves parts to another warehouse, where they wait to be shelved.',
+      cancelText:
+        'Its parts go back to the warehouses and shelves that they left.',
+    },
     return: {
       name: 'Return',
       new: 'New return',

@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { mdiPlusCircleOutline } from '@mdi/js';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Item, ItemStatus } from '@unbolt/data/items/schema';
 
 import Row from '@app/components/Row';
+import { useNotices } from '@app/data/hooks/useNotices';
+import { useDevice } from '@app/device/Device';
+import { useFindPart } from '@app/features/scan/hooks/useFindPart';
 import { useAsk } from '@app/hooks/useAsk';
+import { useScannedCode } from '@app/hooks/useScannedCode';
 
 interface Props {
   /** Of the parts that the picker offers. */
@@ -14,14 +19,28 @@ interface Props {
   onAdd(item: Item): unknown;
 }
 
+/** While it is shown, a hand scanner adds parts without a tap. */
 export default function AddPartRow({ status, isDisabled, onAdd }: Props) {
   const { t } = useTranslation();
   const ask = useAsk();
+  const { buzz } = useDevice();
+  const { tell } = useNotices();
+  const findPart = useFindPart(status);
+  const add = useLatestCallback(onAdd);
 
-  async function pick() {
-    const item = await ask('ItemPicker', { status });
-    if (item) onAdd(item);
+  async function pick(code?: string) {
+    const item = await ask('ItemPicker', { status, code });
+    if (item) add(item);
   }
+
+  async function scan(code: string) {
+    const found = await findPart(code);
+    if (found.kind === 'several') return pick(code);
+    buzz(found.kind === 'one' ? 'good' : 'bad');
+    if (found.kind === 'one') add(found.item);
+    else tell(found.why);
+  }
+  useScannedCode(isDisabled ? undefined : scan);
 
   return (
     <Row
@@ -29,7 +48,7 @@ export default function AddPartRow({ status, isDisabled, onAdd }: Props) {
       icon={mdiPlusCircleOutline}
       ink="accent"
       isDisabled={isDisabled}
-      onPress={pick}
+      onPress={() => pick()}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { DocumentStatus } from '@unbolt/data/documents/schema';
+import type { StockDocument } from '@unbolt/data/documents/schema';
 
 import Badge from '@app/components/Badge';
+import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 
 const tones = {
   draft: 'waiting',
@@ -10,7 +11,15 @@ const tones = {
   cancelled: 'secondary',
 } as const;
 
-export default function DocumentBadge({ status }: { status: DocumentStatus }) {
+export default function DocumentBadge({
+  record: { id, status },
+}: {
+  record: StockDocument;
+}) {
   const { t } = useTranslation();
-  return <Badge tone={tones[status]} label={t(`documents.status.${status}`)} />;
+  return (
+    <QueuedBadge id={id}>
+      <Badge tone={tones[status]} label={t(`documents.status.${status}`)} />
+    </QueuedBadge>
+  );
 }

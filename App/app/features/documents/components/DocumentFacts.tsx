@@ -4,6 +4,7 @@ import type { StockDocument } from '@unbolt/data/documents/schema';
 
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
+import { useWarehouses } from '@app/features/warehouses/hooks/useWarehouses';
 import { useFormat } from '@app/hooks/useFormat';
 
 import DocumentBadge from './DocumentBadge';
@@ -12,13 +13,20 @@ const moments = ['createdAt', 'postedAt', 'cancelledAt'] as const;
 
 export default function DocumentFacts({ record }: { record: StockDocument }) {
   const { t } = useTranslation();
+  const warehouses = useWarehouses();
   const { moment } = useFormat();
   return (
     <Group>
       <Row
         label={t('documents.statusLabel')}
-        trailing={<DocumentBadge status={record.status} />}
+        trailing={<DocumentBadge record={record} />}
       />
+      {record.toWarehouseId !== null && (
+        <Row
+          label={t('documents.toWarehouse')}
+          value={warehouses.nameOf(record.toWarehouseId)}
+        />
+      )}
       {record.reason ? (
         <Row label={t('documents.reason')} value={record.reason} />
       ) : null}

@@ -1,21 +1,22 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { mdiMinusCircleOutline } from '@mdi/js';
-import useLatestCallback from 'use-latest-callback';
 
 import type {
   DocumentLine,
   DocumentType,
   StockDocument,
 } from '@unbolt/data/documents/schema';
-import type { Item } from '@unbolt/data/items/schema';
 
 import Button from '@app/components/Button';
+import ChoiceField from '@app/components/form/ChoiceField';
 import FieldError from '@app/components/form/FieldError';
 import FormSheet from '@app/components/form/FormSheet';
 import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
 import AddPartRow from '@app/features/deals/components/AddPartRow';
+import { useWarehouses } from '@app/features/warehouses/hooks/useWarehouses';
 
 import { documentTitle } from '../documentTitle';
 import { useDocumentForm } from '../hooks/useDocumentForm';
@@ -28,32 +29,22 @@ interface Props {
   onDone(saved: StockDocument): void;
 }
 
-const lineOf = ({
-  id,
-  article,
-  name,
-  status,
-  dealId,
-  dealNumber,
-}: Item): DocumentLine => ({
-  itemId: id,
-  article,
-  name,
-  ...(status === 'sold'
-    ? { dealId, dealNumber }
-    : { dealId: null, dealNumber: null }),
-});
-
 export default function DocumentForm({ type, draft, onDone }: Props) {
   const { t } = useTranslation();
   const form = useDocumentForm(type, draft, onDone);
   const { value: lines, onChange, error } = form.field('lines');
-  const without = (itemId: string) =>
-    lines.filter(line => line.itemId !== itemId);
-  const add = useLatestCallback((item: Item) =>
-    onChange([...without(item.id), lineOf(item)]),
-  );
+  const { toWarehouseId } = form.values;
+  const { partStatus, needs, lineOf } = typeTable[type];
+  const warehouses = useWarehouses();
+  // Two scans can be answered before the next render.
+  const latest = useRef(lines);
   const count = lines.length;
+
+  function replace(itemId: string, ...added: DocumentLine[]) {
+    const others = latest.current.filter(line => line.itemId !== itemId);
+    latest.current = [...others, ...added];
+    onChange(latest.current);
+  }
 
   return (
     <FormSheet
@@ -63,24 +54,35 @@ export default function DocumentForm({ type, draft, onDone }: Props) {
       isDisabled={count === 0}
     >
       <Group>
+        {needs === 'toWarehouseId' && (
+          <ChoiceField
+            label={t('documents.toWarehouse')}
+            options={warehouses.options}
+            {...form.field('toWarehouseId')}
+          />
+        )}
         <TextField label={t('documents.reason')} {...form.field('reason')} />
       </Group>
       <Group
         caption={count ? t('deals.partCount', { count }) : t('deals.parts')}
         footer={t(`documents.types.${type}.hint`)}
       >
-        <AddPartRow status={typeTable[type].partStatus} onAdd={add} />
+        <AddPartRow
+          status={partStatus}
+          isDisabled={form.isSubmitting}
+          onAdd={item => replace(item.id, lineOf(item))}
+        />
         {[...lines].reverse().map(line => (
           <DocumentLineRow
             key={line.itemId}
             line={line}
-            draftOf={form.isSubmitting ? undefined : type}
+            draft={form.isSubmitting ? undefined : { type, toWarehouseId }}
             menu={[
               {
                 label: t('documents.removePart'),
                 icon: mdiMinusCircleOutline,
                 isDestructive: true,
-                onPress: () => onChange(without(line.itemId)),
+                onPress: () => replace(line.itemId),
               },
             ]}
           />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { lineParams } from '@unbolt/data/documents/rules';
-import type { DocumentLine, DocumentType } from '@unbolt/data/documents/schema';
+import type { DocumentLine } from '@unbolt/data/documents/schema';
 
 import { type Actions, offered } from '@app/components/Action';
 import Badge from '@app/components/Badge';
@@ -13,25 +13,25 @@ import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import LineSummary from '@app/features/deals/components/LineSummary';
 
-import { typeTable } from '../typeTable';
+import { type Draft, typeTable } from '../typeTable';
 
 interface Props {
   line: DocumentLine;
   /** Set in a draft, whose lines say what would stop it from being posted. */
-  draftOf: DocumentType | undefined;
+  draft: Draft | undefined;
   menu: Actions;
 }
 
-export default function DocumentLineRow({ line, draftOf, menu }: Props) {
+export default function DocumentLineRow({ line, draft, menu }: Props) {
   const { t } = useTranslation();
   const { showMenu } = usePrompts();
   const word = useFailureText();
   const hasStock = useCan('stock.read');
   const item = useRead(
     'getItem',
-    draftOf && hasStock ? { id: line.itemId } : null,
+    draft && hasStock ? { id: line.itemId } : null,
   ).data;
-  const code = item && draftOf && typeTable[draftOf].whyNot(item, line);
+  const code = item && draft && typeTable[draft.type].whyNot(item, line, draft);
   const number = line.dealNumber;
 
   return (

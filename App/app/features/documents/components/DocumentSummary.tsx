@@ -24,7 +24,7 @@ export default function DocumentSummary({ row }: { row: StockDocument }) {
         .filter(Boolean)
         .join(' · ')}
       amount={total === undefined ? undefined : money(total)}
-      badges={<DocumentBadge status={row.status} />}
+      badges={<DocumentBadge record={row} />}
       isGreyed={row.status === 'cancelled'}
     />
   );

@@ -10,19 +10,23 @@ import {
 } from '@unbolt/data/documents/schema';
 import { changedFields, newId } from '@unbolt/data/records/record';
 
+import { RequestError } from '@app/data/Failure';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useForm } from '@app/hooks/useForm';
 
-type Values = Pick<StockDocument, 'lines' | 'reason'>;
+import { typeTable } from '../typeTable';
 
-const blank: Values = { lines: [], reason: '' };
+type Values = Pick<StockDocument, 'lines' | 'reason' | 'toWarehouseId'>;
+
+const blank: Values = { lines: [], reason: '', toWarehouseId: null };
 
 const schema = z.object({
   lines: documentSchema.shape.lines.max(MAX_DOCUMENT_LINES),
   reason: documentSchema.shape.reason,
 });
 
-const fieldsOf = ({ lines, reason }: Values) => ({
+const fieldsOf = ({ lines, reason, toWarehouseId }: Values) => ({
+  toWarehouseId,
   lines: lines.map(({ itemId, dealId }) => ({ itemId, dealId })),
   reason,
 });
@@ -60,6 +64,14 @@ export function useDocumentForm(
     schema,
     initial: draft ?? blank,
     async onSubmit(values) {
+      // Asked for here, since a queued document would be refused only much later.
+      const field = isPosting.current && typeTable[type].needs;
+      if (field && !values[field]?.trim()) {
+        throw new RequestError({
+          code: 'invalid_input',
+          errors: [{ field, code: 'required' }],
+        });
+      }
       const saved = await save(values);
       onDone(
         isPosting.current

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiCancel, mdiCardTextOutline, mdiHandshakeOutline } from '@mdi/js';
 
-import { mayCancel } from '@unbolt/data/documents/rules';
+import { documentRights, mayCancel } from '@unbolt/data/documents/rules';
 import type { DocumentLine } from '@unbolt/data/documents/schema';
+import { can } from '@unbolt/data/rights';
 
 import type { Actions } from '@app/components/Action';
 import ButtonRow from '@app/components/ButtonRow';
@@ -19,6 +20,7 @@ import { useCommand } from '@app/data/hooks/useCommand';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan, useMember } from '@app/data/session/member';
 import TotalRow from '@app/features/deals/components/TotalRow';
+import { useQueueState } from '@app/features/sync/hooks/useQueueState';
 import { useRefusal } from '@app/hooks/useRefusal';
 
 import DocumentFacts from '../components/DocumentFacts';
@@ -33,6 +35,7 @@ export default function DocumentScreen({ id }: { id: string }) {
   const { failure, attempt } = useRefusal();
   const member = useMember();
   const isOnline = useIsOnline();
+  const isQueued = Boolean(useQueueState(id));
   const hasStock = useCan('stock.read');
   const hasDeals = useCan('deals.work');
   const posting = useCommand('postDocument');
@@ -80,7 +83,7 @@ export default function DocumentScreen({ id }: { id: string }) {
           label: cancelLabel,
           icon: mdiCancel,
           isDestructive: true,
-          isDisabled: !isOnline,
+          isDisabled: !isOnline || isQueued,
           onPress: () => attempt(cancel),
         },
       ]}
@@ -89,7 +92,7 @@ export default function DocumentScreen({ id }: { id: string }) {
       <Columns>
         <>
           <DocumentFacts record={read.data} />
-          {isDraft && (
+          {isDraft && can(member, documentRights[type]) && (
             <ButtonRow
               actions={[
                 {
@@ -120,7 +123,7 @@ export default function DocumentScreen({ id }: { id: string }) {
             <DocumentLineRow
               key={line.itemId}
               line={line}
-              draftOf={isDraft && !posting.isRunning ? type : undefined}
+              draft={isDraft && !posting.isRunning ? read.data : undefined}
               menu={linksOf(line)}
             />
           ))}

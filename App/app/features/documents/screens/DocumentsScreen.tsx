@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiFileDocumentOutline, mdiPlus } from '@mdi/js';
 
+import { documentRights } from '@unbolt/data/documents/rules';
 import {
   type DocumentStatus,
   documentStatuses,
@@ -10,6 +11,7 @@ import {
   documentTypes,
   type StockDocument,
 } from '@unbolt/data/documents/schema';
+import { can } from '@unbolt/data/rights';
 
 import type { Action } from '@app/components/Action';
 import Chips from '@app/components/Chips';
@@ -23,6 +25,7 @@ import {
 } from '@app/components/prompts/useChoiceMenu';
 import Thumbnail from '@app/components/Thumbnail';
 import { useList } from '@app/data/hooks/useList';
+import { useMember } from '@app/data/session/member';
 import { partNames } from '@app/features/deals/partNames';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -43,17 +46,19 @@ export default function DocumentsScreen({ open }: { open?: string }) {
   const [type, setType] = useState<DocumentType>();
   const [status, setStatus] = useState<DocumentStatus>();
   const documents = useList('listDocuments', { type, status });
-  const types = documentTypes;
+  const member = useMember();
 
   const create = oneOf(
-    types.map(each => ({
-      label: t(`documents.types.${each}.name`),
-      icon: typeTable[each].icon,
-      async onPress() {
-        const saved = await ask('DocumentEditor', { type: each });
-        if (saved) pane.open(saved.id);
-      },
-    })),
+    documentTypes
+      .filter(each => can(member, documentRights[each]))
+      .map(each => ({
+        label: t(`documents.types.${each}.name`),
+        icon: typeTable[each].icon,
+        async onPress() {
+          const saved = await ask('DocumentEditor', { type: each });
+          if (saved) pane.open(saved.id);
+        },
+      })),
   );
   const newDocument: Action | undefined = create && {
     label: t('documents.new'),
@@ -94,8 +99,8 @@ export default function DocumentsScreen({ open }: { open?: string }) {
       },
       {
         title: t('documents.statusLabel'),
-        width: 116,
-        render: row => <DocumentBadge status={row.status} />,
+        width: 150,
+        render: row => <DocumentBadge record={row} />,
       },
     ],
     [t, moment],
@@ -120,14 +125,13 @@ export default function DocumentsScreen({ open }: { open?: string }) {
       >
         <Chips
           chips={[
-            types.length > 1 &&
-              filterChip(t('documents.type'), {
-                options: optionsOf(types, each =>
-                  t(`documents.types.${each}.name`),
-                ),
-                value: type,
-                onChange: setType,
-              }),
+            filterChip(t('documents.type'), {
+              options: optionsOf(documentTypes, each =>
+                t(`documents.types.${each}.name`),
+              ),
+              value: type,
+              onChange: setType,
+            }),
             filterChip(t('documents.statusLabel'), {
               options: optionsOf(documentStatuses, each =>
                 t(`documents.status.${each}`),
