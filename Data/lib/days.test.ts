@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays, dayOf, isTimeZone } from './days';
+import { addDays, dayOf, firstMomentOf, isTimeZone } from './days';
 
 test.for([
   ['2026-12-31T13:59:59.999Z', 'Asia/Vladivostok', '2026-12-31'],
@@ -31,4 +31,17 @@ test('where the offset is fixed, days follow from it', () => {
 test('only a real time zone is taken', () => {
   const names = ['Asia/Vladivostok', 'UTC', 'Asia/Atlantis', 'BST', ''];
   expect(names.filter(isTimeZone)).toEqual(['Asia/Vladivostok', 'UTC']);
+});
+
+test.each([
+  ['2027-03-10', 'UTC', '2027-03-10T00:00'],
+  ['2027-03-10', 'Asia/Vladivostok', '2027-03-09T14:00'],
+  ['2027-03-10', 'Asia/Kathmandu', '2027-03-09T18:15'],
+  ['2027-03-10', 'Pacific/Kiritimati', '2027-03-09T10:00'],
+  ['2027-03-10', 'Pacific/Pago_Pago', '2027-03-10T11:00'],
+  // Havana's clocks skip midnight in spring and pass it twice in autumn.
+  ['2024-03-10', 'America/Havana', '2024-03-10T05:00'],
+  ['2024-11-03', 'America/Havana', '2024-11-03T04:00'],
+])('%s begins in %s at %s UTC', (day, timeZone, moment) => {
+  expect(firstMomentOf(day, timeZone)).toBe(`${moment}:00.000Z`);
 });

@@ -31,3 +31,16 @@ export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const addDays = (day: string, count: number) =>
   new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+
+// Every zone's offset, and every change of its clocks, is a multiple of this.
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+
+/** When a company's day begins, also where a change of clocks skips or repeats midnight. */
+export function firstMomentOf(day: string, timeZone: string): string {
+  let before = Date.parse(day) - DAY_MS;
+  for (let quarters = 128; quarters >= 1; quarters /= 2) {
+    const later = before + quarters * QUARTER_HOUR_MS;
+    if (dayOf(new Date(later), timeZone) < day) before = later;
+  }
+  return new Date(before + QUARTER_HOUR_MS).toISOString();
+}

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { periodFields } from '../cash/period';
 import { cashMethods } from '../cash/schema';
 import { carSchema } from '../donors/schema';
-import { day, id, queryFlag } from '../fields';
+import { day, id, moment, queryFlag } from '../fields';
 import { pageOf, paging, route } from '../route';
 
 const percent = z
@@ -22,11 +22,22 @@ const stockSchema = z.object({
   cost: z.int().describe('At cost.'),
 });
 
+const bandEdge = moment
+  .optional()
+  .describe("For the item filter of this name, to list the band's parts.");
+const ageBandSchema = stockSchema.extend({
+  minDays: z.int(),
+  maxDays: z.int().nullable(),
+  addedFrom: bandEdge,
+  addedBefore: bandEdge,
+});
+
 const incomeSchema = z.object({
   income: z.int().describe('Net of reversals.'),
   payments: z.int().describe('A reversal counts as −1.'),
 });
 const shareSchema = incomeSchema.extend({ share: percent });
+export type IncomeShare = z.infer<typeof shareSchema>;
 
 const paybackSchema = carSchema.extend({
   id,
@@ -62,9 +73,7 @@ export const analyticsRoutes = {
     follows: ['item'],
     input: {},
     reply: stockSchema.extend({
-      ages: z.array(
-        stockSchema.extend({ minDays: z.int(), maxDays: z.int().nullable() }),
-      ),
+      ages: z.array(ageBandSchema),
     }),
   }),
   getCashFigures: route({

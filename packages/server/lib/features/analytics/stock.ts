@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { ageBandStarts } from '@unbolt/data/analytics/figures';
-import { addDays, dayOf } from '@unbolt/data/days';
+import { addDays, dayOf, firstMomentOf } from '@unbolt/data/days';
 import { stockStatuses } from '@unbolt/data/items/schema';
 
 import type { CompanyData } from '../../records/CompanyData';
@@ -20,29 +20,38 @@ export const stockTotals = (data: CompanyData) =>
     .where(isStock);
 
 export const startOfDay = (day: string, timeZone: string) =>
-  sql<string>`(${day}::date::timestamp at time zone ${timeZone})`;
+  sql<string>`${firstMomentOf(day, timeZone)}::timestamptz`;
 
 export async function stockByAge({
   data,
   member: { timeZone },
   now,
 }: ReadContext) {
-  const endOfDay = (daysAgo: number) =>
-    startOfDay(addDays(dayOf(now, timeZone), 1 - daysAgo), timeZone);
-  const bands = ageBandStarts.map((minDays, index) => {
-    const older = ageBandStarts[index + 1];
-    const band = stockTotals(data)
-      .select([
-        sql.lit<number>(minDays).as('minDays'),
-        sql.lit(older ? older - 1 : null).as('maxDays'),
-      ])
-      .$if(minDays > 0, query =>
-        query.where('createdAt', '<', endOfDay(minDays)),
-      );
-    return older ? band.where('createdAt', '>=', endOfDay(older)) : band;
+  const startOf = (daysAgo: number) =>
+    firstMomentOf(addDays(dayOf(now, timeZone), -daysAgo), timeZone);
+  const edgesOf = (minDays: number, maxDays: number | null) => ({
+    addedFrom: maxDays === null ? undefined : startOf(maxDays),
+    addedBefore: minDays === 0 ? undefined : startOf(minDays - 1),
   });
-  return bands
+
+  const queries = ageBandStarts.map((minDays, index) => {
+    const older = ageBandStarts[index + 1];
+    const maxDays = older ? older - 1 : null;
+    const { addedFrom, addedBefore } = edgesOf(minDays, maxDays);
+    let band = stockTotals(data).select([
+      sql.lit<number>(minDays).as('minDays'),
+      sql.lit(maxDays).as('maxDays'),
+    ]);
+    if (addedFrom) band = band.where('createdAt', '>=', addedFrom);
+    if (addedBefore) band = band.where('createdAt', '<', addedBefore);
+    return band;
+  });
+  const bands = await queries
     .reduce((all, band) => all.unionAll(band))
     .orderBy('minDays')
     .execute();
+  return bands.map(band => ({
+    ...band,
+    ...edgesOf(band.minDays, band.maxDays),
+  }));
 }
