@@ -4,13 +4,19 @@ import {
   mdiDotsHorizontalCircleOutline,
 } from '@mdi/js';
 
+import type { Company } from '@unbolt/data/companies/schema';
+
 import type { Screens } from '@app/routes';
 
 declare module '@app/routes' {
   interface Routes {
     Settings: undefined;
     Sections: undefined;
+    CompanyDetails: undefined;
     More: undefined;
+  }
+  interface Answers {
+    CompanyDetails: Company;
   }
 }
 
@@ -26,6 +32,13 @@ export const settingsScreens = {
     isModal: true,
     parent: 'Settings',
     load: () => import('./screens/SectionsScreen'),
+  },
+  CompanyDetails: {
+    path: 'settings/company',
+    right: 'company.manage',
+    isModal: true,
+    parent: 'Settings',
+    load: () => import('./screens/CompanyDetailsScreen'),
   },
   More: {
     path: 'more',

@@ -10,6 +10,18 @@ export const settings = {
   companyName: 'Working in',
   timeZone: 'Time zone',
   currency: 'Currency',
+  details: 'Company details',
+  detailsHint: 'Name, address, bank and warranty text',
+  onPapers: 'On invoices and receipts',
+  fields: {
+    name: 'Company name',
+    legalName: 'Legal name',
+    taxId: 'Tax number',
+    address: 'Address',
+    phone: 'Phone',
+    bankDetails: 'Bank details',
+    warrantyText: 'Warranty text',
+  },
   sections: 'Sections',
   sectionsHint:
     'A section that is off is hidden from everyone in the company. Its data is kept.',

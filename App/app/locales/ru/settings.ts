@@ -13,6 +13,18 @@ export const settings: Translation<typeof english> = {
   companyName: 'Название',
   timeZone: 'Часовой пояс',
   currency: 'Валюта',
+  details: 'Реквизиты',
+  detailsHint: 'Название, адрес, банк и условия гарантии',
+  onPapers: 'В счетах и товарных чеках',
+  fields: {
+    name: 'Название компании',
+    legalName: 'Юридическое название',
+    taxId: 'ИНН',
+    address: 'Адрес',
+    phone: 'Телефон',
+    bankDetails: 'Банковские реквизиты',
+    warrantyText: 'Условия гарантии',
+  },
   sections: 'Разделы',
   sectionsHint:
     'Выключенный раздел скрыт от всех сотрудников. Его данные сохраняются.',

@@ -68,6 +68,13 @@ export default function SettingsScreen() {
             )}
             {canManage && (
               <Row
+                label={t('settings.details')}
+                detail={t('settings.detailsHint')}
+                onPress={() => navigation.navigate('CompanyDetails')}
+              />
+            )}
+            {canManage && (
+              <Row
                 label={t('settings.sections')}
                 onPress={() => navigation.navigate('Sections')}
               />
