@@ -2,43 +2,56 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Ink, RADIUS, usePalette } from '@app/theme';
 
+import Readout from './Readout';
 import Text from './Text';
-import Touchable from './Touchable';
 
 export interface Figure {
   label: string;
   /** Absent while it loads. */
   value: string | number | undefined;
+  detail?: string;
   ink?: Ink;
   onPress?(): void;
 }
 
+interface Props {
+  figures: Figure[];
+  /** As tall as the card beside it. */
+  isStretched?: boolean;
+}
+
 /** A few large numbers side by side on one card. */
-export default function Figures({ figures }: { figures: Figure[] }) {
+export default function Figures({ figures, isStretched }: Props) {
   const { card } = usePalette();
   return (
-    <View style={[styles.card, { backgroundColor: card }]}>
-      {figures.map(({ label, value = '–', ink, onPress }) => {
-        const props = {
-          'aria-label': `${label}: ${value}`,
-          style: styles.figure,
-          children: (
-            <>
-              <Text size="detail" ink="secondary">
-                {label}
-              </Text>
-              <Text size="title" ink={ink}>
-                {value}
-              </Text>
-            </>
-          ),
-        };
-        return onPress ? (
-          <Touchable key={label} onPress={onPress} {...props} />
-        ) : (
-          <View key={label} role="group" accessible {...props} />
-        );
-      })}
+    <View
+      style={[
+        styles.card,
+        isStretched && styles.stretched,
+        { backgroundColor: card },
+      ]}
+    >
+      {figures.map(({ label, value = '–', detail, ink, onPress }) => (
+        <Readout
+          key={label}
+          label={label}
+          values={[String(value), detail]}
+          onPress={onPress}
+          style={styles.figure}
+        >
+          <Text size="detail" ink="secondary">
+            {label}
+          </Text>
+          <Text size="title" ink={ink}>
+            {value}
+          </Text>
+          {detail ? (
+            <Text size="detail" ink="secondary">
+              {detail}
+            </Text>
+          ) : null}
+        </Readout>
+      ))}
     </View>
   );
 }
@@ -47,9 +60,11 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     padding: 6,
     borderRadius: RADIUS,
   },
+  stretched: { flexGrow: 1 },
   figure: {
     flexGrow: 1,
     paddingHorizontal: 10,

@@ -29,6 +29,8 @@ function createFormat(
     hour: '2-digit',
     minute: '2-digit',
   });
+  const money = (amount: number) =>
+    `${formatMoney(amount)}\u00a0${currencySign}`;
   const today = () => dayOf(new Date(), timeZone);
   const time = (at: string) => clock.format(new Date(at));
   const dayAs = (date: string, pattern: string) =>
@@ -52,7 +54,18 @@ function createFormat(
         : [from, to].map(end => dayAs(end, 'D MMM YYYY')).join(' – ');
     },
     dayOf: (at: string) => day(dayOf(at, timeZone)),
-    money: (amount: number) => `${formatMoney(amount)}\u00a0${currencySign}`,
+    money,
+    signedMoney: (amount: number) => `${amount > 0 ? '+' : ''}${money(amount)}`,
+    /** For the round marks of a chart's axis. */
+    shortAmount(amount: number) {
+      const whole = Math.abs(amount) / 100;
+      if (whole < 1e3) return formatMoney(amount);
+      const short =
+        whole < 1e6
+          ? t('common.thousands', { amount: whole / 1e3 })
+          : t('common.millions', { amount: whole / 1e6 });
+      return amount < 0 ? `−${short}` : short;
+    },
     moment(at: string) {
       const date = dayOf(at, timeZone);
       return `${date === today() ? t('common.today') : day(date)} ${time(at)}`;

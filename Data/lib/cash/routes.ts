@@ -9,11 +9,12 @@ import {
   cashEntrySchema,
   cashMethods,
   cashRowSchema,
+  deskFields,
   deskSchema,
   typedMoneyFields,
 } from './schema';
 
-const cashFilterFields = {
+export const cashFilterFields = {
   ...periodFields,
   deskId: id.optional(),
   method: z.enum(cashMethods).optional(),
@@ -40,6 +41,12 @@ const cashTotalsSchema = z.object({
 });
 export type CashTotals = z.infer<typeof cashTotalsSchema>;
 
+const deskMoneySchema = deskSchema.extend({
+  money: z.int(),
+  byMethod: z.record(z.enum(cashMethods), z.int()),
+});
+export type DeskMoney = z.infer<typeof deskMoneySchema>;
+
 export const cashRoutes = {
   listDesks: route({
     method: 'GET',
@@ -57,12 +64,7 @@ export const cashRoutes = {
     access: 'cash.manage',
     follows: ['desk', 'cashEntry'],
     input: paging,
-    reply: pageOf(
-      deskSchema.extend({
-        money: z.int(),
-        byMethod: z.record(z.enum(cashMethods), z.int()),
-      }),
-    ),
+    reply: pageOf(deskMoneySchema),
   }),
   saveDesk: route({
     method: 'PUT',
@@ -70,7 +72,7 @@ export const cashRoutes = {
     summary: 'Create, rename, archive or restore a cash desk',
     access: 'cash.manage',
     kind: 'desk',
-    input: editOf(deskSchema.pick({ name: true, archived: true }).shape),
+    input: editOf(deskFields),
     reply: deskSchema,
   }),
   listCash: route({

@@ -17,10 +17,8 @@ export const cashSources = [
   'withdrawal',
 ] as const;
 
-export const deskSchema = recordOf({
-  name: requiredText(100),
-  archived: z.boolean(),
-});
+export const deskFields = { name: requiredText(100), archived: z.boolean() };
+export const deskSchema = recordOf(deskFields);
 export type Desk = z.infer<typeof deskSchema>;
 
 export const cashEntrySchema = recordOf({

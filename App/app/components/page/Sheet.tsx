@@ -16,6 +16,8 @@ import { useWindowTitle } from './exit';
 export interface SheetProps {
   title: string;
   action?: Action;
+  /** "Cancel" by default. */
+  exitLabel?: string;
   /** On a desk a sheet fits its content, unless it holds a list or two columns. */
   size?: keyof typeof deskSizes;
   children?: ReactNode;
@@ -25,6 +27,7 @@ export interface SheetProps {
 export default function Sheet({
   title,
   action,
+  exitLabel,
   size = 'fitted',
   children,
 }: SheetProps) {
@@ -49,7 +52,11 @@ export default function Sheet({
     >
       <View style={[styles.bar, { borderColor: hairline }]}>
         <View style={styles.start}>
-          <Button isPlain label={t('common.cancel')} onPress={cancel} />
+          <Button
+            isPlain
+            label={exitLabel ?? t('common.cancel')}
+            onPress={cancel}
+          />
         </View>
         <Text
           role="heading"

@@ -6,5 +6,16 @@ export const calendar = {
   period: 'Period',
   pickFirst: 'Pick the first day, then the last.',
   pickLast: 'Now pick the last day, or show just this one.',
+  presets: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    last7Days: '7 days',
+    last30Days: '30 days',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+  },
+  otherDates: 'Other dates…',
   show: 'Show',
 };

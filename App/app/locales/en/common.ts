@@ -15,6 +15,7 @@ export const common = {
   keepEditing: 'Keep editing',
   loading: 'Loading…',
   menu: 'Menu',
+  millions: '{{amount}}M',
   moreActions: 'More actions',
   notSet: 'Not set',
   ok: 'OK',
@@ -23,6 +24,7 @@ export const common = {
   select: 'Select',
   selectAll: 'Select all shown',
   showMore: 'Show more',
+  thousands: '{{amount}}k',
   today: 'Today',
   unarchive: 'Take out of the archive',
   groups: {

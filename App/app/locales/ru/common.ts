@@ -18,6 +18,7 @@ export const common: Translation<typeof english> = {
   keepEditing: 'Остаться',
   loading: 'Загрузка…',
   menu: 'Меню',
+  millions: '{{amount}} млн',
   moreActions: 'Другие действия',
   notSet: 'Не указано',
   ok: 'ОК',
@@ -26,6 +27,7 @@ export const common: Translation<typeof english> = {
   select: 'Выбрать',
   selectAll: 'Выбрать все показанные',
   showMore: 'Показать ещё',
+  thousands: '{{amount}} тыс',
   today: 'Сегодня',
   unarchive: 'Вернуть из архива',
   groups: {
