@@ -6,6 +6,7 @@ import { systemClock } from '@unbolt/server/Clock';
 import { createServer } from '@unbolt/server/createServer';
 import { connectDatabase } from '@unbolt/server/database/connect';
 import { migrate } from '@unbolt/server/database/migrate';
+import { FolderStore } from '@unbolt/server/media/FolderStore';
 import { loadSecretKey } from '@unbolt/server/settings';
 import { exitOnSetupError } from '@unbolt/server/SetupError';
 
@@ -20,11 +21,13 @@ async function start() {
   const { DEV_DATABASE = 'unbolt_dev', HOST, PORT = '5173' } = process.env;
   const database = await connectDatabase(await ensureDatabase(DEV_DATABASE));
   await migrate(database);
+  const media = new FolderStore(pathTo('../.dev'));
   await loadDemoYardOnce(database);
 
   const server = await createServer({
     database,
     clock: systemClock,
+    media,
     secretKey: await loadSecretKey({ MEDIA_DIR: pathTo('../.dev') }),
   });
   const apiUrl = await server.listen({ host: '127.0.0.1', port: 0 });

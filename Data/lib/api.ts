@@ -11,9 +11,14 @@ import { documentRoutes } from './documents/routes';
 import { donorRoutes } from './donors/routes';
 import { historyRoutes } from './history/routes';
 import { homeRoutes } from './home/routes';
+import { intakeRoutes } from './intakes/routes';
 import { itemRoutes } from './items/routes';
+import { labelRoutes } from './labels/routes';
+import { photoRoutes } from './photos/routes';
 import type { Right } from './rights';
 import { searchRoutes } from './search/routes';
+import { stocktakeRoutes } from './stocktakes/routes';
+import { suggestionRoutes } from './suggestions/routes';
 import { syncRoutes } from './sync/routes';
 import { warehouseRoutes } from './warehouses/routes';
 
@@ -30,8 +35,13 @@ export const api = {
   ...donorRoutes,
   ...historyRoutes,
   ...homeRoutes,
+  ...intakeRoutes,
   ...itemRoutes,
+  ...labelRoutes,
+  ...photoRoutes,
   ...searchRoutes,
+  ...stocktakeRoutes,
+  ...suggestionRoutes,
   ...syncRoutes,
   ...warehouseRoutes,
 };
@@ -50,12 +60,20 @@ export type ReadName = Exclude<
   NamesOf<{ method: 'GET'; access: Right }>,
   FileRouteName
 >;
-export type CommandName = NamesOf<{ method: 'PUT' | 'POST'; access: Right }>;
+/** Writes whose body is a photo instead of JSON. */
+export type UploadName = NamesOf<{ maxBytes: number }>;
+export type CommandName = Exclude<
+  NamesOf<{ method: 'PUT' | 'POST'; access: Right }>,
+  UploadName
+>;
 export type MemberRouteName = NamesOf<{ access: Right }>;
 export type AccountRouteName = Exclude<RouteName, MemberRouteName>;
 
 export const isFileRoute = (name: RouteName): name is FileRouteName =>
   'mediaType' in api[name];
+
+export const isUpload = (name: RouteName): name is UploadName =>
+  'maxBytes' in api[name];
 
 /** What a client sends. */
 export type Input<Name extends RouteName> = z.input<Api[Name]['input']>;

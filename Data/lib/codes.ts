@@ -14,3 +14,13 @@ export async function requireFreeCode(
   const holders = await work.storage.codeHolders([codeKey(code)]);
   if (holders.size > 0) refuseFields({ field, code: 'taken', value: code });
 }
+
+/** Unlike a shelf, a card may take a blank tag's code. That tag is then its label. */
+export async function claimArticle(work: Work, article: string) {
+  const key = codeKey(article);
+  const holder = (await work.storage.codeHolders([key])).get(key);
+  if (holder) refuseFields({ field: 'article', code: 'taken', value: article });
+  const isBlankTag = holder === null;
+  if (isBlankTag) work.storage.useBlankTag(key);
+  return { labelPrinted: isBlankTag };
+}

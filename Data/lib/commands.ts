@@ -6,9 +6,13 @@ import { customerCommands } from './customers/commands';
 import { dealCommands } from './deals/commands';
 import { documentCommands } from './documents/commands';
 import { donorCommands } from './donors/commands';
+import { intakeCommands } from './intakes/commands';
 import { itemCommands } from './items/commands';
+import { labelCommands } from './labels/commands';
+import { photoCommands } from './photos/commands';
 import { Problem } from './Problem';
 import type { Work } from './records/Work';
+import { stocktakeCommands } from './stocktakes/commands';
 import { warehouseCommands } from './warehouses/commands';
 
 const commands: {
@@ -24,7 +28,11 @@ const commands: {
   ...dealCommands,
   ...documentCommands,
   ...donorCommands,
+  ...intakeCommands,
   ...itemCommands,
+  ...labelCommands,
+  ...photoCommands,
+  ...stocktakeCommands,
   ...warehouseCommands,
 };
 

@@ -116,6 +116,32 @@ export const problemTypes = {
     422,
     'Deal #{{deal}} is refunded, which settled return #{{document}}.',
   ],
+
+  stocktake_not_open: [422, 'Shelf {{code}} is not being counted now.'],
+  stocktake_not_closed: [422, 'Close the count of shelf {{code}} first.'],
+  stocktake_outdated: [
+    422,
+    'Shelf {{code}} has a newer count. Use its report.',
+  ],
+  stocktake_has_write_off: [
+    422,
+    'These shortages are already in write-off #{{document}}.',
+  ],
+  stocktake_no_shortages: [
+    422,
+    'No missing part is left to write off. Release reserved parts first.',
+  ],
+
+  photo_too_large: [413, 'A photo can be at most {{limit}} MB.'],
+  photo_too_many_pixels: [422, 'A photo can be at most {{limit}} megapixels.'],
+  photo_heic: [422, 'HEIC photos are not supported. Save this one as JPEG.'],
+  photo_wrong_type: [422, 'This file is not a JPEG, PNG or WebP photo.'],
+  photo_broken: [422, 'This photo is damaged and cannot be read.'],
+  too_many_photos: [422, 'A card holds at most {{limit}} photos.'],
+  link_expired: [403, 'This link has expired. Open the card again.'],
+
+  no_labels: [422, 'There are no labels to print.'],
+  too_many_labels: [422, 'Print at most {{limit}} labels at a time.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ProblemCode = keyof typeof problemTypes;

@@ -23,6 +23,8 @@ export interface Route extends RouteRules {
   reply: z.ZodType;
   /** The reply is a file of this type, not JSON. */
   mediaType?: string;
+  /** The body is a file of at most this size, and all the input is in the path. */
+  maxBytes?: number;
 }
 
 export function route<
@@ -93,7 +95,8 @@ export const pageOf = <Row extends z.ZodType>(row: Row) =>
 /** A command for each write among these routes. Both servers run the same ones. */
 export type CommandsFor<Routes extends Record<string, Route>> = {
   [
-    Name in keyof Routes as Routes[Name]['method'] extends 'GET'
+    Name in keyof Routes as Routes[Name] extends
+      { method: 'GET' } | { maxBytes: number }
       ? never
       : Routes[Name]['access'] extends Right
         ? Name

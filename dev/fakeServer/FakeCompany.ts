@@ -1,6 +1,12 @@
-import type { CommandName, ParsedInput, ReadName } from '@unbolt/data/api';
+import type {
+  CommandName,
+  ParsedInput,
+  ReadName,
+  UploadName,
+} from '@unbolt/data/api';
 import { type Outcome, outcomeOf, perform } from '@unbolt/data/commands';
 import type { Membership } from '@unbolt/data/companies/schema';
+import { type PhotoOfCard, uploadCommands } from '@unbolt/data/photos/commands';
 import { Problem, refuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
 import { type Actor, Work } from '@unbolt/data/records/Work';
@@ -12,13 +18,18 @@ import { dealReads } from './dealReads';
 import type { MemoryStorage } from './MemoryStorage';
 import { type Member, needsFixedReply, type Reads } from './Reads';
 import { stockReads } from './stockReads';
+import { warehouseReads } from './warehouseReads';
 
 const reads: Reads = {
   ...cashReads,
   ...companyReads,
   ...dealReads,
   ...stockReads,
+  ...warehouseReads,
 };
+
+/** No file is read or kept here, so every photo has this size. */
+const PHOTO_SIZE = { width: 1440, height: 1080 };
 
 export function refusalOf(error: unknown): Outcome {
   if (error instanceof Problem) return outcomeOf(error);
@@ -70,6 +81,13 @@ export class FakeCompany {
     ];
     this.outcomes.set(claim, [firstRequest, outcome]);
     return request === firstRequest ? outcome : refuse('key_reused');
+  }
+
+  upload(actor: Actor, name: UploadName, input: PhotoOfCard): Promise<Outcome> {
+    return this.write(actor, async work => ({
+      status: 200,
+      body: await uploadCommands[name](work, input, PHOTO_SIZE),
+    })).catch(refusalOf);
   }
 
   /** Writes take turns, which stands in for the database's locks. */

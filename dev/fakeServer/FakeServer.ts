@@ -4,6 +4,7 @@ import {
   api,
   type CommandName,
   isFileRoute,
+  isUpload,
   type MemberRouteName,
   type ParsedInput,
   type ReadName,
@@ -86,12 +87,14 @@ export class FakeServer {
       ? { status: 200, body: await fixed(input) }
       : api[name].method === 'GET'
         ? await company.read(actor, name as ReadName, input as never)
-        : await company.command(
-            actor,
-            name as CommandName,
-            input as never,
-            key,
-          );
+        : isUpload(name)
+          ? await company.upload(actor, name, input as never)
+          : await company.command(
+              actor,
+              name as CommandName,
+              input as never,
+              key,
+            );
     if (isFileRoute(name)) return { status, body };
     return { status, body: JSON.parse(serializeFor(actor, body)) };
   }

@@ -101,13 +101,18 @@ export class MemoryStorage implements Storage {
     return new Map([...this.codes()].filter(([key]) => keys.includes(key)));
   }
 
+  /** Nothing to free: among `codes`, a card's article hides its blank tag. */
+  useBlankTag(): void {}
+
   async isAnotherCompanys(kind: Kind, id: string) {
     return this.isElsewhere(kind, id);
   }
 
-  async changedElsewhere(id: string, afterVersion: number, deviceId: string) {
+  async changedElsewhere(id: string, afterVersion: number, deviceId?: string) {
     return this.historyOf(id).some(
-      entry => entry.version > afterVersion && entry.deviceId !== deviceId,
+      entry =>
+        entry.version > afterVersion &&
+        (!deviceId || entry.deviceId !== deviceId),
     );
   }
 
@@ -165,8 +170,11 @@ export class MemoryStorage implements Storage {
     return this.otherCompanies().some(other => other.find(kind, id));
   }
 
-  private codes(): Map<string, string> {
+  private codes(): Map<string, string | null> {
     const holders = [
+      ...this.all('labelBatch').flatMap(({ tags }) =>
+        tags.map(code => ({ id: null, code })),
+      ),
       ...this.all('item').map(({ id, article }) => ({ id, code: article })),
       ...this.all('shelf'),
     ];

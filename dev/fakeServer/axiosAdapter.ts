@@ -15,7 +15,9 @@ export function axiosAdapter(
       method: config.method ?? 'get',
       url: axios.getUri(config),
       headers: Object.fromEntries(headers),
-      body: config.data && JSON.parse(config.data),
+      // An upload's body is a file.
+      body:
+        typeof config.data === 'string' ? JSON.parse(config.data) : undefined,
     };
     if (isOffline()) {
       const code = AxiosError.ERR_NETWORK;

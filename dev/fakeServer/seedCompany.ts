@@ -1,4 +1,10 @@
-import type { CommandName, Input, ReadName, Reply } from '@unbolt/data/api';
+import type {
+  CommandName,
+  Input,
+  ReadName,
+  Reply,
+  UploadName,
+} from '@unbolt/data/api';
 import {
   blankCompanyDetails,
   type Company,
@@ -35,7 +41,7 @@ function addMember(
   company.members.push(member);
 
   /** Acts as this member on a device of their own. Throws on a refusal. */
-  async function call<Name extends ReadName | CommandName>(
+  async function call<Name extends ReadName | CommandName | UploadName>(
     route: Name,
     input?: Input<Name>,
   ) {

@@ -92,8 +92,8 @@ test('a sale reaches each role as far as it may see, with no gap in its cursors'
 });
 
 test('a second server process hears of changes and of turned-off sections', async () => {
-  const { database, clock, secretKey } = server;
-  const second = await createServer({ database, clock, secretKey });
+  const { database, clock, media, secretKey } = server;
+  const second = await createServer({ database, clock, media, secretKey });
   const secondUrl = await second.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => {
     second.server.closeAllConnections();

@@ -1,17 +1,27 @@
 import { request as httpRequest } from 'undici';
 
-import { api } from '@unbolt/data/api';
+import { api, isUpload } from '@unbolt/data/api';
 import { newId } from '@unbolt/data/records/record';
 import { requestFor } from '@unbolt/data/request';
 
-/** One request by route name. Gives `{ status, body, headers }`, whatever the status. */
-export async function send(serverUrl, name, input = {}, headers = {}) {
+/**
+ * One request by route name. Gives `{ status, body, headers }`, whatever the
+ * status. An upload's bytes are its input's `file`.
+ */
+export async function send(
+  serverUrl,
+  name,
+  { file, ...input } = {},
+  headers = {},
+) {
   const { method, url, body } = requestFor(name, input);
   const response = await httpRequest(serverUrl + url, {
     method,
-    body: body && JSON.stringify(body),
+    body: isUpload(name) ? file : body && JSON.stringify(body),
     headers: {
-      ...(body && { 'content-type': 'application/json' }),
+      ...(body && {
+        'content-type': isUpload(name) ? 'image/jpeg' : 'application/json',
+      }),
       ...headers,
     },
   });

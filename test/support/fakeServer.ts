@@ -13,7 +13,10 @@ export async function startFakeServer() {
   const fake = new FakeServer(clock.now);
   const http = createServer(async (request, response) => {
     const { method, url, headers } = request;
-    const body = JSON.parse((await text(request)) || '{}');
+    const sent = await text(request);
+    const body = headers['content-type']?.includes('json')
+      ? JSON.parse(sent)
+      : {};
     const answer = await fake.handle({ method, url, headers, body });
     response.writeHead(answer.status, { 'content-type': 'application/json' });
     response.end(JSON.stringify(answer.body));

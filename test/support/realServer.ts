@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { createServer } from '@unbolt/server/createServer';
 import { connectDatabase } from '@unbolt/server/database/connect';
 import { migrate } from '@unbolt/server/database/migrate';
 import { createCompany } from '@unbolt/server/features/companies/createCompany';
 import { addMember } from '@unbolt/server/features/companies/members';
+import { FolderStore } from '@unbolt/server/media/FolderStore';
 
 import { dropDatabase, ensureDatabase } from '../../dev/databases';
 import { signIn } from './apiClient';
@@ -28,7 +32,15 @@ export async function startRealServer(options = {}) {
   await migrate(database);
   const clock = movableClock();
   const secretKey = randomUUID();
-  const app = await createServer({ database, clock, secretKey, ...options });
+  const mediaDir = join(tmpdir(), databaseName);
+  const media = new FolderStore(mediaDir);
+  const app = await createServer({
+    database,
+    clock,
+    media,
+    secretKey,
+    ...options,
+  });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   const newPerson = role => ({
@@ -66,7 +78,18 @@ export async function startRealServer(options = {}) {
     await app.close();
     await database.close();
     await dropDatabase(databaseName);
+    await rm(mediaDir, { recursive: true, force: true });
   }
 
-  return { url, app, database, clock, secretKey, newCompany, stop };
+  return {
+    url,
+    app,
+    database,
+    clock,
+    media,
+    mediaDir,
+    secretKey,
+    newCompany,
+    stop,
+  };
 }

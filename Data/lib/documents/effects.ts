@@ -33,8 +33,15 @@ export const loadDeals = (
 /** A posted document can be undone only while its parts are as it left them. */
 export async function loadUnchangedParts(work: Work, { lines }: StockDocument) {
   const items = await loadParts(work, lines);
-  const changed = items.find(
-    (item, index) => item.version !== lines[index]?.itemVersion,
-  );
-  return changed ? refuse('document_part_changed', lineParams(changed)) : items;
+  for (const [index, item] of items.entries()) {
+    const posted = lines[index]?.itemVersion ?? 0;
+    // Printing a label makes a new version too, but leaves no history.
+    if (
+      item.version !== posted &&
+      (await work.storage.changedElsewhere(item.id, posted))
+    ) {
+      refuse('document_part_changed', lineParams(item));
+    }
+  }
+  return items;
 }

@@ -25,7 +25,7 @@ export const donorCommands: CommandsFor<typeof donorRoutes> = {
         : await freeNumber(work, fields.number);
 
     if (!before) {
-      const draft = { ...blankDonor, ...fields, id, number };
+      const draft = { ...blankDonor, ...fields, id, number, photos: [] };
       parseOrRefuse(carSchema, draft);
       return work.create('donor', draft);
     }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { capitals, money, requiredText, text } from '../fields';
+import { photoSchema } from '../photos/schema';
 import { recordOf } from '../records/record';
 
 export const steeringSides = ['L', 'R'] as const;
@@ -31,7 +32,10 @@ export const donorFields = {
   purchaseCost: money.optional(),
 };
 
-export const donorSchema = recordOf(donorFields);
+export const donorSchema = recordOf({
+  ...donorFields,
+  photos: z.array(photoSchema),
+});
 export type Donor = z.infer<typeof donorSchema>;
 export type DonorFields = Pick<Donor, keyof typeof donorFields>;
 

@@ -13,6 +13,8 @@ export const historyActions = [
   'returned',
   'written_off',
   'transferred',
+  'photo_added',
+  'photo_removed',
 ] as const;
 export type HistoryAction = (typeof historyActions)[number];
 

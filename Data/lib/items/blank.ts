@@ -27,4 +27,8 @@ export const newItemState = {
   lastShelfId: null,
   dealId: null,
   dealNumber: null,
+  photos: [],
+  intakeId: null,
+  takenInBy: null,
+  labelPrinted: false,
 } satisfies Partial<Item>;

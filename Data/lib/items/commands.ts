@@ -1,3 +1,4 @@
+import { takenIn } from '../intakes/takenIn';
 import { changeByPercent, MAX_MONEY } from '../money';
 import { refuseFields } from '../Problem';
 import { requireNewIds } from '../records/requireNewIds';
@@ -20,7 +21,7 @@ async function loadInYard(work: Work, ids: string[]) {
 export const itemCommands: CommandsFor<typeof itemRoutes> = {
   saveItem,
 
-  async duplicateItem(work, { id, copyIds }) {
+  async duplicateItem(work, { id, copyIds, intakeId }) {
     const original = await work.load('item', id, 'refer');
     requireUndeleted(original);
     await requireNewIds(work, 'item', 'copyIds', copyIds);
@@ -28,11 +29,14 @@ export const itemCommands: CommandsFor<typeof itemRoutes> = {
     if (original.donorId) await work.load('donor', original.donorId, 'refer');
     if (original.shelfId) await work.load('shelf', original.shelfId, 'refer');
     const shelved = (await wayBack(work, [original]))(original);
+    const intake = await takenIn(work, intakeId);
     const articles = await work.storage.nextArticles(copyIds.length);
     const copies = copyIds.map((copyId, index) => ({
       ...original,
       ...shelved,
       ...newItemState,
+      ...intake,
+      photos: original.photos,
       id: copyId,
       article: articles[index] ?? '',
     }));

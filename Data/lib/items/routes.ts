@@ -7,6 +7,7 @@ import { itemFilterFields, itemOrderFields } from './filters';
 import { itemFields, itemSchema, MAX_BULK_ITEMS, MAX_COPIES } from './schema';
 
 const ids = z.array(id).min(1).max(MAX_BULK_ITEMS);
+const intakeId = id.describe('The intake that a new card belongs to.');
 const someItems = z.object({ data: z.array(itemSchema) });
 
 export const pricePercent = z.int().min(-99).max(1000);
@@ -45,7 +46,7 @@ export const itemRoutes = {
     summary: 'Create an item (only the name is required) or change its fields',
     access: 'stock.edit',
     kind: 'item',
-    input: editOf({ ...itemFields, article: code }),
+    input: editOf({ ...itemFields, article: code, intakeId }),
     reply: itemSchema,
   }),
   duplicateItem: route({
@@ -54,7 +55,11 @@ export const itemRoutes = {
     summary: 'Make identical parts, each with an article of its own',
     access: 'stock.edit',
     kind: 'item',
-    input: { id, copyIds: z.array(id).min(1).max(MAX_COPIES) },
+    input: {
+      id,
+      copyIds: z.array(id).min(1).max(MAX_COPIES),
+      intakeId: intakeId.optional(),
+    },
     reply: someItems,
   }),
   deleteItem: route({

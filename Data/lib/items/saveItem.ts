@@ -1,11 +1,12 @@
 import type * as z from 'zod';
 
-import { requireFreeCode } from '../codes';
+import { claimArticle } from '../codes';
 import { carOf } from '../donors/car';
+import { takenIn } from '../intakes/takenIn';
 import { refuseFields } from '../Problem';
 import type { Work } from '../records/Work';
 import { codeKey } from '../search/folding';
-import { resolvePlace } from '../warehouses/places';
+import { placeAfterEdit, resolvePlace } from '../warehouses/places';
 import { blankItemFields, newItemState } from './blank';
 import type { itemRoutes } from './routes';
 import type { Item } from './schema';
@@ -21,7 +22,8 @@ async function create(work: Work, id: string, edit: Edit): Promise<Item> {
   if (!edit.name) refuseFields({ field: 'name', code: 'required' });
   const place = await resolvePlace(work, edit);
   const car = await carFor(work, edit.donorId);
-  if (edit.article) await requireFreeCode(work, 'article', edit.article);
+  const intake = await takenIn(work, edit.intakeId);
+  const tag = edit.article ? await claimArticle(work, edit.article) : {};
   const [article = ''] = edit.article
     ? [edit.article]
     : await work.storage.nextArticles(1);
@@ -31,6 +33,8 @@ async function create(work: Work, id: string, edit: Edit): Promise<Item> {
     ...edit,
     ...place,
     ...newItemState,
+    ...intake,
+    ...tag,
     article,
     car,
   });
@@ -38,25 +42,20 @@ async function create(work: Work, id: string, edit: Edit): Promise<Item> {
 
 async function change(work: Work, item: Item, edit: Edit): Promise<Item> {
   requireUndeleted(item);
-  const { article, warehouseId, shelfId, ...fields } = edit;
+  const { article, intakeId, warehouseId, shelfId, ...fields } = edit;
   if (article && codeKey(article) !== codeKey(item.article)) {
     refuseFields({ field: 'article', code: 'read_only' });
+  }
+  if (intakeId && intakeId !== item.intakeId) {
+    refuseFields({ field: 'intakeId', code: 'read_only' });
   }
 
   const patch: Partial<Item> = fields;
   if (fields.donorId !== undefined && fields.donorId !== item.donorId) {
     patch.car = await carFor(work, fields.donorId);
   }
-  const isMoved =
-    (shelfId !== undefined && shelfId !== item.shelfId) ||
-    (warehouseId !== undefined && warehouseId !== item.warehouseId);
-  if (isMoved) {
-    const place = await resolvePlace(
-      work,
-      shelfId ? edit : { warehouseId: warehouseId ?? item.warehouseId },
-    );
-    Object.assign(patch, placed(item, place));
-  }
+  const place = await placeAfterEdit(work, item, { warehouseId, shelfId });
+  if (place) Object.assign(patch, placed(item, place));
   return work.update('item', item, patch);
 }
 

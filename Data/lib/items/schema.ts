@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { carSchema } from '../donors/schema';
 import { code, id, money, requiredText, text } from '../fields';
+import { photoSchema } from '../photos/schema';
 import { recordOf } from '../records/record';
 
 /** Parts that are physically in the yard. */
@@ -52,6 +53,10 @@ export const itemSchema = recordOf({
     .nullable()
     .describe('The deal that holds a reserved or sold part.'),
   dealNumber: z.int().nullable(),
+  photos: z.array(photoSchema),
+  intakeId: id.nullable(),
+  takenInBy: id.nullable().describe('The user who earns its intake points.'),
+  labelPrinted: z.boolean(),
 });
 export type Item = z.infer<typeof itemSchema>;
 export type ItemFields = Pick<Item, keyof typeof itemFields>;

@@ -28,13 +28,15 @@ export interface Storage {
   nextNumber(counter: Counter): Promise<number>;
   /** The next articles from A100 on whose codes are free. */
   nextArticles(count: number): Promise<string[]>;
-  /** The record, if any, that holds each of these code keys. Free keys are absent. */
+  /** The record that holds each of these code keys, or null for a blank tag. Free keys are absent. */
   codeHolders(keys: string[]): Promise<Map<string, string | null>>;
+  /** Frees a blank tag's code for the card that takes it. */
+  useBlankTag(key: string): void;
   isAnotherCompanys(kind: Kind, id: string): Promise<boolean>;
-  /** Whether the record's history after a version has a change from another device. */
+  /** Whether the record's history after a version has a change that this device, if any, did not make. */
   changedElsewhere(
     id: string,
     afterVersion: number,
-    deviceId: string,
+    deviceId?: string,
   ): Promise<boolean>;
 }

@@ -28,7 +28,7 @@ export interface JournalEntry {
 
 type Patch<K extends Kind> = Partial<RecordOf<K>>;
 
-/** `derived` is for copies of another record's fields, which are nobody's edit. */
+/** `derived` is for what is nobody's edit: a copy of another record's field, or a mark. */
 type UpdateReason = HistoryAction | 'derived';
 
 /**
@@ -89,9 +89,11 @@ export class Work {
     }
     if (baseVersion !== undefined && baseVersion !== record.version) {
       const { deviceId } = this.actor;
-      this.isStale =
-        !deviceId ||
-        (await this.storage.changedElsewhere(id, baseVersion, deviceId));
+      this.isStale = await this.storage.changedElsewhere(
+        id,
+        baseVersion,
+        deviceId,
+      );
     }
     return record;
   }

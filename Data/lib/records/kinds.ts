@@ -7,8 +7,11 @@ import { balanceEntrySchema, customerSchema } from '../customers/schema';
 import { dealSchema, revenueEntrySchema } from '../deals/schema';
 import { documentSchema } from '../documents/schema';
 import { donorSchema } from '../donors/schema';
+import { intakeSchema } from '../intakes/schema';
 import { itemSchema } from '../items/schema';
+import { labelBatchSchema } from '../labels/schema';
 import type { Right } from '../rights';
+import { scanSchema, stocktakeSchema } from '../stocktakes/schema';
 import { shelfSchema, warehouseSchema } from '../warehouses/schema';
 import type { Stamp } from './record';
 
@@ -27,10 +30,22 @@ export const kinds = {
   company: { schema: companySchema, right: 'member' },
   warehouse: { schema: warehouseSchema, right: 'member' },
   shelf: { schema: shelfSchema, right: 'stock.read' },
-  donor: { schema: donorSchema, right: 'donors.read' },
-  item: { schema: itemSchema, right: 'stock.read', untracked: ['lastShelfId'] },
+  donor: { schema: donorSchema, right: 'donors.read', untracked: ['photos'] },
+  item: {
+    schema: itemSchema,
+    right: 'stock.read',
+    untracked: ['lastShelfId', 'photos'],
+  },
   comment: { schema: commentSchema, right: 'stock.read', isLedger: true },
   document: { schema: documentSchema, right: 'documents.work' },
+  intake: { schema: intakeSchema, right: 'intake.work' },
+  labelBatch: { schema: labelBatchSchema, right: 'stock.edit', isLedger: true },
+  stocktake: {
+    schema: stocktakeSchema,
+    right: 'stocktake.work',
+    untracked: ['scanned', 'shortages', 'surpluses', 'unknownCodes'],
+  },
+  scan: { schema: scanSchema, right: 'stocktake.work' },
   customer: { schema: customerSchema, right: 'customers.work' },
   balanceEntry: {
     schema: balanceEntrySchema,

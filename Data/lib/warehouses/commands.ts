@@ -7,7 +7,7 @@ import type { CommandsFor } from '../route';
 import { codeKey } from '../search/folding';
 import { warehouseInUse } from './places';
 import type { warehouseRoutes } from './routes';
-import { blankWarehouse, type Warehouse } from './schema';
+import { blankWarehouse, newShelfState, type Warehouse } from './schema';
 
 /** Only an empty warehouse is archived, and its shelves go with it. */
 async function closeDown(work: Work, { id, name }: Warehouse) {
@@ -49,8 +49,8 @@ export const warehouseCommands: CommandsFor<typeof warehouseRoutes> = {
 
     const drafts = [...wanted.values()].map(shelf => ({
       ...shelf,
+      ...newShelfState,
       warehouseId,
-      archived: false,
     }));
     await requireNewIds(
       work,

@@ -8,6 +8,8 @@ export interface Place {
   shelfCode: string | null;
 }
 
+type PlaceIds = Omit<Place, 'shelfCode'>;
+
 export async function warehouseInUse(
   work: Work,
   id: string,
@@ -28,7 +30,7 @@ async function firstWarehouse(work: Work): Promise<Warehouse> {
 /** A shelf implies its warehouse. With neither given, it is the first warehouse. */
 export async function resolvePlace(
   work: Work,
-  { warehouseId, shelfId }: { warehouseId?: string; shelfId?: string | null },
+  { warehouseId, shelfId }: Partial<PlaceIds>,
 ): Promise<Place> {
   if (!shelfId) {
     const warehouse = warehouseId
@@ -43,4 +45,16 @@ export async function resolvePlace(
     refuseFields({ ...fault, code: 'shelf_elsewhere' });
   }
   return { warehouseId: shelf.warehouseId, shelfId, shelfCode: shelf.code };
+}
+
+/** Where an edit of the warehouse, the shelf or both leads. Nothing if it changes neither. */
+export async function placeAfterEdit(
+  work: Work,
+  current: PlaceIds,
+  edit: Partial<PlaceIds>,
+): Promise<Place | undefined> {
+  const { warehouseId = current.warehouseId, shelfId = current.shelfId } = edit;
+  if (warehouseId === current.warehouseId && shelfId === current.shelfId)
+    return undefined;
+  return resolvePlace(work, edit.shelfId ? edit : { warehouseId });
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { code, id, requiredText } from '../fields';
+import { code, id, moment, requiredText } from '../fields';
 import { recordOf } from '../records/record';
 
 export const warehouseFields = {
@@ -24,7 +24,18 @@ export const blankWarehouse: Pick<Warehouse, keyof typeof warehouseFields> = {
 
 export const shelfFields = { code, archived: z.boolean() };
 
-export const shelfSchema = recordOf({ warehouseId: id, ...shelfFields });
+export const shelfSchema = recordOf({
+  warehouseId: id,
+  ...shelfFields,
+  countedAt: moment.nullable().describe('When its last stocktake was closed.'),
+  stocktakeId: id.nullable().describe('Its latest stocktake, open or closed.'),
+});
 export type Shelf = z.infer<typeof shelfSchema>;
+
+export const newShelfState = {
+  archived: false,
+  countedAt: null,
+  stocktakeId: null,
+} satisfies Partial<Shelf>;
 
 export const MAX_NEW_SHELVES = 500;

@@ -4,6 +4,7 @@ import { systemClock } from '../lib/Clock';
 import { createServer } from '../lib/createServer';
 import { connectDatabase } from '../lib/database/connect';
 import { migrate } from '../lib/database/migrate';
+import { FolderStore } from '../lib/media/FolderStore';
 import { loadSecretKey, readSettings } from '../lib/settings';
 import { exitOnSetupError, SetupError } from '../lib/SetupError';
 
@@ -14,6 +15,7 @@ async function serve() {
   const server = await createServer({
     database,
     clock: systemClock,
+    media: new FolderStore(settings.MEDIA_DIR),
     secretKey: await loadSecretKey(settings),
     publicUrl: settings.PUBLIC_URL,
     trustedProxies: settings.TRUSTED_PROXIES,

@@ -14,15 +14,19 @@ import { Gatekeeper } from './features/auth/Gatekeeper';
 import { accountHandlers } from './features/auth/handlers';
 import { Sessions } from './features/auth/Sessions';
 import { TokenSigner } from './features/auth/TokenSigner';
+import { servePhotos } from './features/photos/servePhotos';
 import { SocketHub } from './features/sync/SocketHub';
 import { registerApiRoutes } from './http/apiRoutes';
 import { answerUnparsed, sendProblem } from './http/problems';
 import { serveWebApp } from './http/webApp';
+import { MediaGrants } from './media/MediaGrants';
+import type { MediaStore } from './media/MediaStore';
 
 export interface ServerOptions {
   /** Migrated already. Whoever opened it closes it. */
   database: Database;
   clock: Clock;
+  media: MediaStore;
   secretKey: string;
   publicUrl?: string;
   trustedProxies?: string;
@@ -36,13 +40,15 @@ export const MAX_BODY_BYTES = 1024 * 1024;
 export async function createServer({
   database,
   clock,
+  media,
   ...options
 }: ServerOptions): Promise<FastifyInstance> {
   const isHttps = options.publicUrl?.startsWith('https:') ?? false;
   const app = Fastify({
     logger: { level: options.logLevel ?? 'warn' },
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 60_000,
+    // Long enough for a photo over a weak signal.
+    requestTimeout: 5 * 60_000,
     trustProxy: options.trustedProxies,
     frameworkErrors: sendProblem,
     clientErrorHandler: answerUnparsed,
@@ -57,6 +63,7 @@ export async function createServer({
         'script-src': ["'self'", "'wasm-unsafe-eval'"],
         'style-src': ["'self'", "'unsafe-inline'"],
         'font-src': ["'self'", 'data:'],
+        'img-src': ["'self'", 'data:', 'blob:'],
         'frame-src': ["'self'", 'blob:'],
         'upgrade-insecure-requests': isHttps ? [] : null,
       },
@@ -94,10 +101,14 @@ export async function createServer({
     wsHandler: socket => hub.accept(socket),
     handler: () => refuse('not_found'),
   });
+  const grants = new MediaGrants(options.secretKey, clock);
+  servePhotos(app, media, grants);
   registerApiRoutes(app, {
     database,
     clock,
     gatekeeper,
+    media,
+    grants,
     accounts: accountHandlers(sessions, gatekeeper, isHttps),
   });
   return app;

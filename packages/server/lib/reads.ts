@@ -12,8 +12,14 @@ import { documentReads } from './features/documents/reads';
 import { donorReads } from './features/donors/reads';
 import { historyReads } from './features/history/reads';
 import { homeReads } from './features/home/reads';
+import { intakeReads } from './features/intakes/reads';
 import { itemReads } from './features/items/reads';
+import { labelFiles } from './features/labels/files';
+import { labelReads } from './features/labels/reads';
+import { photoReads } from './features/photos/reads';
 import { searchReads } from './features/search/reads';
+import { stocktakeReads } from './features/stocktakes/reads';
+import { suggestionReads } from './features/suggestions/reads';
 import { syncReads } from './features/sync/reads';
 import { warehouseReads } from './features/warehouses/reads';
 import type { FilesFor } from './FileReply';
@@ -30,10 +36,19 @@ export const reads: ReadsFor<Api> = {
   ...donorReads,
   ...historyReads,
   ...homeReads,
+  ...intakeReads,
   ...itemReads,
+  ...labelReads,
+  ...photoReads,
   ...searchReads,
+  ...stocktakeReads,
+  ...suggestionReads,
   ...syncReads,
   ...warehouseReads,
 };
 
-export const files: FilesFor<Api> = { ...cashFiles, ...dealFiles };
+export const files: FilesFor<Api> = {
+  ...cashFiles,
+  ...dealFiles,
+  ...labelFiles,
+};

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
-import { api, routeNames } from '@unbolt/data/api';
+import { api, isUpload, routeNames } from '@unbolt/data/api';
 import { requestFor } from '@unbolt/data/request';
 
 import { startRealServer } from '../../support/realServer';
@@ -97,7 +97,7 @@ test.for(routeNames)(
   },
 );
 
-test.for(routeNames.filter(name => !isRead(name)))(
+test.for(routeNames.filter(name => !isRead(name) && !isUpload(name)))(
   '%s refuses a malformed body',
   async name => {
     const request = requestFor(name, inputsFor(name, yard)[0]);

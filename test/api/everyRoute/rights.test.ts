@@ -20,7 +20,7 @@ const everyone = [...warehouse, 'sales'];
  * the routes declare. A `:` is any id. The first row that matches decides.
  */
 const table = [
-  ['GET /(company|today|changes|desks|warehouses(/:)?)', everyone],
+  ['GET /(company|today|photo-grant|changes|desks|warehouses(/:)?)', everyone],
   ['PUT /company', managers],
 
   ['GET /(items|shelves|search)(/count|/:|/:/history)?', everyone, 'stock'],
@@ -29,10 +29,16 @@ const table = [
   ['POST /(shelves|items/(move|reprice|:/duplicate))', warehouse, 'stock'],
   ['POST /items/:/(delete|restore)', managers, 'stock'],
   ['PUT /warehouses/:', managers, 'stock'],
+  ['\\w+ /items/:/photos/.+', warehouse, 'stock'],
+  ['\\w+ /(label-batches/.+|labels/unprinted|part-names)', warehouse, 'stock'],
 
   ['GET /donors(/count|/:|/:/history)?', everyone, 'donors'],
   ['PUT /donors/:', warehouse, 'donors'],
+  ['\\w+ /donors/:/photos/.+', warehouse, 'donors'],
   ['GET /donors/:/payback', managers, 'donors'],
+
+  ['\\w+ /(intakes(/.+)?|points|donors/:/suggestions)', warehouse, 'intake'],
+  ['\\w+ /(stocktakes|shelves/:/stocktake)(/.+)?', warehouse, 'stocktake'],
 
   ['\\w+ /documents(/:(/post|/cancel)?)?', everyone, 'documents'],
   ['POST /items/:/reserve', sales, 'deals'],

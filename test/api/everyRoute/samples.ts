@@ -91,6 +91,7 @@ export function inputsFor(
     const { def, format, options } = bare(schema);
     if (format === 'guid') return idsOf(kindAt(name, path));
     if (def.type === 'enum') return isOptional(schema) ? [options[0]] : options;
+    if (def.type === 'literal') return [def.values[0]];
     // These two keep a sample from archiving a record or turning a section off.
     if (def.type === 'boolean') return [false];
     if (def.element?.def.type === 'enum' && !(`${path}.0` in values)) {

@@ -83,8 +83,11 @@ const isTakenByUs = ({ errors = [] }) =>
       ours.allIds().includes(value) && theirs.allIds().includes(value),
   );
 
+// A photo is no record: its id means something only inside its company's folder.
 const idFields = memberRoutes.flatMap(name =>
-  fieldsOf(name).flatMap(({ path, isId }) => (isId ? [[name, path]] : [])),
+  fieldsOf(name).flatMap(({ path, isId }) =>
+    isId && !path.startsWith('photoId') ? [[name, path]] : [],
+  ),
 );
 
 test.for(idFields)(

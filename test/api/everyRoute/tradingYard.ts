@@ -24,12 +24,15 @@ async function trade({ owner, ...yard }) {
     year: 2007,
   });
 
+  const place = { donorId: donor.id, shelfId: shelf.id };
+  const intake = await owner.create('saveIntake', place);
+
   async function addPart(article) {
-    const place = { donorId: donor.id, shelfId: shelf.id };
     const { id } = await yard.addItem({
       name,
       oemNumber: name,
       article,
+      intakeId: intake.id,
       ...place,
     });
     await owner.create('addComment', { itemId: id, text: name });
@@ -55,6 +58,13 @@ async function trade({ owner, ...yard }) {
     await owner.call('saveDocument', { id, lines: [{ itemId }] });
     if (isPosted) await owner.call('postDocument', { id });
   }
+
+  await owner.create('makeLabelBatch', {
+    source: { of: 'intake', intakeId: intake.id },
+  });
+  const shelfId = shelf.id;
+  await owner.call('addScans', { shelfId, scans: [{ code: name }] });
+  await owner.call('closeStocktake', { shelfId });
 }
 
 /** A company with records of each kind and in each status. */

@@ -11,5 +11,7 @@ export const history = {
     sold: 'Handed over',
     written_off: 'Written off',
     transferred: 'Transferred',
+    photo_added: 'Photo added',
+    photo_removed: 'Photo deleted',
   },
 };

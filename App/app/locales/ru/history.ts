@@ -14,5 +14,7 @@ export const history: Translation<typeof english> = {
     sold: 'Товар выдан',
     written_off: 'Товар списан',
     transferred: 'Товар перемещён',
+    photo_added: 'Добавлено фото',
+    photo_removed: 'Удалено фото',
   },
 };

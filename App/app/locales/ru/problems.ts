@@ -80,6 +80,26 @@ export const problems: Record<ProblemCode, string> = {
     'Деньги по возврату №{{document}} уже выплачены в сделке №{{deal}}.',
   return_deal_refunded:
     'Деньги по сделке №{{deal}} возвращены полностью, включая возврат №{{document}}.',
+
+  stocktake_not_open: 'Полку {{code}} сейчас не пересчитывают.',
+  stocktake_not_closed: 'Сначала завершите пересчёт полки {{code}}.',
+  stocktake_outdated:
+    'У полки {{code}} есть более поздний пересчёт. Откройте его отчёт.',
+  stocktake_has_write_off:
+    'Эта недостача уже внесена в списание №{{document}}.',
+  stocktake_no_shortages:
+    'Списывать нечего. Если детали в резерве, сначала снимите резерв.',
+
+  photo_too_large: 'Размер фото не должен превышать {{limit}} МБ.',
+  photo_too_many_pixels: 'Разрешение фото не должно превышать {{limit}} Мп.',
+  photo_heic: 'Формат HEIC не поддерживается. Сохраните фото в JPEG.',
+  photo_wrong_type: 'Этот файл — не фото в формате JPEG, PNG или WebP.',
+  photo_broken: 'Фото повреждено, его не удаётся прочитать.',
+  too_many_photos: 'В карточке может быть не больше {{limit}} фото.',
+  link_expired: 'Срок действия ссылки истёк. Откройте карточку заново.',
+
+  no_labels: 'Нет этикеток для печати.',
+  too_many_labels: 'За один раз можно напечатать не больше {{limit}} этикеток.',
 };
 
 export const faults: Record<FaultCode, string> = {

@@ -6,6 +6,7 @@ import accounts from './migrations/001-accounts';
 import writePath from './migrations/002-write-path';
 import stock from './migrations/003-stock';
 import sales from './migrations/004-sales';
+import warehouse from './migrations/005-warehouse';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -13,6 +14,7 @@ const scripts = {
   '002-write-path': writePath,
   '003-stock': stock,
   '004-sales': sales,
+  '005-warehouse': warehouse,
 };
 
 const migrationOf = (script: string): Migration => ({

@@ -54,6 +54,10 @@ export interface CompanyTables {
   itemNumbers: { companyId: string; key: string; itemId: string };
   comments: RecordOf<'comment'>;
 
+  intakes: RecordOf<'intake'>;
+  labelBatches: RecordOf<'labelBatch'>;
+  stocktakes: RecordOf<'stocktake'>;
+  scans: RecordOf<'scan'>;
   documents: RecordOf<'document'>;
   customers: RecordOf<'customer'> & {
     nameOrder: string;

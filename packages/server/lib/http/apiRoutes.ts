@@ -1,4 +1,9 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  RouteOptions,
+} from 'fastify';
 
 import { admit } from '@unbolt/data/admit';
 import {
@@ -7,9 +12,12 @@ import {
   type CommandName,
   type FileRouteName,
   isFileRoute,
+  isUpload,
   type ParsedInput,
   type ReadName,
+  type RouteName,
   routeNames,
+  type UploadName,
 } from '@unbolt/data/api';
 import type { Outcome } from '@unbolt/data/commands';
 import { chooseMembership } from '@unbolt/data/companies/membership';
@@ -21,6 +29,10 @@ import type { Clock } from '../Clock';
 import type { Database } from '../database/connect';
 import type { Gatekeeper } from '../features/auth/Gatekeeper';
 import { type AccountHandlers, bearerToken } from '../features/auth/handlers';
+import { admitUpload } from '../features/photos/admitUpload';
+import { storePhoto } from '../features/photos/storePhoto';
+import type { MediaGrants } from '../media/MediaGrants';
+import type { MediaStore } from '../media/MediaStore';
 import { files, reads } from '../reads';
 import { CompanyData } from '../records/CompanyData';
 import { WritePath } from '../write/WritePath';
@@ -31,6 +43,8 @@ interface Services {
   clock: Clock;
   gatekeeper: Gatekeeper;
   accounts: AccountHandlers;
+  media: MediaStore;
+  grants: MediaGrants;
 }
 
 const MAX_HEADER = 200;
@@ -53,10 +67,25 @@ function inputOf({ method, query, body, params }: FastifyRequest): object {
   return { ...sent, ...(params as object) };
 }
 
+const actorOf = (member: Membership, request: FastifyRequest) => ({
+  ...member,
+  deviceId: header(request, 'x-device-id'),
+});
+
+const optionsOf = (name: RouteName): Omit<RouteOptions, 'handler'> => ({
+  method: api[name].method,
+  url: `/api${api[name].path}`,
+  exposeHeadRoute: false,
+  onRequest(_request, reply, done) {
+    void reply.header('cache-control', 'no-store');
+    done();
+  },
+});
+
 /** Serves each route of the contract. No route is registered any other way. */
 export function registerApiRoutes(
   app: FastifyInstance,
-  { database, clock, gatekeeper, accounts }: Services,
+  { database, clock, gatekeeper, accounts, media, grants }: Services,
 ): void {
   const writePath = new WritePath(database, clock);
 
@@ -76,6 +105,7 @@ export function registerApiRoutes(
     data: new CompanyData(database.sql, member.companyId),
     member,
     now: clock.now(),
+    grants,
   });
 
   const forMember =
@@ -113,7 +143,7 @@ export function registerApiRoutes(
   const forCommand = (name: CommandName) =>
     forMember(async (member, request) => {
       const outcome = await writePath.run(
-        { ...member, deviceId: header(request, 'x-device-id') },
+        actorOf(member, request),
         name,
         inputOf(request),
         header(request, 'idempotency-key'),
@@ -125,17 +155,52 @@ export function registerApiRoutes(
       return outcome;
     });
 
-  for (const name of routeNames) {
-    const { method, path, access } = api[name];
+  const forUpload = (name: UploadName) =>
+    forMember(async (member, request) => {
+      const input = admit(member, name, request.params as object);
+      const file = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
+      const size = await storePhoto(
+        media,
+        member.companyId,
+        input.photoId,
+        file,
+      );
+      return writePath.addPhoto(
+        actorOf(member, request),
+        name,
+        input,
+        size,
+        header(request, 'idempotency-key'),
+      );
+    });
+
+  // A scope of their own, in which a body is bytes whatever type it claims.
+  void app.register(async uploads => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser(
+      '*',
+      { parseAs: 'buffer' },
+      (_request, body, done) => done(null, body),
+    );
+    for (const name of routeNames.filter(isUpload)) {
+      uploads.route({
+        ...optionsOf(name),
+        bodyLimit: api[name].maxBytes,
+        async preParsing(request) {
+          const context = readContext(await memberOf(request));
+          const bytes = Number(request.headers['content-length']);
+          await admitUpload(context, name, request.params as object, bytes);
+        },
+        handler: forUpload(name),
+      });
+    }
+  });
+
+  for (const name of routeNames.filter(each => !isUpload(each))) {
+    const { method, access } = api[name];
     const isForMembers = access !== 'anyone' && access !== 'user';
     app.route({
-      method,
-      url: `/api${path}`,
-      exposeHeadRoute: false,
-      onRequest(_request, reply, done) {
-        void reply.header('cache-control', 'no-store');
-        done();
-      },
+      ...optionsOf(name),
       handler: !isForMembers
         ? forAccount(name as AccountRouteName)
         : isFileRoute(name)

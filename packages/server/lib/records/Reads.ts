@@ -1,12 +1,14 @@
 import type { ParsedInput, ReadName, Reply } from '@unbolt/data/api';
 import type { Membership } from '@unbolt/data/companies/schema';
 
+import type { MediaGrants } from '../media/MediaGrants';
 import type { CompanyData } from './CompanyData';
 
 export interface ReadContext {
   data: CompanyData;
   member: Membership;
   now: Date;
+  grants: MediaGrants;
 }
 
 /** A handler for each read among these routes. Rights and input are checked before it. */

@@ -4,6 +4,7 @@ import { customerStore } from '../features/customers/store';
 import { dealStore } from '../features/deals/store';
 import { donorStore } from '../features/donors/store';
 import { itemStore } from '../features/items/store';
+import { labelBatchStore } from '../features/labels/store';
 import { shelfStore } from '../features/warehouses/store';
 import type { Store } from './Store';
 
@@ -15,6 +16,10 @@ export const stores: { [K in Kind]: Store<K> } = {
   item: itemStore,
   comment: { table: 'comments' },
   document: { table: 'documents' },
+  intake: { table: 'intakes' },
+  labelBatch: labelBatchStore,
+  stocktake: { table: 'stocktakes' },
+  scan: { table: 'scans' },
   customer: customerStore,
   balanceEntry: { table: 'balanceEntries' },
   deal: dealStore,

@@ -90,6 +90,15 @@ export class PostgresStorage implements Storage {
     return new Map(rows.map(({ key, recordId }) => [key, recordId]));
   }
 
+  useBlankTag(key: string): void {
+    this.transaction.send(
+      this.transaction.sql
+        .deleteFrom('codes')
+        .where(where => where.and({ key, companyId: this.companyId }))
+        .where('recordId', 'is', null),
+    );
+  }
+
   async isAnotherCompanys(kind: Kind, id: string): Promise<boolean> {
     const { rows } = await sql`
       select id from ${sql.table(stores[kind].table)}
@@ -99,13 +108,13 @@ export class PostgresStorage implements Storage {
     return rows.length > 0;
   }
 
-  async changedElsewhere(id: string, afterVersion: number, deviceId: string) {
+  async changedElsewhere(id: string, afterVersion: number, deviceId?: string) {
     const change = await this.data
       .from('history')
       .select('version')
       .where('recordId', '=', id)
       .where('version', '>', afterVersion)
-      .where(sql<SqlBool>`"deviceId" is distinct from ${deviceId}`)
+      .where(sql<SqlBool>`("deviceId" = ${deviceId ?? null}) is not true`)
       .limit(1)
       .executeTakeFirst();
     return change !== undefined;

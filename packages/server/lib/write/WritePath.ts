@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
 
 import { admit } from '@unbolt/data/admit';
-import type { CommandName } from '@unbolt/data/api';
+import type { CommandName, UploadName } from '@unbolt/data/api';
 import { type Outcome, outcomeOf, perform } from '@unbolt/data/commands';
+import { uploadCommands } from '@unbolt/data/photos/commands';
+import type { Dimensions } from '@unbolt/data/photos/schema';
 import { Problem, refuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
 import { type Actor, Work } from '@unbolt/data/records/Work';
@@ -43,8 +45,39 @@ export class WritePath {
     key = newId(),
   ): Promise<Outcome> {
     const input = admit(actor, name, sent);
+    return this.commit(actor, name + JSON.stringify(input), key, work =>
+      perform(work, name, input),
+    );
+  }
+
+  /** The write of an upload, whose file is stored already. */
+  async addPhoto(
+    actor: Actor,
+    name: UploadName,
+    sent: object,
+    size: Dimensions,
+    key = newId(),
+  ): Promise<Outcome> {
+    const input = admit(actor, name, sent);
+    return this.commit(
+      actor,
+      name + JSON.stringify(input),
+      key,
+      async work => ({
+        status: 200,
+        body: await uploadCommands[name](work, input, size),
+      }),
+    );
+  }
+
+  private async commit(
+    actor: Actor,
+    request: string,
+    key: string,
+    command: (work: Work) => Promise<Outcome>,
+  ): Promise<Outcome> {
     const { companyId, userId } = actor;
-    const fingerprint = hash('sha1', name + JSON.stringify(input), 'base64');
+    const fingerprint = hash('sha1', request, 'base64');
     const claim = { companyId, userId, key, fingerprint };
 
     for (let attempt = 1; ; attempt++) {
@@ -52,7 +85,7 @@ export class WritePath {
         return await this.database.transaction(async transaction => {
           const storage = new PostgresStorage(transaction, companyId);
           const work = new Work(storage, actor, this.clock.now());
-          const outcome = await perform(work, name, input);
+          const outcome = await command(work);
           transaction.send(this.keep(transaction.sql, claim, outcome));
           writeJournal(transaction, work);
           return outcome;

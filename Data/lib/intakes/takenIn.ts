@@ -1,0 +1,13 @@
+import { refuse } from '../Problem';
+import type { Work } from '../records/Work';
+
+/**
+ * What a new card says of its intake. The intake need not have reached the
+ * server: a queued part must not be held up by the session around it.
+ */
+export async function takenIn(work: Work, intakeId: string | undefined) {
+  if (!intakeId) return {};
+  if (await work.storage.isAnotherCompanys('intake', intakeId))
+    refuse('not_found');
+  return { intakeId, takenInBy: work.actor.userId };
+}

@@ -1,0 +1,84 @@
+import type { Label } from './label';
+import { code128Modules, pathOf, qrModules } from './symbols';
+
+// Every length here is in millimetres.
+export const LABEL_WIDTH = 58;
+export const LABEL_HEIGHT = 40;
+/** A line's height, as a multiple of its font size. */
+export const LINE_HEIGHT = 1.2;
+
+/** One dot of a 203 dpi thermal printer. Modules are whole dots, or bars print uneven. */
+const DOT = 0.125;
+const MARGIN = 2.5;
+const QUIET_MODULES = 10;
+const BARS = { y: 29, height: 8.5 };
+
+export interface LabelText {
+  text: string;
+  /** Of its top left corner. */
+  x: number;
+  y: number;
+  width: number;
+  fontSize: number;
+  /** Text that needs more lines ends in an ellipsis. */
+  lines: number;
+  isBold: boolean;
+}
+
+export interface LabelLayout {
+  texts: LabelText[];
+  /** SVG path data of the QR and Code 128 symbols, to be filled black. */
+  symbols: string;
+}
+
+const wholeDots = (length: number) => Math.floor(length / DOT) * DOT;
+
+/** Empty for a code that is not ASCII, or whose bars would be too thin to scan. */
+function barsPath(code: string): string {
+  const bars = code128Modules(code);
+  if (!bars) return '';
+  const width = Math.min(
+    wholeDots(LABEL_WIDTH / (bars.length + 2 * QUIET_MODULES)),
+    4 * DOT,
+  );
+  if (width < 2 * DOT) return '';
+  const x = wholeDots((LABEL_WIDTH - bars.length * width) / 2);
+  return pathOf([bars], { ...BARS, x, width });
+}
+
+/** Where everything goes on a label. The PDF and the app's preview both draw this. */
+export function layOutLabel({ code, title, details }: Label): LabelLayout {
+  const bars = barsPath(code);
+  const qr = qrModules(code);
+  const module = wholeDots((bars ? 16 : 21) / qr.length);
+  const qrLeft = LABEL_WIDTH - MARGIN - module * qr.length;
+  const beside = qrLeft - 2 * MARGIN;
+  const across = LABEL_WIDTH - 2 * MARGIN;
+  const line = { x: MARGIN, width: beside, lines: 1, isBold: true };
+
+  // Few letters are wider than this share of the font size, so a code is never cut.
+  const fitting = (width: number) => width / (code.length * 0.88);
+  const codeText = bars
+    ? { y: 20, fontSize: Math.min(7, fitting(across)) }
+    : fitting(across) >= 5
+      ? { y: 26.5, fontSize: Math.min(9, fitting(across)) }
+      : { y: 26, fontSize: Math.min(4.5, fitting(2 * across)), lines: 2 };
+
+  const texts = [
+    { ...line, text: title, y: 2, fontSize: 3.4, lines: 2 },
+    ...details.map((text, index) => ({
+      ...line,
+      text,
+      y: 10.5 + index * 3,
+      fontSize: 2.5,
+      isBold: false,
+    })),
+    { ...line, text: code, width: across, ...codeText },
+  ];
+  return {
+    texts: texts.filter(({ text }) => text),
+    symbols:
+      pathOf(qr, { x: qrLeft, y: MARGIN, width: module, height: module }) +
+      bars,
+  };
+}

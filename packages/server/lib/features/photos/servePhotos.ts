@@ -1,0 +1,35 @@
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+
+import { id } from '@unbolt/data/fields';
+import { type PhotoSize, photoSizes } from '@unbolt/data/photos/schema';
+import { PHOTO_PATH } from '@unbolt/data/photos/url';
+import { parseOrRefuse } from '@unbolt/data/Problem';
+
+import type { MediaGrants } from '../../media/MediaGrants';
+import type { MediaStore } from '../../media/MediaStore';
+import { sendMedia } from '../../media/sendMedia';
+import { photoKey } from './storePhoto';
+
+const pathSchema = z.object({
+  id,
+  size: z.enum(Object.keys(photoSizes) as PhotoSize[]),
+});
+const querySchema = z.object({ grant: z.string().default('') });
+
+export function servePhotos(
+  app: FastifyInstance,
+  media: MediaStore,
+  grants: MediaGrants,
+): void {
+  app.get(PHOTO_PATH, async ({ params, query }, reply) => {
+    const { grant } = parseOrRefuse(querySchema, query);
+    const { companyId, secondsLeft } = grants.check('photos', grant);
+    const photo = parseOrRefuse(pathSchema, params);
+    return sendMedia(reply, media, {
+      key: photoKey(companyId, photo.id, photo.size),
+      type: 'image/jpeg',
+      maxAgeSeconds: secondsLeft,
+    });
+  });
+}

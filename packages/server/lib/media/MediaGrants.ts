@@ -1,0 +1,38 @@
+import { Signer } from '@fastify/cookie';
+
+import { GRANT_PERIOD_MS } from '@unbolt/data/photos/url';
+import { refuse } from '@unbolt/data/Problem';
+
+import type { Clock } from '../Clock';
+
+/** A grant opens one folder of one company's files. */
+type Folder = 'photos';
+
+export class MediaGrants {
+  private readonly signer: Signer;
+
+  constructor(
+    secretKey: string,
+    private readonly clock: Clock,
+  ) {
+    this.signer = new Signer(secretKey);
+  }
+
+  /** The same throughout a period, so that URLs stay the same and caches keep working. */
+  issue(folder: Folder, companyId: string) {
+    const period = Math.floor(this.clock.now().getTime() / GRANT_PERIOD_MS);
+    const expiry = (period + 2) * GRANT_PERIOD_MS;
+    return {
+      grant: this.signer.sign([folder, companyId, expiry].join('.')),
+      expiresAt: new Date(expiry).toISOString(),
+    };
+  }
+
+  check(folder: Folder, grant: string) {
+    const [signedFor, companyId = '', expiry] =
+      this.signer.unsign(grant).value?.split('.') ?? [];
+    const msLeft = Number(expiry) - this.clock.now().getTime();
+    if (signedFor !== folder || msLeft <= 0) refuse('link_expired');
+    return { companyId, secondsLeft: Math.floor(msLeft / 1000) };
+  }
+}
