@@ -1,35 +1,11 @@
-import { NativeEventEmitter, NativeModules, TextInput } from 'react-native';
-
 import type { Scanner } from '@app/device/Scanner';
-import { KeyRun } from '@app/features/scan/KeyRun';
 
 import { openCameraSettings } from './cameraPermission';
+import { onHandScan } from './handScanner';
 import Viewfinder from './Viewfinder';
-
-/** From HardwareKeys.kt and HardwareKeys.m. */
-interface HardwareKey {
-  /** A character, or `Enter`. */
-  key: string;
-  /** When it was pressed, in milliseconds, however late it gets here. */
-  at: number;
-}
 
 export const scanner: Scanner = {
   Viewfinder,
   openSettings: openCameraSettings,
-
-  onHandScan(listener) {
-    const run = new KeyRun();
-    const keys = new NativeEventEmitter(NativeModules.HardwareKeys);
-    const subscription = keys.addListener(
-      'hardwareKey',
-      ({ key, at }: HardwareKey) => {
-        if (TextInput.State.currentlyFocusedInput()) return;
-        if (key !== 'Enter') return run.add(key, at);
-        const typed = run.end(at);
-        if (typed) listener(typed.text.trim());
-      },
-    );
-    return () => subscription.remove();
-  },
+  onHandScan,
 };

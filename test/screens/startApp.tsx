@@ -1,3 +1,5 @@
+import { Modal } from 'react-native';
+
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '@app/App';
@@ -16,6 +18,12 @@ export const findHeading = async name =>
 export const tap = async name => fireEvent.press(await findButton(name));
 export const openTab = async name =>
   fireEvent.press(await screen.findByRole('tab', { name }));
+
+/** On iOS a choice waits for its menu to go, which Jest's Modal never reports. */
+export async function pick(name) {
+  fireEvent.press(await screen.findByRole('menuitem', { name }));
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
+}
 
 export async function type(label, text) {
   const input = await screen.findByLabelText(label);

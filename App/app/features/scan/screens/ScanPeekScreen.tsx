@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiBookshelf, mdiMagnify } from '@mdi/js';
@@ -18,13 +19,18 @@ import { shortCode } from '../shortCode';
 /** What a code names, shown over an open form, which going to the card would close. */
 export default function ScanPeekScreen({ code }: Routes['ScanPeek']) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const question = isSearchable(code)
     ? { mode: 'scan' as const, q: code }
     : null;
   const hits = useList('search', question);
   const empty = { icon: mdiMagnify, title: t('search.nothing') };
   return (
-    <Sheet title={t('scan.scanned', { code: shortCode(code) })} size="list">
+    <Sheet
+      title={t('scan.scanned', { code: shortCode(code) })}
+      size="list"
+      action={{ label: t('common.ok'), onPress: () => navigation.goBack() }}
+    >
       {question ? (
         <RowList
           list={hits}
