@@ -1,3 +1,6 @@
+import type { CustomerFilter } from '@unbolt/data/customers/routes';
+import { sum } from '@unbolt/data/money';
+import { isOverdue } from '@unbolt/data/deals/steps';
 import type { DealFilter } from '@unbolt/data/deals/routes';
 import type { Deal } from '@unbolt/data/deals/schema';
 
@@ -13,8 +16,7 @@ function matchingDeals(storage: MemoryStorage, filter: DealFilter, now: Date) {
   const { from, to, clerkId, donorId } = filter;
   if (filter.q) needsFixedReply('a search in listDeals');
 
-  const isOverdue = (deal: Deal) =>
-    deal.status === 'reserved' && Date.parse(deal.reservedUntil ?? '') < +now;
+  
   const movedRevenue = ({ id: dealId }: Deal) =>
     storage
       .all('revenueEntry', { dealId, clerkId })
@@ -27,11 +29,16 @@ function matchingDeals(storage: MemoryStorage, filter: DealFilter, now: Date) {
     .filter(
       deal =>
         (!filter.open || ['reserved', 'paid'].includes(deal.status)) &&
-        (!filter.overdue || isOverdue(deal)) &&
+        (!filter.overdue || isOverdue(deal, now)) &&
         (!filter.refundDue || deal.refundDue > 0) &&
         (!(from || to || clerkId) || movedRevenue(deal)) &&
         (!donorId || soldOffDonor(deal)),
     );
+}
+
+function matchingCustomers(storage: MemoryStorage, { q, hasBalance, archived = false }: CustomerFilter) {
+  if (q) needsFixedReply('a search in customers');
+  return storage.all('customer', { archived }).filter(({ balance }) => !hasBalance || balance > 0);
 }
 
 export const dealReads: Reads = {
@@ -44,7 +51,17 @@ export const dealReads: Reads = {
 
   getCustomer: (storage, { id }) => storage.get('customer', id),
 
-  getDocument: (storage, { id }) => storage.get('document', id),
+  listCustomers: (storage, query) => pageOf(sortBy(matchingCustomers(storage, query), ({ name }) => name.toLowerCase()), query),
+countCustomers(storage, filter) {
+  const balances = matchingCustomers(storage, filter).map(({ balance }) => balance);
+  return { count: balances.length, balance: sum(balances) };
+},
+listBalanceEntries(storage, { id, ...paging }) {
+  const entries = storage.all('balanceEntry', { customerId: storage.get('customer', id).id });
+  const rows = entries.map(entry => ({ ...entry, isReversed: entries.some(({ reversesId }) => reversesId === entry.id) }));
+  return pageOf(sortBy(rows, row => -row.customerVersion), paging);
+},
+getDocument: (storage, { id }) => storage.get('document', id),
   listDocuments: (storage, { type, status, ...paging }) =>
     pageOf(newestFirst(storage.all('document', { type, status })), paging),
 };

@@ -21,7 +21,9 @@ export default function CustomerPickerScreen({
   const [q, searchField] = useSearchText();
 
   async function create() {
-    const customer = await ask('CustomerEditor', { typed: q || undefined });
+    const customer = await ask('CustomerEditor', {
+      typed: searchField.value.trim() || undefined,
+    });
     if (customer) answer(customer);
   }
 

@@ -38,7 +38,9 @@ export default function CustomersScreen({ open }: { open?: string }) {
     icon: mdiPlus,
     isPrimary: true,
     async onPress() {
-      const customer = await ask('CustomerEditor', { typed: q || undefined });
+      const customer = await ask('CustomerEditor', {
+        typed: searchField.value.trim() || undefined,
+      });
       if (customer) pane.open(customer.id);
     },
   };
