@@ -1,8 +1,8 @@
 import type { CustomerFilter } from '@unbolt/data/customers/routes';
-import { sum } from '@unbolt/data/money';
-import { isOverdue } from '@unbolt/data/deals/steps';
 import type { DealFilter } from '@unbolt/data/deals/routes';
 import type { Deal } from '@unbolt/data/deals/schema';
+import { isOverdue } from '@unbolt/data/deals/steps';
+import { sum } from '@unbolt/data/money';
 
 import { pageOf, sortBy } from './lists';
 import type { MemoryStorage } from './MemoryStorage';
@@ -16,7 +16,6 @@ function matchingDeals(storage: MemoryStorage, filter: DealFilter, now: Date) {
   const { from, to, clerkId, donorId } = filter;
   if (filter.q) needsFixedReply('a search in listDeals');
 
-  
   const movedRevenue = ({ id: dealId }: Deal) =>
     storage
       .all('revenueEntry', { dealId, clerkId })
@@ -36,9 +35,14 @@ function matchingDeals(storage: MemoryStorage, filter: DealFilter, now: Date) {
     );
 }
 
-function matchingCustomers(storage: MemoryStorage, { q, hasBalance, archived = false }: CustomerFilter) {
+function matchingCustomers(
+  storage: MemoryStorage,
+  { q, hasBalance, archived = false }: CustomerFilter,
+) {
   if (q) needsFixedReply('a search in customers');
-  return storage.all('customer', { archived }).filter(({ balance }) => !hasBalance || balance > 0);
+  return storage
+    .all('customer', { archived })
+    .filter(({ balance }) => !hasBalance || balance > 0);
 }
 
 export const dealReads: Reads = {
@@ -51,17 +55,33 @@ export const dealReads: Reads = {
 
   getCustomer: (storage, { id }) => storage.get('customer', id),
 
-  listCustomers: (storage, query) => pageOf(sortBy(matchingCustomers(storage, query), ({ name }) => name.toLowerCase()), query),
-countCustomers(storage, filter) {
-  const balances = matchingCustomers(storage, filter).map(({ balance }) => balance);
-  return { count: balances.length, balance: sum(balances) };
-},
-listBalanceEntries(storage, { id, ...paging }) {
-  const entries = storage.all('balanceEntry', { customerId: storage.get('customer', id).id });
-  const rows = entries.map(entry => ({ ...entry, isReversed: entries.some(({ reversesId }) => reversesId === entry.id) }));
-  return pageOf(sortBy(rows, row => -row.customerVersion), paging);
-},
-getDocument: (storage, { id }) => storage.get('document', id),
+  listCustomers: (storage, query) =>
+    pageOf(
+      sortBy(matchingCustomers(storage, query), ({ name }) =>
+        name.toLowerCase(),
+      ),
+      query,
+    ),
+  countCustomers(storage, filter) {
+    const balances = matchingCustomers(storage, filter).map(
+      ({ balance }) => balance,
+    );
+    return { count: balances.length, balance: sum(balances) };
+  },
+  listBalanceEntries(storage, { id, ...paging }) {
+    const entries = storage.all('balanceEntry', {
+      customerId: storage.get('customer', id).id,
+    });
+    const rows = entries.map(entry => ({
+      ...entry,
+      isReversed: entries.some(({ reversesId }) => reversesId === entry.id),
+    }));
+    return pageOf(
+      sortBy(rows, row => -row.customerVersion),
+      paging,
+    );
+  },
+  getDocument: (storage, { id }) => storage.get('document', id),
   listDocuments: (storage, { type, status, ...paging }) =>
     pageOf(newestFirst(storage.all('document', { type, status })), paging),
 };

@@ -23,14 +23,16 @@ test('a return made offline syncs, and its payout can be undone', async ({
   company: { owner, add },
 }) => {
   const deal = await issuedDeal(owner);
-  const draft = await owner.create('saveDocument', { type: 'return', lines: [{ itemId: deal.lines[0].itemId }] });
-await signIn(page, await add('sales'), `/documents/${draft.id}`);
-await tap(page, /^Door/);
-await pick(page, 'Deal #1');
+  const draft = await owner.create('saveDocument', {
+    type: 'return',
+    lines: [{ itemId: deal.lines[0].itemId }],
+  });
+  await signIn(page, await add('sales'), `/documents/${draft.id}`);
+  await tap(page, /^Door/);
+  await pick(page, 'Deal #1');
   await tap(page, 'Return some parts');
   await page.getByRole('checkbox', { name: /^Mirror/ }).click();
   await field(page, 'Reason').fill('Wrong side');
-  
 
   await context.setOffline(true);
   await tap(page, 'Post');
@@ -46,7 +48,8 @@ await pick(page, 'Deal #1');
   await expect(shown(page, '−800 ₽')).toBeVisible();
   expect(await partStatuses(owner, deal)).toEqual(['sold', 'in_stock']);
   expect(await owner.all('listDocuments')).toMatchObject([
-    { status: 'posted', reason: 'Wrong side' }, draft
+    { status: 'posted', reason: 'Wrong side' },
+    draft,
   ]);
   await expect(
     shown(page, 'Deal #1 cannot step back while return #2 stands.'),

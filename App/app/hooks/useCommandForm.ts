@@ -1,23 +1,36 @@
+import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+
+import * as z from 'zod';
 
 import { api, type CommandName, type Input } from '@unbolt/data/api';
 
 import { useCommand } from '@app/data/hooks/useCommand';
-import { outlastDoubleTap } from '@app/hooks/doubleTap';
-import { useForm } from '@app/hooks/useForm';
 
-/** A form whose values are a command's whole input. It closes its sheet once that is done. */
+import { outlastDoubleTap } from './doubleTap';
+import { useForm } from './useForm';
+
+/**
+ * The form of one command, which closes its sheet when that is done. `fixed` is
+ * the input that has no field. It is read once, so a retry is the same request.
+ */
 export function useCommandForm<
   Name extends CommandName,
-  Values extends Input<Name> & object,
->(name: Name, initial: Values) {
+  Values extends Partial<Input<Name>>,
+>(
+  name: Name,
+  fixed: Omit<Input<Name>, keyof NoInfer<Values>>,
+  initial: Values,
+) {
   const navigation = useNavigation();
   const command = useCommand(name);
+  const [kept] = useState(fixed);
+  const inputOf = (values: Values) => ({ ...kept, ...values }) as Input<Name>;
   return useForm<Values>({
-    schema: api[name].input,
+    schema: z.preprocess(inputOf, api[name].input),
     initial,
     async onSubmit(values) {
-      await outlastDoubleTap(command.run(values));
+      await outlastDoubleTap(command.run(inputOf(values)));
       if (navigation.isFocused()) navigation.goBack();
     },
   });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Input } from '@unbolt/data/api';
 import type { Till } from '@unbolt/data/cash/schema';
 import { newId } from '@unbolt/data/records/record';
 
@@ -17,7 +16,11 @@ import type { Routes } from '@app/routes';
 
 import { useCustomer } from '../hooks/useCustomer';
 
-type Values = Input<'topUpBalance'> & Till & { note: string };
+const blank: Till & { amount: number; note: string } = {
+  amount: 0,
+  method: 'cash',
+  note: '',
+};
 
 export default function BalanceMoveScreen({
   id,
@@ -26,13 +29,7 @@ export default function BalanceMoveScreen({
   const { t } = useTranslation();
   const customer = useCustomer(id);
   const isOnline = useIsOnline();
-  const form = useCommandForm<typeof command, Values>(command, {
-    id,
-    entryId: newId(),
-    amount: 0,
-    method: 'cash',
-    note: '',
-  });
+  const form = useCommandForm(command, { id, entryId: newId() }, blank);
 
   return (
     <FormSheet

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Input } from '@unbolt/data/api';
 import type { Till } from '@unbolt/data/cash/schema';
 import type { Deal } from '@unbolt/data/deals/schema';
 
@@ -20,8 +19,6 @@ interface Props {
   documentId?: string;
 }
 
-type Values = Input<'payOutDeal'> & Till & { toBalance: boolean };
-
 /** Gives money back, in hand or onto the customer's balance. */
 export default function PayBackForm({
   command,
@@ -32,13 +29,14 @@ export default function PayBackForm({
   const { t } = useTranslation();
   const hasCustomers = useCan('customers.work');
   const { id, version, number, customerName } = deal;
-  const form = useCommandForm<typeof command, Values>(command, {
-    id,
-    version,
-    ...(documentId && { documentId }),
-    method: deal.history.find(step => step.cash)?.cash?.method ?? 'cash',
-    toBalance: hasCustomers && deal.payMethod === 'balance',
-  });
+  const form = useCommandForm<typeof command, Till & { toBalance: boolean }>(
+    command,
+    { id, version, ...(documentId && { documentId }) },
+    {
+      method: deal.history.find(step => step.cash)?.cash?.method ?? 'cash',
+      toBalance: hasCustomers && deal.payMethod === 'balance',
+    },
+  );
 
   return (
     <DealSheet

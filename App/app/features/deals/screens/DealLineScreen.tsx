@@ -10,11 +10,11 @@ import LineSummary from '../components/LineSummary';
 
 export default function DealLineScreen({ deal, line }: Routes['DealLine']) {
   const { t } = useTranslation();
-  const form = useCommandForm('saveDeal', {
-    id: deal.id,
-    baseVersion: deal.version,
-    lines: deal.lines.map(({ itemId, price }) => ({ itemId, price })),
-  });
+  const form = useCommandForm(
+    'saveDeal',
+    { id: deal.id, baseVersion: deal.version },
+    { lines: deal.lines.map(({ itemId, price }) => ({ itemId, price })) },
+  );
   const index = deal.lines.findIndex(({ itemId }) => itemId === line.itemId);
 
   return (

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Input } from '@unbolt/data/api';
 import type { Till } from '@unbolt/data/cash/schema';
 import { shortfall } from '@unbolt/data/customers/balance';
 import { payMethods } from '@unbolt/data/deals/schema';
@@ -18,17 +17,17 @@ import type { Routes } from '@app/routes';
 import DealSheet from '../components/DealSheet';
 import TotalRow from '../components/TotalRow';
 
+const inCash: Till & { payMethod: (typeof payMethods)[number] } = {
+  payMethod: 'cash',
+  method: 'cash',
+};
+
 export default function PayScreen({ deal }: Routes['Pay']) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { id, version, number, total } = deal;
   const customer = useCustomer(deal.customerId);
-  const form = useCommandForm<'payDeal', Input<'payDeal'> & Till>('payDeal', {
-    id,
-    version,
-    payMethod: 'cash',
-    method: 'cash',
-  });
+  const form = useCommandForm('payDeal', { id, version }, inCash);
   const lacking = customer ? shortfall(customer, total) : 0;
 
   return (
