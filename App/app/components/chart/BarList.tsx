@@ -74,7 +74,9 @@ export default function BarList({ bars, whole = 0 }: Props) {
               </Text>
             </View>
           </View>
-          {onPress && <Icon path={mdiChevronRight} size={22} />}
+          <View style={styles.chevron}>
+            {onPress && <Icon path={mdiChevronRight} size={22} />}
+          </View>
         </Readout>
       ))}
     </View>
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     paddingVertical: 8,
   },
+  // Kept when empty, so that all the tracks are of one length.
+  chevron: { width: 22 },
   body: { flex: 1 },
   line: { flexDirection: 'row', gap: 12 },
   track: { marginVertical: 4, borderRadius: 4 },

@@ -121,14 +121,24 @@ const styles = StyleSheet.create({
     minHeight: 54,
     paddingHorizontal: 6,
   },
-  wideBar: { minHeight: 68, gap: 12, paddingHorizontal: 24, paddingTop: 6 },
+  wideBar: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: 68,
+    columnGap: 12,
+    rowGap: 6,
+    paddingHorizontal: 24,
+    paddingTop: 14,
+    paddingBottom: 8,
+  },
   side: {
     flexGrow: 1,
     flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  wideStart: { gap: 4 },
+  // Beside an open card, the buttons drop a line before they crush the title.
+  wideStart: { gap: 4, minWidth: 280 },
   end: {
     flexDirection: 'row',
     alignItems: 'center',

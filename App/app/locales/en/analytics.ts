@@ -26,7 +26,7 @@ export const analytics = {
   paybacks: 'Donor payback',
   paybackHint:
     'All sales of a car’s parts less its purchase cost, whatever the period. 0% is break-even.',
-  costAndSold: 'Cost {{cost}} · sold {{sold}}',
+  soldOfCost: 'No. {{number}} · {{sold}} of {{cost}}',
   wholeRanking: 'Whole ranking',
   bestFirst: 'Best first',
   worstFirst: 'Worst first',

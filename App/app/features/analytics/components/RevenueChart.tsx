@@ -74,7 +74,11 @@ export default function RevenueChart({ days, step }: Props) {
           <Text weight="bold" ink={openDeals ? 'accent' : 'text'}>
             {revenue}
           </Text>
-          <Text size="detail" ink="secondary">{`${when} · ${parts}`}</Text>
+          <Text
+            size="detail"
+            ink="secondary"
+            style={styles.when}
+          >{`${when} · ${parts}`}</Text>
         </Readout>
         <IconButton
           icon={mdiChevronRight}
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: 6,
   },
+  when: { textAlign: 'center' },
   value: {
     flex: 1,
     maxWidth: 320,

@@ -28,7 +28,12 @@ export function usePaybackColumns() {
     return [
       {
         title: t('donors.car'),
-        render: donor => <TitleCell title={wordsOf(donor).title} />,
+        render: donor => (
+          <TitleCell
+            title={wordsOf(donor).title}
+            detail={t('donors.numbered', { number: donor.number })}
+          />
+        ),
       },
       amount('purchaseCost', 720),
       amount('revenue', 720),

@@ -13,8 +13,9 @@ export function usePaybackWords() {
   const { money, signedMoney } = useFormat();
   return useCallback(
     (donor: Payback) => ({
-      title: `${carTitle(donor)} · ${t('donors.numbered', { number: donor.number })}`,
-      detail: t('analytics.costAndSold', {
+      title: carTitle(donor),
+      detail: t('analytics.soldOfCost', {
+        number: donor.number,
         cost: money(donor.purchaseCost),
         sold: money(donor.revenue),
       }),

@@ -7,7 +7,8 @@ import { changedFields } from '@unbolt/data/records/record';
 import type { FileLanguage } from '@unbolt/data/route';
 
 import ListPage from '@app/components/list/ListPage';
-import Columns from '@app/components/page/Columns';
+import Grid from '@app/components/Grid';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 import SplitView from '@app/components/page/SplitView';
 import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
@@ -34,6 +35,7 @@ export default function CashBookScreen(
   const { navigate, dispatch } = useNavigation();
   const ask = useAsk();
   const format = useFormat();
+  const isDesk = useIsDesk();
   const isOnline = useIsOnline();
   const pane = useDetailPane('Deal', params.open);
   const openEntry = useOpenEntry(pane.open);
@@ -116,15 +118,15 @@ export default function CashBookScreen(
           filter={filter}
           onChange={setFilter}
         />
-        <Columns>
+        <Grid columns={isDesk && !pane.id ? 2 : 1}>
           <PeriodTotals totals={totals} onFilter={setFilter} />
-          {totals && (
+          {totals && !pane.id && (
             <DeskTotals
               desks={totals.desks}
               onPick={deskId => setFilter({ deskId })}
             />
           )}
-        </Columns>
+        </Grid>
       </ListPage>
     </SplitView>
   );
