@@ -1,3 +1,5 @@
+import { Modal } from 'react-native';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
@@ -9,6 +11,7 @@ import {
   findHeading,
   newYard,
   openTab,
+  pick,
   tap,
   type,
 } from './startApp';
@@ -16,7 +19,8 @@ import {
 const ALL_TIME = { from: '2020-01-01', to: '2099-12-31' };
 
 async function addEntry(direction, amount, note) {
-  await tap('New entry');
+  // Not `tap`, which would wait until the form is answered.
+  fireEvent.press(await findButton('New entry'));
   fireEvent.press(await screen.findByRole('radio', { name: direction }));
   await type('Amount', amount);
   await type('Note', note);
@@ -35,9 +39,10 @@ test('Acceptance 11: income 10000 and expense 2500 leave a balance of 7500', asy
   expect(await findButton('Balance: 7500 ₽')).toBeOnTheScreen();
 
   await tap(/^Rent/);
-  await tap('Reverse');
+  fireEvent.press(await findButton('Reverse'));
   await screen.findByText('Reverse the entry of −2500 ₽?');
   await tap('Reverse');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
   expect(await findButton('Balance: 10000 ₽')).toBeOnTheScreen();
 
   network.isOffline = true;
@@ -135,9 +140,7 @@ test('a period is picked on the calendar, its last day first', async () => {
   await signIn();
   await tap('Cash book');
   await tap('This month');
-  fireEvent.press(
-    await screen.findByRole('menuitem', { name: 'Other dates…' }),
-  );
+  await pick('Other dates…');
 
   expect(await findButton('Next month')).toBeDisabled();
   await tap('Previous month');

@@ -12,6 +12,7 @@ import { useIsDesk } from '@app/hooks/useIsDesk';
 import SplitView from '@app/components/page/SplitView';
 import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
+import { useRead } from '@app/data/hooks/useRead';
 import { usePeriod } from '@app/features/calendar/hooks/usePeriod';
 import DealScreen from '@app/features/deals/screens/DealScreen';
 import { useAsk } from '@app/hooks/useAsk';
@@ -44,7 +45,8 @@ export default function CashBookScreen(
   const { period, setPeriod, menuChip } = usePeriod(params, 'thisMonth');
   const filter = entryFilterIn(params);
   const entries = useList('listCash', { ...period, ...filter });
-  const totals = entries.firstPage;
+  // Asked apart: a list keeps its old reply while another period loads.
+  const totals = useRead('listCash', { ...period, ...filter, limit: 1 }).data;
   const setFilter = (patch: EntryFilter) =>
     dispatch(CommonActions.setParams(patch));
 

@@ -15,6 +15,7 @@ import { optionsOf } from '@app/components/prompts/useChoiceMenu';
 import { useIsOnline } from '@app/data/connectivity';
 import { failureOf, RequestError } from '@app/data/Failure';
 import { useCommand } from '@app/data/hooks/useCommand';
+import { outlastDoubleTap } from '@app/hooks/doubleTap';
 import { useAnswer } from '@app/hooks/useAsk';
 import { useForm } from '@app/hooks/useForm';
 
@@ -40,7 +41,8 @@ export default function NewCashEntryScreen(params: EntryFilter) {
   const form = useForm({
     schema,
     initial: { direction, amount: 0, method, deskId, note: '' },
-    onSubmit: entry => add.run({ ...entry, id }).then(answer, explainTakenId),
+    onSubmit: entry =>
+      outlastDoubleTap(add.run({ ...entry, id })).then(answer, explainTakenId),
   });
 
   return (
