@@ -1,8 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
 
-import { Mutex } from 'async-mutex';
-
+import { createTurns } from '@app/data/createTurns';
 import type { DeviceStorage } from '@app/device/DeviceStorage';
 
 // Without `none`, every read would ask for a fingerprint from a gloved hand.
@@ -10,8 +9,6 @@ const keychainOptions = {
   service: 'app.unbolt',
   accessControl: 'none',
 } as const;
-
-const locks = new Map<string, Mutex>();
 
 export const storage: DeviceStorage = {
   open: createAsyncStorage,
@@ -22,9 +19,5 @@ export const storage: DeviceStorage = {
     remove: key => deleteItem(key, keychainOptions),
   },
 
-  exclusively(name, task) {
-    const lock = locks.get(name) ?? new Mutex();
-    locks.set(name, lock);
-    return lock.runExclusive(task);
-  },
+  exclusively: createTurns(),
 };

@@ -2,5 +2,8 @@ import App from '@app/App';
 
 import { browser } from './browser';
 import { mount } from './mount';
+import { followReleases } from './releases';
 
-mount(<App device={browser} />);
+const connection = { ...browser.connection, releases: followReleases() };
+
+mount(<App device={{ ...browser, connection }} />);

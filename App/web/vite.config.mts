@@ -1,6 +1,9 @@
 import { fileURLToPath } from 'node:url';
+import { constants } from 'node:zlib';
 
 import { defineConfig } from 'vite';
+import { compression, defineAlgorithm } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
 const folder = (path: string) =>
@@ -9,7 +12,41 @@ const folder = (path: string) =>
 export default defineConfig({
   root: folder('.'),
   publicDir: folder('public'),
-  plugins: [rnw()],
+  plugins: [
+    rnw(),
+    VitePWA({
+      registerType: 'autoUpdate',
+      manifest: {
+        name: 'Unbolt',
+        short_name: 'Unbolt',
+        description: 'Stock, sales and team work for your yard',
+        theme_color: '#F2F3F7',
+        background_color: '#F2F3F7',
+        icons: [192, 512].map(size => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+          purpose: 'any maskable',
+        })),
+      },
+      workbox: {
+        globPatterns: ['**/*.{html,js,css,svg,woff2,wasm}'],
+        maximumFileSizeToCacheInBytes: 8_000_000,
+        navigateFallbackDenylist: [/^\/api\//],
+      },
+    }),
+    compression({
+      include: /\.(js|css|wasm)$/,
+      threshold: 1024,
+      algorithms: [
+        'gzip',
+        // The top quality saves a few per cent and doubles the build's time.
+        defineAlgorithm('br', {
+          params: { [constants.BROTLI_PARAM_QUALITY]: 9 },
+        }),
+      ],
+    }),
+  ],
   resolve: { alias: { '@app': folder('../app') } },
   build: { chunkSizeWarningLimit: 1500 },
   logLevel: 'warn',

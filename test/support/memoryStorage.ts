@@ -24,7 +24,9 @@ export function memoryStorage() {
   const stores = new Map();
   const secrets = new Map();
   const locks = new Map();
-  return {
+  const listeners = new Set();
+  const disk = {
+    stores,
     open: name => keptIn(stores, name, memoryStore),
     keychain: {
       read: async key => secrets.get(key),
@@ -34,4 +36,32 @@ export function memoryStorage() {
     exclusively: (name, task) =>
       keptIn(locks, name, () => new Mutex()).runExclusive(task),
   };
+
+  /** One of several apps on this disk. Closing it frees its locks, as a browser does. */
+  function newTab() {
+    let close;
+    const closed = new Promise(resolve => (close = resolve));
+    const tabs = {
+      tell(topic, message) {
+        for (const other of listeners) {
+          if (other.tabs === tabs || other.topic !== topic) continue;
+          setImmediate(other.listener, structuredClone(message));
+        }
+      },
+      listen(topic, listener) {
+        const entry = { tabs, topic, listener };
+        listeners.add(entry);
+        return () => listeners.delete(entry);
+      },
+    };
+    const exclusively = (name, task) =>
+      new Promise((resolve, reject) =>
+        disk.exclusively(name, () =>
+          Promise.race([closed, task().then(resolve, reject)]),
+        ),
+      );
+    return { ...disk, tabs, exclusively, close };
+  }
+
+  return { ...disk, newTab };
 }

@@ -1,18 +1,41 @@
+import { useContext } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
-import { mdiCloudOffOutline } from '@mdi/js';
+import { mdiCloudAlertOutline, mdiCloudOffOutline } from '@mdi/js';
 
 import { useIsOnline } from '@app/data/connectivity';
+import { selectUnsent } from '@app/data/syncStatus';
 
 import Banner from './Banner';
+import { ExitContext } from './page/exit';
 
+/** Says that the server is away or has refused an edit, and leads to the details. */
 export default function OfflineBanner() {
   const { t } = useTranslation();
-  return useIsOnline() ? null : (
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isBesideList = useContext(ExitContext)?.kind === 'close';
+  const isOnline = useIsOnline();
+  const unsent = useSelector(selectUnsent);
+  const refused = unsent.filter(entry => entry.refusal).length;
+  if ((isOnline && !refused) || isBesideList || route.name === 'Sync') {
+    return null;
+  }
+
+  const count = refused || unsent.length;
+  return (
     <Banner
-      tone="waiting"
-      icon={mdiCloudOffOutline}
-      title={t('sync.noConnection')}
+      tone={refused ? 'danger' : 'waiting'}
+      icon={isOnline ? mdiCloudAlertOutline : mdiCloudOffOutline}
+      title={isOnline ? undefined : t('sync.noConnection')}
+      text={
+        count
+          ? t(refused ? 'sync.refused' : 'sync.queued', { count })
+          : undefined
+      }
+      onPress={() => navigation.navigate('Sync')}
     />
   );
 }

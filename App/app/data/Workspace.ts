@@ -35,6 +35,7 @@ export class Workspace {
   }
 
   syncNow(): void {
+    if (!selectIsOnline(this.visit.store.getState())) this.probing.run();
     this.outbox.sending.run();
     if (this.isCopyStarted) this.stock.catchingUp.run();
   }

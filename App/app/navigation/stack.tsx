@@ -1,9 +1,11 @@
-import { type ComponentType, useEffect, useReducer } from 'react';
+import { type ComponentType, useEffect, useReducer, useState } from 'react';
 import type { ParamListBase, RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useErrorBoundary } from 'react-error-boundary';
 
+import FailureView from '@app/components/FailureView';
+import Page from '@app/components/page/Page';
 import Spinner from '@app/components/Spinner';
+import { useDevice } from '@app/device/Device';
 import type { Routes } from '@app/routes';
 
 import ScreenFrame from './ScreenFrame';
@@ -29,13 +31,27 @@ export async function loadScreensAhead(isWanted: () => boolean): Promise<void> {
 }
 
 function RoutedScreen({ route }: { route: RouteProp<ParamListBase> }) {
-  const { showBoundary } = useErrorBoundary();
+  const { releases } = useDevice().connection;
   const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const [hasFailed, setHasFailed] = useState(false);
   const Loaded = loaded.get(route.name);
   useEffect(() => {
-    if (!Loaded) load(route.name as keyof Routes).then(redraw, showBoundary);
-  }, [Loaded, route.name, showBoundary]);
+    if (Loaded || hasFailed) return;
+    load(route.name as keyof Routes).then(redraw, (error: unknown) => {
+      console.error(error);
+      setHasFailed(true);
+    });
+  }, [Loaded, hasFailed, route.name]);
 
+  if (hasFailed && !Loaded) {
+    // A new release replaces the old one's files, so only a reload finds the screen.
+    const retry = releases?.reload ?? (() => setHasFailed(false));
+    return (
+      <Page title="">
+        <FailureView failure={{ code: 'screen_missing' }} onRetry={retry} />
+      </Page>
+    );
+  }
   const { id } = (route.params ?? {}) as { id?: string };
   return Loaded ? <Loaded key={id} {...route.params} /> : <Spinner />;
 }

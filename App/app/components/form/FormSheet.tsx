@@ -3,10 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { mdiCloudOffOutline } from '@mdi/js';
+
+import { useIsOnline } from '@app/data/connectivity';
 import { useDevice } from '@app/device/Device';
 import type { Form } from '@app/hooks/useForm';
 import { GUTTER } from '@app/theme';
 
+import Banner from '../Banner';
 import FailureBanner from '../FailureBanner';
 import Sheet, { type SheetProps } from '../page/Sheet';
 import { usePrompts } from '../prompts/prompts';
@@ -16,6 +20,8 @@ interface Props<Values extends object> extends Omit<SheetProps, 'action'> {
   /** "Save" by default. */
   submitLabel?: string;
   isDisabled?: boolean;
+  /** Its command is not one that queues. */
+  needsConnection?: boolean;
   /** Nothing of worth is typed here, so leaving asks no question. */
   isThrowaway?: boolean;
 }
@@ -25,6 +31,7 @@ export default function FormSheet<Values extends object>({
   form,
   submitLabel,
   isDisabled,
+  needsConnection,
   isThrowaway,
   children,
   ...sheet
@@ -33,6 +40,7 @@ export default function FormSheet<Values extends object>({
   const navigation = useNavigation();
   const { confirm } = usePrompts();
   const { desk } = useDevice();
+  const isCutOff = !useIsOnline() && needsConnection;
   const isGuarded = form.isDirty && !isThrowaway;
 
   useEffect(
@@ -59,10 +67,20 @@ export default function FormSheet<Values extends object>({
         label: submitLabel ?? t('common.save'),
         onPress: form.submit,
         isBusy: form.isSubmitting,
-        isDisabled,
+        isDisabled: isDisabled || isCutOff,
       }}
     >
-      {form.failure && (
+      {isCutOff && (
+        <View style={styles.failure}>
+          <Banner
+            tone="waiting"
+            icon={mdiCloudOffOutline}
+            title={t('sync.noConnection')}
+            text={t('sync.needsConnection')}
+          />
+        </View>
+      )}
+      {form.failure && !isCutOff && (
         <View style={styles.failure}>
           <FailureBanner failure={form.failure} />
         </View>

@@ -21,6 +21,9 @@ export default function ListGroup<Entry>({
 }: Props<Entry>) {
   const { t } = useTranslation();
   const word = useFailureText();
+  // The server does not know a card that is still queued.
+  const failure =
+    list.data || list.failure?.code === 'not_found' ? undefined : list.failure;
   return (
     <Group caption={caption}>
       {list.data?.map(renderRow)}
@@ -31,10 +34,13 @@ export default function ListGroup<Entry>({
           onPress={list.loadMore}
         />
       )}
-      {list.failure && !list.data && (
+      {failure?.code === 'offline' && (
+        <Row label={t('sync.notOnDevice')} ink="secondary" />
+      )}
+      {failure && failure.code !== 'offline' && (
         <Row
           label={t('common.retry')}
-          detail={word(list.failure)}
+          detail={word(failure)}
           ink="accent"
           onPress={list.retry}
         />

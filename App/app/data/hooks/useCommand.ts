@@ -11,7 +11,7 @@ import {
 import { newId } from '@unbolt/data/records/record';
 
 import { failureOf, isUndecided, RequestError } from '../Failure';
-import { queueRuleOf } from '../outbox/queueRules';
+import { canQueue, type QueuedName } from '../outbox/queueRules';
 import { useRuntime } from '../Runtime';
 import { sendCommand } from '../sendCommand';
 
@@ -62,8 +62,12 @@ export function useCommand<Name extends CommandName>(name: Name) {
   }
 
   const submit = async (input: Input<Name>) =>
-    queueRuleOf(name)
-      ? runtime.workspace().outbox.submit(name, input)
+    canQueue(name)
+      ? (runtime
+          .workspace()
+          .outbox.submit(name, input as Input<QueuedName>) as Promise<
+          Reply<Name>
+        >)
       : sendAfterUndecided(input);
 
   return {

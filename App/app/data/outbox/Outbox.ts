@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import type { CommandName, Input, Reply } from '@unbolt/data/api';
+import { api, type Input } from '@unbolt/data/api';
 import { newId } from '@unbolt/data/records/record';
 
 import { cacheSaved } from '../cache/records';
@@ -15,12 +15,12 @@ import { draftEntry } from './draftEntry';
 import {
   type Entry,
   isStep,
+  mergedInput,
   stuckOn,
-  type Versioned,
   waitsFor,
   withUnsent,
 } from './entries';
-import { type Find, queueRuleOf } from './queueRules';
+import { type Find, type QueuedName, queueRuleOf } from './queueRules';
 import { StoredEntries } from './StoredEntries';
 
 /** Keeps each write on disk until the server has taken it, or its author gives it up. */
@@ -46,17 +46,17 @@ export class Outbox {
    * Gives the server's reply, or the expected one once the write is queued.
    * Saving a record that was refused takes the refused fields along.
    */
-  async submit<Name extends CommandName>(name: Name, input: Input<Name>) {
-    const { id } = input as { id: string };
-    const replaced = stuckOn(this.stored.all, id).filter(
-      stuck => stuck.name === name || isStep(stuck),
+  async submit(name: QueuedName, input: Input<QueuedName>): Promise<object> {
+    const replaced = stuckOn(this.stored.all, input.id).filter(
+      stuck =>
+        (stuck.name === name && api[name].method === 'PUT') || isStep(stuck),
     );
     const entry = await this.draft(name, input, replaced);
     if (!entry) return sendCommand(this.visit, name, input, newId());
 
     this.awaited.add(entry.id);
     try {
-      return (await this.sendOrQueue(entry, replaced)) as Reply<Name>;
+      return await this.holding(entry, () => this.sendOrQueue(entry, replaced));
     } finally {
       this.awaited.delete(entry.id);
       this.show();
@@ -78,19 +78,12 @@ export class Outbox {
     this.sending.run();
   }
 
-  private async draft(name: CommandName, input: object, replaced: Entry[]) {
-    const inputs: { baseVersion?: number }[] = [
-      ...replaced.filter(entry => !isStep(entry)).map(entry => entry.input),
-      input,
-    ];
-    const merged = inputs.reduce((earlier, { baseVersion: _, ...later }) => ({
-      ...earlier,
-      ...later,
-    }));
+  private async draft(name: QueuedName, input: object, replaced: Entry[]) {
     const find = (async (kind, id) => {
       const known = await this.findKnown(kind, id);
       return withUnsent(this.stored.without(replaced), id, known);
     }) as Find;
+    const merged = mergedInput(replaced, input);
     const draft = await draftEntry(name, merged, this.visit.member, find);
     // The clock orders tabs that have not heard of each other, but it may be set back.
     const afterLast = (this.stored.all.at(-1)?.position ?? 0) + 1;
@@ -127,19 +120,25 @@ export class Outbox {
   }
 
   private async sendWaiting(): Promise<void> {
-    const { device, store, author } = this.visit;
-    if (!selectIsOnline(store.getState())) return this.stored.load();
-    await device.storage.exclusively(`outbox ${author}`, async () => {
-      await this.stored.load();
-      // A write that crashes the server must not hold up the others.
-      const crashed = new Set<string>();
-      for (let entry; (entry = this.next(crashed));) {
-        const failure = await this.settle(entry);
-        if (failure?.code === 'server_fault') crashed.add(entry.id);
-        else if (failure) throw new RequestError(failure);
-      }
-      if (crashed.size > 0) throw new RequestError({ code: 'server_fault' });
-    });
+    await this.stored.load();
+    if (!selectIsOnline(this.visit.store.getState())) return;
+    // A write that crashes the server must not hold up the others.
+    const crashed = new Set<string>();
+    for (let next; (next = this.next(crashed));) {
+      const seen = next;
+      const failure = await this.holding(seen, async () => {
+        const entry = await this.stored.reread(seen);
+        return entry && !entry.refusal ? this.settle(entry) : undefined;
+      });
+      if (failure?.code === 'server_fault') crashed.add(seen.id);
+      else if (failure) throw new RequestError(failure);
+    }
+    if (crashed.size > 0) throw new RequestError({ code: 'server_fault' });
+  }
+
+  /** One tab at a time sends an entry and hears its outcome. */
+  private holding<Result>({ id }: Entry, task: () => Promise<Result>) {
+    return this.visit.device.storage.exclusively(`outbox ${id}`, task);
   }
 
   private next(passedOver: ReadonlySet<string>): Entry | undefined {
@@ -183,9 +182,9 @@ export class Outbox {
   }
 
   private async send({ name, input, key }: Entry, ifStale?: Failure) {
-    const sent = input as Input<CommandName>;
+    const sent = input as Input<QueuedName>;
     const reply = await sendCommand(this.visit, name, sent, key, ifStale);
-    cacheSaved(this.visit.store, name, reply as Versioned);
+    cacheSaved(this.visit.store, name, reply);
     return reply;
   }
 

@@ -36,6 +36,15 @@ export class StoredEntries {
     });
   }
 
+  /** The entry as another tab may have left it. */
+  async reread(entry: Entry): Promise<Entry | undefined> {
+    await this.change(async () => {
+      const text = await this.disk.getItem(this.prefix + entry.id);
+      return this.without([entry]).concat(parseStored<Entry>(text) ?? []);
+    });
+    return this.all.find(({ id }) => id === entry.id);
+  }
+
   async put(entry: Entry): Promise<void> {
     await this.change(async () => {
       await this.disk.setItem(this.prefix + entry.id, JSON.stringify(entry));

@@ -1,25 +1,25 @@
 import { admit } from '@unbolt/data/admit';
-import { api, type CommandName } from '@unbolt/data/api';
+import { api } from '@unbolt/data/api';
 import type { Membership } from '@unbolt/data/companies/schema';
 import { newId } from '@unbolt/data/records/record';
 import { serializeFor } from '@unbolt/data/rights';
 
 import { type Entry, patched, type Versioned } from './entries';
-import { type Find, queueRuleOf } from './queueRules';
+import { type Find, type QueuedName, queueRuleOf } from './queueRules';
 
 /**
  * Checks a write as the server first will, and works out what it should do.
  * There is no entry for a change to a record that the device has never seen.
  */
 export async function draftEntry(
-  name: CommandName,
+  name: QueuedName,
   sent: object,
   member: Membership,
   find: Find,
 ): Promise<Omit<Entry, 'position'> | undefined> {
   const rule = queueRuleOf(name);
   const { kind } = api[name];
-  if (!rule || !kind) return undefined;
+  if (!kind) return undefined;
   const input: object = admit(member, name, sent);
   const { id, baseVersion, ...fields } = input as {
     id: string;

@@ -1,7 +1,7 @@
-import { api, type CommandName } from '@unbolt/data/api';
 import { changedFields } from '@unbolt/data/records/record';
 
 import type { Failure } from '../Failure';
+import { type QueuedName, queueRuleOf } from './queueRules';
 
 export interface Versioned {
   id: string;
@@ -15,7 +15,7 @@ export interface Entry {
   queuedAt: string;
   /** The idempotency key. A refusal is final for it, so a retry gets another. */
   key: string;
-  name: CommandName;
+  name: QueuedName;
   input: object;
   title: string;
   /** The record as this write left it on the device. */
@@ -36,15 +36,25 @@ export const waitsFor = (entry: Entry, other: Entry) =>
     ? inQueueOrder(other, entry) < 0
     : other.isNew && entry.needs.includes(other.record.id);
 
-/** A step, such as posting, holds nothing that was typed. */
-export const isStep = ({ name }: Pick<Entry, 'name'>) =>
-  api[name].method === 'POST';
+export const isStep = ({ name }: Entry) => Boolean(queueRuleOf(name).isStep);
 
 /** A record's refused write, and its later ones. */
 export function stuckOn(entries: readonly Entry[], recordId: string): Entry[] {
   const own = entries.filter(entry => entry.record.id === recordId);
   const first = own.findIndex(entry => entry.refusal);
   return first < 0 ? [] : own.slice(first);
+}
+
+/** Later fields win, but the edit still began from the first one's version. */
+export function mergedInput(replaced: readonly Entry[], input: object): object {
+  const inputs: { baseVersion?: number }[] = [
+    ...replaced.filter(entry => !isStep(entry)).map(entry => entry.input),
+    input,
+  ];
+  return inputs.reduce((earlier, { baseVersion: _, ...later }) => ({
+    ...earlier,
+    ...later,
+  }));
 }
 
 /** The version goes up as it will on the server, so that a later step can name it. */

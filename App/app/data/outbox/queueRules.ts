@@ -34,6 +34,8 @@ export interface QueueRule<Input, Row> {
   /** Records that it refers to, which may be waiting to be made as well. */
   needs?(input: Input): (string | null | undefined)[];
   title(record: Row): string;
+  /** It holds nothing that was typed, so once refused it gives way to the record's next write. */
+  isStep?: boolean;
   /** A refusal that needs no decision: what to send instead, and what to say then. */
   recover?(
     input: Input,
@@ -44,9 +46,7 @@ export interface QueueRule<Input, Row> {
 const documentTitle = ({ number, lines }: StockDocument) =>
   number ? `#${number}` : lines.map(line => line.article).join(', ');
 
-const queueRules: {
-  [Name in CommandName]?: QueueRule<ParsedInput<Name>, Reply<Name>>;
-} = {
+const queueRules = {
   saveItem: {
     blank: {
       ...blankItemFields,
@@ -133,11 +133,19 @@ const queueRules: {
   },
 
   postDocument: {
+    isStep: true,
     patch: (_, { now }) => ({ status: 'posted', postedAt: now }),
     title: documentTitle,
   },
+} satisfies {
+  [Name in CommandName]?: QueueRule<ParsedInput<Name>, Reply<Name>>;
 };
 
-/** Commands without a rule need a connection. */
-export const queueRuleOf = (name: CommandName) =>
-  queueRules[name] as QueueRule<object, object> | undefined;
+export type QueuedName = keyof typeof queueRules;
+
+/** The other commands need a connection. */
+export const canQueue = (name: CommandName): name is QueuedName =>
+  name in queueRules;
+
+export const queueRuleOf = (name: QueuedName) =>
+  queueRules[name] as QueueRule<object, object>;

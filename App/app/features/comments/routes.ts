@@ -2,7 +2,8 @@ import type { Screens } from '@app/routes';
 
 declare module '@app/routes' {
   interface Routes {
-    NewComment: { itemId: string };
+    /** With an id and its text, it corrects a comment that the server refused. */
+    NewComment: { itemId: string; id?: string; text?: string };
   }
 }
 

@@ -8,6 +8,8 @@ export const failures = {
     'Sent: {{title}}. This card was also updated elsewhere; see its history.',
   article_replaced:
     'Article {{article}} was already taken. The part is now {{title}}.',
+  screen_missing:
+    'This screen could not be loaded. The app may have been updated.',
   file_failed: 'The file could not be made. Try again.',
   earlier_attempt_went_through:
     'Your earlier attempt went through. Check it before you try again.',

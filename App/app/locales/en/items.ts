@@ -13,6 +13,7 @@ export const items = {
   count_other: '{{count}} parts',
   empty: 'No parts yet',
   emptyHint: 'Parts that are added appear here, newest first.',
+  articlePending: 'Article pending',
   articleOnSave: 'Given on saving',
   oneALine: 'One on each line',
   basePrice: 'Same as the price',

@@ -18,6 +18,7 @@ export const items: Translation<typeof english> = {
   count_other: '{{count}} детали',
   empty: 'Товаров пока нет',
   emptyHint: 'Добавленные товары появятся здесь, новые — сверху.',
+  articlePending: 'Ждёт артикула',
   articleOnSave: 'Выдаётся при сохранении',
   oneALine: 'По одному в строке',
   basePrice: 'Как основная цена',

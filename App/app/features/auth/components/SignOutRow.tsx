@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { mdiLogout } from '@mdi/js';
 
@@ -6,17 +7,20 @@ import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useRuntime } from '@app/data/Runtime';
+import { selectUnsent } from '@app/data/syncStatus';
 
 export default function SignOutRow() {
   const { t } = useTranslation();
   const { confirm } = usePrompts();
   const { client } = useRuntime();
   const { tellFailure } = useNotices();
+  const count = useSelector(selectUnsent).length;
 
   async function signOut() {
     const isSure = await confirm({
       title: t('auth.signOutTitle'),
-      text: t('auth.signOutText'),
+      text:
+        count > 0 ? t('sync.signOutText', { count }) : t('auth.signOutText'),
       action: t('auth.signOut'),
       isDestructive: true,
     });

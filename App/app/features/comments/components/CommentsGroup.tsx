@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ListGroup from '@app/components/list/ListGroup';
 import Row from '@app/components/Row';
 import { useList } from '@app/data/hooks/useList';
+import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useFormat } from '@app/hooks/useFormat';
 
 export default function CommentsGroup({ itemId }: { itemId: string }) {
@@ -16,6 +17,7 @@ export default function CommentsGroup({ itemId }: { itemId: string }) {
         <Row
           key={id}
           label={text}
+          trailing={<QueuedBadge id={id} />}
           detail={`${authorName} · ${format.moment(createdAt)}`}
         />
       )}

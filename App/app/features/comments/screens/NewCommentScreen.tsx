@@ -11,13 +11,17 @@ import { useCommand } from '@app/data/hooks/useCommand';
 import { useForm } from '@app/hooks/useForm';
 import type { Routes } from '@app/routes';
 
-export default function NewCommentScreen({ itemId }: Routes['NewComment']) {
+export default function NewCommentScreen({
+  itemId,
+  id,
+  text = '',
+}: Routes['NewComment']) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const add = useCommand('addComment');
   const form = useForm({
     schema: api.addComment.input,
-    initial: { id: newId(), itemId, text: '' },
+    initial: { id: id ?? newId(), itemId, text },
     onSubmit: comment => add.run(comment).then(() => navigation.goBack()),
   });
   return (

@@ -98,7 +98,7 @@ export default function DonorForm({ title, donor, onSaved }: Props) {
           <Group caption={t('donors.inYard')}>
             <TextField
               {...field('number')}
-              placeholder={donor?.number ?? t('donors.nextNumber')}
+              placeholder={donor?.number || t('donors.nextNumber')}
             />
             {seesCosts && <MoneyField {...field('purchaseCost')} />}
             <TextField {...field('comment')} multiline />

@@ -8,6 +8,7 @@ import type { Donor } from '@unbolt/data/donors/schema';
 import Icon from '@app/components/Icon';
 import Summary from '@app/components/list/Summary';
 import Thumbnail from '@app/components/Thumbnail';
+import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 
 export default function DonorSummary({
   row: donor,
@@ -21,11 +22,12 @@ export default function DonorSummary({
     <Summary
       picture={<Thumbnail icon={mdiCarSide} />}
       title={carTitle(donor)}
+      mark={<QueuedBadge id={donor.id} />}
       detail={[donor.body, donor.engine, donor.color]
         .filter(Boolean)
         .join(' · ')}
       codes={donor.vin || donor.plate}
-      amount={t('donors.numbered', { number: donor.number })}
+      amount={donor.number && t('donors.numbered', { number: donor.number })}
       amountInk="secondary"
       badges={isChecked && <Icon path={mdiCheck} ink="accent" />}
     />

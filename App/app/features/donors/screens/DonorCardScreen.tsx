@@ -14,6 +14,7 @@ import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import HistoryGroup from '@app/features/history/components/HistoryGroup';
 import { factsOf } from '@app/features/history/FieldViews';
+import { useQueueState } from '@app/features/sync/hooks/useQueueState';
 
 import DonorParts from '../components/DonorParts';
 import { useDonorViews } from '../hooks/useDonorViews';
@@ -43,6 +44,7 @@ export default function DonorCardScreen({ id }: { id: string }) {
   const views = useDonorViews();
   const canEdit = useCan('donors.edit');
   const hasStock = useCan('stock.read');
+  const queueState = useQueueState(id);
   const donor = read.data;
   if (!donor) return <PendingPage read={read} />;
 
@@ -50,7 +52,12 @@ export default function DonorCardScreen({ id }: { id: string }) {
   return (
     <Page
       title={carTitle(donor)}
-      subtitle={t('donors.numbered', { number: donor.number })}
+      subtitle={[
+        donor.number && t('donors.numbered', { number: donor.number }),
+        queueState && t(`sync.badges.${queueState}`),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       actions={[
         canEdit && {
           label: t('common.edit'),

@@ -15,6 +15,7 @@ import Thumbnail from '@app/components/Thumbnail';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
+import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useSearchText } from '@app/hooks/useSearchText';
@@ -53,6 +54,7 @@ export default function DonorsScreen({ open }: { open?: string }) {
           <TitleCell
             picture={<Thumbnail icon={mdiCarSide} size={40} />}
             title={carTitle(donor)}
+            mark={<QueuedBadge id={donor.id} />}
             detail={[donor.body, donor.engine].filter(Boolean).join(' · ')}
           />
         ),

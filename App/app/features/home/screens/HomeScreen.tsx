@@ -4,6 +4,8 @@ import Grid from '@app/components/Grid';
 import Page from '@app/components/page/Page';
 import { useCan } from '@app/data/session/member';
 import CompanySwitch from '@app/features/auth/components/CompanySwitch';
+import DeviceBanners from '@app/features/sync/components/DeviceBanners';
+import { useSyncAction } from '@app/features/sync/hooks/useSyncAction';
 import { useEntrances } from '@app/hooks/useEntrances';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 
@@ -16,9 +18,15 @@ export default function HomeScreen() {
   const { t } = useTranslation();
   const entrances = useEntrances();
   const isDesk = useIsDesk();
+  const syncAction = useSyncAction();
   const hasStock = useCan('stock.read');
   return (
-    <Page title={t('home.title')} leading={<CompanySwitch />}>
+    <Page
+      title={t('home.title')}
+      leading={<CompanySwitch />}
+      actions={[syncAction]}
+    >
+      <DeviceBanners />
       {hasStock && <CodeSearch />}
       <TodayFigures />
       <Grid columns={isDesk ? 4 : 2}>

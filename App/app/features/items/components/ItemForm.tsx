@@ -59,8 +59,11 @@ export default function ItemForm({ title, item, preset, onSaved }: Props) {
             <TextField {...field('name')} autoFocus={!item} />
             <Row
               label={t('items.fields.article')}
-              value={item?.article ?? t('items.articleOnSave')}
-              isCode={Boolean(item)}
+              value={
+                item?.article ||
+                t(item ? 'items.articlePending' : 'items.articleOnSave')
+              }
+              isCode={Boolean(item?.article)}
             />
             {hasDonors && <DonorField {...form.field('donorId')} />}
             <ChoiceField {...field('condition')} options={options.condition} />

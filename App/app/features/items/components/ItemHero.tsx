@@ -6,6 +6,7 @@ import type { Item } from '@unbolt/data/items/schema';
 
 import Icon from '@app/components/Icon';
 import Text from '@app/components/Text';
+import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useFormat } from '@app/hooks/useFormat';
 import { RADIUS, usePalette } from '@app/theme';
 
@@ -39,6 +40,7 @@ export default function ItemHero({ item }: { item: Item }) {
             {format.money(item.price)}
           </Text>
           <ItemStatusBadge item={item} />
+          <QueuedBadge id={item.id} />
         </View>
       </View>
     </>

@@ -6,6 +6,7 @@ import type { Item } from '@unbolt/data/items/schema';
 import { canReserve } from '@unbolt/data/items/state';
 
 import Summary from '@app/components/list/Summary';
+import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useFormat } from '@app/hooks/useFormat';
 
 import { partTitle } from '../partTitle';
@@ -28,8 +29,11 @@ export default function ItemSummary({ row: item, reason, price }: Props) {
     <Summary
       picture={<ItemThumbnail item={item} />}
       title={partTitle(item, t)}
+      mark={<QueuedBadge id={item.id} />}
       detail={item.car ? carLine(item.car) : undefined}
-      codes={[item.article, item.shelfCode].filter(Boolean).join(' · ')}
+      codes={[item.article || t('items.articlePending'), item.shelfCode]
+        .filter(Boolean)
+        .join(' · ')}
       amount={format.money(price ?? item.price)}
       isGreyed={item.deleted}
       badges={

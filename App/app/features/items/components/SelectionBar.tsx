@@ -7,6 +7,7 @@ import { MAX_BULK_ITEMS } from '@unbolt/data/items/schema';
 
 import Button from '@app/components/Button';
 import Text from '@app/components/Text';
+import { useIsOnline } from '@app/data/connectivity';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useAsk } from '@app/hooks/useAsk';
 import type { Selection } from '@app/hooks/useSelection';
@@ -19,6 +20,7 @@ export default function SelectionBar({ selection }: { selection: Selection }) {
   const { wash } = usePalette();
   const count = selection.keys.size;
   const isTooMany = count > MAX_BULK_ITEMS;
+  const isDisabled = !useIsOnline() || isTooMany;
 
   async function change(screen: 'Reprice' | 'Move') {
     if (!(await ask(screen, { ids: [...selection.keys] }))) return;
@@ -38,14 +40,14 @@ export default function SelectionBar({ selection }: { selection: Selection }) {
         {...button}
         icon={mdiTagEditOutline}
         label={t('items.reprice')}
-        isDisabled={isTooMany}
+        isDisabled={isDisabled}
         onPress={() => change('Reprice')}
       />
       <Button
         {...button}
         icon={mdiDolly}
         label={t('items.move')}
-        isDisabled={isTooMany}
+        isDisabled={isDisabled}
         onPress={() => change('Move')}
       />
       <Button

@@ -11,6 +11,7 @@ import type { Item } from '@unbolt/data/items/schema';
 
 import type { Actions } from '@app/components/Action';
 import { usePrompts } from '@app/components/prompts/prompts';
+import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useCan } from '@app/data/session/member';
@@ -25,6 +26,7 @@ export function useItemActions() {
   const saleActionsFor = useSaleActions();
   const deleteItem = useCommand('deleteItem');
   const restoreItem = useCommand('restoreItem');
+  const isDisabled = !useIsOnline();
   const canEdit = useCan('stock.edit');
   const canManage = useCan('stock.manage');
 
@@ -48,6 +50,7 @@ export function useItemActions() {
           canManage && {
             label: t('items.restore'),
             icon: mdiDeleteRestore,
+            isDisabled,
             onPress,
           },
         ],
@@ -69,11 +72,13 @@ export function useItemActions() {
         canEdit && {
           label: t('items.duplicate'),
           icon: mdiContentDuplicate,
+          isDisabled,
           onPress: () => navigation.navigate('Duplicate', { id }),
         },
         canManage && {
           label: t('common.delete'),
           icon: mdiDeleteOutline,
+          isDisabled,
           isDestructive: true,
           onPress: () => confirmDeletion(item),
         },

@@ -7,6 +7,7 @@ import type { Item } from '@unbolt/data/items/schema';
 
 import type { Column } from '@app/components/list/Column';
 import TitleCell from '@app/components/list/TitleCell';
+import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useFormat } from '@app/hooks/useFormat';
 
 import ItemStatusBadge from '../components/ItemStatusBadge';
@@ -23,7 +24,7 @@ export function useItemColumns() {
         sortKey: 'article',
         width: 80,
         isCode: true,
-        render: item => item.article,
+        render: item => item.article || '…',
       },
       {
         title: t('items.part'),
@@ -32,6 +33,7 @@ export function useItemColumns() {
           <TitleCell
             picture={<ItemThumbnail item={item} size={40} />}
             title={partTitle(item, t)}
+            mark={<QueuedBadge id={item.id} />}
             detail={item.car ? carLine(item.car) : undefined}
             isGreyed={item.deleted}
           />

@@ -53,6 +53,7 @@ export default function DuplicateScreen({ id }: { id: string }) {
       title={t('items.duplicate')}
       submitLabel={t('common.create')}
       form={form}
+      needsConnection
       isThrowaway
     >
       <Group>{item && <ItemSummary row={item} />}</Group>

@@ -34,7 +34,7 @@ export default function ItemCardScreen({ id }: { id: string }) {
   if (!item) return <PendingPage read={read} />;
   const { main, more } = actionsFor(item);
   return (
-    <Page title={item.article} isCode menu={more}>
+    <Page title={item.article || t('items.articlePending')} isCode menu={more}>
       <Columns>
         <>
           <ItemHero item={item} />

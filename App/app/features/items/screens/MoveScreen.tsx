@@ -28,6 +28,7 @@ export default function MoveScreen({ ids }: { ids: string[] }) {
       title={t('items.moveTitle', { count: ids.length })}
       submitLabel={t('items.move')}
       form={form}
+      needsConnection
       isThrowaway
     >
       <PlaceFields

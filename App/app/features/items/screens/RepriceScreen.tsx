@@ -55,6 +55,7 @@ export default function RepriceScreen({ ids }: { ids: string[] }) {
     <FormSheet
       title={t('items.repriceTitle', { count: ids.length })}
       form={form}
+      needsConnection
       isThrowaway
     >
       <Chips

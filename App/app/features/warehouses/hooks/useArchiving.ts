@@ -4,6 +4,7 @@ import { mdiArchiveArrowDownOutline, mdiArchiveArrowUpOutline } from '@mdi/js';
 
 import type { Action } from '@app/components/Action';
 import { usePrompts } from '@app/components/prompts/prompts';
+import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
 
@@ -12,6 +13,7 @@ export function useArchiving(command: 'saveWarehouse' | 'saveShelf') {
   const { t } = useTranslation();
   const { confirm } = usePrompts();
   const { tellFailure } = useNotices();
+  const isOnline = useIsOnline();
   const save = useCommand(command);
 
   return (
@@ -20,6 +22,7 @@ export function useArchiving(command: 'saveWarehouse' | 'saveShelf') {
   ): Action => ({
     label: t(archived ? 'common.unarchive' : 'common.archive'),
     icon: archived ? mdiArchiveArrowUpOutline : mdiArchiveArrowDownOutline,
+    isDisabled: !isOnline,
     async onPress() {
       const question = {
         title: t('warehouses.archiveTitle', { name }),

@@ -73,6 +73,7 @@ export default function NewShelvesScreen({
       title={t('warehouses.addShelves')}
       submitLabel={t('common.create')}
       form={form}
+      needsConnection
     >
       <Group caption={nameOf(warehouseId)} footer={t('warehouses.rangeHint')}>
         <TextField

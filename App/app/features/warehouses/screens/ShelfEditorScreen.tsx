@@ -20,7 +20,7 @@ export default function ShelfEditorScreen({ id }: { id: string }) {
     onSaved: () => navigation.goBack(),
   });
   return (
-    <FormSheet title={t('warehouses.changeCode')} form={form}>
+    <FormSheet title={t('warehouses.changeCode')} form={form} needsConnection>
       <Group footer={t('warehouses.changeCodeHint')}>
         <TextField
           label={t('warehouses.code')}

@@ -25,6 +25,7 @@ export default function WarehouseEditorScreen({ id }: { id?: string }) {
     <FormSheet
       title={t(id ? 'warehouses.rename' : 'warehouses.new')}
       form={form}
+      needsConnection
     >
       <Group>
         <TextField

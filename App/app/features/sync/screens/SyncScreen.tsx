@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { mdiCheckCircleOutline } from '@mdi/js';
+
+import Badge from '@app/components/Badge';
+import Group from '@app/components/Group';
+import Columns from '@app/components/page/Columns';
+import Page from '@app/components/page/Page';
+import Row from '@app/components/Row';
+import { useIsOnline } from '@app/data/connectivity';
+import { useRuntime } from '@app/data/Runtime';
+import { useCan } from '@app/data/session/member';
+import { selectSync } from '@app/data/syncStatus';
+import { useFormat } from '@app/hooks/useFormat';
+
+import CopyGroup from '../components/CopyGroup';
+import DeviceBanners from '../components/DeviceBanners';
+import EntryRow from '../components/EntryRow';
+
+const MAX_LISTED = 50;
+
+export default function SyncScreen() {
+  const { t } = useTranslation();
+  const { workspace } = useRuntime();
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const hasStock = useCan('stock.read');
+  const { unsent, syncedAt } = useSelector(selectSync);
+  const refused = unsent.filter(entry => entry.refusal);
+  const waiting = unsent.filter(entry => !entry.refusal);
+
+  const rowsOf = (entries: typeof unsent) => [
+    ...entries
+      .slice(0, MAX_LISTED)
+      .map(entry => <EntryRow key={entry.id} entry={entry} />),
+    entries.length > MAX_LISTED && (
+      <Row
+        key="more"
+        label={t('sync.more', { total: entries.length - MAX_LISTED })}
+        ink="secondary"
+      />
+    ),
+  ];
+
+  return (
+    <Page title={t('sync.title')}>
+      <DeviceBanners />
+      <Columns>
+        <>
+          <Group caption={t('sync.needsAttention')}>{rowsOf(refused)}</Group>
+          <Group
+            caption={t('sync.waiting')}
+            footer={
+              waiting.length > 0
+                ? t(refused.length > 0 ? 'sync.heldHint' : 'sync.waitingHint')
+                : undefined
+            }
+          >
+            {rowsOf(waiting)}
+            {waiting.length === 0 && (
+              <Row
+                icon={mdiCheckCircleOutline}
+                label={t('sync.nothingWaits')}
+              />
+            )}
+          </Group>
+        </>
+        <>
+          <Group caption={t('sync.server')}>
+            <Row
+              label={t('sync.connection')}
+              trailing={
+                <Badge
+                  tone={isOnline ? 'good' : 'waiting'}
+                  label={t(isOnline ? 'sync.online' : 'sync.offline')}
+                />
+              }
+            />
+            <Row
+              label={t('sync.lastSync')}
+              value={syncedAt ? format.moment(syncedAt) : t('sync.never')}
+            />
+            <Row
+              label={t('sync.syncNow')}
+              ink="accent"
+              onPress={() => workspace().syncNow()}
+            />
+          </Group>
+          {hasStock && <CopyGroup />}
+        </>
+      </Columns>
+    </Page>
+  );
+}
