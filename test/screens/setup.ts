@@ -8,3 +8,6 @@ jest.mock(
 
 // A screen is compiled the first time that it is opened.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The preset's asks Jest for the time, which fails the run if a frame outlives the last test.
+globalThis.requestAnimationFrame = draw => setTimeout(() => draw(Date.now()));
