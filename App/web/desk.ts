@@ -3,7 +3,8 @@ import type { Desk } from '@app/device/Desk';
 import { listen } from './listen';
 
 const isBusy = ({ target }: KeyboardEvent) =>
-  target instanceof Element && target.closest('input, textarea, [aria-modal]');
+  target instanceof Element &&
+  target.closest('input, textarea, [aria-modal]:not(:has([role=searchbox]))');
 
 export const desk: Desk = {
   // Dialogs take Escape on its way up, and keep it from getting here.

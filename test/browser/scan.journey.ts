@@ -209,3 +209,29 @@ test('a hand scanner opens cards from any screen and harms no form', async ({
     expect((await owner.call('getItem', { id })).name).toBe('Radiator');
   });
 });
+
+test('the part picker takes typed words and scans without a click', async ({
+  page,
+  company: { owner },
+}) => {
+  await owner.create('saveItem', { name: 'Radiator' });
+  await owner.create('saveItem', { name: 'Mirror' });
+  await page.setViewportSize(desk.viewport);
+  await signIn(page, owner, '/edit/document?type=write_off');
+  await tap(page, 'Add by scan or search');
+  const picker = page.getByRole('dialog', { name: 'Add a part' });
+
+  await expect(picker.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.insertText('mirr');
+  await expect(picker.getByRole('button', { name: /A10\d/ })).toHaveText([
+    /^Mirror/,
+  ]);
+  await handScan(page, 'Z900');
+  await expect(picker.getByRole('alert')).toContainText('“Z900”');
+  await expect(picker.getByRole('searchbox')).toHaveValue('mirr');
+
+  await handScan(page, 'A100');
+  await expect(
+    page.getByRole('dialog', { name: 'New write-off' }),
+  ).toContainText('Radiator');
+});

@@ -1,4 +1,10 @@
-import { useContext, useRef, useState } from 'react';
+import {
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +47,12 @@ export default function SearchField({
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useShortcut('/', () => input.current?.focus());
+  // One render late: until then the sheet beneath a picker still holds the focus in.
+  const takesFocus = useDeferredValue(props.autoFocus, false);
+  useEffect(() => {
+    if (takesFocus) input.current?.focus();
+  }, [takesFocus]);
+
   const navigation = useContext(NavigationContext);
   // Only sheets sit in the root stack.
   const isInSheet = !navigation?.getParent();
@@ -66,7 +78,6 @@ export default function SearchField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY}
-        autoFocus={props.autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="off"
