@@ -2,11 +2,7 @@ import type { Period } from '@unbolt/data/cash/period';
 
 import type { Screens } from '@app/routes';
 
-/** Days are the company's, as YYYY-MM-DD. */
-export interface DayLimits {
-  min?: string;
-  max?: string;
-}
+import type { DayLimits } from './DayLimits';
 
 declare module '@app/routes' {
   interface Routes {

@@ -9,7 +9,7 @@ import Text from '@app/components/Text';
 import { useFormat } from '@app/hooks/useFormat';
 import { RADIUS, usePalette } from '@app/theme';
 
-import type { DayLimits } from '../routes';
+import type { DayLimits } from '../DayLimits';
 import DayCell, { CELL_HEIGHT } from './DayCell';
 import MonthBar from './MonthBar';
 

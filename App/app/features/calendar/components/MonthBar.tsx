@@ -13,7 +13,7 @@ import IconButton from '@app/components/IconButton';
 import Text from '@app/components/Text';
 import { useFormat } from '@app/hooks/useFormat';
 
-import type { DayLimits } from '../routes';
+import type { DayLimits } from '../DayLimits';
 
 interface Props extends DayLimits {
   /** Any day of the month that is shown. */
