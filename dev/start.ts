@@ -22,7 +22,7 @@ async function start() {
   const database = await connectDatabase(await ensureDatabase(DEV_DATABASE));
   await migrate(database);
   const media = new FolderStore(pathTo('../.dev'));
-  await loadDemoYardOnce(database);
+  await loadDemoYardOnce(database, media);
 
   const server = await createServer({
     database,

@@ -1,10 +1,16 @@
 import { SimpleFaker } from '@faker-js/faker';
+import sharp from 'sharp';
 
-import type { CommandName, Input, Reply } from '@unbolt/data/api';
+import type { CommandName, Input, Reply, UploadName } from '@unbolt/data/api';
+import type { Outcome } from '@unbolt/data/commands';
 import { dayOf } from '@unbolt/data/days';
+import type { Dimensions } from '@unbolt/data/photos/schema';
+import { newId } from '@unbolt/data/records/record';
 import type { Actor } from '@unbolt/data/records/Work';
 import type { Role } from '@unbolt/data/rights';
 import type { Database } from '@unbolt/server/database/connect';
+import { storePhoto } from '@unbolt/server/features/photos/storePhoto';
+import type { MediaStore } from '@unbolt/server/media/MediaStore';
 import { CompanyData } from '@unbolt/server/records/CompanyData';
 import { WritePath } from '@unbolt/server/write/WritePath';
 
@@ -15,16 +21,28 @@ export const DAYS_OF_TRADE = 60;
 const HOUR_MS = 60 * 60 * 1000;
 export const DAY_MS = 24 * HOUR_MS;
 
+interface StoredPhoto {
+  photoId: string;
+  size: Dimensions;
+}
+
+function replyOf(name: string, { status, body }: Outcome): unknown {
+  if (status === 200) return body;
+  throw new Error(`The demo's ${name} failed: ${JSON.stringify(body)}`);
+}
+
 /** Each feature plans its events. They are then played in order of time. */
 export class DemoYard {
   readonly random = new SimpleFaker({ seed: 25 });
   readonly data: CompanyData;
   private readonly writePath: WritePath;
   private readonly events: { time: number; happen(): Promise<unknown> }[] = [];
+  private readonly photos = new Map<string, Promise<StoredPhoto>>();
   private time = 0;
 
   constructor(
     database: Database,
+    private readonly media: MediaStore,
     readonly staff: Record<Role, Actor>,
     private readonly now: Date,
   ) {
@@ -59,11 +77,47 @@ export class DemoYard {
     input: Input<Name>,
   ): Promise<Reply<Name>> {
     const actor = typeof who === 'string' ? this.staff[who] : who;
-    const { status, body } = await this.writePath.run(actor, name, input);
-    if (status !== 200) {
-      throw new Error(`The demo's ${name} failed: ${JSON.stringify(body)}`);
-    }
-    return body as Reply<Name>;
+    return replyOf(
+      name,
+      await this.writePath.run(actor, name, input),
+    ) as Reply<Name>;
+  }
+
+  /** A picture is stored once, while the story goes on, and shared by all the cards that show it. */
+  upload(svg: string): Promise<StoredPhoto> {
+    const store = async () => {
+      const photoId = newId();
+      const file = await sharp(Buffer.from(svg))
+        .jpeg({ quality: 95 })
+        .toBuffer();
+      return {
+        photoId,
+        size: await storePhoto(this.media, this.data.companyId, photoId, file),
+      };
+    };
+    const photo = this.photos.get(svg) ?? store();
+    this.photos.set(svg, photo);
+    return photo;
+  }
+
+  async addPhoto(name: UploadName, id: string, photo: Promise<StoredPhoto>) {
+    const { photoId, size } = await photo;
+    replyOf(
+      name,
+      await this.writePath.addPhoto(
+        this.staff.warehouse,
+        name,
+        { id, photoId },
+        size,
+      ),
+    );
+  }
+
+  shelf(code: string) {
+    return this.data
+      .records('shelf')
+      .where('code', '=', code)
+      .executeTakeFirstOrThrow();
   }
 
   /** Some of the parts that are in stock at this point of the story. */

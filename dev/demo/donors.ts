@@ -3,8 +3,10 @@ import { newId } from '@unbolt/data/records/record';
 
 import { cars } from './cars';
 import { DAYS_OF_TRADE, type DemoYard } from './DemoYard';
+import { beginIntake } from './intakes';
 import { inventDonor, inventPart } from './invent';
 import { partTypes } from './partTypes';
+import { photographDonor, photographPart } from './photos';
 
 const OPENING_STOCK_CARS = 3;
 
@@ -14,6 +16,8 @@ async function dismantle(yard: DemoYard, car: Car, daysAgo: number) {
     id: newId(),
     ...inventDonor(yard.random, car),
   });
+  await yard.addPhoto('addDonorPhoto', donor.id, photographDonor(yard, donor));
+  const intakeId = await beginIntake(yard, donor, daysAgo);
   const shelves = await yard.data.records('shelf').orderBy('code').execute();
   // Today's car is still on the lift, and some of its parts wait for a shelf.
   const isToday = daysAgo === 0;
@@ -23,16 +27,21 @@ async function dismantle(yard: DemoYard, car: Car, daysAgo: number) {
       id: newId(),
       ...inventPart(yard.random, car, type),
       donorId: donor.id,
+      intakeId,
       shelfId: helpers.maybe(() => helpers.arrayElement(shelves).id, {
         probability: isToday ? 0.6 : 0.99,
       }),
     };
-    // The warehouse role may not see or set costs.
-    yard.plan(daysAgo, (index + 1) / (types.length + 1), () =>
-      datatype.boolean(0.1)
+    const photos = photographPart(yard, type.name, donor, isToday ? 3 : 1);
+    yard.plan(daysAgo, (index + 1) / (types.length + 1), async () => {
+      // The warehouse role may not see or set costs.
+      await (datatype.boolean(isToday ? 0.8 : 0.1)
         ? yard.run('warehouse', 'saveItem', part)
-        : yard.run('manager', 'saveItem', { ...part, cost }),
-    );
+        : yard.run('manager', 'saveItem', { ...part, cost }));
+      for (const photo of photos) {
+        await yard.addPhoto('addItemPhoto', part.id, photo);
+      }
+    });
   });
 }
 

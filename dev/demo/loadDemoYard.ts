@@ -1,5 +1,6 @@
 import type { Database } from '@unbolt/server/database/connect';
 import { findUser } from '@unbolt/server/features/auth/users';
+import type { MediaStore } from '@unbolt/server/media/MediaStore';
 
 import { testLogin } from '../logins';
 import { planCashBook } from './cash';
@@ -8,9 +9,11 @@ import { foundCompany, hireStaff, planShop } from './companies';
 import { planCustomers } from './customers';
 import { planDeals } from './deals';
 import { DAY_MS, DAYS_OF_TRADE, DemoYard } from './DemoYard';
+import { planDocuments } from './documents';
 import { planDonors } from './donors';
 import { planItemEdits } from './items';
 import { planRefunds } from './refunds';
+import { planStocktakes } from './stocktakes';
 import { planWarehouses } from './warehouses';
 
 const features = [
@@ -22,26 +25,42 @@ const features = [
   planCustomers,
   planRefunds,
   planCashBook,
+  planDocuments,
+  planStocktakes,
 ];
 
-async function loadDemoYard(database: Database): Promise<void> {
+async function loadDemoYard(
+  database: Database,
+  media: MediaStore,
+): Promise<void> {
   const now = new Date();
   const founded = new Date(now.getTime() - (DAYS_OF_TRADE + 7) * DAY_MS);
   const owner = await foundCompany(database, 'North Yard', founded);
-  const yard = new DemoYard(database, await hireStaff(database, owner), now);
+  const yard = new DemoYard(
+    database,
+    media,
+    await hireStaff(database, owner),
+    now,
+  );
   for (const plan of features) plan(yard);
   planShop(yard, await foundCompany(database, 'Harbour Parts', founded));
   await yard.play();
 }
 
 /** All its commands share one transaction, so a load that is cut short leaves nothing. */
-export async function loadDemoYardOnce(database: Database): Promise<void> {
+export async function loadDemoYardOnce(
+  database: Database,
+  media: MediaStore,
+): Promise<void> {
   if (await findUser(database.sql, testLogin('owner').login)) return;
   await database.transaction(transaction =>
-    loadDemoYard({
-      ...database,
-      sql: transaction.sql,
-      transaction: run => run(transaction),
-    }),
+    loadDemoYard(
+      {
+        ...database,
+        sql: transaction.sql,
+        transaction: run => run(transaction),
+      },
+      media,
+    ),
   );
 }

@@ -56,13 +56,13 @@ export function layOutLabel({ code, title, details }: Label): LabelLayout {
   const across = LABEL_WIDTH - 2 * MARGIN;
   const line = { x: MARGIN, width: beside, lines: 1, isBold: true };
 
-  // Few letters are wider than this share of the font size, so a code is never cut.
-  const fitting = (width: number) => width / (code.length * 0.88);
+  // The widest letters are about as wide as the font size, so a code is never cut.
+  const fitting = (width: number) => width / code.length;
   const codeText = bars
     ? { y: 20, fontSize: Math.min(7, fitting(across)) }
     : fitting(across) >= 5
       ? { y: 26.5, fontSize: Math.min(9, fitting(across)) }
-      : { y: 26, fontSize: Math.min(4.5, fitting(2 * across)), lines: 2 };
+      : { y: 26, fontSize: Math.min(4.5, fitting(1.8 * across)), lines: 2 };
 
   const texts = [
     { ...line, text: title, y: 2, fontSize: 3.4, lines: 2 },

@@ -1,5 +1,6 @@
 import { loadParts } from '../deals/parts';
 import { documentCommands } from '../documents/commands';
+import { MAX_DOCUMENT_LINES } from '../documents/schema';
 import { refuse, refuseFields } from '../Problem';
 import { requireNewIds } from '../records/requireNewIds';
 import type { Work } from '../records/Work';
@@ -109,7 +110,7 @@ export const stocktakeCommands: CommandsFor<typeof stocktakeRoutes> = {
         stocktake.writeOffId,
         'none',
       );
-      if (status !== 'cancelled')
+      if (status === 'draft')
         refuse('stocktake_has_write_off', { document: number });
     }
     const lines = (await loadParts(work, stocktake.shortages, 'none'))
@@ -117,6 +118,7 @@ export const stocktakeCommands: CommandsFor<typeof stocktakeRoutes> = {
         item =>
           item.status === 'in_stock' && item.shelfId === stocktake.shelfId,
       )
+      .slice(0, MAX_DOCUMENT_LINES)
       .map(item => ({ itemId: item.id }));
     if (lines.length === 0) refuse('stocktake_no_shortages');
     await requireNewIds(work, 'document', 'documentId', [documentId]);

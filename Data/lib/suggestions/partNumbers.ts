@@ -62,7 +62,10 @@ function candidatesIn(words: string[]): string[] {
   return candidates.filter(candidate => {
     const { length } = numberKey(candidate);
     return (
-      length >= MIN_LENGTH && length <= MAX_LENGTH && digitsIn(candidate) >= 3
+      length >= MIN_LENGTH &&
+      length <= MAX_LENGTH &&
+      digitsIn(candidate) >= 3 &&
+      !notNumbers.test(candidate.replaceAll(' ', '-'))
     );
   });
 }
@@ -106,6 +109,13 @@ export function likelyPartNumbers(
     const key = lookKey(number);
     if (key.length >= MIN_LENGTH && printed.has(key) && !found.has(key)) {
       found.set(key, { number, isKnown: true });
+    }
+  }
+  // A number that is only a piece of another known one goes after it.
+  for (const [key, number] of [...found]) {
+    if ([...found.keys()].some(other => other !== key && other.includes(key))) {
+      found.delete(key);
+      found.set(key, number);
     }
   }
 

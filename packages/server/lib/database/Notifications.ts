@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { clearTimeout, setInterval, setTimeout } from 'node:timers';
 
 import pg from 'pg';
 

@@ -1,0 +1,24 @@
+import type { Donor } from '@unbolt/data/donors/schema';
+
+import type { DemoYard } from './DemoYard';
+import { bodyParts, car } from './pictures/bodyParts';
+import { mechanicalParts } from './pictures/mechanicalParts';
+import { picture, views } from './pictures/pen';
+
+const drawings: Record<string, string[]> = { ...bodyParts, ...mechanicalParts };
+
+export const photographDonor = (yard: DemoYard, { color }: Donor) =>
+  yard.upload(picture(car, color));
+
+export function photographPart(
+  yard: DemoYard,
+  name: string,
+  { color }: Donor,
+  count: number,
+) {
+  const drawing = drawings[name]?.join('');
+  if (!drawing) throw new Error(`The demo has no drawing of "${name}".`);
+  return Object.values(views)
+    .slice(0, count)
+    .map(view => yard.upload(picture(drawing, color, view)));
+}
