@@ -117,7 +117,6 @@ export const problemTypes = {
     'Deal #{{deal}} is refunded, which settled return #{{document}}.',
   ],
 
-  stocktake_not_open: [422, 'Shelf {{code}} is not being counted now.'],
   stocktake_not_closed: [422, 'Close the count of shelf {{code}} first.'],
   stocktake_outdated: [
     422,

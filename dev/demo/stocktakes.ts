@@ -17,9 +17,9 @@ async function scan(yard: DemoYard, shelfCode: string, codes: string[]) {
   const { id: shelfId } = await yard.shelf(shelfCode);
   await yard.run('warehouse', 'openStocktake', { id: newId(), shelfId });
   for (const code of codes) {
-    await yard.run('warehouse', 'addScans', { shelfId, scans: [{ code }] });
+    await yard.run('warehouse', 'addScans', { id: shelfId, scans: [{ code }] });
   }
-  return { shelfId };
+  return { id: shelfId };
 }
 
 /** Counts that agree, yesterday's that does not, and one that is under way. */

@@ -45,8 +45,8 @@ export const warehouseReads: Reads = {
   getStocktake: (storage, { id }) => storage.get('stocktake', id),
   listStocktakes: (storage, { limit, cursor, ...filter }) =>
     pageOf(storage.all('stocktake', filter).reverse(), { limit, cursor }),
-  getShelfStocktake(storage, { shelfId }) {
-    const stocktakeId = storage.get('shelf', shelfId).stocktakeId ?? '';
+  getShelfStocktake(storage, { id }) {
+    const stocktakeId = storage.get('shelf', id).stocktakeId ?? '';
     return {
       stocktake: storage.find('stocktake', stocktakeId),
       scans: storage.all('scan', { stocktakeId, undone: false }),

@@ -15,6 +15,8 @@ const positions = {
   ru: { front: 'перед.', rear: 'зад.', left: 'лев.', right: 'прав.' },
 };
 
+const dotted = (...pieces: string[]) => pieces.filter(Boolean).join(' · ');
+
 export function itemLabel(
   item: Pick<
     Item,
@@ -26,13 +28,13 @@ export function itemLabel(
   const position = [frontRear, side].flatMap(word =>
     word ? positions[language][word] : [],
   );
-  const carLines = car
-    ? [carTitle(car), [car.body, car.engine].filter(Boolean).join(' · ')]
-    : [];
+  const carLines = car ? [carTitle(car), dotted(car.body, car.engine)] : [];
   return {
     code: article,
-    title: [name, ...position].join(' '),
-    details: [...carLines, oemNumber].filter(Boolean),
+    title: name,
+    details: [dotted(position.join(' '), oemNumber), ...carLines].filter(
+      Boolean,
+    ),
   };
 }
 

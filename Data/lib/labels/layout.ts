@@ -59,18 +59,18 @@ export function layOutLabel({ code, title, details }: Label): LabelLayout {
   // The widest letters are about as wide as the font size, so a code is never cut.
   const fitting = (width: number) => width / code.length;
   const codeText = bars
-    ? { y: 20, fontSize: Math.min(7, fitting(across)) }
+    ? { y: 21.8, fontSize: Math.min(6, fitting(across)) }
     : fitting(across) >= 5
       ? { y: 26.5, fontSize: Math.min(9, fitting(across)) }
       : { y: 26, fontSize: Math.min(4.5, fitting(1.8 * across)), lines: 2 };
 
   const texts = [
-    { ...line, text: title, y: 2, fontSize: 3.4, lines: 2 },
+    { ...line, text: title, y: 2, fontSize: 3, lines: 3 },
     ...details.map((text, index) => ({
       ...line,
       text,
-      y: 10.5 + index * 3,
-      fontSize: 2.5,
+      y: 13 + index * 2.9,
+      fontSize: 2.4,
       isBold: false,
     })),
     { ...line, text: code, width: across, ...codeText },

@@ -8,13 +8,13 @@ import { requireRight } from '../requireRight';
 import type { CommandsFor } from '../route';
 import { resolvePlace } from '../warehouses/places';
 import {
-  count,
-  join,
+  addScans,
+  type Count,
   loadCount,
   loadScans,
-  open,
+  openOrJoin,
   readCodes,
-  sightingsOf,
+  undoScan,
 } from './counting';
 import { stocktakeReport, whereabouts } from './report';
 import type { stocktakeRoutes } from './routes';
@@ -45,44 +45,44 @@ async function loadLatestReport(work: Work, id: string) {
   return latest;
 }
 
+async function close(work: Work, { shelf, latest }: Count): Promise<void> {
+  if (latest?.status !== 'open') return;
+  const report = await reportOn(work, latest);
+  work.update('stocktake', latest, {
+    ...report,
+    status: 'closed',
+    closedAt: work.now,
+  });
+  work.update('shelf', shelf, { countedAt: work.now }, 'derived');
+}
+
+async function onShelf(
+  work: Work,
+  id: string,
+  step: (count: Count) => unknown,
+) {
+  await step(await loadCount(work, id));
+  return work.load('shelf', id);
+}
+
 export const stocktakeCommands: CommandsFor<typeof stocktakeRoutes> = {
   async openStocktake(work, { id, shelfId }) {
-    const { shelf, latest } = await loadCount(work, shelfId);
+    const count = await loadCount(work, shelfId);
     const own = await work.loadForEdit('stocktake', id);
     if (own && own.shelfId !== shelfId) {
       refuseFields({ field: 'shelfId', code: 'read_only' });
     }
-    if (latest?.status === 'open') return join(work, latest);
-    if (own) return own;
-    await resolvePlace(work, { shelfId });
-    return open(work, shelf, id);
+    return own ?? openOrJoin(work, count, id);
   },
 
-  addScans: async (work, { shelfId, scans }) => ({
-    data: await count(work, shelfId, scans),
-  }),
-
-  async undoScan(work, { shelfId, code }) {
-    const { shelf, latest } = await loadCount(work, shelfId);
-    if (latest?.status !== 'open')
-      refuse('stocktake_not_open', { code: shelf.code });
-    const key = [...(await sightingsOf(work, [{ code }])).keys()];
-    const scans = await work.findAll('scan', { stocktakeId: latest.id, key });
-    return { data: work.updateMany('scan', scans, () => ({ undone: true })) };
-  },
-
-  async closeStocktake(work, { shelfId }) {
-    const { shelf, latest } = await loadCount(work, shelfId);
-    if (!latest) refuse('stocktake_not_open', { code: shelf.code });
-    if (latest.status === 'closed') return latest;
-    const report = await reportOn(work, latest);
-    work.update('shelf', shelf, { countedAt: work.now }, 'derived');
-    return work.update('stocktake', latest, {
-      ...report,
-      status: 'closed',
-      closedAt: work.now,
-    });
-  },
+  beginStocktake: (work, { id }) =>
+    onShelf(work, id, count => openOrJoin(work, count)),
+  addScans: (work, { id, scans }) =>
+    onShelf(work, id, count => addScans(work, count, scans)),
+  undoScan: (work, { id, code }) =>
+    onShelf(work, id, count => undoScan(work, count, code)),
+  closeStocktake: (work, { id }) =>
+    onShelf(work, id, count => close(work, count)),
 
   async moveSurpluses(work, { id }) {
     const stocktake = await loadLatestReport(work, id);

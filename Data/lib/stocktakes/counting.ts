@@ -20,10 +20,12 @@ export async function loadCount(work: Work, shelfId: string) {
   return { shelf, latest };
 }
 
+export type Count = Awaited<ReturnType<typeof loadCount>>;
+
 export const loadScans = (work: Work, { id }: Stocktake) =>
   work.findAll('scan', { stocktakeId: id, undone: false }, 'none');
 
-export function open(
+function open(
   work: Work,
   shelf: Shelf,
   id: string,
@@ -49,10 +51,16 @@ const withWorker = ({ actor }: Work, names: string[]) => [
   ...new Set([...names, actor.name]),
 ];
 
-export const join = (work: Work, stocktake: Stocktake) =>
+const join = (work: Work, stocktake: Stocktake) =>
   work.update('stocktake', stocktake, {
     workerNames: withWorker(work, stocktake.workerNames),
   });
+
+export const openOrJoin = (
+  work: Work,
+  { shelf, latest }: Count,
+  id = newId(),
+) => (latest?.status === 'open' ? join(work, latest) : open(work, shelf, id));
 
 /** Gives the card that each of these codes opens, or 'shelf' for a shelf's tag. */
 export async function readCodes(work: Work, codes: readonly string[]) {
@@ -71,7 +79,7 @@ export async function readCodes(work: Work, codes: readonly string[]) {
 type Sighting = Pick<Scan, 'code' | 'itemId' | 'seen' | 'authorName'>;
 
 /** By code key, so that a part is counted once however its code was read. */
-export async function sightingsOf(work: Work, scans: readonly ScannedCode[]) {
+async function sightingsOf(work: Work, scans: readonly ScannedCode[]) {
   const holderOf = await readCodes(
     work,
     scans.map(scan => scan.code),
@@ -104,45 +112,67 @@ const record = (work: Work, { id }: Stocktake, sightings: Iterable<Sighting>) =>
   );
 
 /**
- * Scans can arrive after a colleague has closed the shelf. That report stays
- * frozen, and the count goes on in a new stocktake that starts from its scans.
+ * A scan or its undoing can arrive after a colleague has closed the shelf. That
+ * report stays frozen, and the count goes on in a new stocktake with its other scans.
  */
-async function countOn(
-  work: Work,
-  shelf: Shelf,
-  closed: Stocktake | undefined,
-  sightings: Map<string, Sighting>,
-) {
-  const earlier = closed ? await loadScans(work, closed) : [];
-  const repeated = earlier.filter(scan => sightings.has(scan.key));
-  if (repeated.length === sightings.size) return repeated;
-  const stocktake = open(work, shelf, newId(), closed?.workerNames);
-  record(
-    work,
-    stocktake,
-    earlier.filter(scan => !sightings.has(scan.key)),
-  );
-  return record(work, stocktake, sightings.values());
+function carryOn(work: Work, { shelf, latest }: Count, scans: Scan[]) {
+  const stocktake = open(work, shelf, newId(), latest?.workerNames);
+  record(work, stocktake, scans);
+  return stocktake;
 }
 
-export async function count(
+/** The latest stocktake's scans of these codes, and its others. */
+async function splitScans(
   work: Work,
-  shelfId: string,
-  scans: readonly ScannedCode[],
-): Promise<Scan[]> {
-  const { shelf, latest } = await loadCount(work, shelfId);
-  const sightings = await sightingsOf(work, scans);
-  if (latest?.status !== 'open') return countOn(work, shelf, latest, sightings);
+  { latest }: Count,
+  sightings: Map<string, Sighting>,
+) {
+  const scans = latest ? await loadScans(work, latest) : [];
+  return {
+    named: scans.filter(scan => sightings.has(scan.key)),
+    others: scans.filter(scan => !sightings.has(scan.key)),
+  };
+}
 
-  join(work, latest);
-  const repeated = work.updateMany(
-    'scan',
-    await work.findAll('scan', {
-      stocktakeId: latest.id,
-      key: [...sightings.keys()],
-    }),
-    ({ key }) => ({ ...sightings.get(key), undone: false }),
-  );
-  for (const { key } of repeated) sightings.delete(key);
-  return [...repeated, ...record(work, latest, sightings.values())];
+const lockScans = (
+  work: Work,
+  { id }: Stocktake,
+  sightings: Map<string, Sighting>,
+) => work.findAll('scan', { stocktakeId: id, key: [...sightings.keys()] });
+
+export async function addScans(
+  work: Work,
+  count: Count,
+  scans: readonly ScannedCode[],
+): Promise<void> {
+  const { latest } = count;
+  const sightings = await sightingsOf(work, scans);
+  if (latest?.status === 'open') {
+    const repeated = await lockScans(work, join(work, latest), sightings);
+    work.updateMany('scan', repeated, ({ key }) => ({
+      ...sightings.get(key),
+      undone: false,
+    }));
+    for (const { key } of repeated) sightings.delete(key);
+    record(work, latest, sightings.values());
+  } else {
+    const { named, others } = await splitScans(work, count, sightings);
+    if (named.length === sightings.size) return;
+    record(work, carryOn(work, count, others), sightings.values());
+  }
+}
+
+export async function undoScan(
+  work: Work,
+  count: Count,
+  code: string,
+): Promise<void> {
+  const sightings = await sightingsOf(work, [{ code }]);
+  if (count.latest?.status === 'open') {
+    const scans = await lockScans(work, count.latest, sightings);
+    work.updateMany('scan', scans, () => ({ undone: true }));
+  } else {
+    const { named, others } = await splitScans(work, count, sightings);
+    if (named.length > 0) carryOn(work, count, others);
+  }
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { documentSchema } from '../documents/schema';
 import { code, id } from '../fields';
 import { pageOf, paging, route } from '../route';
+import { shelfSchema } from '../warehouses/schema';
 import {
   MAX_SCANS_AT_ONCE,
   scanSchema,
@@ -17,14 +18,19 @@ const oneStocktake = {
   kind: 'stocktake',
   reply: stocktakeSchema,
 } as const;
-const someScans = {
+
+/**
+ * Counting is addressed to the shelf, because a device that begins offline
+ * cannot know whose stocktake it will join. And no state of the count refuses
+ * a step, so that no queued scan is ever stuck behind one.
+ */
+const countingStep = {
   access,
-  kind: 'scan',
-  reply: z.object({ data: z.array(scanSchema) }),
+  method: 'POST',
+  kind: 'shelf',
+  reply: shelfSchema,
 } as const;
 
-// Counting is addressed to the shelf: a device that opened a stocktake offline
-// cannot know that it will be joining somebody else's.
 export const stocktakeRoutes = {
   listStocktakes: route({
     ...oneStocktake,
@@ -48,12 +54,12 @@ export const stocktakeRoutes = {
   }),
   getShelfStocktake: route({
     method: 'GET',
-    path: '/shelves/:shelfId/stocktake',
+    path: '/shelves/:id/stocktake',
     summary:
       "A shelf's latest stocktake, open or closed, and its scans, oldest first",
     access,
-    follows: ['stocktake', 'scan'],
-    input: { shelfId: id },
+    follows: ['shelf', 'stocktake', 'scan'],
+    input: { id },
     reply: z.object({
       stocktake: stocktakeSchema.nullable(),
       scans: z.array(scanSchema),
@@ -67,14 +73,19 @@ export const stocktakeRoutes = {
       "Open a stocktake, or join the shelf's open one, which has another id",
     input: { id, shelfId: id },
   }),
+  beginStocktake: route({
+    ...countingStep,
+    path: '/shelves/:id/stocktake/begin',
+    summary: "Open the shelf's stocktake, or join its open one",
+    input: { id },
+  }),
   addScans: route({
-    ...someScans,
-    method: 'POST',
-    path: '/shelves/:shelfId/stocktake/scan',
+    ...countingStep,
+    path: '/shelves/:id/stocktake/scan',
     summary:
       'Count codes, each once. If the count was closed without them, it goes on as a new stocktake',
     input: {
-      shelfId: id,
+      id,
       scans: z
         .array(z.strictObject({ code, seen: seenField.optional() }))
         .min(1)
@@ -82,18 +93,17 @@ export const stocktakeRoutes = {
     },
   }),
   undoScan: route({
-    ...someScans,
-    method: 'POST',
-    path: '/shelves/:shelfId/stocktake/undo',
-    summary: "Take a code out of the shelf's open stocktake",
-    input: { shelfId: id, code },
+    ...countingStep,
+    path: '/shelves/:id/stocktake/undo',
+    summary:
+      'Take a code out of the count. If that was closed with it, it goes on as a new stocktake',
+    input: { id, code },
   }),
   closeStocktake: route({
-    ...oneStocktake,
-    method: 'POST',
-    path: '/shelves/:shelfId/stocktake/close',
+    ...countingStep,
+    path: '/shelves/:id/stocktake/close',
     summary: "Freeze the report of the shelf's stocktake. It moves nothing",
-    input: { shelfId: id },
+    input: { id },
   }),
   moveSurpluses: route({
     ...oneStocktake,

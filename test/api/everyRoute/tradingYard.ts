@@ -63,8 +63,8 @@ async function trade({ owner, ...yard }) {
     source: { of: 'intake', intakeId: intake.id },
   });
   const shelfId = shelf.id;
-  await owner.call('addScans', { shelfId, scans: [{ code: name }] });
-  await owner.call('closeStocktake', { shelfId });
+  await owner.call('addScans', { id: shelfId, scans: [{ code: name }] });
+  await owner.call('closeStocktake', { id: shelfId });
 }
 
 /** A company with records of each kind and in each status. */

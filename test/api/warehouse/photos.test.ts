@@ -78,6 +78,15 @@ test.for(['png', 'webp'])(
   },
 );
 
+test.for(['p3', 'cmyk'])('a photo in %s colours stays red', async profile => {
+  const file = await redAndBlue().withIccProfile(profile).jpeg().toBuffer();
+  const { bytes } = await load(await newPhoto(file));
+  const [red, green] = await sharp(bytes).raw().toBuffer();
+  const [wantedRed, wantedGreen] = await sharp(file).raw().toBuffer();
+  expect((await sharp(bytes).metadata()).hasProfile).toBe(false);
+  expect(Math.hypot(red - wantedRed, green - wantedGreen)).toBeLessThan(8);
+});
+
 test('a bad file is refused by its fault, and leaves nothing behind', async () => {
   const item = await addPhoto(owner, await addItem());
   const jpeg = await redAndBlue(800, 600).jpeg().toBuffer();

@@ -8,6 +8,11 @@ import { newYard } from '../../support/newYard';
 const articles = lines => lines.map(line => line.article);
 const writeOff = { type: 'write_off', reason: 'Rust' };
 
+async function closeShelf(client, id) {
+  const { stocktakeId } = await client.call('closeStocktake', { id });
+  return client.call('getStocktake', { id: stocktakeId });
+}
+
 export function stocktakeTests(server) {
   /** A100 to A102 are on S-1, which is being counted, and A103 is on S-2. */
   async function counting() {
@@ -26,10 +31,10 @@ export function stocktakeTests(server) {
       parts,
       scan: (codes, client = owner) =>
         client.call('addScans', {
-          shelfId,
+          id: shelfId,
           scans: codes.map(code => ({ code })),
         }),
-      close: (client = owner) => client.call('closeStocktake', { shelfId }),
+      close: (client = owner) => closeShelf(client, shelfId),
       move: (part, to) => owner.call('saveItem', { id: part.id, shelfId: to }),
     };
   }
@@ -90,7 +95,7 @@ export function stocktakeTests(server) {
     const { owner, shelfId, parts, close, sell } = await counting();
     const scans = [{ code: 'A100', seen: whereabouts(parts[0]) }];
     await sell(parts[0]);
-    await owner.call('addScans', { shelfId, scans });
+    await owner.call('addScans', { id: shelfId, scans });
     expect((await close()).surpluses).toEqual([]);
   });
 
@@ -111,9 +116,9 @@ export function stocktakeTests(server) {
     await scan(['A100', 'a100', 'A101', 'A103']);
     await scan(['Ф100']);
     for (const code of ['Ф101', 'A103'])
-      await owner.call('undoScan', { shelfId, code });
+      await owner.call('undoScan', { id: shelfId, code });
     await scan(['A103']);
-    const { scans } = await owner.call('getShelfStocktake', { shelfId });
+    const { scans } = await owner.call('getShelfStocktake', { id: shelfId });
     expect(scans.map(each => each.code)).toEqual(['A100', 'A103']);
     expect(await close()).toMatchObject(stocktakeReport(shelfId, scans, parts));
   });
@@ -123,15 +128,17 @@ export function stocktakeTests(server) {
     const shelfId = other.id;
     const ids = await Promise.all(
       [owner, await add('warehouse')].map(async (client, index) => {
-        const { id } = await client.create('openStocktake', { shelfId });
+        const { stocktakeId: id } = await client.call('beginStocktake', {
+          id: shelfId,
+        });
         await client.call('addScans', {
-          shelfId,
+          id: shelfId,
           scans: [{ code: 'A103' }, { code: `A10${index}` }],
         });
         return id;
       }),
     );
-    const report = await owner.call('closeStocktake', { shelfId });
+    const report = await closeShelf(owner, shelfId);
     expect(ids).toEqual([report.id, report.id]);
     expect(report.workerNames.sort()).toEqual(['Test owner', 'Test warehouse']);
     expect(report.scanned).toHaveLength(1);
@@ -160,6 +167,16 @@ export function stocktakeTests(server) {
 
     await owner.create('openStocktake', { shelfId });
     expect((await close()).shortages).toHaveLength(3);
+  });
+
+  test('so does an undo that arrives after the close', async () => {
+    const { owner, shelfId, scan, close } = await counting();
+    await scan(['A100', 'A101']);
+    const first = await close();
+    await owner.call('undoScan', { id: shelfId, code: 'A102' });
+    expect(await close()).toEqual(first);
+    await owner.call('undoScan', { id: shelfId, code: 'A101' });
+    expect(articles((await close()).shortages)).toEqual(['A101', 'A102']);
   });
 
   test('surpluses are moved here unless they have moved since', async () => {

@@ -81,7 +81,6 @@ export const problems: Record<ProblemCode, string> = {
   return_deal_refunded:
     'Деньги по сделке №{{deal}} возвращены полностью, включая возврат №{{document}}.',
 
-  stocktake_not_open: 'Полку {{code}} сейчас не пересчитывают.',
   stocktake_not_closed: 'Сначала завершите пересчёт полки {{code}}.',
   stocktake_outdated:
     'У полки {{code}} есть более поздний пересчёт. Откройте его отчёт.',

@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { clearTimeout, setInterval, setTimeout } from 'node:timers';
 
 import pg from 'pg';
 

@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers';
-
 import type pg from 'pg';
 
 const DELAY_MS = 500;

@@ -23,21 +23,34 @@ function requirePhotoType(file: Buffer): void {
 
 const refuseBroken = () => refuse('photo_broken');
 
-/** Reads only the header. */
+const headerOf = (file: Buffer) =>
+  sharp(file, { limitInputPixels: false }).metadata().catch(refuseBroken);
+
 export async function dimensionsOf(file: Buffer): Promise<Dimensions> {
-  const { width, height } = await sharp(file, { limitInputPixels: false })
-    .metadata()
-    .catch(refuseBroken);
+  const { width, height } = await headerOf(file);
   return { width, height };
 }
 
+const fitting = (file: Buffer, side: number) =>
+  // Some phones write JPEGs that raise harmless warnings.
+  sharp(file, { autoOrient: true, failOn: 'error' }).resize(side, side, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
+
 /** An upright sRGB JPEG. sharp copies no metadata, so the location is left behind. */
 const render = (file: Buffer, side: number) =>
-  // Some phones write JPEGs that raise harmless warnings.
-  sharp(file, { autoOrient: true, failOn: 'error' })
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+  fitting(file, side)
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(refuseBroken);
+
+/** In one pass sharp converts every pixel's colour before resizing, which takes twice as long. */
+const shrinkInOwnColours = (file: Buffer) =>
+  fitting(file, photoSizes.display)
+    .keepIccProfile()
+    .png({ compressionLevel: 0 })
     .toBuffer()
     .catch(refuseBroken);
 
@@ -45,10 +58,12 @@ export async function renditionsOf(
   file: Buffer,
 ): Promise<Record<PhotoSize, Buffer>> {
   requirePhotoType(file);
-  const { width, height } = await dimensionsOf(file);
+  const { width, height, hasProfile, space } = await headerOf(file);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     refuse('photo_too_many_pixels', { limit: MAX_MEGAPIXELS });
   }
-  const display = await render(file, photoSizes.display);
+  const source =
+    hasProfile && space === 'srgb' ? await shrinkInOwnColours(file) : file;
+  const display = await render(source, photoSizes.display);
   return { display, thumbnail: await render(display, photoSizes.thumbnail) };
 }

@@ -13,8 +13,8 @@ export const stocktakeReads: ReadsFor<typeof stocktakeRoutes> = {
 
   getStocktake: ({ data }, { id }) => data.get('stocktake', id),
 
-  async getShelfStocktake({ data }, { shelfId }) {
-    const { stocktakeId } = await data.get('shelf', shelfId);
+  async getShelfStocktake({ data }, { id }) {
+    const { stocktakeId } = await data.get('shelf', id);
     if (!stocktakeId) return { stocktake: null, scans: [] };
     const [stocktake, scans] = await Promise.all([
       data.get('stocktake', stocktakeId),
