@@ -20,7 +20,7 @@ const PROBE_MS = 15_000;
 export class Notifications extends EventEmitter<Events> {
   isListening = false;
   private client?: pg.Client;
-  private timer?: NodeJS.Timeout;
+  private timer?: NodeJS.Timeout | number;
 
   constructor(private readonly url: string) {
     super();

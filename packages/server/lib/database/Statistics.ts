@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type pg from 'pg';
 
 const DELAY_MS = 500;
@@ -13,17 +15,16 @@ const outgrownTables = `
  * Autovacuum comes too late for an import, so a table is analysed as it doubles.
  */
 export class Statistics {
-  private timer?: NodeJS.Timeout;
+  private pending?: Promise<void>;
 
   constructor(private readonly pool: pg.Pool) {}
 
   noteCommit(): void {
-    this.timer ??= setTimeout(() => {
-      void this.refresh()
-        // No answer depends on it, and the next commit tries again.
-        .catch(() => {})
-        .finally(() => (this.timer = undefined));
-    }, DELAY_MS).unref();
+    this.pending ??= setTimeout(DELAY_MS, undefined, { ref: false })
+      .then(() => this.refresh())
+      // No answer depends on it, and the next commit tries again.
+      .catch(() => {})
+      .finally(() => (this.pending = undefined));
   }
 
   private async refresh(): Promise<void> {
