@@ -32,7 +32,7 @@ test('both barcodes of a 58×40 mm label open its card, and its Cyrillic is text
     await owner.all('search', { mode: 'scan', q: code128[0] }),
   ).toMatchObject([{ item: { id: item.id } }]);
   expect((await pagesOf(pdf))[0]).toMatch(
-    /Фара лев\.\s+Toyota Camry 2008\s+ACV40/,
+    /Фара\s+лев\.\s+Toyota Camry 2008\s+ACV40/,
   );
   const { view } = await (
     await getDocumentProxy(new Uint8Array(pdf))
