@@ -27,5 +27,10 @@ export default function ButtonRow({ actions, isHeld }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1, minWidth: 100, maxWidth: '100%' },
+  button: {
+    flexGrow: 1,
+    minWidth: 80,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+  },
 });

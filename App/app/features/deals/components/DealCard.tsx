@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiArchiveOutline, mdiPrinterOutline } from '@mdi/js';
+import { mdiArchiveOutline, mdiPrinterOutline, mdiUndo } from '@mdi/js';
 
 import type { Deal } from '@unbolt/data/deals/schema';
 
@@ -12,7 +12,6 @@ import Columns from '@app/components/page/Columns';
 import { useIsWide } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import { usePrompts } from '@app/components/prompts/prompts';
-import Text from '@app/components/Text';
 import { useIsNew } from '@app/hooks/doubleTap';
 import { useRefusal } from '@app/hooks/useRefusal';
 import { GUTTER, usePalette } from '@app/theme';
@@ -46,11 +45,6 @@ export default function DealCard({ deal }: { deal: Deal }) {
         actions={[next ?? (receipt && { ...receipt, isPrimary: true })]}
       />
       <ButtonRow isHeld={isHeld} actions={others} />
-      {hint ? (
-        <Text size="detail" ink="secondary">
-          {hint}
-        </Text>
-      ) : null}
     </View>
   );
 
@@ -82,6 +76,9 @@ export default function DealCard({ deal }: { deal: Deal }) {
             <DealTerms deal={deal} edit={edit} />
             <DealLines deal={deal} edit={edit} />
             {isWide && controls}
+            {hint ? (
+              <Banner tone="secondary" icon={mdiUndo} text={hint} />
+            ) : null}
           </>
           <>
             <Returns deal={deal} attempt={attempt} />
