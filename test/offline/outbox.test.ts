@@ -1,4 +1,7 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { expect, onTestFinished, test } from 'vitest';
 
 import { newId } from '@unbolt/data/records/record';
 
@@ -196,6 +199,26 @@ test('a write that crashes the server waits, and the others go on', async () => 
   expect(phone.unsent[0].title).toBe('Door');
   isBroken = false;
   await allSent(phone);
+});
+
+test('a server that times out counts as offline, until it answers again', async () => {
+  const { owner, phoneOf } = await newYard();
+  const phone = await phoneOf(owner);
+  const silent = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => silent.close().closeAllConnections());
+  await once(silent, 'listening');
+  const { meddle } = phone;
+  phone.meddle = (request, deliver) => {
+    request.baseURL = `http://127.0.0.1:${silent.address().port}`;
+    return deliver();
+  };
+
+  await phone.save('saveItem', { id: newId(), name: 'Door' });
+  expect(phone.state.connectivity.isOnline).toBe(false);
+  expect(phone.unsent).toHaveLength(1);
+  phone.meddle = meddle;
+  await allSent(phone);
+  expect(await owner.all('listItems')).toHaveLength(1);
 });
 
 test('a full disk queues nothing and says so, but does not stop work online', async () => {

@@ -1,3 +1,5 @@
+import { Modal } from 'react-native';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -32,6 +34,9 @@ async function openRadiatorOffline() {
   await tap(/Radiator/);
   return { ...yard, id: item.id, setOffline };
 }
+
+const dismissDialog = () =>
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
 
 const isGone = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
@@ -84,11 +89,13 @@ test('a refused edit needs attention, keeps what was typed, and is warned of at 
   fireEvent.press(await findButton('Sign out'));
   await screen.findByText(/^1 edit has not been sent/);
   await tap('Cancel');
+  dismissDialog();
 
   await openTab('Stock');
   fireEvent.press(await findButton('Discard'));
   await screen.findByText('Discard this edit?');
   await tap('Discard');
+  dismissDialog();
   await isGone('Needs attention');
   await tap('Back');
   expect(await findHeading('Radiator')).toBeOnTheScreen();

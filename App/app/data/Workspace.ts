@@ -31,7 +31,9 @@ export class Workspace {
   ) {
     this.stock = new StockCopy(visit);
     this.outbox = new Outbox(visit, (kind, id) => this.find(kind, id));
-    this.probing = new Chore(() => client.reloadAccount());
+    this.probing = new Chore(() =>
+      client.reloadAccount().then(() => this.syncNow()),
+    );
   }
 
   syncNow(): void {
@@ -95,7 +97,7 @@ export class Workspace {
     const cached = findCached(this.visit.store.getState(), kind, id);
     if (cached || !isStockKind(kind)) return cached as RecordOf<K> | undefined;
     const copied = await this.stock
-      .use(pages => pages.records(kind, [id]))
+      .read(pages => pages.records(kind, [id]))
       .catch(() => undefined);
     return copied?.get(id) as RecordOf<K> | undefined;
   }

@@ -50,7 +50,7 @@ export async function answer(
     );
   const askCopy = (takesPartial: boolean) =>
     stock
-      .use(async pages => {
+      .read(async pages => {
         const edits = unsent();
         const view = new StockView(pages, edits);
         const reply = await readStock(view, name, admit(member, name, input));

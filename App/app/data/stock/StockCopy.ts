@@ -34,6 +34,7 @@ export class StockCopy {
   readonly catchingUp = new Chore(() => this.catchUp());
   private readonly cache;
   private readonly pages: StockPages;
+  private lastUse?: Promise<unknown>;
 
   constructor(private readonly visit: Visit) {
     this.cache = openCache(visit.device.storage, visit.member.companyId);
@@ -44,7 +45,7 @@ export class StockCopy {
   /** Runs after all earlier writes, those of other tabs too. A damaged copy starts afresh. */
   use<Result>(task: (pages: StockPages) => Result | Promise<Result>) {
     const { pages } = this;
-    return this.cache.inTurn(async () => {
+    const used = this.cache.inTurn(async () => {
       if (this.visit.isOver()) throw new RequestError({ code: 'offline' });
       try {
         await pages.load();
@@ -61,6 +62,17 @@ export class StockCopy {
         });
       }
     });
+    this.lastUse = used;
+    return used;
+  }
+
+  /** Waits only for this tab's writes, so that a scan never queues behind other reads. */
+  async read<Result>(task: (pages: StockPages) => Promise<Result>) {
+    if (!this.lastUse) return this.use(task);
+    // It fails if the copy is damaged, or another tab has started it afresh.
+    return this.lastUse
+      .then(() => task(this.pages))
+      .catch(() => this.use(task));
   }
 
   async recallLastSync(): Promise<void> {

@@ -110,9 +110,12 @@ export class StockPages {
 
   /** Those of the records that the copy has, by id. */
   async records<K extends StockKind>(kind: K, ids: readonly string[]) {
-    const pages = await this.read<RecordOf<K>>(kind, this.pagesOf(kind, ids));
-    const records = [...pages.values()].flat();
-    return new Map(records.map(record => [record.id, record]));
+    const held = ids.filter(id => this.pagesOf(kind, [id]).length > 0);
+    const pages = await this.read<RecordOf<K>>(kind, this.pagesOf(kind, held));
+    const rows = [...pages.values()].flat();
+    const records = new Map(rows.map(record => [record.id, record]));
+    if (!held.every(id => records.has(id))) throw new UnusableCopy();
+    return records;
   }
 
   /** Rewrites only the pages that change, in one transaction with the progress. */

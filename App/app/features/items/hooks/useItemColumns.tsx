@@ -33,7 +33,6 @@ export function useItemColumns() {
           <TitleCell
             picture={<ItemThumbnail item={item} size={40} />}
             title={partTitle(item, t)}
-            mark={<QueuedBadge id={item.id} />}
             detail={item.car ? carLine(item.car) : undefined}
             isGreyed={item.deleted}
           />
@@ -65,7 +64,11 @@ export function useItemColumns() {
         title: t('items.fields.status'),
         width: 96,
         needsWidth: 480,
-        render: item => <ItemStatusBadge item={item} />,
+        render: item => (
+          <QueuedBadge id={item.id}>
+            <ItemStatusBadge item={item} />
+          </QueuedBadge>
+        ),
       },
       {
         title: t('items.fields.price'),
