@@ -4,6 +4,7 @@ import type { Device } from '@app/device/Device';
 
 import { connection } from './connection';
 import { files } from './files';
+import { recognizer } from './recognizer';
 import { scanner } from './scanner';
 import { storage } from './storage';
 
@@ -12,6 +13,7 @@ export const phone: Device = {
   storage,
   files,
   scanner,
+  recognizer,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
   buzz: outcome =>
     trigger(outcome === 'good' ? 'notificationSuccess' : 'notificationError', {

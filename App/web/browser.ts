@@ -3,6 +3,7 @@ import type { Device } from '@app/device/Device';
 import { connection } from './connection';
 import { desk } from './desk';
 import { files } from './files';
+import { recognizer } from './recognizer';
 import { scanner } from './scanner';
 import { storage } from './storage';
 
@@ -11,6 +12,7 @@ export const browser: Device = {
   storage,
   files,
   scanner,
+  recognizer,
   desk,
   language: navigator.language,
   buzz(outcome) {

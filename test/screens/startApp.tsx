@@ -52,6 +52,7 @@ export function newYard() {
     storage: memoryStorage(),
     files: { print: jest.fn(), save: jest.fn() },
     scanner: new StandInScanner(),
+    recognizer: { readText: jest.fn(async () => '') },
     language: 'en-US',
     buzz: jest.fn(),
   };

@@ -4,6 +4,7 @@ import type { Connection } from './Connection';
 import type { Desk } from './Desk';
 import type { DeviceStorage } from './DeviceStorage';
 import type { Files } from './Files';
+import type { Recognizer } from './Recognizer';
 import type { Scanner } from './Scanner';
 
 /** All that the app asks of what it runs on. Each entry hands in its own. */
@@ -12,6 +13,7 @@ export interface Device {
   storage: DeviceStorage;
   files: Files;
   scanner: Scanner;
+  recognizer: Recognizer;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */
   language: string;
