@@ -16,6 +16,7 @@ export function useServerFile<Name extends FileRouteName>(route: Name) {
   const { tellFailure } = useNotices();
   const [isFetching, setIsFetching] = useState(false);
 
+  /** Says whether the file was handed over. */
   async function fetchAnd(use: keyof Files, input: Input<Name>, name: string) {
     setIsFetching(true);
     try {
@@ -31,8 +32,10 @@ export function useServerFile<Name extends FileRouteName>(route: Name) {
         type: api[route].mediaType,
         bytes: bytes as ArrayBuffer,
       });
+      return true;
     } catch (error) {
       tellFailure(error);
+      return false;
     } finally {
       setIsFetching(false);
     }

@@ -10,6 +10,7 @@ import { documentScreens } from '@app/features/documents/routes';
 import { donorScreens } from '@app/features/donors/routes';
 import { homeScreens } from '@app/features/home/routes';
 import { itemScreens } from '@app/features/items/routes';
+import { labelScreens } from '@app/features/labels/routes';
 import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
 import { settingsScreens } from '@app/features/settings/routes';
@@ -26,6 +27,7 @@ export const screens: Screens = {
   ...scanScreens,
   ...donorScreens,
   ...warehouseScreens,
+  ...labelScreens,
   ...documentScreens,
   ...dealScreens,
   ...customerScreens,

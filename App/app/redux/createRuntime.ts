@@ -15,6 +15,7 @@ import { STATE_FORMAT } from '@app/data/stored';
 import { syncSlice } from '@app/data/syncStatus';
 import { Workspaces } from '@app/data/Workspaces';
 import { recentItemsSlice } from '@app/features/home/slice';
+import { printerSlice } from '@app/features/labels/slice';
 import { preferencesSlice } from '@app/features/settings/slice';
 
 import { shareSession } from './shareSession';
@@ -24,12 +25,18 @@ const reducer = combineSlices(
   connectivitySlice,
   noticesSlice,
   preferencesSlice,
+  printerSlice,
   recentItemsSlice,
   syncSlice,
   { [replies.reducerPath]: boundedReplies },
 );
 
-const persisted = [sessionSlice, preferencesSlice, recentItemsSlice];
+const persisted = [
+  sessionSlice,
+  preferencesSlice,
+  printerSlice,
+  recentItemsSlice,
+];
 
 export function createRuntime(device: Runtime['device']) {
   const client = new ApiClient(device, (): Store => store);

@@ -5,7 +5,7 @@ import type { CommandsFor } from '../route';
 import { naturalOrder } from '../search/folding';
 import { compareKeys } from '../search/itemIndex';
 import type { labelRoutes, LabelSource } from './routes';
-import { type LabelBatch, MAX_LABELS } from './schema';
+import { countLabels, type LabelBatch, MAX_LABELS } from './schema';
 
 const idsOf = (records: readonly { id: string }[]) =>
   records.map(({ id }) => id);
@@ -73,7 +73,7 @@ export const labelCommands: CommandsFor<typeof labelRoutes> = {
       shelfIds = [],
       tags = [],
     } = await choose(work, source);
-    const count = itemIds.length + shelfIds.length + tags.length;
+    const count = countLabels({ itemIds, shelfIds, tags });
     if (count === 0) refuse('no_labels');
     if (count > MAX_LABELS) refuse('too_many_labels', { limit: MAX_LABELS });
     return work.create('labelBatch', { id, itemIds, shelfIds, tags });

@@ -2,7 +2,13 @@ import * as z from 'zod';
 
 import { id } from '../fields';
 import { fileRoute, mediaTypes, route } from '../route';
-import { a4Sheet, labelBatchSchema, labelPapers, MAX_LABELS } from './schema';
+import {
+  a4Sheet,
+  labelBatchSchema,
+  labelPapers,
+  MAX_LABELS,
+  tagCountField,
+} from './schema';
 
 const access = 'stock.edit';
 const ids = z.array(id).min(1).max(MAX_LABELS);
@@ -15,7 +21,7 @@ const sourceSchema = z.discriminatedUnion('of', [
   z.strictObject({ of: z.literal('warehouse'), warehouseId: id }),
   z.strictObject({
     of: z.literal('tags'),
-    count: z.int().min(1).max(MAX_LABELS),
+    count: tagCountField,
   }),
 ]);
 export type LabelSource = z.infer<typeof sourceSchema>;

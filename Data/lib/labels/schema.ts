@@ -4,6 +4,7 @@ import { code, id } from '../fields';
 import { recordOf } from '../records/record';
 
 export const MAX_LABELS = 1000;
+export const tagCountField = z.int().min(1).max(MAX_LABELS);
 
 export const labelPapers = ['roll', 'a4'] as const;
 export type LabelPaper = (typeof labelPapers)[number];
@@ -18,6 +19,7 @@ export const a4Sheet = {
   top: 15.15,
   gap: 2.5,
 };
+export const LABELS_PER_SHEET = a4Sheet.columns * a4Sheet.rows;
 
 /** One print job. Only one of its lists has entries. */
 export const labelBatchSchema = recordOf({
@@ -26,3 +28,10 @@ export const labelBatchSchema = recordOf({
   tags: z.array(code).describe('Codes set aside for blank tags.'),
 });
 export type LabelBatch = z.infer<typeof labelBatchSchema>;
+
+export const countLabels = ({
+  itemIds,
+  shelfIds,
+  tags,
+}: Pick<LabelBatch, 'itemIds' | 'shelfIds' | 'tags'>) =>
+  itemIds.length + shelfIds.length + tags.length;

@@ -12,6 +12,7 @@ import { failures } from './failures';
 import { history } from './history';
 import { home } from './home';
 import { items } from './items';
+import { labels } from './labels';
 import { faults, problems } from './problems';
 import { scan } from './scan';
 import { search } from './search';
@@ -33,6 +34,7 @@ export const ru = {
   history,
   home,
   items,
+  labels,
   scan,
   search,
   settings,

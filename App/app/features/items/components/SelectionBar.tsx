@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiDolly, mdiTagEditOutline } from '@mdi/js';
+import { mdiDolly, mdiPrinterOutline, mdiTagEditOutline } from '@mdi/js';
 
 import { MAX_BULK_ITEMS } from '@unbolt/data/items/schema';
 
@@ -28,6 +28,11 @@ export default function SelectionBar({ selection }: { selection: Selection }) {
     selection.clear();
   }
 
+  async function print() {
+    const source = { of: 'items' as const, itemIds: [...selection.keys] };
+    if (await ask('PrintLabels', { source })) selection.clear();
+  }
+
   const button = { isPlain: true, style: styles.button };
   return (
     <View style={[styles.bar, { backgroundColor: wash.accent }]}>
@@ -49,6 +54,13 @@ export default function SelectionBar({ selection }: { selection: Selection }) {
         label={t('items.move')}
         isDisabled={isDisabled}
         onPress={() => change('Move')}
+      />
+      <Button
+        {...button}
+        icon={mdiPrinterOutline}
+        label={t('labels.printMany')}
+        isDisabled={isDisabled}
+        onPress={print}
       />
       <Button
         {...button}

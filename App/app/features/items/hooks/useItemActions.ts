@@ -16,14 +16,16 @@ import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useCan } from '@app/data/session/member';
 import { useSaleActions } from '@app/features/deals/hooks/useSaleActions';
+import { usePrintLabel } from '@app/features/labels/hooks/usePrintLabel';
 
-/** What this member can do with an item: its card's buttons, and the rest for a menu. */
+/** What this member can do with an item: its card's buttons, the icons of its bar, and the rest for a menu. */
 export function useItemActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = usePrompts();
   const { tellFailure } = useNotices();
   const saleActionsFor = useSaleActions();
+  const printLabel = usePrintLabel();
   const deleteItem = useCommand('deleteItem');
   const restoreItem = useCommand('restoreItem');
   const isDisabled = !useIsOnline();
@@ -40,12 +42,13 @@ export function useItemActions() {
     if (isSure) await deleteItem.run({ id }).catch(tellFailure);
   }
 
-  return (item: Item): { main: Actions; more: Actions } => {
+  return (item: Item): Record<'main' | 'bar' | 'more', Actions> => {
     const { id } = item;
     if (item.deleted) {
       const onPress = () => restoreItem.run({ id }).catch(tellFailure);
       return {
         main: [],
+        bar: [],
         more: [
           canManage && {
             label: t('items.restore'),
@@ -68,6 +71,7 @@ export function useItemActions() {
           onPress: () => navigation.navigate('NewComment', { itemId: id }),
         },
       ],
+      bar: [printLabel(item)],
       more: [
         canEdit && {
           label: t('items.duplicate'),

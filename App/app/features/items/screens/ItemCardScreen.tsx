@@ -32,9 +32,14 @@ export default function ItemCardScreen({ id }: { id: string }) {
   }, [dispatch, id, companyId]);
 
   if (!item) return <PendingPage read={read} />;
-  const { main, more } = actionsFor(item);
+  const { main, bar, more } = actionsFor(item);
   return (
-    <Page title={item.article || t('items.articlePending')} isCode menu={more}>
+    <Page
+      title={item.article || t('items.articlePending')}
+      isCode
+      actions={bar}
+      menu={more}
+    >
       <Columns>
         <>
           <ItemHero item={item} />

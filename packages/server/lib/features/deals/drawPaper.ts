@@ -1,19 +1,11 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
 import PDFDocument from 'pdfkit';
 
+import { BOLD, printable, REGULAR } from '../../pdfText';
 import type { PaperText, Passage } from './paperText';
 
 type Pdf = PDFKit.PDFDocument;
-
-// PDF's built-in fonts have no Cyrillic.
-const roboto = (weight: string) =>
-  createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/roboto/${weight}/Roboto_${weight}.ttf`,
-  );
-const REGULAR = roboto('400Regular');
-const BOLD = roboto('600SemiBold');
 
 const styles = {
   title: { font: BOLD, size: 20, color: '#111111' },
@@ -42,9 +34,6 @@ function styled(pdf: Pdf, style: Style): Pdf {
   const { font, size, color } = styles[style];
   return pdf.font(font).fontSize(size).fillColor(color);
 }
-
-/** Pasted tabs and carriage returns would print as boxes. */
-const printable = (text: string) => text.replace(/[^\P{Cc}\n]/gu, ' ');
 
 const fits = (pdf: Pdf, height: number) => pdf.y + height <= pdf.page.maxY();
 const halfAt = (index: number) => MARGIN + index * (HALF + GAP);
