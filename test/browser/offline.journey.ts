@@ -109,13 +109,12 @@ test('a new release is offered, and a screen whose file has gone asks for a relo
     const page = await anotherDevice({ baseURL: server.url });
     await signIn(page, owner);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await page.reload();
+    // Chromium swaps workers only when the old one has no requests to carry.
+    await page.reload({ waitUntil: 'networkidle' });
     await appendFile(`${webRoot}/sw.js`, '\n// The next release.');
+    await page.evaluate(() => window.dispatchEvent(new Event('focus')));
     const offer = button(page, /A new version is ready/);
-    await expect(async () => {
-      await page.evaluate(() => window.dispatchEvent(new Event('focus')));
-      await expect(offer).toBeVisible({ timeout: 1000 });
-    }).toPass({ timeout: 40_000 });
+    await expect(offer).toBeVisible({ timeout: 60_000 });
     await Promise.all([page.waitForEvent('load'), offer.click()]);
 
     const plain = await anotherDevice({
