@@ -2,8 +2,10 @@ import { trigger } from 'react-native-haptic-feedback';
 
 import type { Device } from '@app/device/Device';
 
+import { camera } from './camera';
 import { connection } from './connection';
 import { files } from './files';
+import { pictures } from './pictures';
 import { recognizer } from './recognizer';
 import { scanner } from './scanner';
 import { storage } from './storage';
@@ -13,6 +15,8 @@ export const phone: Device = {
   storage,
   files,
   scanner,
+  camera,
+  pictures,
   recognizer,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
   buzz: outcome =>

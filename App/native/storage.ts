@@ -4,6 +4,8 @@ import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
 import { createTurns } from '@app/data/createTurns';
 import type { DeviceStorage } from '@app/device/DeviceStorage';
 
+import { photoStorage } from './photoStorage';
+
 // Without `none`, every read would ask for a fingerprint from a gloved hand.
 const keychainOptions = {
   service: 'app.unbolt',
@@ -12,6 +14,7 @@ const keychainOptions = {
 
 export const storage: DeviceStorage = {
   open: createAsyncStorage,
+  photos: photoStorage,
 
   keychain: {
     read: async key => (await getItem(key, keychainOptions))?.value,

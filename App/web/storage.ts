@@ -5,6 +5,8 @@ import TabsLock from 'browser-tabs-lock';
 import { createTurns } from '@app/data/createTurns';
 import type { DeviceStorage } from '@app/device/DeviceStorage';
 
+import { photoStorage } from './photoStorage';
+
 const channel = new BroadcastChannel('unbolt');
 const tabsLock = new TabsLock();
 const inTurn = createTurns();
@@ -17,6 +19,7 @@ async function withTabsLock<Result>(name: string, task: () => Promise<Result>) {
 
 export const storage: DeviceStorage = {
   open: createAsyncStorage,
+  photos: photoStorage,
 
   exclusively: async (name, task) =>
     window.isSecureContext

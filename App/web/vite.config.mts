@@ -33,6 +33,23 @@ export default defineConfig({
         globPatterns: ['**/*.{html,js,css,svg,woff2,wasm}'],
         maximumFileSizeToCacheInBytes: 8_000_000,
         navigateFallbackDenylist: [/^\/api\//],
+        runtimeCaching: [
+          {
+            urlPattern: ({ url }) => url.pathname.startsWith('/api/photos/'),
+            handler: 'CacheFirst',
+            options: {
+              cacheName: 'unbolt-photos',
+              expiration: { maxEntries: 3000, purgeOnQuotaError: true },
+              // The grant in a photo's address changes, and its pixels never do.
+              plugins: [
+                {
+                  cacheKeyWillBeUsed: async ({ request }) =>
+                    request.url.replace(/\?.*/, ''),
+                },
+              ],
+            },
+          },
+        ],
       },
     }),
     compression({

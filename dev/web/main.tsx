@@ -2,15 +2,18 @@ import App from '@app/App';
 
 import { browser } from '../../App/web/browser';
 import { mount } from '../../App/web/mount';
+import CameraControls from './camera/CameraControls';
+import { devCamera } from './camera/devCamera';
 import Panel from './Panel';
 import { devScanner } from './scanner/devScanner';
 import ScannerControls from './scanner/ScannerControls';
 
 mount(
   <>
-    <App device={{ ...browser, scanner: devScanner }} />
+    <App device={{ ...browser, scanner: devScanner, camera: devCamera }} />
     <Panel>
       <ScannerControls />
+      <CameraControls />
     </Panel>
   </>,
 );

@@ -1,4 +1,4 @@
-import { Modal } from 'react-native';
+import { Image, Modal } from 'react-native';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
@@ -7,6 +7,7 @@ import App from '@app/App';
 import { axiosAdapter } from '../../dev/fakeServer/axiosAdapter';
 import { FakeServer } from '../../dev/fakeServer/FakeServer';
 import { seedCompany } from '../../dev/fakeServer/seedCompany';
+import { StandInCamera } from '../../dev/web/camera/StandInCamera';
 import { StandInScanner } from '../../dev/web/scanner/StandInScanner';
 import { fakeSockets } from '../support/fakeSocket';
 import { memoryStorage } from '../support/memoryStorage';
@@ -43,6 +44,7 @@ export function newYard() {
   const company = seedCompany(server);
   const network = { isOffline: false };
   const sockets = fakeSockets(server, () => network.isOffline);
+  const scanner = new StandInScanner();
   const phone = {
     connection: {
       httpAdapter: axiosAdapter(server, () => network.isOffline),
@@ -51,7 +53,13 @@ export function newYard() {
     },
     storage: memoryStorage(),
     files: { print: jest.fn(), save: jest.fn() },
-    scanner: new StandInScanner(),
+    scanner,
+    camera: new StandInCamera(scanner.problem),
+    pictures: {
+      Picture: ({ uri }) => <Image testID="picture" source={{ uri }} />,
+      pick: jest.fn(async () => []),
+      readClipboard: jest.fn(async () => []),
+    },
     recognizer: { readText: jest.fn(async () => '') },
     language: 'en-US',
     buzz: jest.fn(),

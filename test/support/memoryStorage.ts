@@ -23,11 +23,23 @@ const keptIn = (map, key, make) =>
 export function memoryStorage() {
   const stores = new Map();
   const secrets = new Map();
+  const photoFiles = new Map();
   const locks = new Map();
   const listeners = new Set();
   const disk = {
     stores,
     open: name => keptIn(stores, name, memoryStore),
+    photoFiles,
+    photos: {
+      keep: async (key, shot) => void photoFiles.set(key, shot),
+      read: async key =>
+        photoFiles.has(key)
+          ? Uint8Array.from(photoFiles.get(key).bytes ?? []).buffer
+          : undefined,
+      uriOf: async key => photoFiles.get(key)?.uri,
+      remove: async key => void photoFiles.delete(key),
+      clearDownloaded: async () => {},
+    },
     keychain: {
       read: async key => secrets.get(key),
       write: async (key, value) => secrets.set(key, value),

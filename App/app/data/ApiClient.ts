@@ -36,7 +36,10 @@ export class ApiClient {
   async request<Name extends RouteName>(
     name: Name,
     input: Input<Name>,
-    { key, isFile }: { key?: string; isFile?: boolean } = {},
+    {
+      key,
+      ...options
+    }: Pick<Envelope, 'isFile' | 'transfer'> & { key?: string } = {},
   ): Promise<Reply<Name>> {
     const { serverUrl, companyId, deviceId, account } = this.session;
     const send = async (token: Promise<string>) => {
@@ -49,7 +52,7 @@ export class ApiClient {
       // What one user began is never sent as the next one.
       if (this.session.account?.user.id !== account?.user.id)
         throw sessionExpired();
-      return this.send(name, input, { serverUrl, headers, isFile });
+      return this.send(name, input, { ...options, serverUrl, headers });
     };
 
     const token = this.token();

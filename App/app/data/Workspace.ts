@@ -8,6 +8,8 @@ import { selectIsOnline } from './connectivity';
 import { LiveFeed } from './live/LiveFeed';
 import { Outbox } from './outbox/Outbox';
 import { OUTBOX_TOPIC } from './outbox/StoredEntries';
+import { PhotoGrant } from './photos/PhotoGrant';
+import { PhotoQueue, PHOTOS_TOPIC } from './photos/PhotoQueue';
 import { StockCopy } from './stock/StockCopy';
 import { isStockKind } from './stock/StockPages';
 import { selectUnsent, syncChanged } from './syncStatus';
@@ -21,6 +23,8 @@ const HEAD_START_MS = 700;
 export class Workspace {
   readonly stock: StockCopy;
   readonly outbox: Outbox;
+  readonly photos: PhotoQueue;
+  readonly photoGrant: PhotoGrant;
   /** Asks the server until it answers, which is how the app learns that it is back. */
   private readonly probing: Chore;
   private isCopyStarted = false;
@@ -31,6 +35,8 @@ export class Workspace {
   ) {
     this.stock = new StockCopy(visit);
     this.outbox = new Outbox(visit, (kind, id) => this.find(kind, id));
+    this.photos = new PhotoQueue(visit, () => this.outbox.findUnmade());
+    this.photoGrant = new PhotoGrant(visit);
     this.probing = new Chore(() =>
       client.reloadAccount().then(() => this.syncNow()),
     );
@@ -39,12 +45,14 @@ export class Workspace {
   syncNow(): void {
     if (!selectIsOnline(this.visit.store.getState())) this.probing.run();
     this.outbox.sending.run();
+    this.photos.send();
+    this.photoGrant.renew();
     if (this.isCopyStarted) this.stock.catchingUp.run();
   }
 
   /** Keeps the device in step until the returned function is called. */
   start(): () => void {
-    const { visit, stock, outbox, probing } = this;
+    const { visit, stock, outbox, photos, probing } = this;
     const { device, store, changes } = visit;
     void this.readDisk();
     const headStart = setTimeout(() => {
@@ -61,6 +69,10 @@ export class Workspace {
       feed.start(),
       device.connection.onChange(() => probing.run()),
       device.storage.tabs?.listen(OUTBOX_TOPIC, () => outbox.sending.run()),
+      device.storage.tabs?.listen(PHOTOS_TOPIC, () => photos.send()),
+      watch(store, selectUnsent, () => photos.send()),
+      () => photos.stop(),
+      () => this.photoGrant.stop(),
       changes.onSaved(saved => stock.keep(saved)),
       watch(store, selectUnsent, () => changes.publish()),
       watch(store, selectIsOnline, isOnline => {
@@ -84,6 +96,7 @@ export class Workspace {
     const { store, author, isOver } = this.visit;
     const reads = await Promise.allSettled([
       this.outbox.load(),
+      this.photos.load(),
       this.stock.recallLastSync(),
       keepReplies(this.visit),
     ]);

@@ -10,10 +10,18 @@ import { type Failure, RequestError } from './Failure';
 const TIMEOUT_MS = 10_000;
 const FILE_TIMEOUT_MS = 120_000;
 
+/** A file to send as the body. It has no time limit but its signal. */
+export interface Transfer {
+  bytes: ArrayBuffer;
+  signal: AbortSignal;
+  onProgress(share: number): void;
+}
+
 export interface Envelope {
   serverUrl: string;
   headers?: Record<string, string | undefined>;
   isFile?: boolean;
+  transfer?: Transfer;
 }
 
 /** One request. A server that times out, or anything that answers in its place, is offline. */
@@ -21,7 +29,7 @@ export async function sendRequest<Name extends RouteName>(
   { httpAdapter }: Connection,
   name: Name,
   input: Input<Name>,
-  { serverUrl, headers, isFile }: Envelope,
+  { serverUrl, headers, isFile, transfer }: Envelope,
 ): Promise<Reply<Name>> {
   const { method, url, body } = requestFor(name, input);
   const { status, data } = await axios
@@ -35,14 +43,25 @@ export async function sendRequest<Name extends RouteName>(
       responseType: isFile ? 'arraybuffer' : undefined,
       timeout: isFile ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       validateStatus: null,
+      ...(transfer && {
+        data: transfer.bytes,
+        headers: { ...headers, 'Content-Type': 'application/octet-stream' },
+        timeout: 0,
+        signal: transfer.signal,
+        onUploadProgress: ({ progress = 0 }) => transfer.onProgress(progress),
+      }),
     })
-    .catch(() => {
-      throw new RequestError({ code: 'offline' });
+    .catch(error => {
+      throw new RequestError({
+        code: axios.isCancel(error) ? 'upload_stopped' : 'offline',
+      });
     });
 
   const isOurs = typeof data === 'object' && data !== null;
   if (isOurs && status < 300) return data as Reply<Name>;
   if (isOurs && 'code' in data) throw new RequestError(data as Failure);
+  // A proxy in front of the server may have a smaller limit of its own.
+  if (status === 413) throw new RequestError({ code: 'too_large', status });
   throw new RequestError(
     isFile ? { code: 'file_failed', status } : { code: 'offline' },
   );

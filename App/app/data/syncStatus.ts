@@ -1,11 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Entry } from './outbox/entries';
+import type { PhotoEdit } from './photos/edits';
 
 export interface SyncState {
   /** Whose outbox and saved replies have been read from disk. */
   readyFor: string | null;
   unsent: Entry[];
+  photoEdits: PhotoEdit[];
+  uploading: { id: string; share: number } | null;
+  photoGrant: string;
   syncedAt: string | null;
   copiedItems: number;
   /** Known only while the first download runs. */
@@ -17,6 +21,9 @@ export interface SyncState {
 const initialState: SyncState = {
   readyFor: null,
   unsent: [],
+  photoEdits: [],
+  uploading: null,
+  photoGrant: '',
   syncedAt: null,
   copiedItems: 0,
   totalItems: null,
@@ -37,9 +44,11 @@ export const syncSlice = createSlice({
   selectors: {
     selectSync: state => state,
     selectUnsent: state => state.unsent,
+    selectPhotoEdits: state => state.photoEdits,
     selectReadyFor: state => state.readyFor,
   },
 });
 
 export const { syncChanged, authorLeft } = syncSlice.actions;
-export const { selectSync, selectUnsent, selectReadyFor } = syncSlice.selectors;
+export const { selectSync, selectUnsent, selectPhotoEdits, selectReadyFor } =
+  syncSlice.selectors;

@@ -1,9 +1,11 @@
 import { createRequiredContext } from '@app/hooks/createRequiredContext';
 
+import type { Camera } from './Camera';
 import type { Connection } from './Connection';
 import type { Desk } from './Desk';
 import type { DeviceStorage } from './DeviceStorage';
 import type { Files } from './Files';
+import type { Pictures } from './Pictures';
 import type { Recognizer } from './Recognizer';
 import type { Scanner } from './Scanner';
 
@@ -13,6 +15,8 @@ export interface Device {
   storage: DeviceStorage;
   files: Files;
   scanner: Scanner;
+  camera: Camera;
+  pictures: Pictures;
   recognizer: Recognizer;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */

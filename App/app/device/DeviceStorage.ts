@@ -1,5 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
+import type { PhotoStorage } from './PhotoStorage';
+
 export interface Keychain {
   read(key: string): Promise<string | undefined>;
   write(key: string, value: string): Promise<unknown>;
@@ -14,6 +16,7 @@ export interface Tabs {
 
 export interface DeviceStorage {
   open(name: string): AsyncStorage;
+  photos: PhotoStorage;
   /** Absent in a browser, whose refresh token is an httpOnly cookie. */
   keychain?: Keychain;
   tabs?: Tabs;

@@ -11,6 +11,7 @@ import { donorScreens } from '@app/features/donors/routes';
 import { homeScreens } from '@app/features/home/routes';
 import { itemScreens } from '@app/features/items/routes';
 import { labelScreens } from '@app/features/labels/routes';
+import { photoScreens } from '@app/features/photos/routes';
 import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
 import { settingsScreens } from '@app/features/settings/routes';
@@ -23,6 +24,7 @@ export const screens: Screens = {
   ...homeScreens,
   ...itemScreens,
   ...commentScreens,
+  ...photoScreens,
   ...searchScreens,
   ...scanScreens,
   ...donorScreens,

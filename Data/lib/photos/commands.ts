@@ -13,13 +13,13 @@ import {
 } from './list';
 import type { photoRoutes } from './routes';
 import {
+  type CardKind,
   type Dimensions,
   MAX_PHOTOS,
   type Photo,
   type Rotation,
 } from './schema';
 
-type CardKind = 'item' | 'donor';
 type Card = RecordOf<CardKind>;
 
 export interface PhotoOfCard {

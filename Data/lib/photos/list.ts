@@ -1,4 +1,7 @@
-import type { Photo, Rotation } from './schema';
+import type { Dimensions, Photo, Rotation } from './schema';
+
+export const turned = ({ width, height }: Dimensions, rotation: Rotation) =>
+  rotation % 180 ? { width: height, height: width } : { width, height };
 
 // Each of these can be repeated, or applied after somebody else's change, without harm.
 

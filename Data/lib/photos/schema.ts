@@ -2,6 +2,9 @@ import * as z from 'zod';
 
 import { id } from '../fields';
 
+/** The records that have photos. */
+export type CardKind = 'item' | 'donor';
+
 export const photoSchema = z.object({
   id: id.describe(
     'Its pixels never change, so cards share it and clients cache it.',

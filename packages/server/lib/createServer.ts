@@ -64,6 +64,7 @@ export async function createServer({
         'style-src': ["'self'", "'unsafe-inline'"],
         'font-src': ["'self'", 'data:'],
         'img-src': ["'self'", 'data:', 'blob:'],
+        'connect-src': ["'self'", 'blob:'],
         'frame-src': ["'self'", 'blob:'],
         'upgrade-insecure-requests': isHttps ? [] : null,
       },

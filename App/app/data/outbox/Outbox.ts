@@ -26,7 +26,7 @@ import { StoredEntries } from './StoredEntries';
 /** Keeps each write on disk until the server has taken it, or its author gives it up. */
 export class Outbox {
   readonly sending = new Chore(() => this.sendWaiting());
-  private readonly stored: StoredEntries;
+  private readonly stored: StoredEntries<Entry>;
   /** Entries whose form is still open, waiting for the server's word. */
   private readonly awaited = new Set<string>();
 
@@ -64,6 +64,14 @@ export class Outbox {
     }
   }
 
+  /** The records that the server has yet to make, whichever tab queued them. */
+  async findUnmade(): Promise<string[]> {
+    await this.stored.load();
+    return this.stored.all.flatMap(({ isNew, record }) =>
+      isNew ? record.id : [],
+    );
+  }
+
   async retry(entry: Entry): Promise<void> {
     await this.stored.put({ ...entry, key: newId(), refusal: undefined });
     this.sending.run();
@@ -85,9 +93,7 @@ export class Outbox {
     }) as Find;
     const merged = mergedInput(replaced, input);
     const draft = await draftEntry(name, merged, this.visit.member, find);
-    // The clock orders tabs that have not heard of each other, but it may be set back.
-    const afterLast = (this.stored.all.at(-1)?.position ?? 0) + 1;
-    return draft && { ...draft, position: Math.max(afterLast, Date.now()) };
+    return draft && { ...draft, position: this.stored.nextPosition() };
   }
 
   private async sendOrQueue(entry: Entry, replaced: Entry[]) {

@@ -5,12 +5,12 @@ import { Mutex } from 'async-mutex';
 import type { DeviceStorage } from '@app/device/DeviceStorage';
 
 import { OUTBOX_FORMAT, parseStored, storageFailed } from '../stored';
-import { type Entry, inQueueOrder } from './entries';
+import { inQueueOrder, type Placed } from './entries';
 
 export const OUTBOX_TOPIC = 'outbox';
 
 /** An author's entries. Each has a key of its own, so no tab overwrites another's. */
-export class StoredEntries {
+export class StoredEntries<Entry extends Placed> {
   /** Never ahead of the disk. */
   all: readonly Entry[] = [];
   private readonly disk: AsyncStorage;
@@ -21,8 +21,9 @@ export class StoredEntries {
     private readonly storage: DeviceStorage,
     author: string,
     private readonly onChange: () => void,
+    private readonly topic = OUTBOX_TOPIC,
   ) {
-    this.disk = storage.open('unbolt-outbox');
+    this.disk = storage.open(`unbolt-${topic}`);
     this.prefix = `${OUTBOX_FORMAT} ${author} `;
   }
 
@@ -50,7 +51,7 @@ export class StoredEntries {
       await this.disk.setItem(this.prefix + entry.id, JSON.stringify(entry));
       return [...this.without([entry]), entry];
     });
-    this.storage.tabs?.tell(OUTBOX_TOPIC);
+    this.storage.tabs?.tell(this.topic);
   }
 
   async remove(entries: readonly Entry[]): Promise<void> {
@@ -59,7 +60,12 @@ export class StoredEntries {
       await this.disk.removeMany(entries.map(({ id }) => this.prefix + id));
       return this.without(entries);
     });
-    this.storage.tabs?.tell(OUTBOX_TOPIC);
+    this.storage.tabs?.tell(this.topic);
+  }
+
+  /** The clock orders tabs that have not heard of each other, but it may be set back. */
+  nextPosition(): number {
+    return Math.max((this.all.at(-1)?.position ?? 0) + 1, Date.now());
   }
 
   without(entries: readonly Entry[]): Entry[] {

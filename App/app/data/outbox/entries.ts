@@ -28,7 +28,9 @@ export interface Entry {
   refusal?: Failure;
 }
 
-export const inQueueOrder = (a: Entry, b: Entry) =>
+export type Placed = Pick<Entry, 'id' | 'position'>;
+
+export const inQueueOrder = (a: Placed, b: Placed) =>
   a.position - b.position || (a.id < b.id ? -1 : Number(a.id > b.id));
 
 export const waitsFor = (entry: Entry, other: Entry) =>

@@ -13,6 +13,7 @@ import { history } from './history';
 import { home } from './home';
 import { items } from './items';
 import { labels } from './labels';
+import { photos } from './photos';
 import { faults, problems } from './problems';
 import { scan } from './scan';
 import { search } from './search';
@@ -35,6 +36,7 @@ export const ru = {
   home,
   items,
   labels,
+  photos,
   scan,
   search,
   settings,

@@ -1,8 +1,7 @@
 import { admit } from '@unbolt/data/admit';
-import { api, type UploadName } from '@unbolt/data/api';
+import type { UploadName } from '@unbolt/data/api';
 import { requireRoomFor } from '@unbolt/data/photos/commands';
-import { MAX_PHOTO_MB } from '@unbolt/data/photos/schema';
-import { refuse } from '@unbolt/data/Problem';
+import { requirePhotoBytes } from '@unbolt/data/photos/file';
 
 import type { ReadContext } from '../../records/Reads';
 
@@ -16,8 +15,6 @@ export async function admitUpload(
   declaredBytes: number,
 ): Promise<void> {
   const { id, photoId } = admit(member, name, sent);
-  if (declaredBytes > api[name].maxBytes) {
-    refuse('photo_too_large', { limit: MAX_PHOTO_MB });
-  }
+  requirePhotoBytes(declaredBytes);
   requireRoomFor(await data.get(cardKinds[name], id), photoId);
 }

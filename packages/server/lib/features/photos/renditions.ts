@@ -1,27 +1,18 @@
 import sharp from 'sharp';
 
 import {
+  refuseBroken,
+  requirePhotoPixels,
+  requirePhotoType,
+} from '@unbolt/data/photos/file';
+import {
   type Dimensions,
-  MAX_MEGAPIXELS,
   type PhotoSize,
   photoSizes,
 } from '@unbolt/data/photos/schema';
-import { refuse } from '@unbolt/data/Problem';
 
 // No photo is read twice, so a cache would only hold memory.
 sharp.cache(false);
-
-const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
-const HEIC = /^.{4}ftyp.*?(hei[cxms]|hev[cx])/s;
-
-/** By its first bytes, so that no other decoder, such as SVG's, ever sees an upload. */
-function requirePhotoType(file: Buffer): void {
-  const start = file.toString('latin1', 0, 32);
-  if (HEIC.test(start)) refuse('photo_heic');
-  if (!JPEG_PNG_OR_WEBP.test(start)) refuse('photo_wrong_type');
-}
-
-const refuseBroken = () => refuse('photo_broken');
 
 const headerOf = (file: Buffer) =>
   sharp(file, { limitInputPixels: false }).metadata().catch(refuseBroken);
@@ -59,9 +50,7 @@ export async function renditionsOf(
 ): Promise<Record<PhotoSize, Buffer>> {
   requirePhotoType(file);
   const { width, height, hasProfile, space } = await headerOf(file);
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    refuse('photo_too_many_pixels', { limit: MAX_MEGAPIXELS });
-  }
+  requirePhotoPixels({ width, height });
   const source =
     hasProfile && space === 'srgb' ? await shrinkInOwnColours(file) : file;
   const display = await render(source, photoSizes.display);

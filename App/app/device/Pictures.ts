@@ -1,0 +1,28 @@
+import type { ComponentType } from 'react';
+
+import type { Shot } from './Shot';
+
+export interface OfferedFile {
+  name: string;
+  /** Throws a `Problem` if the file is no usable photo. */
+  open(): Promise<Shot>;
+}
+
+export interface PictureProps {
+  uri: string;
+  /** Stays the same when the address changes. */
+  cacheKey: string;
+  fit: 'cover' | 'contain';
+  onError?(): void;
+}
+
+/** Shows images, and takes them from other apps. */
+export interface Pictures {
+  /** Fills its parent. */
+  Picture: ComponentType<PictureProps>;
+  pick(limit: number): Promise<OfferedFile[]>;
+  /** On a phone, which has no keys to paste with. */
+  readClipboard?(): Promise<OfferedFile[]>;
+  /** In a browser. It listens until the result is called. */
+  onDropOrPaste?(listener: (files: OfferedFile[]) => void): () => void;
+}

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import {
+  Camera,
+  type CameraDevice,
+  CommonResolutions,
+  getCameraDevice,
+  usePhotoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
+
+import { type PreviewProps, zoomsWithin } from '@app/device/Camera';
+
+import { askForCamera } from './cameraPermission';
+import { openFile } from './shots';
+
+/** iOS counts zoom from its widest lens, and Android from the main one. */
+function mainZoomOf({ physicalDevices, zoomLensSwitchFactors }: CameraDevice) {
+  const startsWider =
+    Platform.OS === 'ios' &&
+    physicalDevices.some(lens => lens.type === 'ultra-wide-angle');
+  return startsWider
+    ? (zoomLensSwitchFactors.find(factor => factor > 1) ?? 1)
+    : 1;
+}
+
+export default function CameraPreview({
+  zoom,
+  onStart,
+  onProblem,
+}: PreviewProps) {
+  const [device, setDevice] = useState<CameraDevice>();
+  const output = usePhotoOutput({
+    containerFormat: 'jpeg',
+    targetResolution: CommonResolutions.QHD_4_3,
+    quality: 0.85,
+  });
+
+  const findLenses = useEffectEvent(async () => {
+    try {
+      const permission = await askForCamera();
+      if (permission !== 'granted') return onProblem(permission);
+      const found = getCameraDevice(
+        await VisionCamera.createDeviceFactory(),
+        'back',
+        {
+          physicalDevices: ['ultra-wide-angle', 'wide-angle', 'telephoto'],
+        },
+      );
+      return found ? setDevice(found) : onProblem('missing');
+    } catch {
+      onProblem('failed');
+    }
+  });
+  useEffect(() => void findLenses(), []);
+
+  async function shoot() {
+    const { filePath } = await output.capturePhotoToFile({}, {});
+    return openFile(`file://${filePath}`);
+  }
+
+  if (!device) return null;
+  const { minZoom, maxZoom } = device;
+  const main = mainZoomOf(device);
+  return (
+    <Camera
+      isActive
+      device={device}
+      outputs={[output]}
+      zoom={Math.max(minZoom, main * zoom)}
+      orientationSource="device"
+      resizeMode="contain"
+      enableNativeTapToFocusGesture
+      onStarted={() =>
+        onStart({ zooms: zoomsWithin(minZoom / main, maxZoom / main), shoot })
+      }
+      onError={() => onProblem('failed')}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
