@@ -221,6 +221,24 @@ test('a server that times out counts as offline, until it answers again', async 
   expect(await owner.all('listItems')).toHaveLength(1);
 });
 
+test('a phone that sleeps in the middle of a token refresh stays signed in', async () => {
+  const { owner, phoneOf, server } = await newYard();
+  const phone = await phoneOf(owner);
+  const sleep = () => server.clock.advance(3_600_000);
+  const { meddle } = phone;
+  phone.meddle = (request, deliver) => {
+    if (!request.url.includes('refresh')) return deliver();
+    phone.meddle = meddle;
+    return deliver().finally(sleep);
+  };
+
+  sleep();
+  await phone.save('saveItem', { id: newId(), name: 'Door' });
+  await allSent(phone);
+  expect(phone.state.session.account).not.toBeNull();
+  expect(await owner.all('listItems')).toHaveLength(1);
+});
+
 test('a full disk queues nothing and says so, but does not stop work online', async () => {
   const { owner, phoneOf } = await newYard();
   const phone = await phoneOf(owner);

@@ -119,7 +119,12 @@ export class ApiClient {
     if (!known) throw sessionExpired();
     const refreshToken = await this.readRefreshToken();
     const tokens = await this.send('refresh', { refreshToken }, { serverUrl });
-    const account = await this.adopt(serverUrl, tokens);
+    const account = await this.adopt(serverUrl, tokens).catch(error => {
+      // A phone that slept in between has outlived the new access token, not its session.
+      throw isUnauthorized(error)
+        ? new RequestError({ code: 'offline' })
+        : error;
+    });
     // Tabs share the cookie, and another may have signed in as somebody else.
     if (account.user.id !== known.user.id) throw sessionExpired();
     this.getStore().dispatch(accountLoaded(account));
