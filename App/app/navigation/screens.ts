@@ -15,6 +15,7 @@ import { photoScreens } from '@app/features/photos/routes';
 import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
 import { settingsScreens } from '@app/features/settings/routes';
+import { stocktakeScreens } from '@app/features/stocktakes/routes';
 import { syncScreens } from '@app/features/sync/routes';
 import { warehouseScreens } from '@app/features/warehouses/routes';
 import type { Entrance, Routes, Screens } from '@app/routes';
@@ -31,6 +32,7 @@ export const screens: Screens = {
   ...warehouseScreens,
   ...labelScreens,
   ...documentScreens,
+  ...stocktakeScreens,
   ...dealScreens,
   ...customerScreens,
   ...calendarScreens,

@@ -45,8 +45,13 @@ export class Outbox {
   /**
    * Gives the server's reply, or the expected one once the write is queued.
    * Saving a record that was refused takes the refused fields along.
+   * After `onQueued`, a later write is sure to go behind this one.
    */
-  async submit(name: QueuedName, input: Input<QueuedName>): Promise<object> {
+  async submit(
+    name: QueuedName,
+    input: Input<QueuedName>,
+    onQueued?: () => void,
+  ): Promise<object> {
     const replaced = stuckOn(this.stored.all, input.id).filter(
       stuck =>
         (stuck.name === name && api[name].method === 'PUT') || isStep(stuck),
@@ -56,7 +61,9 @@ export class Outbox {
 
     this.awaited.add(entry.id);
     try {
-      return await this.holding(entry, () => this.sendOrQueue(entry, replaced));
+      return await this.holding(entry, () =>
+        this.sendOrQueue(entry, replaced, onQueued),
+      );
     } finally {
       this.awaited.delete(entry.id);
       this.show();
@@ -96,12 +103,17 @@ export class Outbox {
     return draft && { ...draft, position: this.stored.nextPosition() };
   }
 
-  private async sendOrQueue(entry: Entry, replaced: Entry[]) {
+  private async sendOrQueue(
+    entry: Entry,
+    replaced: Entry[],
+    onQueued?: () => void,
+  ) {
     const { stored } = this;
     const isKept = await stored.put(entry).then(
       () => true,
       () => false,
     );
+    onQueued?.();
     const isFree = !stored
       .without(replaced)
       .some(other => waitsFor(entry, other));

@@ -8,6 +8,7 @@ import { placed } from '@unbolt/data/items/state';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 
 import type { Failure } from '../Failure';
+import { stocktakeRules } from './stocktakeRules';
 
 export type Find = <K extends Kind>(
   kind: K,
@@ -137,6 +138,8 @@ const queueRules = {
     patch: (_, { now }) => ({ status: 'posted', postedAt: now }),
     title: documentTitle,
   },
+
+  ...stocktakeRules,
 } satisfies {
   [Name in CommandName]?: QueueRule<ParsedInput<Name>, Reply<Name>>;
 };

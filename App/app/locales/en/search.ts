@@ -21,6 +21,13 @@ export const search = {
     car: 'Car',
     noShelf: 'No shelf',
     deleted: 'Only deleted cards',
+    inYard: 'In stock or reserved',
+  },
+  added: {
+    on: 'Added {{from}}',
+    from: 'Added since {{from}}',
+    to: 'Added by {{to}}',
+    between: 'Added {{from}} – {{to}}',
   },
   reasons: {
     article: 'Article',

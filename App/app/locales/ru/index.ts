@@ -18,6 +18,7 @@ import { faults, problems } from './problems';
 import { scan } from './scan';
 import { search } from './search';
 import { settings } from './settings';
+import { stocktakes } from './stocktakes';
 import { sync } from './sync';
 import { warehouses } from './warehouses';
 
@@ -40,6 +41,7 @@ export const ru = {
   scan,
   search,
   settings,
+  stocktakes,
   sync,
   warehouses,
   faults,

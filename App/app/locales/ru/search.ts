@@ -23,6 +23,13 @@ export const search: Translation<typeof english> = {
     car: 'Автомобиль',
     noShelf: 'Без полки',
     deleted: 'Только удалённые',
+    inYard: 'В наличии и в резерве',
+  },
+  added: {
+    on: 'Добавлены {{from}}',
+    from: 'Добавлены с {{from}}',
+    to: 'Добавлены по {{to}}',
+    between: 'Добавлены {{from}} – {{to}}',
   },
   reasons: {
     article: 'Артикул',

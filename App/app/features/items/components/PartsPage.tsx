@@ -22,7 +22,7 @@ import { useSelection } from '@app/hooks/useSelection';
 import { useNewItem } from '../hooks/useNewItem';
 import SelectionBar from './SelectionBar';
 
-interface Props extends Pick<PageBarProps, 'title' | 'menu'> {
+interface Props extends Pick<PageBarProps, 'title' | 'actions' | 'menu'> {
   filter: ItemFilter;
   isByNumber?: boolean;
   empty: EmptyStateProps;
@@ -38,6 +38,7 @@ const viewSchema = z
 /** Parts to work with: counted, sortable and selectable, with the order and open card in the URL. */
 export default function PartsPage({
   title,
+  actions = [],
   menu,
   filter,
   isByNumber,
@@ -65,7 +66,7 @@ export default function PartsPage({
       bar={{
         title,
         subtitle: count ? t('items.count', { count }) : undefined,
-        actions: [newItem],
+        actions: [...actions, newItem],
         menu,
       }}
       list={list}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { mdiMenuDown } from '@mdi/js';
+import { mdiClose, mdiMenuDown } from '@mdi/js';
 
 import { carTitle } from '@unbolt/data/donors/car';
 
@@ -10,10 +10,12 @@ import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import type { StockFilter } from '@app/features/search/stockFilter';
 import { useAsk } from '@app/hooks/useAsk';
+import { useFormat } from '@app/hooks/useFormat';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 
 import { useItemOptions } from './useItemOptions';
 
-/** The filters that a desk has room to show beside the list. */
+/** The filters that a desk has room for, and a way out of those that only a link sets. */
 export function useFilterChips(
   filter: StockFilter,
   change: (patch: StockFilter) => void,
@@ -23,15 +25,47 @@ export function useFilterChips(
   const { filterChip } = useChoiceMenu();
   const options = useItemOptions();
   const hasDonors = useCan('donors.read');
-  const { donorId, noShelf } = filter;
+  const isDesk = useIsDesk();
+  const { dayOf } = useFormat();
+  const { donorId, shelfId, noShelf, addedFrom, addedBefore } = filter;
+  const shelf = useRead('getShelf', shelfId ? { id: shelfId } : null).data;
   const donor = useRead(
     'getDonor',
     donorId && hasDonors ? { id: donorId } : null,
   ).data;
 
+  const car = donor ? carTitle(donor) : t('search.filters.car');
+  const removable = (label: string, ...fields: (keyof StockFilter)[]) =>
+    fields.some(field => filter[field]) && {
+      label,
+      icon: mdiClose,
+      isChecked: true,
+      onPress: () =>
+        change(Object.fromEntries(fields.map(field => [field, undefined]))),
+    };
+
+  function added() {
+    const from = addedFrom && dayOf(addedFrom);
+    const to =
+      addedBefore && dayOf(new Date(Date.parse(addedBefore) - 1).toISOString());
+    if (!to) return t('search.added.from', { from });
+    if (!from) return t('search.added.to', { to });
+    return t(from === to ? 'search.added.on' : 'search.added.between', {
+      from,
+      to,
+    });
+  }
+
+  const linked = [
+    removable(t('search.filters.inYard'), 'inYard'),
+    removable(added(), 'addedFrom', 'addedBefore'),
+    removable(t('warehouses.shelf', { code: shelf?.code ?? '…' }), 'shelfId'),
+  ];
+  if (!isDesk) return [removable(car, 'donorId'), ...linked];
+
   return [
     hasDonors && {
-      label: donor ? carTitle(donor) : t('search.filters.car'),
+      label: car,
       icon: mdiMenuDown,
       isChecked: Boolean(donorId),
       async onPress() {
@@ -54,5 +88,6 @@ export function useFilterChips(
       isChecked: noShelf,
       onPress: () => change({ noShelf: noShelf ? undefined : true }),
     },
+    ...linked,
   ];
 }

@@ -9,7 +9,6 @@ import type { EmptyStateProps } from '@app/components/EmptyState';
 import SearchField from '@app/components/SearchField';
 import { noFilter, stockFilterSchema } from '@app/features/search/stockFilter';
 import { useAsk } from '@app/hooks/useAsk';
-import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { Routes } from '@app/routes';
 
@@ -22,7 +21,6 @@ export default function StockScreen(params: Params) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ask = useAsk();
-  const isDesk = useIsDesk();
   const [q, searchField] = useSearchText(params.q);
   const change = (patch: Params) =>
     navigation.dispatch(CommonActions.setParams(patch));
@@ -105,7 +103,7 @@ export default function StockScreen(params: Params) {
             isChecked: filterCount > 0,
             onPress: searchAdvanced,
           },
-          ...(isDesk ? filterChips : []),
+          ...filterChips,
         ]}
       />
     </PartsPage>

@@ -10,12 +10,14 @@ import LiveCamera from './LiveCamera';
 
 interface Props {
   height: number;
+  /** Leaves the haptic to `onCode`, which knows the scan's result. */
+  isQuiet?: boolean;
   /** Once for each tag that comes into view. */
   onCode(code: string): unknown;
 }
 
 /** Scans for as long as its screen is in front, and lets the camera go otherwise. */
-export default function TagCamera({ height, onCode }: Props) {
+export default function TagCamera({ height, isQuiet, onCode }: Props) {
   const { t } = useTranslation();
   const { buzz } = useDevice();
   // Outlives the camera, so that coming back from a card does not open it again.
@@ -24,7 +26,7 @@ export default function TagCamera({ height, onCode }: Props) {
 
   function readFrame(codes: string[]) {
     for (const code of sightings.see(codes, Date.now())) {
-      buzz('good');
+      if (!isQuiet) buzz('good');
       onCode(code);
     }
     setIsTagInView(!sightings.isEmpty);

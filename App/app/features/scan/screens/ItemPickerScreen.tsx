@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiBarcodeScan, mdiCameraOffOutline, mdiMagnify } from '@mdi/js';
+import { mdiMagnify } from '@mdi/js';
 
 import Banner from '@app/components/Banner';
 import RowList from '@app/components/list/RowList';
@@ -19,6 +19,7 @@ import type { Routes } from '@app/routes';
 import { GUTTER } from '@app/theme';
 
 import TagCamera from '../components/TagCamera';
+import { useCameraSwitch } from '../hooks/useCameraSwitch';
 import { itemsOf, useFindPart } from '../hooks/useFindPart';
 
 export default function ItemPickerScreen({
@@ -31,7 +32,7 @@ export default function ItemPickerScreen({
   const answer = useAnswer('ItemPicker');
   const findPart = useFindPart(status);
   const [q, field] = useSearchText();
-  const [isCameraOn, setIsCameraOn] = useState(false);
+  const camera = useCameraSwitch();
   const [sharedCode, setSharedCode] = useState<string>();
   const [note, setNote] = useState<string>();
   const hits = useList('search', {
@@ -55,7 +56,7 @@ export default function ItemPickerScreen({
     } else if (found.kind === 'several') {
       field.onChange(code);
       setSharedCode(code);
-      setIsCameraOn(false);
+      camera.turnOff();
       setNote(t('scan.several'));
     } else {
       setNote(found.why);
@@ -85,21 +86,14 @@ export default function ItemPickerScreen({
           onChange={type}
           onSubmit={field.value.trim() ? submit : undefined}
           onScan={scan}
-          action={{
-            label: t(isCameraOn ? 'scan.hideCamera' : 'scan.byCamera'),
-            icon: isCameraOn ? mdiCameraOffOutline : mdiBarcodeScan,
-            onPress() {
-              Keyboard.dismiss();
-              setIsCameraOn(!isCameraOn);
-            },
-          }}
+          action={camera.action}
         />
         {note && <Banner tone="waiting" text={note} />}
       </View>
       <RowList
         // A new key brings the list back to its top, where the camera is.
-        list={{ ...hits, data: items, key: `${hits.key} ${isCameraOn}` }}
-        header={isCameraOn && <TagCamera height={260} onCode={scan} />}
+        list={{ ...hits, data: items, key: `${hits.key} ${camera.isOn}` }}
+        header={camera.isOn && <TagCamera height={260} onCode={scan} />}
         keyOf={item => item.id}
         renderRow={item => (
           <Touchable onPress={() => answer(item)}>

@@ -22,6 +22,9 @@ export function useEntryView({ name, record, isNew }: Entry): EntryView {
     open: () => navigate('Document', { id }),
     edit: () => navigate('DocumentEditor', { id }),
   };
+  const openCount = () => navigate('ShelfCount', { id });
+  const count = { open: openCount, edit: openCount };
+
   const views: Record<QueuedName, EntryView> = {
     saveItem: {
       what: t(isNew ? 'sync.what.newItem' : 'sync.what.item'),
@@ -40,6 +43,10 @@ export function useEntryView({ name, record, isNew }: Entry): EntryView {
     },
     saveDocument: { what: t('sync.what.document'), ...document },
     postDocument: { what: t('sync.what.posting'), ...document },
+    beginStocktake: { what: t('stocktakes.queued.beginStocktake'), ...count },
+    addScans: { what: t('stocktakes.queued.addScans'), ...count },
+    undoScan: { what: t('stocktakes.queued.undoScan'), ...count },
+    closeStocktake: { what: t('stocktakes.queued.closeStocktake'), ...count },
   };
   return views[name];
 }

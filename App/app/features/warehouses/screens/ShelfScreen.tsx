@@ -13,8 +13,10 @@ import PendingPage from '@app/components/page/PendingPage';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import PartsPage from '@app/features/items/components/PartsPage';
+import { useCountShelf } from '@app/features/stocktakes/hooks/useCountShelf';
 
 import { useArchiving } from '../hooks/useArchiving';
+import { useShelfActions } from '../hooks/useShelfActions';
 import { useWarehouses } from '../hooks/useWarehouses';
 
 export default function ShelfScreen({ id }: { id: string }) {
@@ -24,14 +26,19 @@ export default function ShelfScreen({ id }: { id: string }) {
   const { nameOf } = useWarehouses();
   const archiving = useArchiving('saveShelf');
   const canEdit = useCan('stock.edit');
+  const actionsFor = useShelfActions();
+  const { canCount, lastCounted } = useCountShelf();
   const shelf = read.data;
   if (!shelf) return <PendingPage read={read} />;
 
   const { code, warehouseId } = shelf;
+  const { count, print } = actionsFor(shelf);
   return (
     <PartsPage
       title={t('warehouses.shelf', { code })}
+      actions={[count]}
       menu={[
+        print,
         canEdit && {
           label: t('warehouses.changeCode'),
           icon: mdiPencilOutline,
@@ -60,6 +67,14 @@ export default function ShelfScreen({ id }: { id: string }) {
             label: nameOf(warehouseId) ?? '…',
             icon: mdiChevronRight,
             onPress: () => navigate('Warehouses', { id: warehouseId }),
+          },
+          canCount && {
+            label: lastCounted(shelf),
+            icon: mdiChevronRight,
+            onPress: () =>
+              shelf.countedAt
+                ? navigate('Stocktakes', { shelfId: id })
+                : navigate('ShelfCount', { id }),
           },
         ]}
       />

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -10,33 +9,34 @@ import {
   mdiWarehouse,
 } from '@mdi/js';
 
-import type { Reply } from '@unbolt/data/api';
-
 import type { Action } from '@app/components/Action';
 import Chips from '@app/components/Chips';
-import type { Column } from '@app/components/list/Column';
 import ListPage from '@app/components/list/ListPage';
-import TitleCell from '@app/components/list/TitleCell';
 import PendingPage from '@app/components/page/PendingPage';
 import Row from '@app/components/Row';
 import SearchField from '@app/components/SearchField';
-import Thumbnail from '@app/components/Thumbnail';
 import { useList } from '@app/data/hooks/useList';
 import { useCan } from '@app/data/session/member';
+import { usePrintLabels } from '@app/features/labels/hooks/usePrintLabel';
+import { useCountShelf } from '@app/features/stocktakes/hooks/useCountShelf';
 import { useAsk } from '@app/hooks/useAsk';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useSearchText } from '@app/hooks/useSearchText';
 
+import WarehouseFigures from '../components/WarehouseFigures';
 import { useArchiving } from '../hooks/useArchiving';
+import { useShelfActions } from '../hooks/useShelfActions';
+import { type ShelfRow, useShelfColumns } from '../hooks/useShelfColumns';
 import { useWarehouses } from '../hooks/useWarehouses';
-
-type ShelfRow = Reply<'listShelves'>['data'][number];
 
 function ShelfSummary({ row }: { row: ShelfRow }) {
   const { t } = useTranslation();
+  const { canCount, lastCounted } = useCountShelf();
   return (
     <Row
       icon={mdiBookshelf}
       label={row.code}
+      detail={canCount ? lastCounted(row) : undefined}
       value={t('items.count', { count: row.itemCount })}
     />
   );
@@ -58,26 +58,10 @@ export default function WarehousesScreen({ id }: { id?: string }) {
     'listShelves',
     warehouse ? { warehouseId: warehouse.id, q } : null,
   );
-  const columns = useMemo(
-    (): Column<ShelfRow>[] => [
-      {
-        title: t('items.fields.shelfCode'),
-        render: shelf => (
-          <TitleCell
-            picture={<Thumbnail icon={mdiBookshelf} size={36} />}
-            title={shelf.code}
-          />
-        ),
-      },
-      {
-        title: t('warehouses.parts'),
-        width: 120,
-        isNumber: true,
-        render: shelf => shelf.itemCount || '',
-      },
-    ],
-    [t],
-  );
+  const columns = useShelfColumns();
+  const actionsFor = useShelfActions();
+  const printLabels = usePrintLabels();
+  const isDesk = useIsDesk();
 
   if (!warehouse) return <PendingPage read={read} />;
   const warehouseId = warehouse.id;
@@ -105,6 +89,10 @@ export default function WarehousesScreen({ id }: { id?: string }) {
             icon: mdiViewGridOutline,
             onPress: () => navigate('Stock', { warehouseId }),
           },
+          printLabels(t('labels.printShelves'), {
+            of: 'warehouse',
+            warehouseId,
+          }),
           canManage && {
             label: t('warehouses.rename'),
             icon: mdiPencilOutline,
@@ -123,6 +111,7 @@ export default function WarehousesScreen({ id }: { id?: string }) {
       columns={columns}
       summary={ShelfSummary}
       onOpen={shelf => navigate('Shelf', { id: shelf.id })}
+      menuFor={shelf => Object.values(actionsFor(shelf))}
       empty={{
         icon: mdiBookshelf,
         title: t(q ? 'search.nothing' : 'warehouses.noShelves'),
@@ -143,6 +132,7 @@ export default function WarehousesScreen({ id }: { id?: string }) {
             },
         )}
       />
+      {isDesk && <WarehouseFigures warehouseId={warehouseId} />}
     </ListPage>
   );
 }

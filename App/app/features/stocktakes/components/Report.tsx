@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StocktakeReport } from '@unbolt/data/stocktakes/schema';
+
+import Figures from '@app/components/Figures';
+import Row from '@app/components/Row';
+
+import { useRecordedPlace } from '../hooks/useRecordedPlace';
+import Lines from './Lines';
+import PartLine from './PartLine';
+
+interface Props {
+  report: StocktakeReport & { movedItemIds?: string[] };
+  shortageFix?: ReactNode;
+  surplusFix?: ReactNode;
+}
+
+export default function Report({ report, shortageFix, surplusFix }: Props) {
+  const { t } = useTranslation();
+  const placeOf = useRecordedPlace();
+  const { scanned, shortages, surpluses, unknownCodes, movedItemIds } = report;
+
+  const surplusLine = (line: (typeof surpluses)[number]) => (
+    <PartLine
+      key={line.itemId}
+      {...line}
+      detail={placeOf(line)}
+      badge={
+        movedItemIds?.includes(line.itemId) && {
+          label: t('stocktakes.movedHere'),
+          tone: 'good',
+        }
+      }
+    />
+  );
+
+  return (
+    <>
+      <Figures
+        figures={[
+          { label: t('stocktakes.found'), value: scanned.length },
+          {
+            label: t('stocktakes.shortages'),
+            value: shortages.length,
+            ink: shortages.length > 0 ? 'danger' : 'text',
+          },
+          {
+            label: t('stocktakes.surpluses'),
+            value: surpluses.length,
+            ink: surpluses.length > 0 ? 'waiting' : 'text',
+          },
+        ]}
+      />
+      <Lines
+        caption={t('stocktakes.shortages')}
+        lines={shortages}
+        renderLine={line => (
+          <PartLine
+            key={line.itemId}
+            {...line}
+            detail={
+              line.status === 'reserved' ? t('stocktakes.reserved') : undefined
+            }
+          />
+        )}
+      >
+        {shortageFix}
+      </Lines>
+      <Lines
+        caption={t('stocktakes.elsewhere')}
+        lines={surpluses.filter(({ reason }) => reason === 'elsewhere')}
+        renderLine={surplusLine}
+      >
+        {surplusFix}
+      </Lines>
+      <Lines
+        caption={t('stocktakes.unexpected')}
+        footer={t('stocktakes.unexpectedHint')}
+        lines={surpluses.filter(({ reason }) => reason === 'unexpected')}
+        renderLine={surplusLine}
+      />
+      <Lines
+        caption={t('stocktakes.unknown')}
+        footer={t('stocktakes.unknownHint')}
+        lines={unknownCodes}
+        renderLine={code => <Row key={code} label={code} />}
+      />
+    </>
+  );
+}

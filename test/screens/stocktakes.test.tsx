@@ -1,0 +1,72 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { stockShelves } from '../support/stockedShelves';
+import { findButton, findHeading, newYard, tap } from './startApp';
+
+async function startCounting() {
+  const yard = newYard();
+  const parts = await stockShelves(yard);
+  const { tagInView, handScan } = yard.phone.scanner;
+  const show = code => act(async () => tagInView.set(code));
+  await yard.signIn();
+  await tap(/^Stocktake/);
+  await tap('Count a shelf');
+  await findHeading('Choose a shelf');
+  await tap('Scan a tag');
+  await show('A100');
+  await screen.findByText('A100 is a part. Scan the tag on the shelf.');
+  await show('S-01');
+  await screen.findByLabelText('Found: 0 of 3');
+  const scan = code => act(async () => handScan.set(code));
+  return { ...yard, ...parts, show, scan };
+}
+
+test('Acceptance 6: a shelf of 3 parts closed with 2 scanned reports 1 shortage', async () => {
+  const { owner, show } = await startCounting();
+  expect((await owner.call('listStocktakes', {})).data).toEqual([]);
+  await show('A100');
+  await show('A101');
+  await screen.findByLabelText('Found: 2 of 3');
+
+  await tap('Close the shelf');
+  await screen.findByText('1 part was not scanned, and will be a shortage.');
+  await tap('Close the shelf');
+
+  await findButton(/^Write off shortages/);
+  expect(screen.getByLabelText('Shortages: 1')).toBeOnTheScreen();
+  expect(screen.getByText('Mirror')).toBeOnTheScreen();
+});
+
+test('each scan is answered with a word and one haptic', async () => {
+  const { owner, phone, scan, put, second } = await startCounting();
+  await owner.call('deleteItem', { id: (await put('Gone', second)).id });
+
+  for (const [code, word, haptic] of [
+    ['A100', 'Counted', 'good'],
+    ['Ф100', 'Already counted', 'good'],
+    ['A103', 'Surplus', 'bad'],
+    ['A104', 'Unknown code', 'bad'],
+    ['Z'.repeat(900), 'Not a part’s tag', 'bad'],
+    ['S-02', 'Another shelf', 'bad'],
+  ]) {
+    phone.buzz.mockClear();
+    await scan(code);
+    await screen.findAllByText(word);
+    expect(phone.buzz.mock.calls).toEqual([[haptic]]);
+  }
+  expect(screen.getByLabelText('Found: 1 of 3')).toBeOnTheScreen();
+});
+
+test('a counted part that a colleague moves away is neither found nor a surplus', async () => {
+  const { owner, scan, radiator, second } = await startCounting();
+  await scan('A100');
+  await screen.findByLabelText('Found: 1 of 3');
+
+  await act(() =>
+    owner.call('saveItem', { id: radiator.id, shelfId: second.id }),
+  );
+
+  await screen.findByLabelText('Found: 0 of 2');
+  await findButton('Undo A100');
+  expect(screen.queryByText(/surplus|unknown/i)).toBeNull();
+});
