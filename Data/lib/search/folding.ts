@@ -1,6 +1,8 @@
 /// <reference path="./convert-layout.d.ts" />
 import russianLayout from 'convert-layout/ru.js';
 
+import { positionNamedBy } from './positionWords';
+
 const replaceLetters = (from: string, to: string) => {
   const letters = new RegExp(`[${from}]`, 'g');
   return (text: string) =>
@@ -18,9 +20,12 @@ const latinBySound = replaceLetters(
 
 const SEPARATORS = /[.\-\u2010-\u2015\u2212]/g;
 
+// They come along with text that is copied from web catalogues.
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
 /** How articles and shelf codes are compared: trimmed and case-blind. */
 export const codeKey = (code: string) =>
-  code.normalize('NFKC').trim().toLowerCase();
+  code.normalize('NFKC').replace(INVISIBLE, '').trim().toLowerCase();
 
 /** How part numbers are compared: also without separators and look-alikes. */
 export const numberKey = (number: string) =>
@@ -33,6 +38,7 @@ export const foldWords = (text: string) =>
       .normalize('NFKD')
       .toLowerCase()
       .replace(/[\u0300-\u036f]/g, '')
+      .replace(INVISIBLE, '')
       .replace(SEPARATORS, '')
       .replace(/[\s,;()"«»·]+/g, ' ')
       .trim(),
@@ -56,8 +62,9 @@ export function searchWords(typed: string): string[][] {
     const asNumber = numberKey(word);
     const mayBeNumber =
       parts.length === 1 && /\d/.test(word) && /^[a-z0-9]+$/.test(asNumber);
+    const other = mayBeNumber ? asNumber : positionNamedBy(word);
     return parts.map(part =>
-      mayBeNumber && asNumber !== part ? [part, asNumber] : [part],
+      other && other !== part ? [part, other] : [part],
     );
   });
 }

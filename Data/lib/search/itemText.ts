@@ -5,7 +5,13 @@ import type { MatchReason } from './schema';
 
 type Searchable = Pick<
   Item,
-  'article' | 'name' | 'oemNumber' | 'crossNumbers' | 'car'
+  | 'article'
+  | 'name'
+  | 'oemNumber'
+  | 'crossNumbers'
+  | 'car'
+  | 'side'
+  | 'frontRear'
 >;
 
 /** The whole numbers that find an item. */
@@ -19,6 +25,7 @@ const lineReasons = ['article', 'oem', 'cross', 'name', 'car'] as const;
 
 function foldNumber(number: string): string {
   const byLook = numberKey(number);
+  if (/^[\w. -]*$/.test(number)) return byLook;
   const bySound = foldWords(number).replaceAll(' ', '');
   return byLook === bySound ? byLook : `${byLook} ${bySound}`;
 }
@@ -33,7 +40,7 @@ export function searchLines(item: Searchable): string[] {
     foldNumber(item.article),
     foldNumber(item.oemNumber),
     item.crossNumbers.map(foldNumber).join(' '),
-    foldWords(item.name),
+    foldWords([item.name, item.frontRear, item.side].join(' ')),
     foldWords(carWords.join(' ')),
   ];
 }

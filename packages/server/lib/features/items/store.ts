@@ -10,7 +10,7 @@ export const itemStore: Store<'item'> = {
   table: 'items',
   columns: {
     searchText: {
-      from: [...numbers, 'name', 'car'],
+      from: [...numbers, 'name', 'side', 'frontRear', 'car'],
       value: item => searchLines(item).join('\n'),
     },
     articleOrder: { from: ['article'], value: sortKeys.article },
