@@ -171,3 +171,29 @@ test('a card is commented on, edited, copied, deleted and restored, and remember
   await tap(page, 'Back');
   await expect(button(page, /^Coil/)).toHaveCount(4);
 });
+
+test('the second half of a double tap presses nothing on the card that it opened', async ({
+  page,
+  company: { owner },
+}) => {
+  await owner.create('saveItem', { name: 'Coil' });
+  await signIn(page, owner, '/stock');
+  const box = await button(page, /^Coil/).boundingBox();
+  const point = { x: box.x + 40, y: box.y + 20 };
+  // However slow the machine, the card opens within the double tap.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.mouse.click(point.x, point.y);
+  await expect(button(page, 'Reserve')).toBeVisible();
+
+  const isCovered = () =>
+    page.evaluate(
+      ({ x, y }) =>
+        getComputedStyle(document.elementFromPoint(x, y)).position === 'fixed',
+      point,
+    );
+  expect(await isCovered()).toBe(true);
+  await page.clock.resume();
+  await expect.poll(isCovered).toBe(false);
+});

@@ -1,45 +1,82 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { Snackbar } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { noticeDismissed, selectNotices } from '@app/data/notices';
+import {
+  barMounted,
+  barUnmounted,
+  noticeDismissed,
+  selectNotices,
+} from '@app/data/notices';
 import { useIsDesk } from '@app/hooks/useIsDesk';
-import { RADIUS } from '@app/theme';
+import { GUTTER, RADIUS, themes } from '@app/theme';
 
+import Button from './Button';
+import Text from './Text';
 import { useFailureText } from './useFailureText';
 
 const NEWS_MS = 3000;
 const FAILURE_MS = 8000;
+const ABOVE_TABS = 68;
 
+/** The app has one and so does each sheet. Only the one in front speaks. */
 export default function NoticeBar() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const word = useFailureText();
-  const isDesk = useIsDesk();
-  const { queue, shownCount } = useSelector(selectNotices);
-  const [notice] = queue;
-  if (!notice) return null;
+  const bottom =
+    useSafeAreaInsets().bottom + (useIsDesk() ? GUTTER : ABOVE_TABS);
+  const id = useId();
+  useEffect(() => {
+    dispatch(barMounted(id));
+    return () => void dispatch(barUnmounted(id));
+  }, [dispatch, id]);
 
-  const dismiss = () => dispatch(noticeDismissed());
+  const { queue, shownCount, bars } = useSelector(selectNotices);
+  const notice = bars.at(-1) === id ? queue[0] : undefined;
   const isNews = typeof notice === 'string';
+  const text = isNews ? notice : notice && word(notice);
+  useEffect(() => {
+    if (!text) return undefined;
+    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(text);
+    const timer = setTimeout(
+      () => dispatch(noticeDismissed()),
+      isNews ? NEWS_MS : FAILURE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, text, isNews, shownCount]);
+
+  if (!text) return null;
   return (
-    <Snackbar
-      key={shownCount}
-      visible
-      duration={isNews ? NEWS_MS : FAILURE_MS}
-      onDismiss={dismiss}
-      action={{ label: t('common.ok') }}
-      wrapperStyle={[styles.place, !isDesk && styles.aboveTabs]}
-      style={styles.bar}
-    >
-      {isNews ? notice : word(notice)}
-    </Snackbar>
+    <ThemeProvider theme={themes.dark}>
+      <View role="status" style={[styles.bar, { bottom }]}>
+        <Text style={styles.text}>{text}</Text>
+        <Button
+          isPlain
+          isPrimary
+          label={t('common.ok')}
+          onPress={() => dispatch(noticeDismissed())}
+        />
+      </View>
+    </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { maxWidth: 520, alignSelf: 'center' },
-  aboveTabs: { bottom: 60 },
-  bar: { borderRadius: RADIUS },
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '94%',
+    maxWidth: 520,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+    borderRadius: RADIUS,
+    backgroundColor: themes.dark.palette.hairline,
+  },
+  text: { flex: 1, paddingVertical: 12, fontSize: 14, lineHeight: 20 },
 });

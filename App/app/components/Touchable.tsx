@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { noteTap } from '@app/hooks/doubleTap';
 import { usePalette } from '@app/theme';
 
 type Handler = (event: GestureResponderEvent) => void;
@@ -48,6 +49,10 @@ export default function Touchable({
       disabled={isDisabled}
       rippleColor={pressed}
       underlayColor={pressed}
+      onPress={event => {
+        noteTap(event);
+        props.onPress(event);
+      }}
       onLongPress={onMenu}
     >
       <>{children}</>

@@ -8,10 +8,16 @@ export type Notice = string | Failure;
 /** Short messages at the foot of the screen, shown one after another. */
 export const noticesSlice = createSlice({
   name: 'notices',
-  initialState: { shownCount: 0, queue: [] as Notice[] },
+  initialState: { shownCount: 0, queue: [] as Notice[], bars: [] as string[] },
   reducers: {
     notify(state, { payload }: PayloadAction<Notice>) {
       state.queue.push(payload);
+    },
+    barMounted(state, { payload }: PayloadAction<string>) {
+      state.bars.push(payload);
+    },
+    barUnmounted(state, { payload }: PayloadAction<string>) {
+      state.bars = state.bars.filter(bar => bar !== payload);
     },
     noticeDismissed(state) {
       state.queue.shift();
@@ -24,5 +30,6 @@ export const noticesSlice = createSlice({
   selectors: { selectNotices: state => state },
 });
 
-export const { notify, noticeDismissed } = noticesSlice.actions;
+export const { notify, noticeDismissed, barMounted, barUnmounted } =
+  noticesSlice.actions;
 export const { selectNotices } = noticesSlice.selectors;

@@ -10,6 +10,7 @@ import FailureView from '@app/components/FailureView';
 import { ExitContext } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import PromptHost from '@app/components/prompts/PromptHost';
+import SecondTapCover from '@app/components/SecondTapCover';
 import { useMember } from '@app/data/session/member';
 import type { Routes } from '@app/routes';
 
@@ -62,6 +63,7 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
           </ErrorBoundary>
         </PromptHost>
       </ExitContext>
+      {!isModal && <SecondTapCover />}
     </View>
   );
 }

@@ -3,9 +3,9 @@ import type { Binding } from '@app/hooks/useForm';
 import ParsedField from './ParsedField';
 import type { FieldLook } from './TextField';
 
-/** One entry a line. Codes may also be pasted with commas or semicolons between them. */
+/** One entry a line. Codes may also be pasted with tabs, commas or semicolons between them. */
 export default function ListField(field: FieldLook & Binding<string[]>) {
-  const separator = field.isCode ? /[\n,;]/ : '\n';
+  const separator = field.isCode ? /[\n\t,;]/ : '\n';
   return (
     <ParsedField<string[]>
       multiline

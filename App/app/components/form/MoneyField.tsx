@@ -25,7 +25,9 @@ export default function MoneyField({ isOptional, ...field }: Props) {
         amount === undefined || amount === empty ? '' : formatMoney(amount)
       }
       parse={text => {
-        const amount = text.trim() ? parseMoney(text) : empty;
+        const amount = text.trim()
+          ? parseMoney(text.replace(currencySign, ''))
+          : empty;
         return typeof amount === 'string' ? new Unreadable(amount) : amount;
       }}
     />

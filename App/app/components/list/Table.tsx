@@ -3,7 +3,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import type { Selection } from '@app/hooks/useSelection';
 
-import type { Column, Sorting } from './Column';
+import { type Column, columnsFitting, type Sorting } from './Column';
 import RowList, { type RowListProps } from './RowList';
 import TableHead from './TableHead';
 import TableRow from './TableRow';
@@ -33,7 +33,7 @@ export default function Table<Row>({
 }: TableProps<Row>) {
   const [width, setWidth] = useState(Infinity);
   const fitting = useMemo(
-    () => columns.filter(({ needsWidth = 0 }) => needsWidth <= width),
+    () => columnsFitting(columns, width),
     [columns, width],
   );
   const { list, keyOf } = rows;

@@ -9,7 +9,9 @@ import { usePalette } from '@app/theme';
 
 import type { Action } from '../Action';
 import Button from '../Button';
+import NoticeBar from '../NoticeBar';
 import Overlay from '../prompts/Overlay';
+import SecondTapCover from '../SecondTapCover';
 import Text from '../Text';
 import { useWindowTitle } from './exit';
 
@@ -75,13 +77,21 @@ export default function Sheet({
     </KeyboardAvoidingView>
   );
 
+  const layers = (
+    <>
+      {sheet}
+      <NoticeBar />
+      <SecondTapCover />
+    </>
+  );
+
   // A phone's navigator presents it; a browser needs the overlay.
   return Platform.OS === 'web' ? (
     <Overlay label={title} onClose={cancel}>
-      {sheet}
+      {layers}
     </Overlay>
   ) : (
-    sheet
+    layers
   );
 }
 

@@ -23,6 +23,7 @@ export function useItemColumns() {
         title: t('items.fields.article'),
         sortKey: 'article',
         width: 80,
+        needsWidth: 440,
         isCode: true,
         render: item => item.article || '…',
       },

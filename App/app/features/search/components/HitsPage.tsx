@@ -74,7 +74,8 @@ export default function HitsPage({ openId, ...page }: Props) {
     }));
     const reason: Column<Hit> = {
       title: t('search.match'),
-      width: 124,
+      width: 116,
+      needsWidth: 560,
       render: hit => <Reason hit={hit} />,
     };
     return showsReasons
