@@ -5,9 +5,8 @@ import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 import type { Match, Storage } from '@unbolt/data/records/Storage';
 import type { Work } from '@unbolt/data/records/Work';
 import { codeKey } from '@unbolt/data/search/folding';
+import { oldestFirst } from '@unbolt/data/search/smallLists';
 import { type Change, changeOf } from '@unbolt/data/sync/schema';
-
-import { oldestFirst } from './lists';
 
 type Remembered = HistoryEntry & { id: string; deviceId?: string };
 

@@ -3,8 +3,9 @@ import type { DealFilter } from '@unbolt/data/deals/routes';
 import type { Deal } from '@unbolt/data/deals/schema';
 import { isOverdue } from '@unbolt/data/deals/steps';
 import { sum } from '@unbolt/data/money';
+import { sortBy } from '@unbolt/data/search/smallLists';
 
-import { pageOf, sortBy } from './lists';
+import { pageOf } from './lists';
 import type { MemoryStorage } from './MemoryStorage';
 import { needsFixedReply, type Reads } from './Reads';
 

@@ -1,34 +1,22 @@
-import { donorSearchText } from '@unbolt/data/donors/car';
 import { sum } from '@unbolt/data/money';
 import { hiddenFields } from '@unbolt/data/rights';
-import {
-  codeKey,
-  foldWords,
-  hasWord,
-  naturalOrder,
-  searchWords,
-} from '@unbolt/data/search/folding';
+import { codeKey } from '@unbolt/data/search/folding';
 import { indexEntry, inOrder, matcherFor } from '@unbolt/data/search/itemIndex';
 import {
   type ItemQuery,
   search,
   type StockIndex,
 } from '@unbolt/data/search/search';
+import { findDonors, findShelves } from '@unbolt/data/search/smallLists';
 
-import { pageOf, sortBy } from './lists';
+import { pageOf } from './lists';
 import type { MemoryStorage } from './MemoryStorage';
 import type { Reads } from './Reads';
-
-const hasWords = (foldedText: string, typed = '') =>
-  searchWords(typed).every(spellings => hasWord(foldedText, spellings));
 
 function matchingItems(storage: MemoryStorage, query: Partial<ItemQuery>) {
   const matches = matcherFor(query);
   return storage.all('item').filter(item => matches(indexEntry(item)));
 }
-
-const matchingDonors = (storage: MemoryStorage, q?: string) =>
-  storage.all('donor').filter(donor => hasWords(donorSearchText(donor), q));
 
 const stockIndex = (storage: MemoryStorage): StockIndex => ({
   itemsByCode: async keys =>
@@ -69,13 +57,10 @@ export const stockReads: Reads = {
   },
 
   getDonor: (storage, { id }) => storage.get('donor', id),
-  listDonors(storage, { q, ...paging }) {
-    const newest = matchingDonors(storage, q).reverse();
-    const donors = sortBy(newest, ({ number }) => number !== q?.toUpperCase());
-    return pageOf(donors, paging);
-  },
+  listDonors: (storage, { q, ...paging }) =>
+    pageOf(findDonors(storage.all('donor'), q), paging),
   countDonors: (storage, { q }) => ({
-    count: matchingDonors(storage, q).length,
+    count: findDonors(storage.all('donor'), q).length,
   }),
   listDonorHistory: historyOf('donor'),
 
@@ -83,14 +68,12 @@ export const stockReads: Reads = {
   listWarehouses: (storage, paging) => pageOf(storage.all('warehouse'), paging),
   getShelf: (storage, { id }) => storage.get('shelf', id),
   listShelves(storage, { warehouseId, q, ...paging }) {
-    const shelves = storage
-      .all('shelf', { warehouseId, archived: false })
-      .filter(shelf => hasWords(foldWords(shelf.code), q))
-      .map(shelf => ({
+    const shelves = findShelves(storage.all('shelf'), { warehouseId, q }).map(
+      shelf => ({
         ...shelf,
         itemCount: storage.all('item', { shelfId: shelf.id }).length,
-      }));
-    const byCode = sortBy(shelves, shelf => naturalOrder(shelf.code));
-    return pageOf(byCode, paging);
+      }),
+    );
+    return pageOf(shelves, paging);
   },
 };

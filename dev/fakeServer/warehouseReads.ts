@@ -8,12 +8,13 @@ import { isInYard } from '@unbolt/data/items/state';
 import { sum } from '@unbolt/data/money';
 import { GRANT_PERIOD_MS } from '@unbolt/data/photos/url';
 import { can } from '@unbolt/data/rights';
+import { sortBy } from '@unbolt/data/search/smallLists';
 import {
   commonNames,
   suggestedParts,
 } from '@unbolt/data/suggestions/suggestedParts';
 
-import { pageOf, sortBy } from './lists';
+import { pageOf } from './lists';
 import type { MemoryStorage } from './MemoryStorage';
 import type { Reads } from './Reads';
 

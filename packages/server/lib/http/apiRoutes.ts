@@ -36,7 +36,7 @@ import type { MediaStore } from '../media/MediaStore';
 import { files, reads } from '../reads';
 import { CompanyData } from '../records/CompanyData';
 import { WritePath } from '../write/WritePath';
-import { PROBLEM_JSON } from './problems';
+import { sendJson } from './sendJson';
 
 interface Services {
   database: Database;
@@ -115,10 +115,7 @@ export function registerApiRoutes(
     async (request: FastifyRequest, reply: FastifyReply) => {
       const member = await memberOf(request);
       const { status, body } = await handle(member, request);
-      return reply
-        .status(status)
-        .type(status < 400 ? 'application/json; charset=utf-8' : PROBLEM_JSON)
-        .send(serializeFor(member, body));
+      return sendJson(reply, status, serializeFor(member, body));
     };
 
   const forRead = <Name extends ReadName>(name: Name) =>
