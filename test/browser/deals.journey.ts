@@ -63,9 +63,9 @@ test('Acceptance 4: a balance of 3000 does not pay a deal of 5000', async ({
   await expect(shown(page, 'Balance 500 ₽')).toBeVisible();
 
   await tap(page, 'Refund');
-  await expect(
-    page.getByRole('switch', { name: "Leave on the customer's balance" }),
-  ).toBeChecked();
+  const toBalance = page.getByRole('switch', { name: /^Leave on/ });
+  await expect(toBalance).not.toBeChecked();
+  await toBalance.click();
   await tap(page, 'Refund');
   await expectStatus(page, 'Refunded');
   await expect(shown(page, 'Balance 5500 ₽')).toBeVisible();
@@ -149,6 +149,55 @@ test('a total changed meanwhile is not paid unseen, and a retry after a lost rep
   expect(await cashBook(owner)).toEqual(['in 4200']);
 });
 
+test('a top-up whose reply was lost is booked once, also after a reload', async ({
+  page,
+  company: { owner },
+}) => {
+  const { id } = await addCustomer(owner);
+  await signIn(page, owner, `/customers/${id}`);
+  page.on('dialog', leaving => leaving.accept());
+  const form = page.getByRole('dialog', { name: 'Top up the balance' });
+  async function topUp(amount) {
+    await tap(page, 'Top up');
+    await field(form, 'Amount').fill(amount);
+    await tap(form, 'Top up');
+  }
+  async function topUpUnanswered(amount, { arrives }) {
+    await page.route(
+      '**/top-up',
+      async route => {
+        if (arrives) await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await topUp(amount);
+    await expect(shown(form, 'No connection to the server.')).toBeVisible();
+  }
+
+  await topUpUnanswered('700', { arrives: true });
+  await page.reload();
+  await topUp('700');
+  await expect(shown(form, /earlier attempt went through/)).toBeVisible();
+  expect(await cashBook(owner)).toEqual(['in 3000', 'in 700']);
+  // Told of the first, the clerk may still mean a second.
+  await tap(form, 'Top up');
+  await expect(form).toBeHidden();
+
+  await topUpUnanswered('900', { arrives: false });
+  await tap(form, 'Cancel');
+  await tap(page, 'Discard');
+  await expect(form).toBeHidden();
+  await topUp('800');
+  await expect(form).toBeHidden();
+  expect(await cashBook(owner)).toEqual([
+    'in 3000',
+    'in 700',
+    'in 700',
+    'in 800',
+  ]);
+});
+
 test('a deal is put together, repriced and printed at a desk', async ({
   anotherDevice,
   company: { owner },
@@ -190,6 +239,12 @@ test('a deal is put together, repriced and printed at a desk', async ({
     const response = await route.fetch();
     invoice = await response.text();
     await route.fulfill({ response });
+  });
+  // Headless Chromium's tab crashes a few seconds after it is asked to print a PDF.
+  await page.evaluate(() => {
+    Object.defineProperty(HTMLIFrameElement.prototype, 'contentWindow', {
+      get: () => null,
+    });
   });
   await tap(page, 'Print');
   await pick(page, 'Print the invoice');

@@ -31,8 +31,8 @@ export function useIsNew(state: string | number = ''): boolean {
   return settled !== state;
 }
 
-/** Succeeds no sooner than a double tap ends, so its second tap finds the same button. */
-export async function outlastDoubleTap<Result>(work: Promise<Result>) {
+/** Ends no sooner than a double tap does, so its second tap finds the same button. */
+export function outlastDoubleTap<Result>(work: Promise<Result>) {
   const pause = new Promise<void>(resume => setTimeout(resume, DOUBLE_TAP_MS));
-  return (await Promise.all([work, pause]))[0];
+  return work.finally(() => pause);
 }

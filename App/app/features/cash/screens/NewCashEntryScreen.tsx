@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cashRoutes } from '@unbolt/data/cash/routes';
 import { cashDirections } from '@unbolt/data/cash/schema';
-import { newId } from '@unbolt/data/records/record';
 
 import FormSheet from '@app/components/form/FormSheet';
 import MoneyField from '@app/components/form/MoneyField';
@@ -13,36 +11,27 @@ import Group from '@app/components/Group';
 import OfflineBanner from '@app/components/OfflineBanner';
 import { optionsOf } from '@app/components/prompts/useChoiceMenu';
 import { useIsOnline } from '@app/data/connectivity';
-import { failureOf, RequestError } from '@app/data/Failure';
 import { useCommand } from '@app/data/hooks/useCommand';
-import { outlastDoubleTap } from '@app/hooks/doubleTap';
 import { useAnswer } from '@app/hooks/useAsk';
 import { useForm } from '@app/hooks/useForm';
 
 import TillFields from '../components/TillFields';
 import { type EntryFilter, entryFilterIn } from '../entryFilter';
+import { useBookOnce } from '../hooks/useBookOnce';
 
 const schema = cashRoutes.addCashEntry.input.omit({ id: true });
-
-/** The form's id can be taken only by an attempt of its own whose reply was lost. */
-function explainTakenId(error: unknown): never {
-  throw failureOf(error).errors?.some(({ field }) => field === 'id')
-    ? new RequestError({ code: 'earlier_attempt_went_through' })
-    : error;
-}
 
 export default function NewCashEntryScreen(params: EntryFilter) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const add = useCommand('addCashEntry');
   const answer = useAnswer('NewCashEntry');
-  const [id] = useState(() => newId());
+  const bookOnce = useBookOnce('addCashEntry');
   const { direction = 'in', method = 'cash', deskId } = entryFilterIn(params);
   const form = useForm({
     schema,
     initial: { direction, amount: 0, method, deskId, note: '' },
-    onSubmit: entry =>
-      outlastDoubleTap(add.run({ ...entry, id })).then(answer, explainTakenId),
+    onSubmit: entry => bookOnce(id => add.run({ ...entry, id })).then(answer),
   });
 
   return (

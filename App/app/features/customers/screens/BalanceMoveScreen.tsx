@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { Till } from '@unbolt/data/cash/schema';
-import { newId } from '@unbolt/data/records/record';
+import * as z from 'zod';
+
+import { type Till, typedMoneyFields } from '@unbolt/data/cash/schema';
 
 import FormSheet from '@app/components/form/FormSheet';
 import MoneyField from '@app/components/form/MoneyField';
@@ -9,12 +11,16 @@ import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
 import OfflineBanner from '@app/components/OfflineBanner';
 import { useIsOnline } from '@app/data/connectivity';
+import { useCommand } from '@app/data/hooks/useCommand';
 import TillFields from '@app/features/cash/components/TillFields';
+import { useBookOnce } from '@app/features/cash/hooks/useBookOnce';
 import TotalRow from '@app/features/deals/components/TotalRow';
-import { useCommandForm } from '@app/hooks/useCommandForm';
+import { useForm } from '@app/hooks/useForm';
 import type { Routes } from '@app/routes';
 
 import { useCustomer } from '../hooks/useCustomer';
+
+const schema = z.object(typedMoneyFields);
 
 const blank: Till & { amount: number; note: string } = {
   amount: 0,
@@ -29,7 +35,17 @@ export default function BalanceMoveScreen({
   const { t } = useTranslation();
   const customer = useCustomer(id);
   const isOnline = useIsOnline();
-  const form = useCommandForm(command, { id, entryId: newId() }, blank);
+  const navigation = useNavigation();
+  const move = useCommand(command);
+  const bookOnce = useBookOnce(`${command} ${id}`);
+  const form = useForm({
+    schema,
+    initial: blank,
+    async onSubmit(values) {
+      await bookOnce(entryId => move.run({ ...values, id, entryId }));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
 
   return (
     <FormSheet

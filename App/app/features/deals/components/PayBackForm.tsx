@@ -34,7 +34,7 @@ export default function PayBackForm({
     { id, version, ...(documentId && { documentId }) },
     {
       method: deal.history.find(step => step.cash)?.cash?.method ?? 'cash',
-      toBalance: hasCustomers && deal.payMethod === 'balance',
+      toBalance: false,
     },
   );
 
