@@ -7,7 +7,7 @@ import { addMember } from '@unbolt/server/features/companies/members';
 
 import { testLogin } from '../logins';
 import { cars } from './cars';
-import { type DemoYard, TIME_ZONE } from './DemoYard';
+import { DAYS_OF_TRADE, type DemoYard, TIME_ZONE } from './DemoYard';
 import { inventPart } from './invent';
 import { partTypes } from './partTypes';
 
@@ -35,9 +35,26 @@ export async function hireStaff(
   };
 }
 
+/** What invoices and receipts say about the seller. */
+function planDetails(yard: DemoYard, owner: Actor): void {
+  yard.plan(DAYS_OF_TRADE, 0, () =>
+    yard.run(owner, 'saveCompany', {
+      legalName: 'North Yard LLC',
+      taxId: '2500000000',
+      address: '13 Snegovaya Street, Vladivostok, 690074',
+      phone: '+7 423 555-01-00',
+      bankDetails: 'Harbour Bank, BIC 040500000\nAccount 40702810000000000001',
+      warrantyText:
+        'Engines and gearboxes: 30 days. Other parts: 14 days. Keep our tag and paint marks on the part, and bring this receipt.',
+    }),
+  );
+}
+
 /** The owner's second company: a counter with a few new parts and no cars. */
 export function planShop(yard: DemoYard, shopkeeper: Actor): void {
   const { helpers } = yard.random;
+  // The yard and the shop trade as one firm.
+  for (const owner of [yard.staff.owner, shopkeeper]) planDetails(yard, owner);
   yard.plan(7, 0.5, async () => {
     const supplied = partTypes.filter(type => type.supplier);
     for (const type of helpers.arrayElements(supplied, 12)) {
