@@ -1,23 +1,18 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import { ageBandStarts } from '@unbolt/data/analytics/figures';
 import { addDays, dayOf, firstMomentOf } from '@unbolt/data/days';
-import { stockStatuses } from '@unbolt/data/items/schema';
 
 import type { CompanyData } from '../../records/CompanyData';
 import type { ReadContext } from '../../records/Reads';
+import { inYard } from '../items/queries';
 import { count, totalOf } from './aggregates';
-
-// Literals, so that a prepared statement can use the partial index.
-const isStock = sql<SqlBool>`not deleted and status in (${sql.join(
-  stockStatuses.map(status => sql.lit(status)),
-)})`;
 
 export const stockTotals = (data: CompanyData) =>
   data
     .from('items')
     .select([count, totalOf('price').as('value'), totalOf('cost').as('cost')])
-    .where(isStock);
+    .where(inYard);
 
 export const startOfDay = (day: string, timeZone: string) =>
   sql<string>`${firstMomentOf(day, timeZone)}::timestamptz`;

@@ -1,17 +1,16 @@
 import { sql, type SqlBool } from 'kysely';
 
-import { addDays, dayOf } from '@unbolt/data/days';
+import { addDays, dayOf, firstMomentOf } from '@unbolt/data/days';
 import type { homeRoutes } from '@unbolt/data/home/routes';
 
 import type { ReadsFor } from '../../records/Reads';
 import { count, totalOf } from '../analytics/aggregates';
-import { startOfDay } from '../analytics/stock';
 
 export const homeReads: ReadsFor<typeof homeRoutes> = {
   async getToday({ data, member, now }) {
     const day = dayOf(now, member.timeZone);
     const midnight = (daysAhead: number) =>
-      startOfDay(addDays(day, daysAhead), member.timeZone);
+      firstMomentOf(addDays(day, daysAhead), member.timeZone);
     const revenue = data
       .from('revenueDays')
       .select(totalOf('revenue').as('sum'))
