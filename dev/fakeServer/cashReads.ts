@@ -3,7 +3,8 @@ import type { CashEntry, CashRow } from '@unbolt/data/cash/schema';
 import { sum } from '@unbolt/data/money';
 
 import { pageOf } from './lists';
-import type { Reads } from './Reads';
+import type { MemoryStorage } from './MemoryStorage';
+import type { Member, Reads } from './Reads';
 
 function totalsOf(entries: CashEntry[]) {
   const total = (direction: CashEntry['direction']) =>
@@ -12,8 +13,26 @@ function totalsOf(entries: CashEntry[]) {
   return { income, expense, balance: income - expense };
 }
 
+const rowOf = (
+  entry: CashEntry,
+  storage: MemoryStorage,
+  members: Member[],
+): CashRow => ({
+  ...entry,
+  deskName: storage.get('desk', entry.deskId).name,
+  dealNumber: entry.dealId ? storage.get('deal', entry.dealId).number : null,
+  customerName:
+    entry.customerId && storage.get('customer', entry.customerId).name,
+  authorName:
+    members.find(({ userId }) => userId === entry.authorId)?.name ?? '',
+  isReversed: storage.all('cashEntry', { reversesId: entry.id }).length > 0,
+});
+
 export const cashReads: Reads = {
   listDesks: (storage, paging) => pageOf(storage.all('desk'), paging),
+
+  getCashEntry: (storage, { id }, { members }) =>
+    rowOf(storage.get('cashEntry', id), storage, members),
 
   listCash(storage, query, { members }) {
     requireForwards(query);
@@ -21,19 +40,6 @@ export const cashReads: Reads = {
     const entries = storage
       .all('cashEntry', { deskId, method, direction })
       .filter(({ day }) => day >= from && day <= to);
-
-    const rowOf = (entry: CashEntry): CashRow => ({
-      ...entry,
-      deskName: storage.get('desk', entry.deskId).name,
-      dealNumber: entry.dealId
-        ? storage.get('deal', entry.dealId).number
-        : null,
-      customerName:
-        entry.customerId && storage.get('customer', entry.customerId).name,
-      authorName:
-        members.find(({ userId }) => userId === entry.authorId)?.name ?? '',
-      isReversed: storage.all('cashEntry', { reversesId: entry.id }).length > 0,
-    });
 
     const desks = storage.all('desk', { id: deskId }).flatMap(desk => {
       const upToEnd = storage
@@ -47,7 +53,10 @@ export const cashReads: Reads = {
       return { deskId: desk.id, name: desk.name, opening, closing };
     });
 
-    const page = pageOf(entries.map(rowOf).reverse(), query);
+    const page = pageOf(
+      entries.map(entry => rowOf(entry, storage, members)).reverse(),
+      query,
+    );
     return { ...page, ...totalsOf(entries), desks };
   },
 };

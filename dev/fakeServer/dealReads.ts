@@ -54,6 +54,11 @@ export const dealReads: Reads = {
     count: matchingDeals(storage, { open: true }, now).length,
   }),
 
+  listLineParts: (storage, { itemIds = [] }) => ({
+    data: storage.all('item').filter(({ id }) => itemIds.includes(id)),
+    nextCursor: null,
+  }),
+
   getCustomer: (storage, { id }) => storage.get('customer', id),
 
   listCustomers: (storage, query) =>

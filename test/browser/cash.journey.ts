@@ -104,6 +104,8 @@ test('Acceptance 11: income 10000 and expense 2500 leave a balance of 7500', asy
   await expectFigures(page, ...totals);
 
   await shown(page, 'Rent').click();
+  await expect(page).toHaveURL(/cash\/entries\//);
+  const rentLink = page.url();
   await tap(page, 'Reverse');
   await expect(shown(page, 'Reverse the entry of −2500 ₽?')).toBeVisible();
   await tap(page, 'Reverse');
@@ -137,6 +139,9 @@ test('Acceptance 11: income 10000 and expense 2500 leave a balance of 7500', asy
   await tap(page, 'Save');
   await expect(heading(page, 'archived')).toBeVisible();
   await expect(button(page, 'Old office')).toBeVisible();
+
+  await page.goto(rentLink);
+  await expect(shown(page.getByRole('dialog'), 'Old office')).toBeVisible();
 });
 
 test.describe('on a desk', () => {

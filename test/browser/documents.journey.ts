@@ -10,6 +10,7 @@ import {
   tap,
   test,
 } from './fixtures';
+import { handScan } from './handScanner';
 
 async function addPart(page, name) {
   await tap(page, 'Add by scan or search');
@@ -68,6 +69,10 @@ test('a warehouse worker makes a return without seeing amounts', async ({
   await signIn(page, await add('warehouse'), '/documents');
   await tap(page, 'New document');
   await pick(page, 'Return');
+  const form = page.getByRole('dialog', { name: 'New return' });
+  await expect(button(form, 'Add by scan or search')).toBeVisible();
+  await handScan(page, 'B777');
+  await expect(form.getByRole('alert')).toContainText('B777');
   await addPart(page, /^Door/);
   await tap(page, 'Post');
 

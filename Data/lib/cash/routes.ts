@@ -92,6 +92,15 @@ export const cashRoutes = {
     mediaType: mediaTypes.xlsx,
     input: cashFilterFields,
   }),
+  getCashEntry: route({
+    method: 'GET',
+    path: '/cash/:id',
+    summary: 'A row of the cash book',
+    access: 'cash.manage',
+    follows: ['cashEntry', 'desk', 'customer'],
+    input: { id },
+    reply: cashRowSchema,
+  }),
   addCashEntry: route({
     method: 'PUT',
     path: '/cash/:id',

@@ -2,9 +2,13 @@ import * as z from 'zod';
 
 import { tillFields } from '../cash/schema';
 import { day, id, moment, money, queryFlag, text, version } from '../fields';
+import { itemSchema } from '../items/schema';
 import { editOf } from '../records/record';
 import { fileRoute, mediaTypes, pageOf, paging, route } from '../route';
 import { dealSchema, dealStatuses, MAX_DEAL_LINES, payMethods } from './schema';
+
+/** As many ids as fit in a URL that any proxy takes. */
+export const MAX_PARTS_ASKED = 100;
 
 const dealStep = <Shape extends z.ZodRawShape>(
   name: string,
@@ -80,6 +84,22 @@ export const dealRoutes = {
     follows: ['deal'],
     input: {},
     reply: z.object({ count: z.int() }),
+  }),
+  listLineParts: route({
+    method: 'GET',
+    path: '/line-parts',
+    summary: 'The cards behind some lines of a deal or a document',
+    access: 'stock.read',
+    kind: 'item',
+    input: {
+      itemIds: z
+        .string()
+        .transform(list => list.split(','))
+        .pipe(z.array(id).max(MAX_PARTS_ASKED))
+        .optional()
+        .describe('Separated by commas.'),
+    },
+    reply: pageOf(itemSchema),
   }),
   getDeal: route({
     method: 'GET',

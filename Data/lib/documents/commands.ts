@@ -4,7 +4,7 @@ import type { CommandsFor } from '../route';
 import type { DocumentEffects } from './effects';
 import { returnEffects } from './returns';
 import type { documentRoutes } from './routes';
-import { documentRights, mayCancel } from './rules';
+import { documentRights, mayCancel, requireNeededField } from './rules';
 import type { DocumentType, StockDocument } from './schema';
 import { transferEffects, writeOffEffects } from './stockMoves';
 
@@ -62,6 +62,7 @@ export const documentCommands: CommandsFor<typeof documentRoutes> = {
       refuse('document_changed', { document: draft.number });
     }
     if (draft.lines.length === 0) refuse('document_empty');
+    requireNeededField(draft);
     const lines = await effects[draft.type].post(work, draft);
     return work.update('document', draft, {
       status: 'posted',

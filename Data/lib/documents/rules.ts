@@ -1,4 +1,5 @@
 import type { Item } from '../items/schema';
+import { refuseFields } from '../Problem';
 import { can, type Right, type Standing } from '../rights';
 import type { DocumentLine, DocumentType, StockDocument } from './schema';
 
@@ -8,6 +9,21 @@ export const documentRights: Record<DocumentType, Right> = {
   transfer: 'documents.stock',
   return: 'documents.work',
 };
+
+type NeededField = 'reason' | 'toWarehouseId';
+
+/** What a draft may lack, but a posted document may not. */
+export const neededFields: Partial<Record<DocumentType, NeededField>> = {
+  write_off: 'reason',
+  transfer: 'toWarehouseId',
+};
+
+export function requireNeededField(
+  draft: Pick<StockDocument, 'type' | NeededField>,
+): void {
+  const field = neededFields[draft.type];
+  if (field && !draft[field]?.trim()) refuseFields({ field, code: 'required' });
+}
 
 /** Why a part cannot be returned, if it cannot. `seenDealId` is the sale that is meant. */
 export function whyNoReturn(item: Item, seenDealId?: string | null) {

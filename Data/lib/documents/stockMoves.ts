@@ -3,7 +3,7 @@ import type { HistoryAction } from '../history/schema';
 import type { Item } from '../items/schema';
 import { offShelf } from '../items/state';
 import { wayBack } from '../items/wayBack';
-import { refuse, refuseFields } from '../Problem';
+import { refuse } from '../Problem';
 import type { ProblemCode } from '../problemTypes';
 import type { Work } from '../records/Work';
 import { warehouseInUse } from '../warehouses/places';
@@ -39,8 +39,7 @@ async function moveParts(work: Work, lines: DocumentLine[], move: Move) {
 export const writeOffEffects: DocumentEffects = {
   describe,
 
-  async post(work, { lines, reason }) {
-    if (!reason) refuseFields({ field: 'reason', code: 'required' });
+  async post(work, { lines }) {
     return moveParts(work, lines, {
       whyNot: whyNoWriteOff,
       patchOf: item => ({ status: 'written_off', ...offShelf(item) }),
@@ -64,10 +63,9 @@ export const writeOffEffects: DocumentEffects = {
 export const transferEffects: DocumentEffects = {
   describe,
 
-  async post(work, { lines, toWarehouseId }) {
-    if (!toWarehouseId) {
-      refuseFields({ field: 'toWarehouseId', code: 'required' });
-    }
+  async post(work, { lines, ...draft }) {
+    // Posting has required it.
+    const toWarehouseId = draft.toWarehouseId as string;
     await warehouseInUse(work, toWarehouseId, 'toWarehouseId');
     return moveParts(work, lines, {
       whyNot: item => whyNoTransfer(item, toWarehouseId),

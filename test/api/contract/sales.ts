@@ -68,6 +68,12 @@ export function saleTests(server) {
     );
   });
 
+  test('a row of the cash book is read alone as it is listed', async () => {
+    const rows = await owner.all('listCash', { from: LAST_DAY, to: LAST_DAY });
+    const row = rows.find(({ isReversed }) => isReversed);
+    expect(await owner.call('getCashEntry', { id: row.id })).toEqual(row);
+  });
+
   test('the cash book has the entries, totals and desks of its days', async () => {
     const lastDay = { from: LAST_DAY, to: LAST_DAY };
     expect(await owner.call('listCash', lastDay)).toMatchObject({

@@ -269,3 +269,12 @@ test('deals are found by number, customer, phone, article and part name', async 
   expect(await found({ q: 'смирнов' })).toEqual([]);
   expect(await found({ q: 'smith' })).toEqual([3, 1]);
 });
+
+test("the cards of lines are read together, and only the company's own", async () => {
+  const [ours, theirs] = [await openYard(server), await openYard(server)];
+  const [door] = [await ours.part(5000), await ours.part(300)];
+  const itemIds = `${door.id},${(await theirs.part(700)).id}`;
+
+  const { data } = await ours.owner.call('listLineParts', { itemIds });
+  expect(data).toEqual([await ours.owner.get('Item', door)]);
+});

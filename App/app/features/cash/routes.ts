@@ -1,6 +1,6 @@
 import { mdiCashRegister } from '@mdi/js';
 
-import type { CashEntry, CashRow, Desk } from '@unbolt/data/cash/schema';
+import type { CashEntry, Desk } from '@unbolt/data/cash/schema';
 
 import type { PeriodParams } from '@app/features/calendar/presets';
 import type { Screens } from '@app/routes';
@@ -13,7 +13,7 @@ declare module '@app/routes' {
     /** `open` is the deal beside the table. */
     CashBook: (PeriodParams & EntryFilter & { open?: string }) | undefined;
     NewCashEntry: EntryFilter;
-    CashEntry: { entry: CashRow };
+    CashEntry: { id: string };
     Desks: undefined;
     DeskEditor: { desk?: Desk };
   }
@@ -42,7 +42,9 @@ export const cashScreens = {
     load: () => import('./screens/NewCashEntryScreen'),
   },
   CashEntry: {
+    path: 'cash/entries/:id',
     right: 'cash.manage',
+    parent: 'CashBook',
     isModal: true,
     load: () => import('./screens/CashEntryScreen'),
   },

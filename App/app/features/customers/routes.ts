@@ -8,7 +8,9 @@ import { tints } from '@app/theme';
 
 declare module '@app/routes' {
   interface Routes {
-    Customers: { open?: string } | undefined;
+    Customers:
+      | { open?: string; q?: string; only?: 'hasBalance' | 'archived' }
+      | undefined;
     Customer: { id: string };
     /** `typed` is a search that found nobody: a new customer's name or phone. */
     CustomerEditor: { id?: string; typed?: string };

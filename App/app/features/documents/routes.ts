@@ -2,6 +2,7 @@ import { mdiFileDocument, mdiFileDocumentOutline } from '@mdi/js';
 
 import type { Deal } from '@unbolt/data/deals/schema';
 import type {
+  DocumentStatus,
   DocumentType,
   StockDocument,
 } from '@unbolt/data/documents/schema';
@@ -11,7 +12,9 @@ import { tints } from '@app/theme';
 
 declare module '@app/routes' {
   interface Routes {
-    Documents: { open?: string } | undefined;
+    Documents:
+      | { open?: string; type?: DocumentType; status?: DocumentStatus }
+      | undefined;
     Document: { id: string };
     /** A draft, or a new document of a type. */
     DocumentEditor: { id?: string; type?: DocumentType };

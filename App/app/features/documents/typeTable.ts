@@ -24,8 +24,6 @@ interface TypeRow {
   icon: string;
   /** Of the parts that its picker offers. */
   partStatus?: ItemStatus;
-  /** The field that its form asks for before posting. */
-  needs?: 'reason' | 'toWarehouseId';
   lineOf(item: Item): DocumentLine;
   whyNot(item: Item, line: DocumentLine, draft: Draft): ProblemCode | undefined;
 }
@@ -35,13 +33,11 @@ export const typeTable: Record<DocumentType, TypeRow> = {
   write_off: {
     icon: mdiPackageVariantRemove,
     partStatus: 'in_stock',
-    needs: 'reason',
     lineOf: stockLine,
     whyNot: whyNoWriteOff,
   },
   transfer: {
     icon: mdiTruckOutline,
-    needs: 'toWarehouseId',
     lineOf: stockLine,
     whyNot: (item, _line, draft) => whyNoTransfer(item, draft.toWarehouseId),
   },

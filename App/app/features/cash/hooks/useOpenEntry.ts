@@ -14,6 +14,6 @@ export function useOpenEntry(openDeal: (id: string) => void) {
     if (dealId && hasDeals) return openDeal(dealId);
     return customerId && hasCustomers
       ? navigate('Customer', { id: customerId })
-      : navigate('CashEntry', { entry });
+      : navigate('CashEntry', { id: entry.id });
   };
 }

@@ -6,9 +6,8 @@ import { mdiCashRegister, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { changedFields } from '@unbolt/data/records/record';
 import type { FileLanguage } from '@unbolt/data/route';
 
-import ListPage from '@app/components/list/ListPage';
 import Grid from '@app/components/Grid';
-import { useIsDesk } from '@app/hooks/useIsDesk';
+import ListPage from '@app/components/list/ListPage';
 import SplitView from '@app/components/page/SplitView';
 import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
@@ -18,6 +17,7 @@ import DealScreen from '@app/features/deals/screens/DealScreen';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useFormat } from '@app/hooks/useFormat';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useServerFile } from '@app/hooks/useServerFile';
 import type { Routes } from '@app/routes';
 
@@ -100,7 +100,7 @@ export default function CashBookScreen(
         menuFor={entry => [
           {
             label: t('cash.details'),
-            onPress: () => navigate('CashEntry', { entry }),
+            onPress: () => navigate('CashEntry', { id: entry.id }),
           },
         ]}
         empty={{

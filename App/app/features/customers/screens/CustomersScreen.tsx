@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiAccountGroupOutline, mdiPlus } from '@mdi/js';
@@ -16,20 +17,24 @@ import { useRead } from '@app/data/hooks/useRead';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useFormat } from '@app/hooks/useFormat';
-import { useSearchText } from '@app/hooks/useSearchText';
+import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
+import type { Routes } from '@app/routes';
 
 import CustomerSummary from '../components/CustomerSummary';
 import CustomerScreen from './CustomerScreen';
 
 const flags = ['hasBalance', 'archived'] as const;
 
-export default function CustomersScreen({ open }: { open?: string }) {
+export default function CustomersScreen(
+  params: NonNullable<Routes['Customers']>,
+) {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const { dispatch } = useNavigation();
   const ask = useAsk();
-  const pane = useDetailPane('Customer', open);
-  const [q, searchField] = useSearchText();
-  const [flag, setFlag] = useState<(typeof flags)[number]>();
+  const pane = useDetailPane('Customer', params.open);
+  const [q, searchField] = useLinkedSearch(params.q);
+  const flag = flags.find(each => each === params.only);
   const filter = { q, ...(flag && { [flag]: true }) };
   const customers = useList('listCustomers', filter);
   const totals = useRead('countCustomers', filter).data;
@@ -67,7 +72,7 @@ export default function CustomersScreen({ open }: { open?: string }) {
       },
       {
         title: t('customers.balance'),
-        width: 120,
+        width: 140,
         isNumber: true,
         render: ({ balance }) => (balance ? money(balance) : ''),
       },
@@ -103,7 +108,7 @@ export default function CustomersScreen({ open }: { open?: string }) {
           chips={[undefined, ...flags].map(each => ({
             label: t(each ? `customers.filters.${each}` : 'common.all'),
             isChecked: each === flag,
-            onPress: () => setFlag(each),
+            onPress: () => dispatch(CommonActions.setParams({ only: each })),
           }))}
         />
       </ListPage>

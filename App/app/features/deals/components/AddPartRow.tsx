@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { mdiPlusCircleOutline } from '@mdi/js';
@@ -5,8 +6,8 @@ import useLatestCallback from 'use-latest-callback';
 
 import type { Item, ItemStatus } from '@unbolt/data/items/schema';
 
+import FieldError from '@app/components/form/FieldError';
 import Row from '@app/components/Row';
-import { useNotices } from '@app/data/hooks/useNotices';
 import { useDevice } from '@app/device/Device';
 import { useFindPart } from '@app/features/scan/hooks/useFindPart';
 import { useAsk } from '@app/hooks/useAsk';
@@ -24,11 +25,12 @@ export default function AddPartRow({ status, isDisabled, onAdd }: Props) {
   const { t } = useTranslation();
   const ask = useAsk();
   const { buzz } = useDevice();
-  const { tell } = useNotices();
+  const [refusal, setRefusal] = useState<string>();
   const findPart = useFindPart(status);
   const add = useLatestCallback(onAdd);
 
   async function pick(code?: string) {
+    setRefusal(undefined);
     const item = await ask('ItemPicker', { status, code });
     if (item) add(item);
   }
@@ -37,18 +39,21 @@ export default function AddPartRow({ status, isDisabled, onAdd }: Props) {
     const found = await findPart(code);
     if (found.kind === 'several') return pick(code);
     buzz(found.kind === 'one' ? 'good' : 'bad');
+    setRefusal(found.kind === 'one' ? undefined : found.why);
     if (found.kind === 'one') add(found.item);
-    else tell(found.why);
   }
   useScannedCode(isDisabled ? undefined : scan);
 
   return (
-    <Row
-      label={t('deals.addPart')}
-      icon={mdiPlusCircleOutline}
-      ink="accent"
-      isDisabled={isDisabled}
-      onPress={() => pick()}
-    />
+    <>
+      <Row
+        label={t('deals.addPart')}
+        icon={mdiPlusCircleOutline}
+        ink="accent"
+        isDisabled={isDisabled}
+        onPress={() => pick()}
+      />
+      <FieldError error={refusal} />
+    </>
   );
 }

@@ -109,6 +109,7 @@ export default function DealLines({
         >
           <LineSummary
             line={line}
+            among={deal.lines}
             amount={line.price}
             isGreyed={Boolean(returnOf(deal, line.itemId))}
             badgeFor={item => badgeOf(line, item)}

@@ -6,15 +6,17 @@ import type { Item } from '@unbolt/data/items/schema';
 
 import Summary from '@app/components/list/Summary';
 import Thumbnail from '@app/components/Thumbnail';
-import { useRead } from '@app/data/hooks/useRead';
-import { useCan } from '@app/data/session/member';
 import ItemThumbnail from '@app/features/items/components/ItemThumbnail';
 import { partIcon } from '@app/features/items/partIcon';
 import { partTitle } from '@app/features/items/partTitle';
 import { useFormat } from '@app/hooks/useFormat';
 
+import { type Lines, useLinePart } from '../hooks/useLinePart';
+
 interface Props {
   line: { itemId: string; article: string; name: string };
+  /** All the lines that are shown with it. */
+  among: Lines;
   amount: number | undefined;
   isGreyed?: boolean;
   badgeFor?(item: Item | undefined): ReactNode;
@@ -23,14 +25,14 @@ interface Props {
 /** A line of a deal or a document. Its part's live card adds the car and the shelf. */
 export default function LineSummary({
   line,
+  among,
   amount,
   isGreyed,
   badgeFor,
 }: Props) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const hasStock = useCan('stock.read');
-  const item = useRead('getItem', hasStock ? { id: line.itemId } : null).data;
+  const item = useLinePart(line.itemId, among);
   return (
     <Summary
       picture={

@@ -50,7 +50,7 @@ export function useDealColumns() {
       },
       {
         title: t('deals.total'),
-        width: 120,
+        width: 140,
         needsWidth: 460,
         isNumber: true,
         render: deal => format.money(deal.total),

@@ -20,7 +20,7 @@ export default function DealLineScreen({ deal, line }: Routes['DealLine']) {
   return (
     <DealSheet deal={deal} form={form} title={t('deals.changePrice')}>
       <Group>
-        <LineSummary line={line} amount={line.price} />
+        <LineSummary line={line} among={[line]} amount={line.price} />
       </Group>
       <Group footer={t('deals.priceHint')}>
         <MoneyField

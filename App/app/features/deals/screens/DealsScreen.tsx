@@ -12,7 +12,7 @@ import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useDetailPane } from '@app/hooks/useDetailPane';
-import { useSearchText } from '@app/hooks/useSearchText';
+import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
 import type { Routes } from '@app/routes';
 
 import DealSummary from '../components/DealSummary';
@@ -27,7 +27,7 @@ export default function DealsScreen(params: NonNullable<Routes['Deals']>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pane = useDetailPane('Deal', params.card, 'card');
-  const [q, searchField] = useSearchText(params.q);
+  const [q, searchField] = useLinkedSearch(params.q);
   const filter = filterSchema.safeParse(params).data ?? {};
   const deals = useList('listDeals', { ...filter, q });
   const columns = useDealColumns();

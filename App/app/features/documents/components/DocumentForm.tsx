@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiMinusCircleOutline } from '@mdi/js';
 
+import { neededFields } from '@unbolt/data/documents/rules';
 import type {
   DocumentLine,
   DocumentType,
@@ -34,7 +35,7 @@ export default function DocumentForm({ type, draft, onDone }: Props) {
   const form = useDocumentForm(type, draft, onDone);
   const { value: lines, onChange, error } = form.field('lines');
   const { toWarehouseId } = form.values;
-  const { partStatus, needs, lineOf } = typeTable[type];
+  const { partStatus, lineOf } = typeTable[type];
   const warehouses = useWarehouses();
   // Two scans can be answered before the next render.
   const latest = useRef(lines);
@@ -54,7 +55,7 @@ export default function DocumentForm({ type, draft, onDone }: Props) {
       isDisabled={count === 0}
     >
       <Group>
-        {needs === 'toWarehouseId' && (
+        {neededFields[type] === 'toWarehouseId' && (
           <ChoiceField
             label={t('documents.toWarehouse')}
             options={warehouses.options}
@@ -76,6 +77,7 @@ export default function DocumentForm({ type, draft, onDone }: Props) {
           <DocumentLineRow
             key={line.itemId}
             line={line}
+            among={lines}
             draft={form.isSubmitting ? undefined : { type, toWarehouseId }}
             menu={[
               {

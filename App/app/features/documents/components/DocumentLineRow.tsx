@@ -9,28 +9,24 @@ import FieldError from '@app/components/form/FieldError';
 import { usePrompts } from '@app/components/prompts/prompts';
 import Touchable from '@app/components/Touchable';
 import { useFailureText } from '@app/components/useFailureText';
-import { useRead } from '@app/data/hooks/useRead';
-import { useCan } from '@app/data/session/member';
 import LineSummary from '@app/features/deals/components/LineSummary';
+import { useLinePart } from '@app/features/deals/hooks/useLinePart';
 
 import { type Draft, typeTable } from '../typeTable';
 
 interface Props {
   line: DocumentLine;
+  among: DocumentLine[];
   /** Set in a draft, whose lines say what would stop it from being posted. */
   draft: Draft | undefined;
   menu: Actions;
 }
 
-export default function DocumentLineRow({ line, draft, menu }: Props) {
+export default function DocumentLineRow({ line, among, draft, menu }: Props) {
   const { t } = useTranslation();
   const { showMenu } = usePrompts();
   const word = useFailureText();
-  const hasStock = useCan('stock.read');
-  const item = useRead(
-    'getItem',
-    draft && hasStock ? { id: line.itemId } : null,
-  ).data;
+  const item = useLinePart(line.itemId, among);
   const code = item && draft && typeTable[draft.type].whyNot(item, line, draft);
   const number = line.dealNumber;
 
@@ -41,6 +37,7 @@ export default function DocumentLineRow({ line, draft, menu }: Props) {
     >
       <LineSummary
         line={line}
+        among={among}
         amount={line.refundAmount}
         badgeFor={() =>
           number !== null && (

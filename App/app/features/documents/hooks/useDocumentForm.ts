@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import * as z from 'zod';
 
+import { requireNeededField } from '@unbolt/data/documents/rules';
 import {
   documentSchema,
   type DocumentType,
@@ -10,11 +11,8 @@ import {
 } from '@unbolt/data/documents/schema';
 import { changedFields, newId } from '@unbolt/data/records/record';
 
-import { RequestError } from '@app/data/Failure';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useForm } from '@app/hooks/useForm';
-
-import { typeTable } from '../typeTable';
 
 type Values = Pick<StockDocument, 'lines' | 'reason' | 'toWarehouseId'>;
 
@@ -65,13 +63,7 @@ export function useDocumentForm(
     initial: draft ?? blank,
     async onSubmit(values) {
       // Asked for here, since a queued document would be refused only much later.
-      const field = isPosting.current && typeTable[type].needs;
-      if (field && !values[field]?.trim()) {
-        throw new RequestError({
-          code: 'invalid_input',
-          errors: [{ field, code: 'required' }],
-        });
-      }
+      if (isPosting.current) requireNeededField({ ...values, type });
       const saved = await save(values);
       onDone(
         isPosting.current

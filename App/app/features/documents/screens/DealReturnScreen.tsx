@@ -51,6 +51,7 @@ export default function DealReturnScreen({ deal }: Routes['DealReturn']) {
             >
               <LineSummary
                 line={line}
+                among={deal.lines}
                 amount={line.refundAmount}
                 badgeFor={() => (
                   <Icon

@@ -123,6 +123,7 @@ export default function DocumentScreen({ id }: { id: string }) {
             <DocumentLineRow
               key={line.itemId}
               line={line}
+              among={lines}
               draft={isDraft && !posting.isRunning ? read.data : undefined}
               menu={linksOf(line)}
             />

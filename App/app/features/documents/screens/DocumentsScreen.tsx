@@ -1,13 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiFileDocumentOutline, mdiPlus } from '@mdi/js';
 
 import { documentRights } from '@unbolt/data/documents/rules';
 import {
-  type DocumentStatus,
   documentStatuses,
-  type DocumentType,
   documentTypes,
   type StockDocument,
 } from '@unbolt/data/documents/schema';
@@ -30,6 +29,7 @@ import { partNames } from '@app/features/deals/partNames';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useFormat } from '@app/hooks/useFormat';
+import type { Routes } from '@app/routes';
 
 import DocumentBadge from '../components/DocumentBadge';
 import DocumentSummary from '../components/DocumentSummary';
@@ -37,14 +37,17 @@ import { documentTitle } from '../documentTitle';
 import { typeTable } from '../typeTable';
 import DocumentScreen from './DocumentScreen';
 
-export default function DocumentsScreen({ open }: { open?: string }) {
+export default function DocumentsScreen(
+  params: NonNullable<Routes['Documents']>,
+) {
   const { t } = useTranslation();
   const { moment } = useFormat();
   const { filterChip, oneOf } = useChoiceMenu();
+  const { dispatch } = useNavigation();
   const ask = useAsk();
-  const pane = useDetailPane('Document', open);
-  const [type, setType] = useState<DocumentType>();
-  const [status, setStatus] = useState<DocumentStatus>();
+  const pane = useDetailPane('Document', params.open);
+  const type = documentTypes.find(each => each === params.type);
+  const status = documentStatuses.find(each => each === params.status);
   const documents = useList('listDocuments', { type, status });
   const member = useMember();
 
@@ -130,14 +133,14 @@ export default function DocumentsScreen({ open }: { open?: string }) {
                 t(`documents.types.${each}.name`),
               ),
               value: type,
-              onChange: setType,
+              onChange: type => dispatch(CommonActions.setParams({ type })),
             }),
             filterChip(t('documents.statusLabel'), {
               options: optionsOf(documentStatuses, each =>
                 t(`documents.status.${each}`),
               ),
               value: status,
-              onChange: setStatus,
+              onChange: status => dispatch(CommonActions.setParams({ status })),
             }),
           ]}
         />

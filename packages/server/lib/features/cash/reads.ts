@@ -1,9 +1,10 @@
 import type { cashRoutes } from '@unbolt/data/cash/routes';
 import { sum } from '@unbolt/data/money';
+import { refuse } from '@unbolt/data/Problem';
 
 import { oldestFirst, pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
-import { cashOrder, cashRows } from './rows';
+import { allCashRows, cashOrder, cashRows } from './rows';
 import { cashTotals, netMoney } from './totals';
 
 export const cashReads: ReadsFor<typeof cashRoutes> = {
@@ -28,6 +29,10 @@ export const cashReads: ReadsFor<typeof cashRoutes> = {
     });
     return { ...page, data: desks };
   },
+
+  getCashEntry: async ({ data }, { id }) =>
+    (await allCashRows(data).where('id', '=', id).executeTakeFirst()) ??
+    refuse('not_found'),
 
   async listCash({ data }, query) {
     const [page, totals] = await Promise.all([

@@ -25,9 +25,8 @@ export const deskName = sql<string>`(select name from desks where id = "deskId")
 
 export const cashOrder = ['day', 'at', 'id'];
 
-export function cashRows(data: CompanyData, filter: CashFilter) {
-  const { deskId, method, direction } = filter;
-  return data
+export const allCashRows = (data: CompanyData) =>
+  data
     .records('cashEntry')
     .select([
       deskName.as('deskName'),
@@ -41,7 +40,11 @@ export function cashRows(data: CompanyData, filter: CashFilter) {
       ),
       memberName(data, 'authorId').as('authorName'),
       isReversed('cashEntries'),
-    ])
+    ]);
+
+export function cashRows(data: CompanyData, filter: CashFilter) {
+  const { deskId, method, direction } = filter;
+  return allCashRows(data)
     .where(during(filter))
     .where(where => where.and({ deskId, method, direction }));
 }
