@@ -86,6 +86,22 @@ test('a desk sorts, filters, selects many, reprices and moves them', async ({
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
 
+test('Select all passes over parts that have left the yard', async ({
+  page,
+  company: { owner },
+}) => {
+  await owner.create('saveItem', { name: 'Kept hood' });
+  const { id } = await owner.create('saveItem', { name: 'Gone hood' });
+  await owner.call('deleteItem', { id });
+  await signIn(page, owner, '/stock?q=hood');
+  await expect(rowsOf(page)).toHaveCount(2);
+
+  await page.getByRole('checkbox', { name: 'Select all shown' }).click();
+
+  await expect(shown(page, '1 selected')).toBeVisible();
+  await expect(rowsOf(page).last().getByRole('checkbox')).toBeDisabled();
+});
+
 test('a long list stays small and keeps its place while another screen covers it', async ({
   page,
   company: { owner },

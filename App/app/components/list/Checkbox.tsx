@@ -8,17 +8,24 @@ import Touchable from '../Touchable';
 interface Props {
   label: string;
   isChecked: boolean;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
-export default function Checkbox({ label, isChecked, onPress }: Props) {
+export default function Checkbox({
+  label,
+  isChecked,
+  isDisabled,
+  onPress,
+}: Props) {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={styles.box}
+      isDisabled={isDisabled}
+      style={[styles.box, isDisabled && styles.disabled]}
     >
       <Icon
         path={isChecked ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
@@ -30,6 +37,7 @@ export default function Checkbox({ label, isChecked, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: 0.25 },
   box: {
     width: 36,
     height: 36,

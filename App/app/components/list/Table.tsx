@@ -16,6 +16,7 @@ export interface TableProps<Row> extends Pick<
   columns: readonly Column<Row>[];
   sorting?: Sorting;
   selection?: Selection;
+  isSelectable?(row: Row): boolean;
   /** The row whose card is in the pane. */
   openKey?: string;
   onOpen(row: Row): void;
@@ -26,6 +27,7 @@ export default function Table<Row>({
   columns,
   sorting,
   selection,
+  isSelectable = () => true,
   openKey,
   onOpen,
   onMenu,
@@ -49,7 +51,9 @@ export default function Table<Row>({
           columns={fitting}
           sorting={sorting}
           selection={selection}
-          loadedKeys={(selection && list.data?.map(keyOf)) ?? []}
+          loadedKeys={
+            (selection && list.data?.filter(isSelectable).map(keyOf)) ?? []
+          }
         />
       )}
       <RowList
@@ -62,6 +66,7 @@ export default function Table<Row>({
             columns={fitting}
             isOpen={keyOf(row) === openKey}
             isSelected={selection?.keys.has(keyOf(row)) ?? false}
+            isSelectable={isSelectable(row)}
             onOpen={onOpen}
             onMenu={onMenu}
             onToggle={selection?.toggle}

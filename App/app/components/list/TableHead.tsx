@@ -69,7 +69,11 @@ export default function TableHead<Row>({
         <View role="columnheader">
           <Checkbox
             label={t('common.selectAll')}
-            isChecked={loadedKeys.every(key => selection.keys.has(key))}
+            isDisabled={loadedKeys.length === 0}
+            isChecked={
+              loadedKeys.length > 0 &&
+              loadedKeys.every(key => selection.keys.has(key))
+            }
             onPress={() => selection.toggle(loadedKeys)}
           />
         </View>

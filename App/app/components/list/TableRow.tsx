@@ -15,6 +15,7 @@ interface Props<Row> {
   columns: readonly Column<Row>[];
   isOpen: boolean;
   isSelected: boolean;
+  isSelectable: boolean;
   onOpen(row: Row): void;
   onMenu?(event: GestureResponderEvent, row: Row): void;
   onToggle?(keys: string[]): void;
@@ -26,6 +27,7 @@ function TableRow<Row>({
   columns,
   isOpen,
   isSelected,
+  isSelectable,
   onOpen,
   onMenu,
   onToggle,
@@ -47,6 +49,7 @@ function TableRow<Row>({
           <Checkbox
             label={t('common.select')}
             isChecked={isSelected}
+            isDisabled={!isSelectable && !isSelected}
             onPress={() => onToggle([rowKey])}
           />
         </View>

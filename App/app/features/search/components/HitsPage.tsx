@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiBookshelf } from '@mdi/js';
 
+import { isInYard } from '@unbolt/data/items/state';
 import type { Hit } from '@unbolt/data/search/schema';
 
 import Badge from '@app/components/Badge';
@@ -90,6 +91,7 @@ export default function HitsPage({ openId, ...page }: Props) {
         keyOf={keyOf}
         columns={columns}
         summary={HitSummary}
+        isSelectable={hit => hit.kind === 'item' && isInYard(hit.item)}
         openKey={pane.id}
         onOpen={hit =>
           hit.kind === 'item'
