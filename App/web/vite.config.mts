@@ -9,6 +9,18 @@ import { rnw } from 'vite-plugin-rnw';
 const folder = (path: string) =>
   fileURLToPath(new URL(path, import.meta.url).href);
 
+function assetFileNames({
+  originalFileNames: [source = ''],
+}: {
+  originalFileNames: string[];
+}) {
+  if (!source.includes('tesseract.js')) return 'assets/[name]-[hash][extname]';
+  // It is told the language's folder, and asks for the file by its own name.
+  return source.endsWith('.gz')
+    ? 'assets/tesseract/[name][extname]'
+    : 'assets/tesseract/[name]-[hash][extname]';
+}
+
 export default defineConfig({
   root: folder('.'),
   publicDir: folder('public'),
@@ -31,9 +43,20 @@ export default defineConfig({
       },
       workbox: {
         globPatterns: ['**/*.{html,js,css,svg,woff2,wasm}'],
+        // Text recognition weighs megabytes, so it is kept only once it is used.
+        globIgnores: ['assets/tesseract/**'],
         maximumFileSizeToCacheInBytes: 8_000_000,
         navigateFallbackDenylist: [/^\/api\//],
         runtimeCaching: [
+          {
+            // The library stores its language data by itself.
+            urlPattern: /\/assets\/tesseract\/.*\.js$/,
+            handler: 'CacheFirst',
+            options: {
+              cacheName: 'unbolt-tesseract',
+              expiration: { maxEntries: 4 },
+            },
+          },
           {
             urlPattern: ({ url }) => url.pathname.startsWith('/api/photos/'),
             handler: 'CacheFirst',
@@ -65,6 +88,9 @@ export default defineConfig({
     }),
   ],
   resolve: { alias: { '@app': folder('../app') } },
-  build: { chunkSizeWarningLimit: 1500 },
+  build: {
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: { output: { assetFileNames } },
+  },
   logLevel: 'warn',
 });
