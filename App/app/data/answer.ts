@@ -7,7 +7,7 @@ import { selectIsOnline } from './connectivity';
 import { failureOf, isUndecided } from './Failure';
 import type { StockCopy } from './stock/StockCopy';
 import { isStockKind } from './stock/StockPages';
-import { isStockRead, readStock } from './stock/stockReads';
+import { hasLastResort, isStockRead, readStock } from './stock/stockReads';
 import { isDeviceCursor, StockView } from './stock/StockView';
 import { selectUnsent } from './syncStatus';
 import type { Visit } from './Visit';
@@ -38,7 +38,8 @@ export async function answer(
   const { name, input } = question;
   const { cursor } = input as { cursor?: string };
   const askServer = () => request(name, input as Input<ReadName>);
-  if (!isStockRead(name) || (cursor && !isDeviceCursor(cursor))) {
+  const isInCopy = isStockRead(name) || (hasLastResort(name) && !isCached);
+  if (!isInCopy || (cursor && !isDeviceCursor(cursor))) {
     return askServer();
   }
 
@@ -63,7 +64,7 @@ export async function answer(
       .catch((error: unknown) => void failureOf(error));
 
   const isOnline = selectIsOnline(store.getState());
-  if (!isOnline || cursor || unsent().length > 0) {
+  if (!isOnline || cursor || (isStockRead(name) && unsent().length > 0)) {
     const reply = await askCopy(Boolean(cursor) || (!isOnline && !isCached));
     if (reply) return reply;
   }

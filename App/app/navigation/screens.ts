@@ -9,6 +9,7 @@ import { dealScreens } from '@app/features/deals/routes';
 import { documentScreens } from '@app/features/documents/routes';
 import { donorScreens } from '@app/features/donors/routes';
 import { homeScreens } from '@app/features/home/routes';
+import { intakeScreens } from '@app/features/intakes/routes';
 import { itemScreens } from '@app/features/items/routes';
 import { labelScreens } from '@app/features/labels/routes';
 import { photoScreens } from '@app/features/photos/routes';
@@ -29,6 +30,7 @@ export const screens: Screens = {
   ...searchScreens,
   ...scanScreens,
   ...donorScreens,
+  ...intakeScreens,
   ...warehouseScreens,
   ...labelScreens,
   ...documentScreens,

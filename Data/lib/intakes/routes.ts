@@ -59,7 +59,7 @@ export const intakeRoutes = {
     summary:
       'Begin an intake (the donor is required), or set its stage or place',
     input: editOf(intakeFields),
-    reply: intakeSchema,
+    reply: summarySchema,
   }),
   listPoints: route({
     method: 'GET',

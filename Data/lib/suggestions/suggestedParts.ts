@@ -26,12 +26,10 @@ export type Precedent = Pick<Item, (typeof precedentFields)[number]> & {
 export const modelKey = ({ make, model }: Pick<Car, 'make' | 'model'>) =>
   foldWords(`${make} ${model}`);
 
+export type Named = Pick<Item, 'name' | 'frontRear' | 'side'>;
+
 /** The same for the same part of different cars, however it was capitalised. */
-export const partKey = ({
-  name,
-  frontRear,
-  side,
-}: Pick<Item, 'name' | 'frontRear' | 'side'>) =>
+export const partKey = ({ name, frontRear, side }: Named) =>
   [foldWords(name), frontRear, side].join('|');
 
 function groupBy<Row>(rows: Iterable<Row>, keyOf: (row: Row) => string) {
@@ -43,6 +41,25 @@ function groupBy<Row>(rows: Iterable<Row>, keyOf: (row: Row) => string) {
     else groups.set(key, [row]);
   }
   return [...groups.values()];
+}
+
+/** So that a suggestion costs the same in a big yard. */
+const MAX_SIMILAR_CARS = 20;
+
+type Compared = Pick<Donor, 'id' | 'make' | 'model' | 'body' | 'createdAt'>;
+
+/** The donor, and those of its model to learn from: the same body first, then the latest. */
+export function carsToConsult(donor: Compared, cars: readonly Compared[]) {
+  const [model, body] = [modelKey(donor), numberKey(donor.body)];
+  const isSameBody = (car: Compared) => numberKey(car.body) === body;
+  const similar = cars
+    .filter(car => car.id !== donor.id && modelKey(car) === model)
+    .sort(
+      (a, b) =>
+        compareKeys(isSameBody(b), isSameBody(a)) ||
+        compareKeys(b.createdAt, a.createdAt),
+    );
+  return [donor, ...similar.slice(0, MAX_SIMILAR_CARS)].map(car => car.id);
 }
 
 /** Cars with this donor's body come first, since a model's name outlives its parts. */

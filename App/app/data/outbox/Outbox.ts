@@ -52,10 +52,7 @@ export class Outbox {
     input: Input<QueuedName>,
     onQueued?: () => void,
   ): Promise<object> {
-    const replaced = stuckOn(this.stored.all, input.id).filter(
-      stuck =>
-        (stuck.name === name && api[name].method === 'PUT') || isStep(stuck),
-    );
+    const replaced = this.replacedBy(name, input);
     const entry = await this.draft(name, input, replaced);
     if (!entry) return sendCommand(this.visit, name, input, newId());
 
@@ -69,6 +66,16 @@ export class Outbox {
       this.show();
       if (this.stored.all.length > 0) this.sending.run();
     }
+  }
+
+  /** Settles once the write is on disk. A refusal comes later, as it does offline. */
+  async enqueue(name: QueuedName, input: Input<QueuedName>): Promise<void> {
+    const replaced = this.replacedBy(name, input);
+    const entry = await this.draft(name, input, replaced);
+    if (!entry) throw new RequestError({ code: 'not_found' });
+    await this.stored.put(entry);
+    await this.stored.remove(replaced);
+    this.sending.run();
   }
 
   /** The records that the server has yet to make, whichever tab queued them. */
@@ -91,6 +98,13 @@ export class Outbox {
     );
     await this.stored.remove([entry, ...followers]);
     this.sending.run();
+  }
+
+  private replacedBy(name: QueuedName, input: Input<QueuedName>): Entry[] {
+    return stuckOn(this.stored.all, input.id).filter(
+      stuck =>
+        (stuck.name === name && api[name].method === 'PUT') || isStep(stuck),
+    );
   }
 
   private async draft(name: QueuedName, input: object, replaced: Entry[]) {

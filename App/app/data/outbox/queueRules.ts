@@ -89,6 +89,29 @@ const queueRules = {
     title: carTitle,
   },
 
+  saveIntake: {
+    blank: {
+      stage: 'photos',
+      warehouseId: '',
+      shelfId: null,
+      itemIds: [],
+      points: 0,
+    },
+    async patch(fields, { current, member, find }) {
+      if (current || !fields.donorId) return fields;
+      const donor = (await find('donor', fields.donorId)) ?? blankDonor;
+      return {
+        ...fields,
+        car: carOf(donor),
+        donorNumber: donor.number,
+        userId: member.userId,
+        userName: member.name,
+      };
+    },
+    needs: ({ donorId }) => [donorId],
+    title: ({ car }) => carTitle(car),
+  },
+
   addComment: {
     blank: {},
     patch: (fields, { member }) => ({

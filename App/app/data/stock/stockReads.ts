@@ -7,6 +7,11 @@ import {
   findShelves,
   oldestFirst,
 } from '@unbolt/data/search/smallLists';
+import {
+  carsToConsult,
+  commonNames,
+  suggestedParts,
+} from '@unbolt/data/suggestions/suggestedParts';
 
 import type { StockKind } from './StockPages';
 import { pageFrom, type StockView } from './StockView';
@@ -19,13 +24,15 @@ const one =
 const all = <K extends StockKind>(view: StockView, kind: K) =>
   view.filter(kind, () => true);
 
-/** The reads that the device can answer as the server would. */
-const stockReads: {
+type Reads = {
   [Name in ReadName]?: (
     view: StockView,
     input: ParsedInput<Name>,
   ) => Promise<Reply<Name> | undefined>;
-} = {
+};
+
+/** The reads that the device can answer as the server would. */
+const stockReads: Reads = {
   search,
   getItem: one('item'),
   listItems: (view, query) => view.items(query),
@@ -58,10 +65,30 @@ const stockReads: {
   },
 };
 
+/** The copy knows no sales and is slow at these, so even an old reply is better. */
+const lastResorts: Reads = {
+  async listSuggestedParts(view, { id }) {
+    const [donor] = await view.get('donor', [id]);
+    if (!donor) return undefined;
+    const cars = new Set(carsToConsult(donor, await all(view, 'donor')));
+    const found = await view.filter('item', item =>
+      cars.has(item.donorId ?? ''),
+    );
+    const ids = found.map(item => item.id);
+    return { data: suggestedParts(donor, await view.get('item', ids)) };
+  },
+  async listPartNames(view) {
+    const items = await view.filter('item', item => !item.deleted);
+    return { names: commonNames(items.map(item => item.name)) };
+  },
+};
+
+export const hasLastResort = (name: ReadName) => name in lastResorts;
+
 export const isStockRead = (name: ReadName) => name in stockReads;
 
 export const readStock = <Name extends ReadName>(
   view: StockView,
   name: Name,
   input: ParsedInput<Name>,
-) => stockReads[name]?.(view, input);
+) => (stockReads[name] ?? lastResorts[name])?.(view, input);

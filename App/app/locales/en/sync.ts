@@ -27,6 +27,7 @@ export const sync = {
     item: 'Item edit',
     newDonor: 'New donor car',
     donor: 'Donor car edit',
+    intake: 'Intake',
     comment: 'Comment',
     document: 'Document',
     posting: 'Posting a document',

@@ -11,6 +11,7 @@ import { donors } from './donors';
 import { failures } from './failures';
 import { history } from './history';
 import { home } from './home';
+import { intakes } from './intakes';
 import { items } from './items';
 import { labels } from './labels';
 import { photos } from './photos';
@@ -33,6 +34,7 @@ export const ru = {
   deals,
   documents,
   donors,
+  intakes,
   history,
   home,
   items,

@@ -35,6 +35,7 @@ export const sync: Translation<typeof english> = {
     item: 'Правка товара',
     newDonor: 'Новый донор',
     donor: 'Правка донора',
+    intake: 'Приёмка',
     comment: 'Комментарий',
     document: 'Документ',
     posting: 'Проведение документа',

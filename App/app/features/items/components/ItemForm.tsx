@@ -16,6 +16,8 @@ import Columns from '@app/components/page/Columns';
 import Row from '@app/components/Row';
 import { useCan } from '@app/data/session/member';
 import DonorField from '@app/features/donors/components/DonorField';
+import PartNumberField from '@app/features/suggestions/components/PartNumberField';
+import { useSuggestedParts } from '@app/features/suggestions/hooks/useSuggestedParts';
 import PlaceFields from '@app/features/warehouses/components/PlaceFields';
 import { useEditor } from '@app/hooks/useEditor';
 
@@ -42,6 +44,7 @@ export default function ItemForm({ title, item, preset, onSaved }: Props) {
     preset,
     onSaved,
   });
+  const suggested = useSuggestedParts(form.values.donorId);
   const field = <Name extends Exclude<keyof ItemFields, 'donorId' | 'shelfId'>>(
     name: Name,
   ) => ({
@@ -75,7 +78,11 @@ export default function ItemForm({ title, item, preset, onSaved }: Props) {
             />
           </Group>
           <Group caption={t('items.numbers')}>
-            <TextField {...field('oemNumber')} isCode />
+            <PartNumberField
+              {...form.field('oemNumber')}
+              parts={suggested}
+              part={form.values}
+            />
             <ListField
               {...field('crossNumbers')}
               isCode

@@ -36,6 +36,11 @@ export function useEntryView({ name, record, isNew }: Entry): EntryView {
       open: () => navigate('Donor', { id }),
       edit: () => navigate('DonorEditor', { id }),
     },
+    saveIntake: {
+      what: t('sync.what.intake'),
+      open: () => navigate('Intake', { id }),
+      edit: () => navigate('Intake', { id }),
+    },
     addComment: {
       what: t('sync.what.comment'),
       open: () => navigate('Item', { id: itemId }),

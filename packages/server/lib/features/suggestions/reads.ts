@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 
 import type { suggestionRoutes } from '@unbolt/data/suggestions/routes';
 import {
+  carsToConsult,
   commonNames,
   modelKey,
   type Precedent,
@@ -13,7 +14,6 @@ import { isAnyOf } from '../../records/CompanyData';
 import type { ReadsFor } from '../../records/Reads';
 
 /** Only the latest are read, so that a suggestion costs the same in a big yard. */
-const LATEST_CARS = 20;
 const LATEST_CARDS = 10_000;
 
 const sale = sql<Precedent['sale']>`(
@@ -28,17 +28,13 @@ export const suggestionReads: ReadsFor<typeof suggestionRoutes> = {
     const model = modelKey(donor);
     const similar = await data
       .from('donors')
-      .select(['id', 'make', 'model'])
+      .select(['id', 'make', 'model', 'body', 'createdAt'])
       .where(sql<SqlBool>`starts_with("searchText", ${model})`)
-      .orderBy(sql`upper(body) = upper(${donor.body}) desc, "createdAt" desc`)
       .execute();
-    const cars = similar
-      .filter(car => car.id !== id && modelKey(car) === model)
-      .slice(0, LATEST_CARS);
     const items = await data
       .from('items')
       .select([...precedentFields, sale.as('sale')])
-      .where(isAnyOf('donorId', [id, ...cars.map(car => car.id)]))
+      .where(isAnyOf('donorId', carsToConsult(donor, similar)))
       .orderBy(sql`"donorId", id desc`)
       .execute();
     return { data: suggestedParts(donor, items) };

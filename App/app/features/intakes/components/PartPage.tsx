@@ -1,0 +1,145 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { mdiCheckCircleOutline, mdiEraser } from '@mdi/js';
+
+import { PHOTOS_FOR_BONUS } from '@unbolt/data/intakes/points';
+import type { IntakeSummary } from '@unbolt/data/intakes/routes';
+import { partKey } from '@unbolt/data/suggestions/suggestedParts';
+
+import Banner from '@app/components/Banner';
+import Columns from '@app/components/page/Columns';
+import { useIsWide } from '@app/components/page/exit';
+import Page from '@app/components/page/Page';
+import { usePrompts } from '@app/components/prompts/prompts';
+import Text from '@app/components/Text';
+import { useNotices } from '@app/data/hooks/useNotices';
+import ShotsField from '@app/features/photos/components/ShotsField';
+import SuggestionRow from '@app/features/suggestions/components/SuggestionRow';
+
+import { type Draft, isBegun, stages } from '../Draft';
+import { useBlankTags } from '../hooks/useBlankTags';
+import type { DonorParts } from '../hooks/useDonorParts';
+import { useIntakeBar } from '../hooks/useIntakeBar';
+import { usePartForm } from '../hooks/usePartForm';
+import { useTagScans } from '../hooks/useTagScans';
+import IdentifyStage from './IdentifyStage';
+import PriceStage from './PriceStage';
+import Progress from './Progress';
+import ShelveStage from './ShelveStage';
+import ShortGroup from './ShortGroup';
+import StageButtons from './StageButtons';
+import StageTabs from './StageTabs';
+
+interface Props {
+  intake: IntakeSummary;
+  donor: DonorParts;
+  draft: Draft;
+  /** What became of the last part, until a scan has something to say. */
+  news: ReactNode;
+  onChange(draft: Draft): unknown;
+  onSave(draft: Draft): Promise<void>;
+  onClear(draft: Draft): unknown;
+}
+
+/** One part's form: a stage at a time on a phone, and all four on a desk. */
+export default function PartPage({
+  intake,
+  donor,
+  news,
+  onClear,
+  ...options
+}: Props) {
+  const { t } = useTranslation();
+  const { confirm } = usePrompts();
+  const { tell } = useNotices();
+  const isWide = useIsWide();
+  const { print, openDonor, finishOrResume, ...titles } = useIntakeBar(intake);
+  const printTags = useBlankTags();
+  const form = usePartForm({ ...options, parts: donor.suggested });
+  const { take, note, isLookingUp } = useTagScans(form.change);
+  const { values } = form;
+
+  const clear = isBegun(values) && {
+    label: t('intakes.clear'),
+    icon: mdiEraser,
+    isDestructive: true,
+    async onPress() {
+      const isSure = await confirm({
+        title: t('intakes.clearTitle'),
+        text: t('intakes.clearText'),
+        action: t('common.clear'),
+        isDestructive: true,
+      });
+      if (isSure) onClear(values);
+    },
+  };
+  const finish = isBegun(values)
+    ? { ...finishOrResume, onPress: () => tell(t('intakes.saveFirst')) }
+    : finishOrResume;
+
+  const content = {
+    photos: (
+      <>
+        <ShotsField
+          shots={values.shots}
+          onChange={shots => form.change({ shots })}
+        />
+        <Text size="detail" ink="secondary">
+          {t('intakes.pointsRule', { photos: PHOTOS_FOR_BONUS })}
+        </Text>
+      </>
+    ),
+    identify: <IdentifyStage form={form} donor={donor} />,
+    price: <PriceStage form={form} />,
+    shelve: <ShelveStage form={form} onCode={take} />,
+  };
+
+  return (
+    <>
+      <Page
+        {...titles}
+        actions={[print]}
+        menu={[openDonor, printTags, finish, clear]}
+      >
+        {note ? (
+          <Banner
+            {...note}
+            icon={note.tone === 'good' ? mdiCheckCircleOutline : undefined}
+          />
+        ) : (
+          news
+        )}
+        <Columns>
+          <>
+            {!isWide && (
+              <StageTabs
+                draft={values}
+                onOpen={stage => form.change({ stage })}
+              />
+            )}
+            {(isWide ? stages : [values.stage]).map(stage => (
+              <Fragment key={stage}>{content[stage]}</Fragment>
+            ))}
+          </>
+          {(isWide || values.stage === 'photos') && (
+            <Progress donor={donor}>
+              <ShortGroup
+                caption={t('intakes.checklist')}
+                entries={donor.suggested.filter(part => !part.isGiven)}
+                renderRow={part => (
+                  <SuggestionRow
+                    key={partKey(part)}
+                    suggestion={{ name: part.name, part }}
+                    onPick={form.pick}
+                  />
+                )}
+              />
+            </Progress>
+          )}
+        </Columns>
+      </Page>
+      <StageButtons form={form} isBusy={isLookingUp} />
+    </>
+  );
+}

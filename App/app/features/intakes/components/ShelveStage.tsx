@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { mdiBarcodeScan, mdiCameraOffOutline } from '@mdi/js';
+
+import Button from '@app/components/Button';
+import TextField from '@app/components/form/TextField';
+import Group from '@app/components/Group';
+import TagCamera from '@app/features/scan/components/TagCamera';
+import PlaceFields from '@app/features/warehouses/components/PlaceFields';
+
+import type { PartForm } from '../hooks/usePartForm';
+
+interface Props {
+  form: PartForm;
+  onCode(code: string): unknown;
+}
+
+export default function ShelveStage({ form, onCode }: Props) {
+  const { t } = useTranslation();
+  const [isCameraOn, setIsCameraOn] = useState(false);
+  const article = form.field('article');
+
+  return (
+    <>
+      {isCameraOn && <TagCamera height={200} onCode={onCode} />}
+      <PlaceFields
+        warehouse={form.field('warehouseId')}
+        shelf={form.field('shelfId')}
+      />
+      <Button
+        label={t(isCameraOn ? 'scan.hideCamera' : 'intakes.scanTag')}
+        icon={isCameraOn ? mdiCameraOffOutline : mdiBarcodeScan}
+        onPress={() => setIsCameraOn(!isCameraOn)}
+      />
+      <Group footer={t('intakes.tagHint')}>
+        <TextField
+          label={t('items.fields.article')}
+          placeholder={t('items.articleOnSave')}
+          isCode
+          {...article}
+          value={article.value ?? ''}
+          onChange={code => article.onChange(code || undefined)}
+        />
+      </Group>
+    </>
+  );
+}

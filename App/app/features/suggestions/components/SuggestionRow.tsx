@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Suggestion } from '@unbolt/data/suggestions/suggester';
+
+import Row from '@app/components/Row';
+import { useFormat } from '@app/hooks/useFormat';
+
+import { titleOf } from '../titleOf';
+
+interface Props {
+  suggestion: Suggestion;
+  onPick(suggestion: Suggestion): void;
+}
+
+export default function SuggestionRow({ suggestion, onPick }: Props) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { name, part } = suggestion;
+  return (
+    <Row
+      label={part ? titleOf(part, t) : name}
+      detail={[part?.oemNumbers[0], part?.isGiven && t('intakes.alreadyGiven')]
+        .filter(Boolean)
+        .join(' · ')}
+      value={part?.askedPrice ? money(part.askedPrice) : undefined}
+      isChecked={false}
+      onPress={() => onPick(suggestion)}
+    />
+  );
+}
