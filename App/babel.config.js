@@ -1,8 +1,7 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // React Native's own preset, and what Expo's modules need on top of it.
+  presets: ['babel-preset-expo'],
   plugins: [
-    // zod uses `export * as`, which the preset leaves alone.
-    '@babel/plugin-transform-export-namespace-from',
     [
       'module-resolver',
       // It would warn of every TypeScript file, which Node cannot resolve and Metro can.

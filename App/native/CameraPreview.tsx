@@ -24,12 +24,17 @@ function mainZoomOf({ physicalDevices, zoomLensSwitchFactors }: CameraDevice) {
     : 1;
 }
 
+/** Android fails a zoom that the next one replaces. */
+const isOvertaken = ({ message }: Error) =>
+  message.includes('OperationCanceledException');
+
 export default function CameraPreview({
   zoom,
   onStart,
   onProblem,
 }: PreviewProps) {
   const [device, setDevice] = useState<CameraDevice>();
+  const [isStarted, setIsStarted] = useState(false);
   const output = usePhotoOutput({
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.QHD_4_3,
@@ -67,14 +72,16 @@ export default function CameraPreview({
       isActive
       device={device}
       outputs={[output]}
-      zoom={Math.max(minZoom, main * zoom)}
+      // Android refuses to zoom a camera that has not started.
+      zoom={isStarted ? Math.max(minZoom, main * zoom) : undefined}
       orientationSource="device"
       resizeMode="contain"
       enableNativeTapToFocusGesture
-      onStarted={() =>
-        onStart({ zooms: zoomsWithin(minZoom / main, maxZoom / main), shoot })
-      }
-      onError={() => onProblem('failed')}
+      onStarted={() => {
+        setIsStarted(true);
+        onStart({ zooms: zoomsWithin(minZoom / main, maxZoom / main), shoot });
+      }}
+      onError={error => isOvertaken(error) || onProblem('failed')}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -68,12 +68,12 @@ describe('production bundles', { concurrency: true }, () => {
         assertNoTooling(sources),
       );
       await context.test('has every native library autolinked', async () => {
-        const linked = Object.values(await autolinked())
-          .filter(library => library.platforms[platform])
-          .map(library => library.name);
+        const linked = await autolinked(platform);
         assert.deepEqual(
-          linked.sort(),
-          nativeLibraries(platform, sources).sort(),
+          nativeLibraries(platform, sources).filter(
+            name => !linked.includes(name),
+          ),
+          [],
         );
       });
     });

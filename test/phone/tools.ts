@@ -75,6 +75,21 @@ export function compileWithHermes(file) {
   ]);
 }
 
-/** What Gradle and CocoaPods are told to link. */
-export const autolinked = async () =>
-  JSON.parse(await reactNative('config')).dependencies;
+/** What Gradle or CocoaPods is told to link, by React Native and by Expo. */
+export async function autolinked(platform) {
+  const { dependencies } = JSON.parse(await reactNative('config'));
+  const { modules } = JSON.parse(
+    await runScript('expo/bin/autolinking', [
+      'resolve',
+      '--json',
+      `--platform=${platform === 'ios' ? 'apple' : platform}`,
+    ]),
+  );
+  const linked = Object.values(dependencies)
+    .filter(library => library.platforms[platform])
+    .map(library => library.name);
+  // React Native links `expo` only into a project that sets its modules up.
+  return linked.includes('expo')
+    ? [...linked, ...modules.map(({ packageName }) => packageName)]
+    : linked;
+}
