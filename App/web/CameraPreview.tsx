@@ -11,7 +11,7 @@ declare global {
     zoom?: { min: number; max: number };
   }
   interface MediaTrackConstraintSet {
-    zoom?: number | true;
+    zoom?: number;
   }
 }
 
@@ -46,7 +46,6 @@ export default function CameraPreview({ zoom, ...props }: PreviewProps) {
           facingMode: 'environment',
           width: SHOT_SIDE,
           height: SHOT_SIDE * 0.75,
-          zoom: true,
         },
       });
       opened = stream.getVideoTracks()[0] as MediaStreamTrack;

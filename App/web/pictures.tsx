@@ -2,6 +2,7 @@ import type { Pictures } from '@app/device/Pictures';
 
 import { listen } from './listen';
 import { openFile } from './shots';
+import { onViewerInput } from './viewerInput';
 
 const offered = (files: FileList | null) =>
   Array.from(files ?? [], file => ({
@@ -27,6 +28,8 @@ export const pictures: Pictures = {
       style={{ width: '100%', height: '100%', objectFit: fit }}
     />
   ),
+
+  onViewerInput,
 
   pick: limit =>
     new Promise(resolve => {

@@ -6,6 +6,7 @@ import { keepReplies } from './cache/savedReplies';
 import { Chore } from './Chore';
 import { selectIsOnline } from './connectivity';
 import { LiveFeed } from './live/LiveFeed';
+import type { Entry } from './outbox/entries';
 import { Outbox } from './outbox/Outbox';
 import { OUTBOX_TOPIC } from './outbox/StoredEntries';
 import { PhotoGrant } from './photos/PhotoGrant';
@@ -48,6 +49,12 @@ export class Workspace {
     this.photos.send();
     this.photoGrant.renew();
     if (this.isCopyStarted) this.stock.catchingUp.run();
+  }
+
+  /** A card that will never be made takes its photos with it. */
+  async discard(entry: Entry): Promise<void> {
+    if (entry.isNew) await this.photos.discardCard(entry.record.id);
+    await this.outbox.discard(entry);
   }
 
   /** Keeps the device in step until the returned function is called. */

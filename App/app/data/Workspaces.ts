@@ -92,8 +92,9 @@ export class Workspaces {
   private clearCache(companyId: string): void {
     const { device, store } = this.shared;
     const { disk, inTurn } = openCache(device.storage, companyId);
-    inTurn(() => disk.clear()).catch(() =>
-      store.dispatch(notify({ code: 'storage_failed' })),
-    );
+    Promise.all([
+      inTurn(() => disk.clear()),
+      device.storage.photos.clearDownloaded(),
+    ]).catch(() => store.dispatch(notify({ code: 'storage_failed' })));
   }
 }

@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { Entry } from './outbox/entries';
 import type { PhotoEdit } from './photos/edits';
@@ -52,3 +56,9 @@ export const syncSlice = createSlice({
 export const { syncChanged, authorLeft } = syncSlice.actions;
 export const { selectSync, selectUnsent, selectPhotoEdits, selectReadyFor } =
   syncSlice.selectors;
+
+/** Edits and photos alike. */
+export const selectAllUnsent = createSelector(
+  [selectUnsent, selectPhotoEdits],
+  (entries, edits) => [...entries, ...edits],
+);

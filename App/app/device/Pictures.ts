@@ -16,6 +16,13 @@ export interface PictureProps {
   onError?(): void;
 }
 
+export interface ViewerInput {
+  onStep(by: number): void;
+  onZoom(factor: number): void;
+  /** The mouse, in shares of the window. */
+  onPoint(point: { x: number; y: number }): void;
+}
+
 /** Shows images, and takes them from other apps. */
 export interface Pictures {
   /** Fills its parent. */
@@ -23,6 +30,7 @@ export interface Pictures {
   pick(limit: number): Promise<OfferedFile[]>;
   /** On a phone, which has no keys to paste with. */
   readClipboard?(): Promise<OfferedFile[]>;
-  /** In a browser. It listens until the result is called. */
+  /** In a browser. Each listens until its result is called. */
   onDropOrPaste?(listener: (files: OfferedFile[]) => void): () => void;
+  onViewerInput?(listeners: ViewerInput): () => void;
 }

@@ -101,7 +101,6 @@ export class PhotoQueue {
     if (kept?.refusal) await this.stored.put({ ...kept, refusal: undefined });
   }
 
-  /** For a card that will never be made. */
   discardCard(cardId: string): Promise<void> {
     return this.forget(this.stored.all.filter(edit => edit.cardId === cardId));
   }
@@ -158,9 +157,11 @@ export class PhotoQueue {
         this.failures.set(edit.id, (this.failures.get(edit.id) ?? 0) + 1);
         throw new RequestError(refusal);
       }
+      this.visit.store.dispatch(
+        notify(isUpload(edit) ? { code: 'upload_refused' } : refusal),
+      );
       // Only an upload holds something that its author could lose.
       if (isUpload(edit)) return this.stored.put({ ...edit, refusal });
-      this.visit.store.dispatch(notify(refusal));
     }
     await this.forget([edit]);
   }

@@ -85,8 +85,10 @@ function withEdit(photos: ShownPhoto[], edit: PhotoEdit): ShownPhoto[] {
 export const withEdits = (photos: Photo[], edits: readonly PhotoEdit[]) =>
   edits.reduce<ShownPhoto[]>(withEdit, photos);
 
+export type CardEdits = [PhotoEdit, ...PhotoEdit[]];
+
 export function byCard(edits: readonly PhotoEdit[]) {
-  const cards = new Map<string, [PhotoEdit, ...PhotoEdit[]]>();
+  const cards = new Map<string, CardEdits>();
   for (const edit of edits) {
     const others = cards.get(edit.cardId);
     cards.set(edit.cardId, others ? [...others, edit] : [edit]);

@@ -10,6 +10,8 @@ export const failures = {
     'Article {{article}} was already taken. The part is now {{title}}.',
   screen_missing:
     'This screen could not be loaded. The app may have been updated.',
+  upload_refused:
+    'A photo was not saved. See Sync, under the cloud icon on Home.',
   upload_stopped: 'Sending was stopped.',
   file_failed: 'The file could not be made. Try again.',
   earlier_attempt_went_through:

@@ -10,6 +10,7 @@ export const failures: typeof english = {
   article_replaced: 'Артикул {{article}} уже занят. Теперь это {{title}}.',
   screen_missing:
     'Не удалось загрузить экран. Возможно, приложение обновилось.',
+  upload_refused: 'Фото не сохранилось. Нажмите значок облака на главной.',
   upload_stopped: 'Отправка остановлена.',
   file_failed: 'Не удалось подготовить файл. Попробуйте ещё раз.',
   earlier_attempt_went_through:

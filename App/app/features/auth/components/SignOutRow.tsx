@@ -7,14 +7,14 @@ import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useRuntime } from '@app/data/Runtime';
-import { selectUnsent } from '@app/data/syncStatus';
+import { selectAllUnsent } from '@app/data/syncStatus';
 
 export default function SignOutRow() {
   const { t } = useTranslation();
   const { confirm } = usePrompts();
   const { client } = useRuntime();
   const { tellFailure } = useNotices();
-  const count = useSelector(selectUnsent).length;
+  const count = useSelector(selectAllUnsent).length;
 
   async function signOut() {
     const isSure = await confirm({

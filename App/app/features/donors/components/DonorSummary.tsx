@@ -7,7 +7,7 @@ import type { Donor } from '@unbolt/data/donors/schema';
 
 import Icon from '@app/components/Icon';
 import Summary from '@app/components/list/Summary';
-import Thumbnail from '@app/components/Thumbnail';
+import CardThumbnail from '@app/features/photos/components/CardThumbnail';
 import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 
 export default function DonorSummary({
@@ -20,7 +20,7 @@ export default function DonorSummary({
   const { t } = useTranslation();
   return (
     <Summary
-      picture={<Thumbnail icon={mdiCarSide} />}
+      picture={<CardThumbnail card={donor} icon={mdiCarSide} />}
       title={carTitle(donor)}
       mark={<QueuedBadge id={donor.id} />}
       detail={[donor.body, donor.engine, donor.color]

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { mdiCarSide } from '@mdi/js';
+
 import { carTitle } from '@unbolt/data/donors/car';
 import type { DonorFields } from '@unbolt/data/donors/schema';
 
@@ -14,6 +16,7 @@ import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import HistoryGroup from '@app/features/history/components/HistoryGroup';
 import { factsOf } from '@app/features/history/FieldViews';
+import CardPhotos from '@app/features/photos/components/CardPhotos';
 import { useQueueState } from '@app/features/sync/hooks/useQueueState';
 
 import DonorParts from '../components/DonorParts';
@@ -67,6 +70,7 @@ export default function DonorCardScreen({ id }: { id: string }) {
     >
       <Columns>
         <>
+          <CardPhotos kind="donor" card={donor} icon={mdiCarSide} />
           <Facts caption={t('donors.car')} facts={carFacts.map(fact)} />
           <Facts
             caption={t('donors.identity')}

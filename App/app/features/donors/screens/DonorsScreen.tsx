@@ -11,10 +11,10 @@ import ListPage from '@app/components/list/ListPage';
 import TitleCell from '@app/components/list/TitleCell';
 import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
-import Thumbnail from '@app/components/Thumbnail';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
+import CardThumbnail from '@app/features/photos/components/CardThumbnail';
 import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -52,7 +52,7 @@ export default function DonorsScreen({ open }: { open?: string }) {
         title: t('donors.car'),
         render: donor => (
           <TitleCell
-            picture={<Thumbnail icon={mdiCarSide} size={40} />}
+            picture={<CardThumbnail card={donor} icon={mdiCarSide} size={40} />}
             title={carTitle(donor)}
             mark={<QueuedBadge id={donor.id} />}
             detail={[donor.body, donor.engine].filter(Boolean).join(' · ')}

@@ -4,26 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { carLine } from '@unbolt/data/donors/car';
 import type { Item } from '@unbolt/data/items/schema';
 
-import Icon from '@app/components/Icon';
 import Text from '@app/components/Text';
+import CardPhotos from '@app/features/photos/components/CardPhotos';
 import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useFormat } from '@app/hooks/useFormat';
-import { RADIUS, usePalette } from '@app/theme';
 
 import { partIcon } from '../partIcon';
 import { partTitle } from '../partTitle';
 import ItemStatusBadge from './ItemStatusBadge';
 
 export default function ItemHero({ item }: { item: Item }) {
-  const { well } = usePalette();
   const { t } = useTranslation();
   const format = useFormat();
   const ink = item.deleted ? 'secondary' : 'text';
   return (
     <>
-      <View style={[styles.picture, { backgroundColor: well }]}>
-        <Icon path={partIcon(item.name)} size={84} />
-      </View>
+      <CardPhotos kind="item" card={item} icon={partIcon(item.name)} />
       <View style={styles.line}>
         <View style={styles.names}>
           <Text role="heading" aria-level={2} size="title" ink={ink} selectable>
@@ -48,12 +44,6 @@ export default function ItemHero({ item }: { item: Item }) {
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    height: 170,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS,
-  },
   line: { flexDirection: 'row', gap: 12, paddingHorizontal: 4 },
   names: { flex: 1, gap: 2 },
   price: { alignItems: 'flex-end', gap: 2 },

@@ -1,6 +1,6 @@
 import type { Item } from '@unbolt/data/items/schema';
 
-import Thumbnail from '@app/components/Thumbnail';
+import CardThumbnail from '@app/features/photos/components/CardThumbnail';
 
 import { partIcon } from '../partIcon';
 
@@ -11,5 +11,5 @@ export default function ItemThumbnail({
   item: Item;
   size?: number;
 }) {
-  return <Thumbnail icon={partIcon(item.name)} size={size} />;
+  return <CardThumbnail card={item} icon={partIcon(item.name)} size={size} />;
 }

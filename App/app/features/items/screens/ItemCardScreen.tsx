@@ -7,6 +7,7 @@ import { mdiDeleteOutline } from '@mdi/js';
 import Banner from '@app/components/Banner';
 import ButtonRow from '@app/components/ButtonRow';
 import Columns from '@app/components/page/Columns';
+import { useIsWide } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import PendingPage from '@app/components/page/PendingPage';
 import { useRead } from '@app/data/hooks/useRead';
@@ -25,6 +26,7 @@ export default function ItemCardScreen({ id }: { id: string }) {
   const read = useRead('getItem', { id });
   const actionsFor = useItemActions();
   const views = useItemViews();
+  const isWide = useIsWide();
   const item = read.data;
   const companyId = item?.companyId;
   useEffect(() => {
@@ -33,6 +35,7 @@ export default function ItemCardScreen({ id }: { id: string }) {
 
   if (!item) return <PendingPage read={read} />;
   const { main, bar, more } = actionsFor(item);
+  const comments = <CommentsGroup itemId={id} />;
   return (
     <Page
       title={item.article || t('items.articlePending')}
@@ -51,10 +54,11 @@ export default function ItemCardScreen({ id }: { id: string }) {
             />
           )}
           <ButtonRow actions={main} />
-          <ItemFacts item={item} />
+          {isWide && comments}
         </>
         <>
-          <CommentsGroup itemId={id} />
+          <ItemFacts item={item} />
+          {!isWide && comments}
           <HistoryGroup<ShownItem>
             route="listItemHistory"
             id={id}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import FailureBanner from '@app/components/FailureBanner';
 import Sheet from '@app/components/page/Sheet';
 import SheetBody from '@app/components/page/SheetBody';
-import Pending from '@app/components/Pending';
+import Spinner from '@app/components/Spinner';
 import type { Routes } from '@app/routes';
 
 import PhotoManager from '../components/PhotoManager';
@@ -11,14 +12,17 @@ import { useCard } from '../hooks/useCard';
 export default function PhotosScreen({ kind, id }: Routes['Photos']) {
   const { t } = useTranslation();
   const read = useCard(kind, id);
+  // Photos that wait for a card that cannot be read can still be cancelled.
+  const card = read.data ?? (read.failure && { id, photos: [] });
   return (
     <Sheet title={t('photos.title')} exitLabel={t('common.close')} size="list">
-      {read.data ? (
+      {card ? (
         <SheetBody>
-          <PhotoManager kind={kind} card={read.data} />
+          {!read.data && <FailureBanner failure={read.failure} />}
+          <PhotoManager kind={kind} card={card} />
         </SheetBody>
       ) : (
-        <Pending read={read} />
+        <Spinner />
       )}
     </Sheet>
   );

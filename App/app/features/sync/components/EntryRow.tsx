@@ -31,7 +31,7 @@ export default function EntryRow({ entry }: { entry: Entry }) {
       action: t('sync.discard'),
       isDestructive: true,
     });
-    if (isSure) await workspace().outbox.discard(entry).catch(tellFailure);
+    if (isSure) await workspace().discard(entry).catch(tellFailure);
   }
 
   return (

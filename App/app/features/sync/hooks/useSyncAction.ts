@@ -12,13 +12,15 @@ import {
 
 import type { Action } from '@app/components/Action';
 import type { DataState } from '@app/data/DataStore';
+import { selectAllUnsent } from '@app/data/syncStatus';
 
 function selectIcon({ sync, connectivity }: DataState): string {
-  if (sync.isStorageFailing || sync.unsent.some(entry => entry.refusal)) {
+  const unsent = selectAllUnsent({ sync });
+  if (sync.isStorageFailing || unsent.some(entry => entry.refusal)) {
     return mdiCloudAlertOutline;
   }
   if (!connectivity.isOnline) return mdiCloudOffOutline;
-  if (sync.unsent.length > 0) return mdiCloudUploadOutline;
+  if (unsent.length > 0) return mdiCloudUploadOutline;
   return sync.totalItems ? mdiCloudDownloadOutline : mdiCloudCheckOutline;
 }
 

@@ -9,9 +9,12 @@ import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
 import Row from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
+import type { Failure } from '@app/data/Failure';
+import { byCard } from '@app/data/photos/edits';
 import { useRuntime } from '@app/data/Runtime';
 import { useCan } from '@app/data/session/member';
 import { selectSync } from '@app/data/syncStatus';
+import UnsentPhotosRow from '@app/features/photos/components/UnsentPhotosRow';
 import { useFormat } from '@app/hooks/useFormat';
 
 import CopyGroup from '../components/CopyGroup';
@@ -26,29 +29,32 @@ export default function SyncScreen() {
   const format = useFormat();
   const isOnline = useIsOnline();
   const hasStock = useCan('stock.read');
-  const { unsent, syncedAt } = useSelector(selectSync);
-  const refused = unsent.filter(entry => entry.refusal);
-  const waiting = unsent.filter(entry => !entry.refusal);
+  const { unsent, photoEdits, syncedAt } = useSelector(selectSync);
 
-  const rowsOf = (entries: typeof unsent) => [
-    ...entries
-      .slice(0, MAX_LISTED)
-      .map(entry => <EntryRow key={entry.id} entry={entry} />),
-    entries.length > MAX_LISTED && (
-      <Row
-        key="more"
-        label={t('sync.more', { total: entries.length - MAX_LISTED })}
-        ink="secondary"
-      />
-    ),
-  ];
+  function rowsWhere(isListed: (write: { refusal?: Failure }) => unknown) {
+    const rows = [
+      ...unsent
+        .filter(isListed)
+        .map(entry => <EntryRow key={entry.id} entry={entry} />),
+      ...Array.from(byCard(photoEdits.filter(isListed)), ([id, edits]) => (
+        <UnsentPhotosRow key={id} edits={edits} />
+      )),
+    ];
+    const total = rows.length - MAX_LISTED;
+    const more = (
+      <Row key="more" label={t('sync.more', { total })} ink="secondary" />
+    );
+    return total > 0 ? [...rows.slice(0, MAX_LISTED), more] : rows;
+  }
+  const refused = rowsWhere(write => write.refusal);
+  const waiting = rowsWhere(write => !write.refusal);
 
   return (
     <Page title={t('sync.title')}>
       <DeviceBanners />
       <Columns>
         <>
-          <Group caption={t('sync.needsAttention')}>{rowsOf(refused)}</Group>
+          <Group caption={t('sync.needsAttention')}>{refused}</Group>
           <Group
             caption={t('sync.waiting')}
             footer={
@@ -57,7 +63,7 @@ export default function SyncScreen() {
                 : undefined
             }
           >
-            {rowsOf(waiting)}
+            {waiting}
             {waiting.length === 0 && (
               <Row
                 icon={mdiCheckCircleOutline}
