@@ -1,7 +1,10 @@
+import { percentOf } from '@unbolt/data/analytics/figures';
 import type { CustomerFilter } from '@unbolt/data/customers/routes';
 import type { DealFilter } from '@unbolt/data/deals/routes';
 import type { Deal } from '@unbolt/data/deals/schema';
 import { isOverdue } from '@unbolt/data/deals/steps';
+import { carSchema } from '@unbolt/data/donors/schema';
+import { isInYard } from '@unbolt/data/items/state';
 import { sum } from '@unbolt/data/money';
 import { sortBy } from '@unbolt/data/search/smallLists';
 
@@ -58,6 +61,29 @@ export const dealReads: Reads = {
     data: storage.all('item').filter(({ id }) => itemIds.includes(id)),
     nextCursor: null,
   }),
+
+  getDonorPayback(storage, { id }) {
+    const { number, purchaseCost = 0, ...donor } = storage.get('donor', id);
+    const parts = storage.all('item', { donorId: id });
+    const sales = parts.flatMap(part =>
+      storage.all('revenueEntry', { itemId: part.id }),
+    );
+    const stock = parts.filter(isInYard);
+    const revenue = sum(sales.map(sale => sale.amount));
+    const payback = revenue - purchaseCost;
+    return {
+      ...carSchema.parse(donor),
+      id,
+      number,
+      purchaseCost,
+      revenue,
+      payback,
+      percent: percentOf(payback, purchaseCost),
+      soldCount: sum(sales.map(sale => sale.quantity)),
+      stockCount: stock.length,
+      stockValue: sum(stock.map(part => part.price)),
+    };
+  },
 
   getCustomer: (storage, { id }) => storage.get('customer', id),
 

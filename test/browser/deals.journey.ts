@@ -18,6 +18,9 @@ import {
   test,
 } from './fixtures';
 
+// `page.route` can miss the requests of a page that a service worker controls.
+test.use({ serviceWorkers: 'block' });
+
 const expectStatus = (page, status) =>
   expect(page.getByRole('group', { name: `Status: ${status}` })).toBeVisible();
 

@@ -1,7 +1,16 @@
 import { newId } from '@unbolt/data/records/record';
 
 import { addCustomer, issuedDeal } from '../support/sales';
-import { button, expect, pick, shown, signIn, tap, test } from './fixtures';
+import {
+  button,
+  desk,
+  expect,
+  pick,
+  shown,
+  signIn,
+  tap,
+  test,
+} from './fixtures';
 
 test('a long draft reads its cards together, and is archived and brought back', async ({
   page,
@@ -35,7 +44,10 @@ test('a long draft reads its cards together, and is archived and brought back', 
   await expect(shown(page, /#1 is archived/)).toBeVisible();
   await tap(page, 'Take out of the archive');
   await tap(page, 'Reserve');
-  await expect(button(page, 'Pay 40 ₽')).toBeVisible();
+  await expect(button(page, 'Pay 40 ₽')).toBeInViewport();
+  await page.setViewportSize(desk.viewport);
+  await page.reload();
+  await expect(button(page, 'Pay 40 ₽')).toBeInViewport();
 });
 
 test('searches and filters survive a reload, and a filter set by a link can be removed', async ({

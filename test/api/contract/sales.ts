@@ -68,6 +68,12 @@ export function saleTests(server) {
     );
   });
 
+  test("a returned part counts as its donor's stock, not as its sales", async () => {
+    expect(await owner.call('getDonorPayback', { id: donor.id })).toMatchObject(
+      { revenue: 0, soldCount: 0, stockCount: 1, stockValue: 1000 },
+    );
+  });
+
   test('a row of the cash book is read alone as it is listed', async () => {
     const rows = await owner.all('listCash', { from: LAST_DAY, to: LAST_DAY });
     const row = rows.find(({ isReversed }) => isReversed);

@@ -75,12 +75,12 @@ export default function DealCard({ deal }: { deal: Deal }) {
             <StatusSteps deal={deal} />
             <DealTerms deal={deal} edit={edit} />
             <DealLines deal={deal} edit={edit} />
+          </>
+          <>
             {isWide && controls}
             {hint ? (
               <Banner tone="secondary" icon={mdiUndo} text={hint} />
             ) : null}
-          </>
-          <>
             <Returns deal={deal} attempt={attempt} />
             <Payments deal={deal} />
             <Timeline deal={deal} />
