@@ -209,6 +209,12 @@ test.describe('on a desk', () => {
     await expect(rows(page)).toHaveText(ranking);
     await tap(page, 'Worst first');
     await expect(rows(page)).toHaveText(ranking.toReversed());
+
+    await page.goto(`/donors/${camry.id}`);
+    await expect(shown(page, '+2000 ₽')).toBeVisible();
+    await expect(shown(page, '+25%')).toBeVisible();
+    await expectBehind(/: 10000.₽, 2 parts/, [/Gearbox/, /Engine/]);
+    await expectBehind(/: 4000.₽, 2 parts/, [/New mirror/, /Old bumper/]);
   });
 });
 

@@ -14,6 +14,7 @@ import PendingPage from '@app/components/page/PendingPage';
 import Row from '@app/components/Row';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
+import DonorPayback from '@app/features/analytics/components/DonorPayback';
 import HistoryGroup from '@app/features/history/components/HistoryGroup';
 import { factsOf } from '@app/features/history/FieldViews';
 import CardPhotos from '@app/features/photos/components/CardPhotos';
@@ -83,6 +84,7 @@ export default function DonorCardScreen({ id }: { id: string }) {
           ))}
         </>
         <>
+          <DonorPayback donorId={id} />
           {hasStock && <DonorParts donorId={id} />}
           <HistoryGroup<DonorFields>
             route="listDonorHistory"
