@@ -42,7 +42,8 @@ export function stateFor({ name, params }: Route) {
     name: TABS,
     state: { routes: [{ name: tabOf(root.name), state: { routes: stack } }] },
   };
-  return { routes: isModal ? [tabs, route] : [tabs] };
+  const routes = isModal ? [tabs, route] : [tabs];
+  return { routes, index: routes.length - 1 };
 }
 
 export const linking: LinkingOptions<ParamListBase> = {

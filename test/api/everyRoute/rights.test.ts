@@ -24,6 +24,7 @@ const table = [
   ['PUT /company', managers],
 
   ['GET /(items|shelves|search)(/count|/:|/:/history)?', everyone, 'stock'],
+  ['GET /line-parts', everyone, 'stock'],
   ['(GET|PUT) /items/:/comments(/:)?', everyone, 'stock'],
   ['PUT /(items|shelves)/:', warehouse, 'stock'],
   ['POST /(shelves|items/(move|reprice|:/duplicate))', warehouse, 'stock'],
