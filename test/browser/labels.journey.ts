@@ -22,11 +22,15 @@ test('labels printed from a card and from a selection scan back to their parts',
   company,
 }) => {
   const { owner } = company;
-  const { starter } = await stockShelves(company);
+  const { starter, mirror } = await stockShelves(company);
   const unprinted = async () => (await owner.call('countUnprinted', {})).count;
   await page.addInitScript(() => {
     const { createObjectURL } = URL;
     URL.createObjectURL = blob => createObjectURL((window.lastFile = blob));
+    // Headless Chromium has no print dialog, and crashes when a PDF asks for one.
+    Object.defineProperty(HTMLIFrameElement.prototype, 'contentWindow', {
+      value: { print() {} },
+    });
   });
   await signIn(page, owner, `/items/${starter.id}`);
 
@@ -40,7 +44,7 @@ test('labels printed from a card and from a selection scan back to their parts',
   await tap(page, 'Mark as printed');
   await expect.poll(unprinted).toBe(3);
 
-  await page.goto('/stock?sort=article');
+  await tap(page, 'Back');
   await expect(shown(page, 'Bumper')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Select all shown' }).click();
   await tap(page, 'Print labels');
@@ -48,15 +52,17 @@ test('labels printed from a card and from a selection scan back to their parts',
   const saving = page.waitForEvent('download');
   await tap(page, 'Save as PDF');
   const saved = await readFile(await (await saving).path());
-  expect((await scanPage(saved, 2)).qr).toEqual(['A102', 'A103']);
+  expect((await scanPage(saved, 2)).qr).toEqual(['A100', 'A101']);
   const { code128 } = await print(page);
-  expect(code128).toEqual(['A100', 'A101']);
+  expect(code128).toEqual(['A102', 'A103']);
   await tap(page, 'Yes, printed');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(await unprinted()).toBe(0);
 
   await handScan(page, code128[0]);
-  await expect(heading(page, 'Radiator')).toBeVisible();
+  await expect(heading(page, 'Mirror')).toBeVisible();
+  await expect(page).toHaveURL(`/items/${mirror.id}`);
+  await page.reload();
   await tap(page, 'Print label');
   await expect(page.getByRole('radio', { name: /^3$/ })).toBeChecked();
 });

@@ -1,4 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { MAX_PAGE } from '@unbolt/data/route';
 
 import { stockShelves } from '../support/stockedShelves';
 import { findButton, findHeading, newYard, tap } from './startApp';
@@ -10,7 +14,7 @@ async function startCounting() {
   const show = code => act(async () => tagInView.set(code));
   await yard.signIn();
   await tap(/^Stocktake/);
-  await tap('Count a shelf');
+  fireEvent.press(await findButton('Count a shelf'));
   await findHeading('Choose a shelf');
   await tap('Scan a tag');
   await show('A100');
@@ -25,12 +29,14 @@ test('Acceptance 6: a shelf of 3 parts closed with 2 scanned reports 1 shortage'
   const { owner, show } = await startCounting();
   expect((await owner.call('listStocktakes', {})).data).toEqual([]);
   await show('A100');
+  await screen.findByLabelText('Found: 1 of 3');
   await show('A101');
   await screen.findByLabelText('Found: 2 of 3');
 
-  await tap('Close the shelf');
+  fireEvent.press(await findButton('Close the shelf'));
   await screen.findByText('1 part was not scanned, and will be a shortage.');
   await tap('Close the shelf');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
 
   await findButton(/^Write off shortages/);
   expect(screen.getByLabelText('Shortages: 1')).toBeOnTheScreen();
@@ -55,6 +61,17 @@ test('each scan is answered with a word and one haptic', async () => {
     expect(phone.buzz.mock.calls).toEqual([[haptic]]);
   }
   expect(screen.getByLabelText('Found: 1 of 3')).toBeOnTheScreen();
+});
+
+test('a shelf with more parts than a page holds is counted whole', async () => {
+  const { first, put, scan } = await startCounting();
+  await act(async () => {
+    for (let count = 0; count < MAX_PAGE; count++) await put('Bolt', first);
+  });
+
+  await scan('A100');
+
+  await screen.findByLabelText(`Found: 1 of ${MAX_PAGE + 3}`);
 });
 
 test('a counted part that a colleague moves away is neither found nor a surplus', async () => {

@@ -121,6 +121,7 @@ export default function Counting({ count }: { count: ShelfCount }) {
           caption={t('stocktakes.missing')}
           footer={t('stocktakes.missingHint')}
           lines={report.shortages}
+          first={15}
           renderLine={({ itemId, article }) => (
             <PartLine
               key={itemId}

@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: 4,
   },
 });

@@ -23,7 +23,7 @@ export default function Lines<Line>({
   footer,
   lines,
   renderLine,
-  first = 15,
+  first = 6,
   children,
 }: Props<Line>) {
   const { t } = useTranslation();

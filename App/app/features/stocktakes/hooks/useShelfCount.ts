@@ -34,8 +34,9 @@ export function useShelfCount(id: string) {
   }, [latest, countedAt, steps]);
 
   // A count that a colleague closes under the user's hands goes on. An older one does not.
-  const [isJoined, setIsJoined] = useState(steps.length > 0);
-  if (count.isOpen && !isJoined) setIsJoined(true);
+  const [hasTakenPart, setHasTakenPart] = useState(false);
+  if (steps.length > 0 && !hasTakenPart) setHasTakenPart(true);
+  const isJoined = count.isOpen || hasTakenPart;
   const scans = isJoined ? count.scans : NO_SCANS;
 
   const { list, cards, identify } = useCountedParts(id, scans);
