@@ -76,7 +76,9 @@ export class Workspace {
       feed.start(),
       device.connection.onChange(() => probing.run()),
       device.storage.tabs?.listen(OUTBOX_TOPIC, () => outbox.sending.run()),
-      device.storage.tabs?.listen(PHOTOS_TOPIC, () => photos.send()),
+      device.storage.tabs?.listen(PHOTOS_TOPIC, () =>
+        photos.load().catch(() => photos.send()),
+      ),
       watch(store, selectUnsent, () => photos.send()),
       () => photos.stop(),
       () => this.photoGrant.stop(),

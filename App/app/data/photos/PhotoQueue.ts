@@ -14,8 +14,7 @@ import { storageFailed } from '../stored';
 import { selectPhotoEdits, syncChanged } from '../syncStatus';
 import type { Visit } from '../Visit';
 import {
-  alike,
-  isCancelled,
+  cancelledIn,
   isHeld,
   isUpload,
   type PhotoChange,
@@ -74,18 +73,29 @@ export class PhotoQueue {
   /** Settles once the shots are on disk. After a failure it can be repeated with the same ones. */
   async attach(kind: CardKind, cardId: string, shots: readonly Shot[]) {
     const { photos } = this.visit.device.storage;
-    for (const shot of shots) {
-      const { id: photoId, width, height } = shot;
-      const id = `${cardId}_${photoId}`;
-      if (this.stored.all.some(edit => edit.id === id)) continue;
-      await photos.keep(id, shot).catch(storageFailed);
-      const upload = { id, photoId, size: { width, height } };
-      await this.stored.put({
-        ...this.stamp(kind, cardId),
-        ...upload,
-        action: 'add',
-      });
-    }
+    const keyOf = (shot: Shot) => `${cardId}_${shot.id}`;
+    const fresh = shots.filter(
+      shot => !this.stored.all.some(({ id }) => id === keyOf(shot)),
+    );
+    const writes = await Promise.allSettled(
+      fresh.map(shot => photos.keep(keyOf(shot), shot)),
+    );
+    const kept = fresh.filter((_, at) => writes[at]?.status === 'fulfilled');
+    const stamp = this.stamp(kind, cardId);
+    // All at once, so that the next card's form waits for no reading of the queue in between.
+    await Promise.all(
+      kept.map((shot, at) =>
+        this.stored.put({
+          ...stamp,
+          position: stamp.position + at,
+          action: 'add',
+          id: keyOf(shot),
+          photoId: shot.id,
+          size: { width: shot.width, height: shot.height },
+        }),
+      ),
+    );
+    if (kept.length < fresh.length) storageFailed();
   }
 
   change(kind: CardKind, cardId: string, change: PhotoChange): Promise<void> {
@@ -113,10 +123,12 @@ export class PhotoQueue {
   /** One tab at a time sends a line's next edit and hears its outcome. */
   private async sendLine(line: 'uploads' | 'changes'): Promise<void> {
     const { device, author, store, isOver } = this.visit;
+    const canSend = () => !isOver() && selectIsOnline(store.getState());
     const sendNext = async () => {
+      if (!canSend() && cancelledIn(this.stored.all).length === 0) return false;
       await this.stored.load();
-      if (line === 'uploads') await this.dropCancelled();
-      if (isOver() || !selectIsOnline(store.getState())) return false;
+      if (line === 'uploads') await this.forget(cancelledIn(this.stored.all));
+      if (!canSend()) return false;
       const next = await this.nextOf(
         this.stored.all.filter(edit => isUpload(edit) === (line === 'uploads')),
       );
@@ -166,19 +178,6 @@ export class PhotoQueue {
     await this.forget([edit]);
   }
 
-  /** The deletion still goes out if the server may have the photo. */
-  private dropCancelled(): Promise<void> {
-    const { all } = this.stored;
-    return this.forget(
-      all
-        .filter(edit => edit.action === 'remove')
-        .flatMap(removal => alike(all, removal).filter(isUpload))
-        .flatMap(upload =>
-          upload.wasTried && !upload.refusal ? upload : alike(all, upload),
-        ),
-    );
-  }
-
   private async forget(edits: PhotoEdit[]): Promise<void> {
     await this.stored.remove(edits);
     for (const { id } of edits.filter(isUpload)) {
@@ -191,7 +190,9 @@ export class PhotoQueue {
     const { all } = this.stored;
     if (isOver() || dequal(all, selectPhotoEdits(store.getState()))) return;
     store.dispatch(syncChanged({ photoEdits: [...all] }));
-    this.uploader.abortIf(upload => isCancelled(all, upload));
+    this.uploader.abortIf(upload =>
+      cancelledIn(all).some(({ id }) => id === upload.id),
+    );
     this.send();
   }
 }

@@ -46,13 +46,19 @@ export interface ShownPhoto extends Photo {
 export const isUpload = (edit: PhotoEdit) => edit.action === 'add';
 
 /** The edits of the same photo or, for an order, the card's orders. */
-export const alike = (edits: readonly PhotoEdit[], edit: PhotoEdit) =>
+const alike = (edits: readonly PhotoEdit[], edit: PhotoEdit) =>
   edits.filter(
     other => other.cardId === edit.cardId && other.photoId === edit.photoId,
   );
 
-export const isCancelled = (edits: readonly PhotoEdit[], upload: Upload) =>
-  alike(edits, upload).some(edit => edit.action === 'remove');
+/** What need not be sent, since its photo is deleted. The deletion stays if the server may have the photo. */
+export const cancelledIn = (edits: readonly PhotoEdit[]) =>
+  edits
+    .filter(edit => edit.action === 'remove')
+    .flatMap(removal => alike(edits, removal).filter(isUpload))
+    .flatMap(upload =>
+      upload.wasTried && !upload.refusal ? upload : alike(edits, upload),
+    );
 
 /** An order needs the photos that it names, but does without a refused one. */
 export const isHeld = (edits: readonly PhotoEdit[], edit: PhotoEdit) =>
