@@ -38,8 +38,6 @@ export const photos = {
   open: 'Open photo {{number}}',
   previous: 'Previous photo',
   next: 'Next photo',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   moveUp: 'Move photo {{number}} up',
   moveDown: 'Move photo {{number}} down',
   rotate: 'Rotate photo {{number}}',

@@ -43,8 +43,6 @@ export const photos: Translation<typeof english> = {
   open: 'Открыть фото {{number}}',
   previous: 'Предыдущее фото',
   next: 'Следующее фото',
-  zoomIn: 'Приблизить',
-  zoomOut: 'Отдалить',
   moveUp: 'Переместить фото {{number}} выше',
   moveDown: 'Переместить фото {{number}} ниже',
   rotate: 'Повернуть фото {{number}}',

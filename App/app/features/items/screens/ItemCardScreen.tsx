@@ -35,7 +35,12 @@ export default function ItemCardScreen({ id }: { id: string }) {
 
   if (!item) return <PendingPage read={read} />;
   const { main, bar, more } = actionsFor(item);
-  const comments = <CommentsGroup itemId={id} />;
+  const story = (
+    <>
+      <CommentsGroup itemId={id} />
+      <HistoryGroup<ShownItem> route="listItemHistory" id={id} views={views} />
+    </>
+  );
   return (
     <Page
       title={item.article || t('items.articlePending')}
@@ -54,16 +59,11 @@ export default function ItemCardScreen({ id }: { id: string }) {
             />
           )}
           <ButtonRow actions={main} />
-          {isWide && comments}
+          {isWide && story}
         </>
         <>
           <ItemFacts item={item} />
-          {!isWide && comments}
-          <HistoryGroup<ShownItem>
-            route="listItemHistory"
-            id={id}
-            views={views}
-          />
+          {!isWide && story}
         </>
       </Columns>
     </Page>

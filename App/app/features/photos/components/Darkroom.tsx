@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import SecondTapCover from '@app/components/SecondTapCover';
 import { themes } from '@app/theme';
 
 /** The whole screen, black in either theme. A modal has edges of its own to measure. */
@@ -13,6 +14,7 @@ export default function Darkroom({ children }: { children: ReactNode }) {
       <SafeAreaProvider style={styles.room}>
         <SafeAreaView style={styles.room}>{children}</SafeAreaView>
       </SafeAreaProvider>
+      <SecondTapCover />
     </ThemeProvider>
   );
 }
