@@ -39,6 +39,8 @@ export const recognizer: Recognizer = {
     const picture = await draw(uri);
     const worker = await startWorker();
     try {
+      // Without one it estimates the resolution, and says so on the console.
+      await worker.setParameters({ user_defined_dpi: '300' });
       const { data } = await worker.recognize(picture, { rotateAuto: true });
       return data.text;
     } finally {

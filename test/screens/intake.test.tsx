@@ -31,7 +31,7 @@ async function beginIntake() {
 
 async function tapWhenReady(name) {
   const ready = await screen.findAllByRole('button', { name, disabled: false });
-  fireEvent.press(ready.at(-1));
+  await act(async () => fireEvent.press(ready.at(-1)));
 }
 
 async function shoot(count) {
@@ -99,7 +99,9 @@ test('a part is not lost to a slip, a full disk or a refusal', async () => {
   await type('Price', '450');
   await tapWhenReady('Save part');
   await type('Name', 'Tow hook');
-  await scan('S-01');
+  await openTab(/Shelf/);
+  const article = await type('Article', 'S-01');
+  fireEvent(article, 'submitEditing', { nativeEvent: { text: 'S-01' } });
   await screen.findByText('This part goes on shelf S-01.');
   await owner.call('saveShelf', { id: shelf.id, archived: true });
 
@@ -108,7 +110,7 @@ test('a part is not lost to a slip, a full disk or a refusal', async () => {
     .mockRejectedValueOnce(new Error('Full'));
   await tapWhenReady('Save part');
   await waitFor(() => expect(phone.buzz).toHaveBeenLastCalledWith('bad'));
-  await screen.findByDisplayValue('Tow hook');
+  await screen.findByRole('tab', { name: /Tow hook/ });
   await tapWhenReady('Save part');
   await screen.findByText('+1 point');
   await screen.findByText('Not saved');

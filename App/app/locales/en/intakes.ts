@@ -42,9 +42,6 @@ export const intakes = {
   tagTaken: 'Tag {{article}} is already on “{{name}}”. Take another.',
   notATag: '{{code}} is not a shelf or a blank tag.',
 
-  printLabels: 'Print labels',
-  printTags: 'Print blank tags',
-
   parts: 'Parts',
   points: 'Points',
   value: 'Priced at',

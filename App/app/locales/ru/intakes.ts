@@ -7,7 +7,7 @@ export const intakes: Translation<typeof english> = {
   empty: 'Приёмок пока нет',
   noneOpen: 'Нет приёмок в работе',
   emptyHint: 'Выберите донора и добавляйте его детали одну за другой.',
-  needsDonor: 'Для приёмки нужен донор. Остальное добавляйте на складе.',
+  needsDonor: 'Для приёмки нужен донор. Остальное добавляйте в «Товарах».',
   inProgress: 'В работе',
   finished: 'Завершена',
   begun: 'Начата',
@@ -45,9 +45,6 @@ export const intakes: Translation<typeof english> = {
   tagTaken: 'Бирка {{article}} уже на детали «{{name}}». Возьмите другую.',
   notATag: '{{code}} — не полка и не пустая бирка.',
 
-  printLabels: 'Печать этикеток',
-  printTags: 'Печать пустых бирок',
-
   parts: 'Детали',
   points: 'Баллы',
   value: 'На сумму',
@@ -59,6 +56,6 @@ export const intakes: Translation<typeof english> = {
   earned_few: '+{{count}} балла',
   earned_many: '+{{count}} баллов',
   earned_other: '+{{count}} балла',
-  pointsRule: 'За деталь — 1 балл, а если у неё от {{photos}} фото — 2.',
+  pointsRule: 'Деталь даёт 1 балл, с {{photos}} фото — 2 балла.',
   noPoints: 'За этот период баллов нет',
 };

@@ -30,7 +30,7 @@ export default function IdentifyStage({ form, donor }: Props) {
   const { suggest } = donor;
   const [typed, setTyped] = useState<string>();
 
-  // A desk has the checklist beside the form, and needs no copy of it here.
+  // A desk has the checklist in view, and needs no copy of it here.
   const isChoosing = values.name ? values.name === typed : !isWide;
   const wanted = useDeferredValue(values.name);
   const suggestions = useMemo(

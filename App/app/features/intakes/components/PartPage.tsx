@@ -1,9 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { mdiCheckCircleOutline, mdiEraser } from '@mdi/js';
 
-import { PHOTOS_FOR_BONUS } from '@unbolt/data/intakes/points';
 import type { IntakeSummary } from '@unbolt/data/intakes/routes';
 import { partKey } from '@unbolt/data/suggestions/suggestedParts';
 
@@ -12,18 +11,17 @@ import Columns from '@app/components/page/Columns';
 import { useIsWide } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import { usePrompts } from '@app/components/prompts/prompts';
-import Text from '@app/components/Text';
 import { useNotices } from '@app/data/hooks/useNotices';
-import ShotsField from '@app/features/photos/components/ShotsField';
 import SuggestionRow from '@app/features/suggestions/components/SuggestionRow';
 
-import { type Draft, isBegun, stages } from '../Draft';
+import { type Draft, isBegun } from '../Draft';
 import { useBlankTags } from '../hooks/useBlankTags';
 import type { DonorParts } from '../hooks/useDonorParts';
 import { useIntakeBar } from '../hooks/useIntakeBar';
 import { usePartForm } from '../hooks/usePartForm';
 import { useTagScans } from '../hooks/useTagScans';
 import IdentifyStage from './IdentifyStage';
+import PhotosStage from './PhotosStage';
 import PriceStage from './PriceStage';
 import Progress from './Progress';
 import ShelveStage from './ShelveStage';
@@ -79,21 +77,24 @@ export default function PartPage({
     : finishOrResume;
 
   const content = {
-    photos: (
-      <>
-        <ShotsField
-          shots={values.shots}
-          onChange={shots => form.change({ shots })}
-        />
-        <Text size="detail" ink="secondary">
-          {t('intakes.pointsRule', { photos: PHOTOS_FOR_BONUS })}
-        </Text>
-      </>
-    ),
+    photos: <PhotosStage form={form} />,
     identify: <IdentifyStage form={form} donor={donor} />,
     price: <PriceStage form={form} />,
     shelve: <ShelveStage form={form} onCode={take} />,
   };
+  const checklist = (
+    <ShortGroup
+      caption={t('intakes.checklist')}
+      entries={donor.suggested.filter(part => !part.isGiven)}
+      renderRow={part => (
+        <SuggestionRow
+          key={partKey(part)}
+          suggestion={{ name: part.name, part }}
+          onPick={form.pick}
+        />
+      )}
+    />
+  );
 
   return (
     <>
@@ -110,34 +111,31 @@ export default function PartPage({
         ) : (
           news
         )}
-        <Columns>
+        {isWide ? (
+          <Columns>
+            <>
+              {content.photos}
+              {content.identify}
+              {checklist}
+            </>
+            <>
+              {content.price}
+              {content.shelve}
+              <Progress donor={donor} />
+            </>
+          </Columns>
+        ) : (
           <>
-            {!isWide && (
-              <StageTabs
-                draft={values}
-                onOpen={stage => form.change({ stage })}
-              />
+            <StageTabs
+              draft={values}
+              onOpen={stage => form.change({ stage })}
+            />
+            {content[values.stage]}
+            {values.stage === 'photos' && (
+              <Progress donor={donor}>{checklist}</Progress>
             )}
-            {(isWide ? stages : [values.stage]).map(stage => (
-              <Fragment key={stage}>{content[stage]}</Fragment>
-            ))}
           </>
-          {(isWide || values.stage === 'photos') && (
-            <Progress donor={donor}>
-              <ShortGroup
-                caption={t('intakes.checklist')}
-                entries={donor.suggested.filter(part => !part.isGiven)}
-                renderRow={part => (
-                  <SuggestionRow
-                    key={partKey(part)}
-                    suggestion={{ name: part.name, part }}
-                    onPick={form.pick}
-                  />
-                )}
-              />
-            </Progress>
-          )}
-        </Columns>
+        )}
       </Page>
       <StageButtons form={form} isBusy={isLookingUp} />
     </>

@@ -41,6 +41,11 @@ export default function ShelveStage({ form, onCode }: Props) {
           {...article}
           value={article.value ?? ''}
           onChange={code => article.onChange(code || undefined)}
+          onSubmitEditing={({ nativeEvent: { text } }) => {
+            // A hand scanner types here too, and may have read a shelf's tag.
+            article.onChange(undefined);
+            if (text.trim()) onCode(text.trim());
+          }}
         />
       </Group>
     </>

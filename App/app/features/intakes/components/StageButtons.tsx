@@ -52,7 +52,7 @@ export default function StageButtons({ form, isBusy }: Props) {
     <View
       style={[styles.bar, { backgroundColor: page, borderColor: hairline }]}
     >
-      <View style={[styles.row, isWide && styles.underForm]}>
+      <View style={[styles.row, isWide && styles.onDesk]}>
         {buttons.map((action, index) => (
           <Button
             key={action.label}
@@ -75,6 +75,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 10,
   },
-  underForm: { width: '50%', paddingLeft: 24, paddingRight: 6 },
+  onDesk: {
+    alignSelf: 'flex-end',
+    width: '50%',
+    paddingLeft: 6,
+    paddingRight: 24,
+  },
   button: { flex: 1 },
 });

@@ -13,7 +13,7 @@ export function useBlankTags(): Action {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return {
-    label: t('intakes.printTags'),
+    label: t('labels.printTags'),
     icon: mdiTagPlusOutline,
     onPress: () => navigate('PrintLabels', { source }),
   };

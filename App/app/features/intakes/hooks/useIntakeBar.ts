@@ -28,7 +28,7 @@ export function useIntakeBar(intake: IntakeSummary) {
     title: carTitle(intake.car),
     subtitle: number && t('donors.numbered', { number }),
     print: {
-      label: t('intakes.printLabels'),
+      label: t('labels.printMany'),
       icon: mdiPrinterOutline,
       onPress: () =>
         navigate('PrintLabels', { source: { of: 'intake', intakeId: id } }),

@@ -35,7 +35,7 @@ export function useIntakeColumns() {
       },
       {
         title: t('intakes.begun'),
-        width: 150,
+        width: 180,
         render: ({ createdAt }) => format.moment(createdAt),
       },
       {

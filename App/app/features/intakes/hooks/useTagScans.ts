@@ -39,6 +39,10 @@ export function useTagScans(change: (patch: Partial<Draft>) => void) {
         text: t('intakes.tagTaken', { article, name }),
       };
     }
+    if (hit?.shelf.archived) {
+      const text = t('faults.archived', { value: hit.shelf.code });
+      return { tone: 'waiting', text };
+    }
     if (hit) {
       change({ warehouseId: hit.shelf.warehouseId, shelfId: hit.shelf.id });
       return {

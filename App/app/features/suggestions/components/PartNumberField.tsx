@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiChevronDown, mdiChevronUp, mdiTextRecognition } from '@mdi/js';
@@ -79,11 +79,13 @@ export default function PartNumberField({
         }}
         trailing={
           known.length > 0 && (
-            <IconButton
-              icon={dropdown ? mdiChevronUp : mdiChevronDown}
-              label={t(dropdown ? 'items.hideNumbers' : 'items.modelNumbers')}
-              onPress={() => setDropdown(dropdown ? undefined : 'all')}
-            />
+            <View style={styles.toggle}>
+              <IconButton
+                icon={dropdown ? mdiChevronUp : mdiChevronDown}
+                label={t(dropdown ? 'items.hideNumbers' : 'items.modelNumbers')}
+                onPress={() => setDropdown(dropdown ? undefined : 'all')}
+              />
+            </View>
           )
         }
       />
@@ -111,3 +113,8 @@ export default function PartNumberField({
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reaches up beside the label, so that the field is no taller than its neighbours.
+  toggle: { marginTop: -18, marginRight: -12 },
+});
