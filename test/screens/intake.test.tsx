@@ -93,7 +93,7 @@ test('parts follow one another with suggestions, tags and points, and an unsaved
 });
 
 test('a part is not lost to a slip, a full disk or a refusal', async () => {
-  const { scan, parts, phone, owner, shelf } = await beginIntake();
+  const { parts, phone, owner, shelf } = await beginIntake();
   await shoot(1);
   await openTab(/Price/);
   await type('Price', '450');

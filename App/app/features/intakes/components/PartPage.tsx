@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { mdiCheckCircleOutline, mdiEraser } from '@mdi/js';
@@ -57,6 +57,8 @@ export default function PartPage({
   const form = usePartForm({ ...options, parts: donor.suggested });
   const { take, note, isLookingUp } = useTagScans(form.change);
   const { values } = form;
+  // The form is drawn first, and the lists under it a moment later.
+  const showsLists = useDeferredValue(true, false);
 
   const clear = isBegun(values) && {
     label: t('intakes.clear'),
@@ -116,12 +118,12 @@ export default function PartPage({
             <>
               {content.photos}
               {content.identify}
-              {checklist}
+              {showsLists && checklist}
             </>
             <>
               {content.price}
               {content.shelve}
-              <Progress donor={donor} />
+              {showsLists && <Progress donor={donor} />}
             </>
           </Columns>
         ) : (
@@ -131,7 +133,7 @@ export default function PartPage({
               onOpen={stage => form.change({ stage })}
             />
             {content[values.stage]}
-            {values.stage === 'photos' && (
+            {showsLists && values.stage === 'photos' && (
               <Progress donor={donor}>{checklist}</Progress>
             )}
           </>

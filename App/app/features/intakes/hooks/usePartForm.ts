@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { detailsAfter } from '@unbolt/data/suggestions/details';
@@ -31,6 +31,7 @@ export function usePartForm({ draft, parts, onChange, onSave }: Options) {
     onSubmit: onSave,
   });
   const { values } = form;
+  const isSaved = useRef(false);
 
   const report = useEffectEvent(onChange);
   useEffect(() => void report(values), [values]);
@@ -64,8 +65,14 @@ export function usePartForm({ draft, parts, onChange, onSave }: Options) {
     /** A faulty field's stage comes to the front. */
     submit() {
       const field = partSchema.safeParse(values).error?.issues[0]?.path[0];
-      if (field) form.change({ stage: laterStageOf[field] ?? 'identify' });
-      form.submit();
+      if (field) {
+        form.change({ stage: laterStageOf[field] ?? 'identify' });
+        form.submit();
+      } else if (!isSaved.current) {
+        // Formik would draw this form again before handing it over.
+        isSaved.current = true;
+        void onSave(values);
+      }
     },
   };
 }
