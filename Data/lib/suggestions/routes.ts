@@ -26,7 +26,7 @@ export const suggestionRoutes = {
     path: '/donors/:id/suggestions',
     summary:
       "What the company's other cars of this model gave, the commonest first",
-    access: 'stock.edit',
+    access: 'intake.work',
     follows: ['donor', 'item'],
     input: { id },
     reply: z.object({ data: z.array(partSchema) }),
