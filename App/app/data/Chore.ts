@@ -2,6 +2,8 @@ import { failureOf } from './Failure';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
+const LONGEST_REST_MS = 4000;
+const QUICK_RETRIES = 2;
 
 /** Jitter keeps a yard's phones from all returning in the same instant. */
 export const backoffMs = (failures: number) =>
@@ -16,7 +18,11 @@ export class Chore {
   private isDue = false;
   private isStopped = false;
 
-  constructor(private readonly task: () => Promise<unknown>) {}
+  /** A `paced` chore that keeps failing rests between tries, however often it is asked. */
+  constructor(
+    private readonly task: () => Promise<unknown>,
+    private readonly pace?: 'paced',
+  ) {}
 
   run(): void {
     this.isDue = true;
@@ -24,7 +30,7 @@ export class Chore {
   }
 
   runLater(): void {
-    if (this.isStopped) return;
+    if (this.isStopped || (this.pace && this.isRunning)) return;
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.run(), backoffMs(this.failures));
   }
@@ -41,6 +47,15 @@ export class Chore {
       this.isDue = false;
       const failure = await this.task().then(() => undefined, failureOf);
       this.failures = failure ? this.failures + 1 : 0;
+      if (this.pace && this.failures > QUICK_RETRIES && !this.isStopped) {
+        const restMs = Math.min(
+          backoffMs(this.failures - QUICK_RETRIES),
+          LONGEST_REST_MS,
+        );
+        await new Promise<void>(
+          resume => (this.timer = setTimeout(resume, restMs)),
+        );
+      }
     }
     this.isRunning = false;
     if (this.failures > 0) this.runLater();

@@ -18,7 +18,8 @@ export interface SyncState {
   copiedItems: number;
   /** Known only while the first download runs. */
   totalItems: number | null;
-  isCopyComplete: boolean;
+  /** Unknown until the copy has been read from disk. */
+  isCopyComplete: boolean | null;
   isStorageFailing: boolean;
 }
 
@@ -31,7 +32,7 @@ const initialState: SyncState = {
   syncedAt: null,
   copiedItems: 0,
   totalItems: null,
-  isCopyComplete: false,
+  isCopyComplete: null,
   isStorageFailing: false,
 };
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import * as z from 'zod';
 
@@ -6,6 +7,7 @@ import type { CommandName, Input, Reply } from '@unbolt/data/api';
 import { changedFields, newId } from '@unbolt/data/records/record';
 
 import { useCommand } from '@app/data/hooks/useCommand';
+import { selectUnsent } from '@app/data/syncStatus';
 
 import { useForm } from './useForm';
 
@@ -27,13 +29,18 @@ export function useEditor<Name extends CommandName, Fields extends object>(
   { fields, record, blank, preset, onSaved }: Options<Name, Fields>,
 ) {
   const save = useCommand(name);
+  const refusal = useSelector(selectUnsent).find(
+    entry => entry.record.id === record?.id && entry.refusal,
+  )?.refusal;
   const [start] = useState(() => ({
     schema: z.object(fields),
     values: record ?? blank,
+    refusal,
     identity: { id: record?.id ?? newId(), baseVersion: record?.version },
   }));
   return useForm<Fields>({
     schema: start.schema,
+    refusal: start.refusal,
     initial: { ...start.values, ...changedFields(start.values, preset ?? {}) },
     onSubmit: values =>
       save

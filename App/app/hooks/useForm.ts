@@ -28,6 +28,8 @@ interface Options<Values> {
   schema: z.ZodType;
   /** Read once: a live change never wipes what is being typed. */
   initial: Values;
+  /** What the server said of these values before the form opened. */
+  refusal?: Failure;
   /** Rules across fields. */
   moreFaults?(values: Values): FieldFault[];
   onSubmit(values: Values): Promise<unknown>;
@@ -39,10 +41,9 @@ const isAbout = (path: string) => (fault: FieldFault) =>
 export function useForm<Values extends object>(options: Options<Values>) {
   const { t } = useTranslation();
   const [initialValues] = useState(options.initial);
-  const [refusal, setRefusal] = useState<{
-    failure: Failure;
-    values: Values;
-  }>();
+  const [refusal, setRefusal] = useState(
+    options.refusal && { failure: options.refusal, values: initialValues },
+  );
   const isSaving = useRef(false);
 
   function faultsIn(values: Values): FieldFault[] {
@@ -78,7 +79,8 @@ export function useForm<Values extends object>(options: Options<Values>) {
     },
   });
 
-  const { values, touched, submitCount } = formik;
+  const { values, touched } = formik;
+  const submitCount = formik.submitCount + (options.refusal ? 1 : 0);
   const faults = [
     ...faultsIn(values),
     // The server's word on a field stands until that field is changed.

@@ -9,7 +9,7 @@ import { useFailureText } from '../useFailureText';
 
 interface Props<Entry> {
   caption: string;
-  list: List<Entry>;
+  list: List<Entry> & { firstPage: unknown };
   renderRow(entry: Entry): ReactElement;
 }
 
@@ -23,7 +23,9 @@ export default function ListGroup<Entry>({
   const word = useFailureText();
   // The server does not know a card that is still queued.
   const failure =
-    list.data || list.failure?.code === 'not_found' ? undefined : list.failure;
+    list.firstPage || list.failure?.code === 'not_found'
+      ? undefined
+      : list.failure;
   return (
     <Group caption={caption}>
       {list.data?.map(renderRow)}

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { NavigationContext } from '@react-navigation/native';
 
 import { api } from '@unbolt/data/api';
@@ -38,7 +38,10 @@ export function useLiveRefresh(
         replies.util.getRunningQueryThunk(endpoint as 'read', question),
       ),
   );
-  const askAgain = useEffectEvent(() => question && refetch());
+  // A first question is sent by an effect, and cannot be asked again before that has run.
+  const isAsked = useRef(false);
+  useEffect(() => void (isAsked.current = Boolean(question)));
+  const askAgain = useEffectEvent(() => isAsked.current && refetch());
 
   useEffect(() => {
     let isDue = false;

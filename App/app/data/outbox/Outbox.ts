@@ -13,6 +13,7 @@ import { selectUnsent, syncChanged } from '../syncStatus';
 import type { Visit } from '../Visit';
 import { draftEntry } from './draftEntry';
 import {
+  dependentsOf,
   type Entry,
   isStep,
   mergedInput,
@@ -25,7 +26,7 @@ import { StoredEntries } from './StoredEntries';
 
 /** Keeps each write on disk until the server has taken it, or its author gives it up. */
 export class Outbox {
-  readonly sending = new Chore(() => this.sendWaiting());
+  readonly sending = new Chore(() => this.sendWaiting(), 'paced');
   private readonly stored: StoredEntries<Entry>;
   /** Entries whose form is still open, waiting for the server's word. */
   private readonly awaited = new Set<string>();
@@ -96,6 +97,12 @@ export class Outbox {
     const followers = stuckOn(this.stored.all, entry.record.id).filter(
       stuck => entry.isNew || isStep(stuck),
     );
+    for (const dependent of dependentsOf(this.stored.all, entry)) {
+      await this.stored.put({
+        ...dependent,
+        refusal: { code: 'needs_discarded' },
+      });
+    }
     await this.stored.remove([entry, ...followers]);
     this.sending.run();
   }

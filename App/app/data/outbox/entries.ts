@@ -38,6 +38,12 @@ export const waitsFor = (entry: Entry, other: Entry) =>
     ? inQueueOrder(other, entry) < 0
     : other.isNew && entry.needs.includes(other.record.id);
 
+/** Writes of other records that refer to the one that this entry makes. */
+export const dependentsOf = (
+  entries: readonly Entry[],
+  { isNew, record }: Entry,
+) => entries.filter(other => isNew && other.needs.includes(record.id));
+
 export const isStep = ({ name }: Entry) => Boolean(queueRuleOf(name).isStep);
 
 /** A record's refused write, and its later ones. */

@@ -35,8 +35,8 @@ const TRIES_IN_A_ROW = 3;
  */
 export class PhotoQueue {
   private readonly lines = [
-    new Chore(() => this.sendLine('uploads')),
-    new Chore(() => this.sendLine('changes')),
+    new Chore(() => this.sendLine('uploads'), 'paced'),
+    new Chore(() => this.sendLine('changes'), 'paced'),
   ];
   private readonly stored: StoredEntries<PhotoEdit>;
   private readonly uploader: Uploader;

@@ -1,3 +1,4 @@
+import { moment } from '@unbolt/data/fields';
 import { sum } from '@unbolt/data/money';
 import { can } from '@unbolt/data/rights';
 import type { Change, SocketMessage } from '@unbolt/data/sync/schema';
@@ -76,7 +77,8 @@ export class StockCopy {
   }
 
   async recallLastSync(): Promise<void> {
-    this.report({ syncedAt: await this.cache.disk.getItem(SYNCED_AT) });
+    const stored = await this.cache.disk.getItem(SYNCED_AT);
+    this.report({ syncedAt: moment.safeParse(stored).data ?? null });
   }
 
   /** The device's own saved edit, in case the signal goes before the feed brings it. */

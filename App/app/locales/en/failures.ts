@@ -1,6 +1,8 @@
 /** What can go wrong on the device's side. The server's refusals are worded in `Data/`. */
 export const failures = {
   offline: 'No connection to the server.',
+  needs_discarded:
+    'It refers to a card that was discarded. Edit it to choose another.',
   unexpected: 'Something went wrong. Try again.',
   storage_failed:
     'Could not save on this device. Free some space and try again.',

@@ -35,6 +35,8 @@ export const sync = {
   retry: 'Retry',
   discard: 'Discard',
   discardTitle: 'Discard this edit?',
+  discardNeededText:
+    'Other edits refer to it ({{total}}), and will need correcting.',
   discardText: 'The card goes back to what the server has.',
   discardNewText: 'It exists only on this device, and will be gone for good.',
   copy: {
@@ -43,6 +45,7 @@ export const sync = {
     loading: 'Downloading',
     progress: '{{done}} of {{total}}',
     hint: 'Any tag opens and search works with no signal.',
+    partial: 'Only part of the stock is on this device so far.',
     partialHint:
       'You can work meanwhile. If the signal goes, it resumes where it stopped.',
   },

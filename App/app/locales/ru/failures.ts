@@ -2,6 +2,8 @@ import type { failures as english } from '../en/failures';
 
 export const failures: typeof english = {
   offline: 'Нет связи с сервером.',
+  needs_discarded:
+    'Связанная карточка была отменена. Откройте правку и выберите другую.',
   unexpected: 'Что-то пошло не так. Попробуйте ещё раз.',
   storage_failed:
     'Не удалось сохранить на устройстве. Освободите место и повторите.',

@@ -41,8 +41,10 @@ export const sync: Translation<typeof english> = {
     posting: 'Проведение документа',
   },
   retry: 'Повторить',
-  discard: 'Удалить',
-  discardTitle: 'Удалить эту правку?',
+  discard: 'Отменить правку',
+  discardTitle: 'Отказаться от этой правки?',
+  discardNeededText:
+    'На неё ссылаются другие правки ({{total}}), их придётся исправить.',
   discardText: 'Карточка станет такой, как на сервере.',
   discardNewText:
     'Эта запись есть только на устройстве, вернуть её будет нельзя.',
@@ -52,6 +54,7 @@ export const sync: Translation<typeof english> = {
     loading: 'Загружается',
     progress: '{{done}} из {{total}}',
     hint: 'Любая бирка откроется и поиск сработает без связи.',
+    partial: 'На устройство пока загружена только часть склада.',
     partialHint:
       'Работать можно уже сейчас. Если связь пропадёт, загрузка продолжится с того же места.',
   },

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import type { Item } from '@unbolt/data/items/schema';
 import { canReserve } from '@unbolt/data/items/state';
@@ -11,6 +12,7 @@ import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useCan } from '@app/data/session/member';
+import { selectUnsent } from '@app/data/syncStatus';
 
 /** The selling buttons of an item's card. */
 export function useSaleActions() {
@@ -20,6 +22,7 @@ export function useSaleActions() {
   const reserveItem = useCommand('reserveItem');
   const canSell = useCan('deals.work');
   const isOnline = useIsOnline();
+  const unsent = useSelector(selectUnsent);
   // One for each state of a card, so that a retry is the same request.
   const dealIds = useRef<Record<string, string>>({});
 
@@ -37,7 +40,9 @@ export function useSaleActions() {
         label: t('deals.reserve'),
         isPrimary: true,
         isBusy: reserveItem.isRunning,
-        isDisabled: !isOnline,
+        // The server has yet to hear of this part, or of its new price.
+        isDisabled:
+          !isOnline || unsent.some(({ record }) => record.id === item.id),
         onPress: () => reserve(item).catch(tellFailure),
       },
       dealId !== null && {

@@ -35,6 +35,7 @@ export function useItemColumns() {
             picture={<ItemThumbnail item={item} size={40} />}
             title={partTitle(item, t)}
             detail={item.car ? carLine(item.car) : undefined}
+            mark={<QueuedBadge id={item.id} />}
             isGreyed={item.deleted}
           />
         ),
@@ -65,11 +66,7 @@ export function useItemColumns() {
         title: t('items.fields.status'),
         width: 96,
         needsWidth: 480,
-        render: item => (
-          <QueuedBadge id={item.id}>
-            <ItemStatusBadge item={item} />
-          </QueuedBadge>
-        ),
+        render: item => <ItemStatusBadge item={item} />,
       },
       {
         title: t('items.fields.price'),

@@ -17,6 +17,7 @@ import ItemSummary from '@app/features/items/components/ItemSummary';
 import { useItemActions } from '@app/features/items/hooks/useItemActions';
 import { useItemColumns } from '@app/features/items/hooks/useItemColumns';
 import ItemCardScreen from '@app/features/items/screens/ItemCardScreen';
+import PartialCopyBanner from '@app/features/sync/components/PartialCopyBanner';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 
 interface Props extends Pick<
@@ -101,7 +102,10 @@ export default function HitsPage({ openId, ...page }: Props) {
         menuFor={hit =>
           hit.kind === 'item' ? Object.values(actionsFor(hit.item)).flat() : []
         }
-      />
+      >
+        <PartialCopyBanner />
+        {page.children}
+      </ListPage>
     </SplitView>
   );
 }

@@ -11,6 +11,7 @@ import { GUTTER } from '@app/theme';
 export default function CopyGroup() {
   const { t } = useTranslation();
   const { copiedItems, totalItems, isCopyComplete } = useSelector(selectSync);
+  if (isCopyComplete === null) return null;
   const total = isCopyComplete ? null : totalItems;
   return (
     <Group

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import Button from '@app/components/Button';
 import { usePrompts } from '@app/components/prompts/prompts';
@@ -7,12 +8,14 @@ import Row from '@app/components/Row';
 import Text from '@app/components/Text';
 import { useFailureText } from '@app/components/useFailureText';
 import { useNotices } from '@app/data/hooks/useNotices';
-import type { Entry } from '@app/data/outbox/entries';
+import { dependentsOf, type Entry } from '@app/data/outbox/entries';
 import { useRuntime } from '@app/data/Runtime';
+import { selectUnsent } from '@app/data/syncStatus';
 import { useFormat } from '@app/hooks/useFormat';
 import { GUTTER } from '@app/theme';
 
 import { useEntryView } from '../hooks/useEntryView';
+import { useFieldLabel } from '../hooks/useFieldLabel';
 
 /** A queued write. A refused one says why, and what can be done about it. */
 export default function EntryRow({ entry }: { entry: Entry }) {
@@ -24,10 +27,22 @@ export default function EntryRow({ entry }: { entry: Entry }) {
   const word = useFailureText();
   const { what, open, edit } = useEntryView(entry);
 
+  const total = dependentsOf(useSelector(selectUnsent), entry).length;
+  const labelOf = useFieldLabel(entry);
+  const changed = entry.isNew
+    ? ''
+    : Object.keys(entry.patch).flatMap(labelOf).join(', ');
+  const faulty = entry.refusal?.errors?.flatMap(({ field }) => labelOf(field));
+
   async function discard() {
     const isSure = await confirm({
       title: t('sync.discardTitle'),
-      text: t(entry.isNew ? 'sync.discardNewText' : 'sync.discardText'),
+      text: [
+        t(entry.isNew ? 'sync.discardNewText' : 'sync.discardText'),
+        total > 0 && t('sync.discardNeededText', { total }),
+      ]
+        .filter(Boolean)
+        .join(' '),
       action: t('sync.discard'),
       isDestructive: true,
     });
@@ -38,13 +53,17 @@ export default function EntryRow({ entry }: { entry: Entry }) {
     <View>
       <Row
         label={entry.title || what}
-        detail={`${what} · ${format.moment(entry.queuedAt)}`}
+        detail={[what, changed, format.moment(entry.queuedAt)]
+          .filter(Boolean)
+          .join(' · ')}
         onPress={open}
       />
       {entry.refusal && (
         <>
           <Text size="detail" ink="danger" style={styles.reason}>
-            {word(entry.refusal)}
+            {[faulty?.join(', '), word(entry.refusal)]
+              .filter(Boolean)
+              .join(': ')}
           </Text>
           <View style={styles.buttons}>
             <Button isPlain label={t('common.edit')} onPress={edit} />

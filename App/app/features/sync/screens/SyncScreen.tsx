@@ -54,25 +54,6 @@ export default function SyncScreen() {
       <DeviceBanners />
       <Columns>
         <>
-          <Group caption={t('sync.needsAttention')}>{refused}</Group>
-          <Group
-            caption={t('sync.waiting')}
-            footer={
-              waiting.length > 0
-                ? t(refused.length > 0 ? 'sync.heldHint' : 'sync.waitingHint')
-                : undefined
-            }
-          >
-            {waiting}
-            {waiting.length === 0 && (
-              <Row
-                icon={mdiCheckCircleOutline}
-                label={t('sync.nothingWaits')}
-              />
-            )}
-          </Group>
-        </>
-        <>
           <Group caption={t('sync.server')}>
             <Row
               label={t('sync.connection')}
@@ -94,6 +75,25 @@ export default function SyncScreen() {
             />
           </Group>
           {hasStock && <CopyGroup />}
+        </>
+        <>
+          <Group caption={t('sync.needsAttention')}>{refused}</Group>
+          <Group
+            caption={t('sync.waiting')}
+            footer={
+              waiting.length > 0
+                ? t(refused.length > 0 ? 'sync.heldHint' : 'sync.waitingHint')
+                : undefined
+            }
+          >
+            {waiting}
+            {waiting.length === 0 && (
+              <Row
+                icon={mdiCheckCircleOutline}
+                label={t('sync.nothingWaits')}
+              />
+            )}
+          </Group>
         </>
       </Columns>
     </Page>
