@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { mdiCloudAlertOutline, mdiCloudOffOutline } from '@mdi/js';
 
 import { useIsOnline } from '@app/data/connectivity';
-import { selectUnsent } from '@app/data/syncStatus';
+import { selectAllUnsent } from '@app/data/syncStatus';
 
 import Banner from './Banner';
 import { ExitContext } from './page/exit';
@@ -18,7 +18,7 @@ export default function OfflineBanner() {
   const route = useRoute();
   const isBesideList = useContext(ExitContext)?.kind === 'close';
   const isOnline = useIsOnline();
-  const unsent = useSelector(selectUnsent);
+  const unsent = useSelector(selectAllUnsent);
   const refused = unsent.filter(entry => entry.refusal).length;
   if ((isOnline && !refused) || isBesideList || route.name === 'Sync') {
     return null;

@@ -1,7 +1,7 @@
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, type LogLevel } from 'fastify';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 
 import { refuse } from '@unbolt/data/Problem';
@@ -56,7 +56,8 @@ export async function createServer({
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendProblem);
 
-  await app.register(fastifyHelmet, {
+  // Made once: Fastify's own plugin builds it again for each request.
+  const setSafeHeaders = helmet({
     strictTransportSecurity: isHttps,
     contentSecurityPolicy: {
       directives: {
@@ -70,6 +71,9 @@ export async function createServer({
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSafeHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(fastifyCookie, { hook: false });
   await app.register(fastifyWebsocket, { options: { maxPayload: 4096 } });
   await serveWebApp(app, options.webRoot);

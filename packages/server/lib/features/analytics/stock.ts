@@ -14,9 +14,6 @@ export const stockTotals = (data: CompanyData) =>
     .select([count, totalOf('price').as('value'), totalOf('cost').as('cost')])
     .where(inYard);
 
-export const startOfDay = (day: string, timeZone: string) =>
-  sql<string>`${firstMomentOf(day, timeZone)}::timestamptz`;
-
 export async function stockByAge({
   data,
   member: { timeZone },

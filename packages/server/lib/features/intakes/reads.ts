@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { requireForwards } from '@unbolt/data/cash/period';
-import { addDays } from '@unbolt/data/days';
+import { addDays, firstMomentOf } from '@unbolt/data/days';
 import { PHOTOS_FOR_BONUS } from '@unbolt/data/intakes/points';
 import type { intakeRoutes } from '@unbolt/data/intakes/routes';
 import type { Intake } from '@unbolt/data/intakes/schema';
@@ -12,7 +12,6 @@ import { can } from '@unbolt/data/rights';
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
 import { newestFirst, pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
-import { startOfDay } from '../analytics/stock';
 
 const points = sql<number>`1 + (jsonb_array_length(photos) >= ${sql.lit(PHOTOS_FOR_BONUS)})::integer`;
 const undeleted = sql<SqlBool>`not deleted`;
@@ -90,11 +89,11 @@ export const intakeReads: ReadsFor<typeof intakeRoutes> = {
         sql<number>`sum(${points})`.as('points'),
       ])
       .where(undeleted)
-      .where('items.createdAt', '>=', startOfDay(period.from, timeZone))
+      .where('items.createdAt', '>=', firstMomentOf(period.from, timeZone))
       .where(
         'items.createdAt',
         '<',
-        startOfDay(addDays(period.to, 1), timeZone),
+        firstMomentOf(addDays(period.to, 1), timeZone),
       )
       .groupBy(['userId', 'members.name'])
       .orderBy('points', 'desc')
