@@ -30,5 +30,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${needBabel.join('|')})`],
   setupFiles: ['@shopify/flash-list/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+  maxWorkers: 2,
   testTimeout: 180_000,
 };
