@@ -2,6 +2,8 @@ import { createStore, del, get, set } from 'idb-keyval';
 
 import type { PhotoStorage } from '@app/device/PhotoStorage';
 
+import { linkPhoto, readPhoto, unlinkPhoto } from './photoLinks';
+
 const store = createStore('unbolt-photo-files', 'files');
 const links = new Map<string, Promise<string | undefined>>();
 
@@ -9,17 +11,14 @@ const read = (key: string) => get<ArrayBuffer>(key, store);
 
 async function linkTo(key: string) {
   const bytes = await read(key);
-  return (
-    bytes && URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }))
-  );
+  return bytes && linkPhoto(new Blob([bytes], { type: 'image/jpeg' }));
 }
 
 export const photoStorage: PhotoStorage = {
   read,
 
   // A private window of Safari stores bytes, but no Blob.
-  keep: async (key, { uri }) =>
-    set(key, await (await fetch(uri)).arrayBuffer(), store),
+  keep: async (key, { uri }) => set(key, await readPhoto(uri), store),
 
   async uriOf(key) {
     if (!links.has(key)) links.set(key, linkTo(key));
@@ -30,7 +29,7 @@ export const photoStorage: PhotoStorage = {
     await del(key, store);
     const link = await links.get(key);
     links.delete(key);
-    if (link) URL.revokeObjectURL(link);
+    if (link) unlinkPhoto(link);
   },
 
   // The service worker fills it; see vite.config.mts.

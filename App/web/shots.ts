@@ -10,6 +10,8 @@ import { newId } from '@unbolt/data/records/record';
 
 import { type Shot, SHOT_SIDE } from '@app/device/Shot';
 
+import { linkPhoto } from './photoLinks';
+
 /** An upright JPEG of an upload's size, turned clockwise by `degrees`. */
 export async function shotOf(
   source: ImageBitmapSource,
@@ -30,7 +32,7 @@ export async function shotOf(
   pen.drawImage(image, -across / 2, -down / 2, across, down);
   image.close();
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
-  return { id: newId(), uri: URL.createObjectURL(jpeg), width, height };
+  return { id: newId(), uri: linkPhoto(jpeg), width, height };
 }
 
 /** From the header, without decoding a pixel. */
