@@ -26,7 +26,12 @@ async function startCounting() {
 }
 
 test('Acceptance 6: a shelf of 3 parts closed with 2 scanned reports 1 shortage', async () => {
-  const { owner, show } = await startCounting();
+  const { owner, show, mirror } = await startCounting();
+  await owner.call('saveItem', {
+    id: mirror.id,
+    frontRear: 'front',
+    side: 'left',
+  });
   expect((await owner.call('listStocktakes', {})).data).toEqual([]);
   await show('A100');
   await screen.findByLabelText('Found: 1 of 3');
@@ -40,7 +45,7 @@ test('Acceptance 6: a shelf of 3 parts closed with 2 scanned reports 1 shortage'
 
   await findButton(/^Write off shortages/);
   expect(screen.getByLabelText('Shortages: 1')).toBeOnTheScreen();
-  expect(screen.getByText('Mirror')).toBeOnTheScreen();
+  expect(screen.getByText('Mirror, front left')).toBeOnTheScreen();
 });
 
 test('each scan is answered with a word and one haptic', async () => {

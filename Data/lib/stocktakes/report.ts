@@ -5,7 +5,7 @@ import type { StocktakeReport } from './schema';
 
 type Located = Pick<Item, 'status' | 'deleted' | 'warehouseId' | 'shelfId'>;
 export type CountedItem = Located &
-  Pick<Item, 'id' | 'article' | 'name' | 'shelfCode'>;
+  Pick<Item, 'id' | 'article' | 'name' | 'frontRear' | 'side' | 'shelfCode'>;
 
 export interface ScannedCode {
   code: string;
@@ -20,10 +20,19 @@ export const whereabouts = (item: Located) =>
 /** The keys that a scanned code may mean, the likeliest first. */
 export const keysOf = (code: string) => [codeKey(code), ...otherCodeKeys(code)];
 
-const lineOf = ({ id, article, name, status }: CountedItem) => ({
+const lineOf = ({
+  id,
+  article,
+  name,
+  frontRear,
+  side,
+  status,
+}: CountedItem) => ({
   itemId: id,
   article,
   name,
+  frontRear,
+  side,
   status,
 });
 

@@ -11,7 +11,13 @@ export const MAX_SCANS_AT_ONCE = 1000;
 /** A part as its card stood when the count was closed. */
 const shortageSchema = z.object({
   itemId: id,
-  ...itemSchema.pick({ article: true, name: true, status: true }).shape,
+  ...itemSchema.pick({
+    article: true,
+    name: true,
+    frontRear: true,
+    side: true,
+    status: true,
+  }).shape,
 });
 
 const surplusSchema = shortageSchema.extend({

@@ -4,7 +4,7 @@ import type { Item } from '@unbolt/data/items/schema';
 
 /** "Door, front left". A name that says where the part sits is left as it is. */
 export function partTitle(
-  { name, frontRear, side }: Item,
+  { name, frontRear, side }: Pick<Item, 'name' | 'frontRear' | 'side'>,
   t: TFunction,
 ): string {
   const position = [

@@ -12,7 +12,7 @@ import FailureBanner from '@app/components/FailureBanner';
 import Page from '@app/components/page/Page';
 import { type Failure, failureOf } from '@app/data/Failure';
 import { useDevice } from '@app/device/Device';
-import { titleOf } from '@app/features/suggestions/titleOf';
+import { partTitle } from '@app/features/items/partTitle';
 
 import type { Draft } from '../Draft';
 import { useDonorParts } from '../hooks/useDonorParts';
@@ -61,7 +61,7 @@ export default function Workbench({ intake }: { intake: IntakeSummary }) {
         title={t('intakes.earned', {
           count: pointsFor({ deleted: false, photos: last.part.shots }),
         })}
-        text={titleOf(last.part, t)}
+        text={partTitle(last.part, t)}
       />
     )
   );

@@ -5,6 +5,7 @@ import type { StocktakeReport } from '@unbolt/data/stocktakes/schema';
 
 import Figures from '@app/components/Figures';
 import Row from '@app/components/Row';
+import { partTitle } from '@app/features/items/partTitle';
 
 import { useRecordedPlace } from '../hooks/useRecordedPlace';
 import Lines from './Lines';
@@ -25,6 +26,7 @@ export default function Report({ report, shortageFix, surplusFix }: Props) {
     <PartLine
       key={line.itemId}
       {...line}
+      name={partTitle(line, t)}
       detail={placeOf(line)}
       badge={
         movedItemIds?.includes(line.itemId) && {
@@ -59,6 +61,7 @@ export default function Report({ report, shortageFix, surplusFix }: Props) {
           <PartLine
             key={line.itemId}
             {...line}
+            name={partTitle(line, t)}
             detail={
               line.status === 'reserved' ? t('stocktakes.reserved') : undefined
             }

@@ -15,11 +15,11 @@ import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
 import IconButton from '@app/components/IconButton';
 import Row from '@app/components/Row';
+import { partTitle } from '@app/features/items/partTitle';
 import { useAsk } from '@app/hooks/useAsk';
 import type { Binding } from '@app/hooks/useForm';
 
 import { useRecognition } from '../hooks/useRecognition';
-import { titleOf } from '../titleOf';
 
 interface Props extends Binding<string> {
   /** What the donor's model is known to give. */
@@ -64,7 +64,7 @@ export default function PartNumberField({
 
   function describe(number: string) {
     const part = known.find(each => each.number === number)?.part;
-    return part ? titleOf(part, t) : t('items.alsoOnLabel');
+    return part ? partTitle(part, t) : t('items.alsoOnLabel');
   }
 
   return (

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Suggestion } from '@unbolt/data/suggestions/suggester';
 
 import Row from '@app/components/Row';
+import { partTitle } from '@app/features/items/partTitle';
 import { useFormat } from '@app/hooks/useFormat';
-
-import { titleOf } from '../titleOf';
 
 interface Props {
   suggestion: Suggestion;
@@ -18,7 +17,7 @@ export default function SuggestionRow({ suggestion, onPick }: Props) {
   const { name, part } = suggestion;
   return (
     <Row
-      label={part ? titleOf(part, t) : name}
+      label={part ? partTitle(part, t) : name}
       detail={[part?.oemNumbers[0], part?.isGiven && t('intakes.alreadyGiven')]
         .filter(Boolean)
         .join(' · ')}
