@@ -11,7 +11,11 @@ declare module '@app/routes' {
     Donors: { open?: string } | undefined;
     Donor: { id: string };
     DonorEditor: { id?: string };
-    DonorPicker: { chosenId?: string | null; isFilter?: boolean };
+    DonorPicker: {
+      chosenId?: string | null;
+      isFilter?: boolean;
+      isRequired?: boolean;
+    };
   }
   interface Answers {
     DonorEditor: Donor;

@@ -4,7 +4,6 @@ export const intakes = {
   empty: 'No intakes yet',
   noneOpen: 'No intake is in progress',
   emptyHint: 'Pick a donor car, then add its parts one after another.',
-  needsDonor: 'An intake needs a donor car. Add other parts in Stock.',
   inProgress: 'In progress',
   finished: 'Finished',
   begun: 'Begun',

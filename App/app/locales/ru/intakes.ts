@@ -7,7 +7,6 @@ export const intakes: Translation<typeof english> = {
   empty: 'Приёмок пока нет',
   noneOpen: 'Нет приёмок в работе',
   emptyHint: 'Выберите донора и добавляйте его детали одну за другой.',
-  needsDonor: 'Для приёмки нужен донор. Остальное добавляйте в «Товарах».',
   inProgress: 'В работе',
   finished: 'Завершена',
   begun: 'Начата',

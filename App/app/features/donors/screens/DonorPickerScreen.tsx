@@ -16,6 +16,7 @@ import DonorSummary from '../components/DonorSummary';
 export default function DonorPickerScreen({
   chosenId,
   isFilter,
+  isRequired,
 }: Routes['DonorPicker']) {
   const { t } = useTranslation();
   const ask = useAsk();
@@ -55,11 +56,13 @@ export default function DonorPickerScreen({
           onPress={create}
         />
       )}
-      <Row
-        label={t(isFilter ? 'common.all' : 'donors.none')}
-        isChecked={!chosenId}
-        onPress={() => answer(null)}
-      />
+      {!isRequired && (
+        <Row
+          label={t(isFilter ? 'common.all' : 'donors.none')}
+          isChecked={!chosenId}
+          onPress={() => answer(null)}
+        />
+      )}
     </PickerSheet>
   );
 }

@@ -22,7 +22,7 @@ export default function IntakesScreen({ show }: { show?: 'all' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ask = useAsk();
-  const { tell, tellFailure } = useNotices();
+  const { tellFailure } = useNotices();
   const save = useCommand('saveIntake');
   const warehouseId = useWarehouses().options[0]?.value;
   const inProgress = useOpenIntakes();
@@ -32,8 +32,7 @@ export default function IntakesScreen({ show }: { show?: 'all' }) {
     navigation.navigate('Intake', { id });
 
   async function begin() {
-    const donor = await ask('DonorPicker', {});
-    if (donor === null) tell(t('intakes.needsDonor'));
+    const donor = await ask('DonorPicker', { isRequired: true });
     if (!donor) return;
     const begun = inProgress.data?.find(
       ({ donorId, stage }) => donorId === donor.id && stage !== 'done',
