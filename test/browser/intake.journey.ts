@@ -18,6 +18,7 @@ import {
   test,
 } from './fixtures';
 import { handScan } from './handScanner';
+import { tapTwice } from './tapTwice';
 
 test.use({
   launchOptions: {
@@ -125,6 +126,47 @@ test('three parts taken in offline get labels whose barcodes open their cards', 
     await expect(heading(page, name)).toBeVisible();
     await expect(button(page, /S-01/)).toBeVisible();
   }
+});
+
+test('double taps and the browser’s Back spoil no part, and a scan’s answer is in view', async ({
+  page,
+  company: { owner },
+}) => {
+  await stripEarlierCamry(owner);
+  const donor = await owner.create('saveDonor', camry);
+  const intake = await owner.create('saveIntake', { donorId: donor.id });
+  await signIn(page, owner, `/intakes/${intake.id}`);
+
+  await tap(page, 'Take photos');
+  for (let shot = 0; shot < 3; shot++) await tap(page, 'Take a photo');
+  await expect(button(page, 'Delete photo 3')).toBeVisible();
+  await tapTwice(page, 'Delete photo 1');
+  await tapTwice(page, 'Done');
+  await field(page, 'Name').fill('alternatr');
+  await expect(button(page, /^Headlight/)).toHaveCount(0);
+  await tapTwice(page, /^Alternator/);
+
+  await openTab(page, 'Photos 2');
+  await tap(page, 'Camera');
+  await tap(page, 'Take a photo');
+  await expect(
+    button(page.getByRole('dialog'), 'Delete photo 1'),
+  ).toBeEnabled();
+  await page.goBack();
+  await openTab(page, 'Photos 3');
+
+  await page.setViewportSize({ width: 390, height: 500 });
+  await button(page, /^Alternator/).scrollIntoViewIfNeeded();
+  await handScan(page, 'A100');
+  await expect(page.getByText(/Tag A100 is already on/)).toBeInViewport();
+  expect(await page.getByText(/Could not save/).count()).toBe(0);
+
+  await tap(page, 'Save part');
+  await expect
+    .poll(
+      async () => (await owner.call('listItems', { donorId: donor.id })).data,
+    )
+    .toMatchObject([{ side: null, price: 600000, photos: [{}, {}, {}] }]);
 });
 
 /** A maker's sticker on a dark part, shot a little askew and out of focus. */

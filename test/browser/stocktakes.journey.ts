@@ -10,6 +10,7 @@ import {
   test,
 } from './fixtures';
 import { handScan } from './handScanner';
+import { tapTwice } from './tapTwice';
 
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 const expectFound = (page, text) =>
@@ -84,14 +85,14 @@ test('a shelf is counted and closed offline across reloads, and then both fixes 
 
   await scanFor(page, 'A100', 'Radiator');
   await scanFor(page, 'A102', 'Mirror');
-  await tap(page, 'Undo A102');
+  await tapTwice(page, 'Undo A102');
   await scanFor(page, 'A103', /Surplus[^]*S-02/);
   await scanFor(page, 'Z9', 'Unknown code');
   await expect(button(page, /6 edits are queued/)).toBeVisible();
   await page.reload();
   await expectFound(page, '1 of 3');
   await expect(shown(page, '1 surplus')).toBeVisible();
-  await tap(page, 'Count A101');
+  await tapTwice(page, 'Count A101');
   await closeWithShortage(page);
   await expect(button(page, /8 edits are queued/)).toBeVisible();
   await page.reload();

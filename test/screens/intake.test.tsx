@@ -18,6 +18,8 @@ async function beginIntake() {
   await yard.signIn(yard.members.warehouse);
   await tap(/^Intake/);
   await tap('New intake');
+  await findButton('New donor');
+  expect(screen.queryByText('No donor')).toBeNull();
   await tap(/Toyota Camry 2009/);
   await findButton(/Headlight, left/);
   return {
@@ -61,6 +63,8 @@ test('parts follow one another with suggestions, tags and points, and an unsaved
   // A hand scanner under the Russian layout.
   await scan('Ф900');
   await screen.findByText('This part gets the article A900.');
+  await scan('4006381333931');
+  await screen.findByText(/^4006381333931 is /);
   await tapWhenReady('Save part');
   await screen.findByText('+2 points');
 
@@ -103,6 +107,8 @@ test('a part is not lost to a slip, a full disk or a refusal', async () => {
   const article = await type('Article', 'S-01');
   fireEvent(article, 'submitEditing', { nativeEvent: { text: 'S-01' } });
   await screen.findByText('This part goes on shelf S-01.');
+  fireEvent(article, 'submitEditing', { nativeEvent: { text: '003217' } });
+  await screen.findByText('This part gets the article 003217.');
   await owner.call('saveShelf', { id: shelf.id, archived: true });
 
   jest

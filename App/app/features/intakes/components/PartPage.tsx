@@ -11,6 +11,7 @@ import Columns from '@app/components/page/Columns';
 import { useIsWide } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import { usePrompts } from '@app/components/prompts/prompts';
+import SecondTapCover from '@app/components/SecondTapCover';
 import { useNotices } from '@app/data/hooks/useNotices';
 import SuggestionRow from '@app/features/suggestions/components/SuggestionRow';
 
@@ -33,7 +34,7 @@ interface Props {
   intake: IntakeSummary;
   donor: DonorParts;
   draft: Draft;
-  /** What became of the last part, until a scan has something to say. */
+  /** What became of the last part. */
   news: ReactNode;
   onChange(draft: Draft): unknown;
   onSave(draft: Draft): Promise<void>;
@@ -55,7 +56,7 @@ export default function PartPage({
   const { print, openDonor, finishOrResume, ...titles } = useIntakeBar(intake);
   const printTags = useBlankTags();
   const form = usePartForm({ ...options, parts: donor.suggested });
-  const { take, note, isLookingUp } = useTagScans(form.change);
+  const { take, takeTyped, note, isLookingUp } = useTagScans(form.change);
   const { values } = form;
   // The form is drawn first, and the lists under it a moment later.
   const showsLists = useDeferredValue(true, false);
@@ -82,7 +83,7 @@ export default function PartPage({
     photos: <PhotosStage form={form} />,
     identify: <IdentifyStage form={form} donor={donor} />,
     price: <PriceStage form={form} />,
-    shelve: <ShelveStage form={form} onCode={take} />,
+    shelve: <ShelveStage form={form} onCode={take} onTyped={takeTyped} />,
   };
   const checklist = (
     <ShortGroup
@@ -105,14 +106,7 @@ export default function PartPage({
         actions={[print]}
         menu={[openDonor, printTags, finish, clear]}
       >
-        {note ? (
-          <Banner
-            {...note}
-            icon={note.tone === 'good' ? mdiCheckCircleOutline : undefined}
-          />
-        ) : (
-          news
-        )}
+        {news}
         {isWide ? (
           <Columns>
             <>
@@ -139,7 +133,16 @@ export default function PartPage({
           </>
         )}
       </Page>
-      <StageButtons form={form} isBusy={isLookingUp} />
+      <StageButtons form={form} isBusy={isLookingUp}>
+        {note && (
+          <Banner
+            {...note}
+            icon={note.tone === 'good' ? mdiCheckCircleOutline : undefined}
+          />
+        )}
+      </StageButtons>
+      {/* A pick folds the suggestions away, and the sides slide under the finger. */}
+      <SecondTapCover key={form.picks} />
     </>
   );
 }

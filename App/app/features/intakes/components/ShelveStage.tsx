@@ -14,9 +14,10 @@ import type { PartForm } from '../hooks/usePartForm';
 interface Props {
   form: PartForm;
   onCode(code: string): unknown;
+  onTyped(code: string): unknown;
 }
 
-export default function ShelveStage({ form, onCode }: Props) {
+export default function ShelveStage({ form, onCode, onTyped }: Props) {
   const { t } = useTranslation();
   const [isCameraOn, setIsCameraOn] = useState(false);
   const article = form.field('article');
@@ -44,7 +45,7 @@ export default function ShelveStage({ form, onCode }: Props) {
           onSubmitEditing={({ nativeEvent: { text } }) => {
             // A hand scanner types here too, and may have read a shelf's tag.
             article.onChange(undefined);
-            if (text.trim()) onCode(text.trim());
+            if (text.trim()) onTyped(text.trim());
           }}
         />
       </Group>

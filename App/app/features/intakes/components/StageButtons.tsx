@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -17,10 +18,12 @@ interface Props {
   form: PartForm;
   /** A scanned tag has yet to reach the form. */
   isBusy: boolean;
+  /** Above the buttons, in view however far the form is scrolled. */
+  children: ReactNode;
 }
 
 /** The next step is always under the same thumb: shoot, go on, save. */
-export default function StageButtons({ form, isBusy }: Props) {
+export default function StageButtons({ form, isBusy, children }: Props) {
   const { t } = useTranslation();
   const { page, hairline } = usePalette();
   const ask = useAsk();
@@ -52,16 +55,19 @@ export default function StageButtons({ form, isBusy }: Props) {
     <View
       style={[styles.bar, { backgroundColor: page, borderColor: hairline }]}
     >
-      <View style={[styles.row, isWide && styles.onDesk]}>
-        {buttons.map((action, index) => (
-          <Button
-            key={action.label}
-            {...action}
-            isPrimary={index === buttons.length - 1}
-            isHeld={isHeld}
-            style={styles.button}
-          />
-        ))}
+      <View style={[styles.content, isWide && styles.onDesk]}>
+        {children}
+        <View style={styles.row}>
+          {buttons.map((action, index) => (
+            <Button
+              key={action.label}
+              {...action}
+              isPrimary={index === buttons.length - 1}
+              isHeld={isHeld}
+              style={styles.button}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -69,12 +75,8 @@ export default function StageButtons({ form, isBusy }: Props) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  row: {
-    flexDirection: 'row',
-    gap: 10,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 10,
-  },
+  content: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10 },
+  row: { flexDirection: 'row', gap: 10 },
   onDesk: {
     alignSelf: 'flex-end',
     width: '50%',

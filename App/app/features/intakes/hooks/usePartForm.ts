@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { detailsAfter } from '@unbolt/data/suggestions/details';
@@ -32,6 +32,7 @@ export function usePartForm({ draft, parts, onChange, onSave }: Options) {
   });
   const { values } = form;
   const isSaved = useRef(false);
+  const [picks, setPicks] = useState(0);
 
   const report = useEffectEvent(onChange);
   useEffect(() => void report(values), [values]);
@@ -52,8 +53,10 @@ export function usePartForm({ draft, parts, onChange, onSave }: Options) {
     ...form,
     /** The same part off earlier cars of this model. */
     precedent: precedentOf(values),
+    picks,
     pick({ name, part }: Suggestion) {
       Keyboard.dismiss();
+      setPicks(picks + 1);
       const unplaced = { side: null, frontRear: null };
       const { side, frontRear } =
         part ?? (values.suggested ? unplaced : values);

@@ -26,11 +26,12 @@ export function useTagScans(change: (patch: Partial<Draft>) => void) {
   const [note, setNote] = useState<Note>();
   const [lookUps, setLookUps] = useState(0);
 
-  async function apply(code: string): Promise<Note> {
-    if (!partSchema.shape.article.safeParse(code).success) {
-      const text = t('intakes.notATag', { code: shortCode(code) });
-      return { tone: 'waiting', text };
-    }
+  async function apply(code: string, article?: string): Promise<Note> {
+    const foreign: Note = {
+      tone: 'waiting',
+      text: t('intakes.notATag', { code: shortCode(code) }),
+    };
+    if (!partSchema.shape.article.safeParse(code).success) return foreign;
     const [hit] = (await readOnce('search', { mode: 'home', q: code })).data;
     if (hit?.kind === 'item') {
       const { article, name } = hit.item;
@@ -50,14 +51,14 @@ export function useTagScans(change: (patch: Partial<Draft>) => void) {
         text: t('intakes.shelved', { code: hit.shelf.code }),
       };
     }
-    const article = articleOnTag(code);
+    if (!article) return foreign;
     change({ article });
     return { tone: 'good', text: t('intakes.tagged', { code: article }) };
   }
 
-  async function take(code: string) {
+  async function answer(code: string, article?: string) {
     setLookUps(count => count + 1);
-    const outcome = await apply(code).catch((error): Note => ({
+    const outcome = await apply(code, article).catch((error): Note => ({
       tone: 'waiting',
       text: word(failureOf(error)),
     }));
@@ -66,6 +67,13 @@ export function useTagScans(change: (patch: Partial<Draft>) => void) {
     setLookUps(count => count - 1);
   }
 
+  const take = (code: string) => answer(code, articleOnTag(code));
   useScannedCode(take);
-  return { take, note, isLookingUp: lookUps > 0 };
+  return {
+    take,
+    /** What is entered as the article need not be a blank tag's. */
+    takeTyped: (code: string) => answer(code, articleOnTag(code) ?? code),
+    note,
+    isLookingUp: lookUps > 0,
+  };
 }

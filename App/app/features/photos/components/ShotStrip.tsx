@@ -9,6 +9,7 @@ import Thumbnail from '@app/components/Thumbnail';
 import Touchable from '@app/components/Touchable';
 import { useDevice } from '@app/device/Device';
 import type { Shot } from '@app/device/Shot';
+import { useIsNew } from '@app/hooks/doubleTap';
 import { TARGET, themes } from '@app/theme';
 
 export const STRIP_HEIGHT = 84;
@@ -24,6 +25,8 @@ export default function ShotStrip({ shots, onChange }: ShotsProps) {
   const { t } = useTranslation();
   const { Picture } = useDevice().pictures;
   const strip = useRef<ScrollView>(null);
+  // The next shot's cross slides under a finger that has just deleted one.
+  const isHeld = useIsNew(shots.length);
   return (
     <ScrollView
       ref={strip}
@@ -37,6 +40,7 @@ export default function ShotStrip({ shots, onChange }: ShotsProps) {
           <Picture uri={shot.uri} cacheKey={shot.id} fit="cover" />
           <Touchable
             aria-label={t('photos.deleteNumber', { number: index + 1 })}
+            isDisabled={isHeld}
             style={styles.corner}
             onPress={() => onChange(shots.filter(other => other !== shot))}
           >

@@ -138,7 +138,8 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 8,
     paddingTop: 12,
-    paddingBottom: 20,
+    // Keeps a second tap on Done off the tab bar beneath.
+    paddingBottom: 48,
   },
   strip: { minHeight: STRIP_HEIGHT, justifyContent: 'center' },
   hint: { textAlign: 'center' },

@@ -9,6 +9,7 @@ import ButtonRow from '@app/components/ButtonRow';
 import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
 import PendingPage from '@app/components/page/PendingPage';
+import SecondTapCover from '@app/components/SecondTapCover';
 import { useScannedCode } from '@app/hooks/useScannedCode';
 
 import Counting from '../components/Counting';
@@ -40,17 +41,21 @@ export default function ShelfCountScreen({ id }: { id: string }) {
   const again = { label: t('stocktakes.again'), onPress: count.beginAgain };
   if (!count.isClosedHere) {
     return (
-      <Page title={shelf.code} isCode menu={[count.isClosed && again]}>
-        {count.isClosed && reportId ? (
-          <Banner
-            tone="waiting"
-            title={t('stocktakes.closedByOther')}
-            text={t('stocktakes.closedByOtherText')}
-            onPress={() => navigation.navigate('Stocktake', { id: reportId })}
-          />
-        ) : null}
-        <Counting count={count} />
-      </Page>
+      <>
+        <Page title={shelf.code} isCode menu={[count.isClosed && again]}>
+          {count.isClosed && reportId ? (
+            <Banner
+              tone="waiting"
+              title={t('stocktakes.closedByOther')}
+              text={t('stocktakes.closedByOtherText')}
+              onPress={() => navigation.navigate('Stocktake', { id: reportId })}
+            />
+          ) : null}
+          <Counting count={count} />
+        </Page>
+        {/* A tick or an undo slides the next line under the finger. */}
+        <SecondTapCover key={count.scans.length} />
+      </>
     );
   }
 
