@@ -31,18 +31,14 @@ const table = [
   ['POST /items/:/(delete|restore)', managers, 'stock'],
   ['PUT /warehouses/:', managers, 'stock'],
   ['\\w+ /items/:/photos/.+', warehouse, 'stock'],
-  [
-    '\\w+ /(label-batches/.+|labels/unprinted|part-names|donors/:/suggestions)',
-    warehouse,
-    'stock',
-  ],
+  ['\\w+ /(label-batches/.+|labels/unprinted|part-names)', warehouse, 'stock'],
 
   ['GET /donors(/count|/:|/:/history)?', everyone, 'donors'],
   ['PUT /donors/:', warehouse, 'donors'],
   ['\\w+ /donors/:/photos/.+', warehouse, 'donors'],
   ['GET /donors/:/payback', managers, 'donors'],
 
-  ['\\w+ /(intakes(/.+)?|points)', warehouse, 'intake'],
+  ['\\w+ /(intakes(/.+)?|points|donors/:/suggestions)', warehouse, 'intake'],
   ['\\w+ /(stocktakes|shelves/:/stocktake)(/.+)?', warehouse, 'stocktake'],
 
   ['\\w+ /documents(/:(/post|/cancel)?)?', everyone, 'documents'],
