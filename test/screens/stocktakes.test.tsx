@@ -21,6 +21,7 @@ async function startCounting() {
   await screen.findByText('A100 is a part. Scan the tag on the shelf.');
   await show('S-01');
   await screen.findByLabelText('Found: 0 of 3');
+  await show('');
   const scan = code => act(async () => handScan.set(code));
   return { ...yard, ...parts, show, scan };
 }

@@ -20,15 +20,18 @@ import { useFailureText } from './useFailureText';
 
 const NEWS_MS = 3000;
 const FAILURE_MS = 8000;
-const ABOVE_TABS = 68;
+const UNDER_BAR = 58;
 
 /** The app has one and so does each sheet. Only the one in front speaks. */
 export default function NoticeBar() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const word = useFailureText();
-  const bottom =
-    useSafeAreaInsets().bottom + (useIsDesk() ? GUTTER : ABOVE_TABS);
+  const { top, bottom } = useSafeAreaInsets();
+  // The foot of a phone holds the buttons that are needed next.
+  const place = useIsDesk()
+    ? { bottom: bottom + GUTTER }
+    : { top: top + UNDER_BAR };
   const id = useId();
   useEffect(() => {
     dispatch(barMounted(id));
@@ -52,7 +55,7 @@ export default function NoticeBar() {
   if (!text) return null;
   return (
     <ThemeProvider theme={themes.dark}>
-      <View role="status" style={[styles.bar, { bottom }]}>
+      <View role="status" style={[styles.bar, place]}>
         <Text style={styles.text}>{text}</Text>
         <Button
           isPlain

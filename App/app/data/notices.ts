@@ -5,7 +5,7 @@ import { sessionEnded } from './session/slice';
 
 export type Notice = string | Failure;
 
-/** Short messages at the foot of the screen, shown one after another. */
+/** Short messages, shown one after another. */
 export const noticesSlice = createSlice({
   name: 'notices',
   initialState: { shownCount: 0, queue: [] as Notice[], bars: [] as string[] },

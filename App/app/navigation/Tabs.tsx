@@ -4,6 +4,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
+import SecondTapCover from '@app/components/SecondTapCover';
 import type { OpenEntrance } from '@app/hooks/useEntrances';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 
@@ -57,6 +58,7 @@ export default function Tabs() {
       >
         {tabs}
       </Tab.Navigator>
+      <SecondTapCover />
     </View>
   );
 }

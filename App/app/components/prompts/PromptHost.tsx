@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 
 import { type Action, offered } from '../Action';
+import TapCover from '../TapCover';
 import Dialog from './Dialog';
 import Menu, { type Point } from './Menu';
 import Overlay from './Overlay';
@@ -87,6 +88,7 @@ export default function PromptHost({ children }: { children: ReactNode }) {
               }))}
             />
           )}
+          <TapCover />
         </Overlay>
       )}
     </PromptsContext>
