@@ -23,26 +23,36 @@ const SEPARATORS = /[.\-\u2010-\u2015\u2212]/g;
 // They come along with text that is copied from web catalogues.
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+// Most codes and cars are, and a page of hits folds some hundreds of them.
+const isAscii = (text: string) => !/[^ -~]/.test(text);
+
 /** How articles and shelf codes are compared: trimmed and case-blind. */
 export const codeKey = (code: string) =>
-  code.normalize('NFKC').replace(INVISIBLE, '').trim().toLowerCase();
+  (isAscii(code) ? code : code.normalize('NFKC').replace(INVISIBLE, ''))
+    .trim()
+    .toLowerCase();
 
 /** How part numbers are compared: also without separators and look-alikes. */
 export const numberKey = (number: string) =>
   latinByLook(codeKey(number).replace(SEPARATORS, '').replace(/\s/g, ''));
 
+const plainLetters = (text: string) =>
+  isAscii(text)
+    ? text.toLowerCase()
+    : latinBySound(
+        text
+          .normalize('NFKD')
+          .toLowerCase()
+          .replace(/[\u0300-\u036f]/g, '')
+          .replace(INVISIBLE, ''),
+      );
+
 /** How words are compared: without case, accents, dots and hyphens. */
 export const foldWords = (text: string) =>
-  latinBySound(
-    text
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f]/g, '')
-      .replace(INVISIBLE, '')
-      .replace(SEPARATORS, '')
-      .replace(/[\s,;()"«»·]+/g, ' ')
-      .trim(),
-  );
+  plainLetters(text)
+    .replace(SEPARATORS, '')
+    .replace(/[\s,;()"«»·]+/g, ' ')
+    .trim();
 
 /** What a hand scanner meant when it typed through a Russian keyboard layout. */
 export const asLatinLayout = (typed: string) => russianLayout.toEn(typed);
