@@ -10,6 +10,9 @@ export const STATE_FORMAT = 1;
 /** Starts each outbox key. A release that raises it must carry the older entries over. */
 export const OUTBOX_FORMAT = 1;
 
+/** Likewise for an intake's unsaved parts, and for the ids of unanswered money entries. */
+export const DRAFT_FORMAT = 1;
+
 /** Caches of another format are rebuilt. A record that gains a field changes it unasked. */
 export const CACHE_FORMAT = [
   1,

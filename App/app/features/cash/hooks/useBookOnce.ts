@@ -9,7 +9,7 @@ import {
   RequestError,
 } from '@app/data/Failure';
 import { useRuntime } from '@app/data/Runtime';
-import { storageFailed } from '@app/data/stored';
+import { DRAFT_FORMAT, storageFailed } from '@app/data/stored';
 import { outlastDoubleTap } from '@app/hooks/doubleTap';
 
 const wentThrough: Failure = { code: 'earlier_attempt_went_through' };
@@ -29,7 +29,7 @@ export function useBookOnce(subject: string) {
 
   async function book<Reply>(send: (entryId: string) => Promise<Reply>) {
     const disk = runtime.device.storage.open('unbolt-unanswered');
-    const key = `${runtime.workspace().visit.author} ${subject}`;
+    const key = `${DRAFT_FORMAT} ${runtime.workspace().visit.author} ${subject}`;
     async function forget() {
       unansweredId.current = undefined;
       // The money is booked, and an id left behind costs only a warning.

@@ -4,6 +4,7 @@ import type { Intake } from '@unbolt/data/intakes/schema';
 
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useMember } from '@app/data/session/member';
+import { DRAFT_FORMAT } from '@app/data/stored';
 import { useDevice } from '@app/device/Device';
 
 import { blankDraft, type Draft, isBegun } from '../Draft';
@@ -15,7 +16,7 @@ export function useDrafts(intake: Intake) {
   const { userId } = useMember();
   const { tellFailure } = useNotices();
   const [stored] = useState(
-    () => new StoredDrafts(storage, `${userId} ${intake.id} `),
+    () => new StoredDrafts(storage, `${DRAFT_FORMAT} ${userId} ${intake.id} `),
   );
   const [drafts, setDrafts] = useState<Draft[]>([]);
   const typed = useRef<Draft>(undefined);
