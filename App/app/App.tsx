@@ -24,7 +24,7 @@ export default function App({ device }: { device: Device }) {
           <PersistGate persistor={runtime.persistor}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <Preferences>
-                <SessionGate />
+                <SessionGate saveState={runtime.persistor.flush} />
                 <NoticeBar />
               </Preferences>
             </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { changeOf } from '@unbolt/data/sync/schema';
 
@@ -60,4 +60,24 @@ test('an open card follows the socket, and catches up after a drop', async () =>
   await owner.call('saveItem', { id: item.id, name: 'Oil cooler' });
   network.isOffline = false;
   expect(await findHeading('Oil cooler')).toBeOnTheScreen();
+});
+
+test('Home waits until the session is on disk, so that a restart keeps it', async () => {
+  const { phone, signIn } = newYard();
+  const disk = phone.storage.open('unbolt');
+  const { setItem } = disk;
+  let finishWrite;
+  const writing = new Promise(resolve => (finishWrite = resolve));
+  const writeSession = jest.fn(() => writing);
+  disk.setItem = async (key, text) => {
+    if (text.includes('memberships')) await writeSession();
+    await setItem(key, text);
+  };
+
+  await signIn();
+  await waitFor(() => expect(writeSession).toHaveBeenCalled());
+  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+
+  finishWrite();
+  expect(await findHeading('Home')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { lazy, Suspense, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import Spinner from '@app/components/Spinner';
+import { useRuntime } from '@app/data/Runtime';
 import { MemberContext } from '@app/data/session/member';
 import {
   selectAuthor,
@@ -15,7 +16,13 @@ import SignInScreen from '@app/features/auth/screens/SignInScreen';
 const Navigation = lazy(() => import('./Navigation'));
 
 /** Navigation starts after sign-in, so a link that was opened before it still lands. */
-export default function SessionGate() {
+export default function SessionGate({
+  saveState,
+}: {
+  saveState(): Promise<unknown>;
+}) {
+  const { client } = useRuntime();
+  const [isSigningIn, setIsSigningIn] = useState(false);
   const { account } = useSelector(selectSession);
   const member = useSelector(selectMember);
   const isReady = useSelector(selectReadyFor) === useSelector(selectAuthor);
@@ -28,7 +35,18 @@ export default function SessionGate() {
     });
   }
 
-  if (!account) return <SignInScreen />;
+  // The form stays until the session is on disk, or a quick reload would lose it.
+  const signIn: typeof client.signIn = async (...credentials) => {
+    setIsSigningIn(true);
+    try {
+      await client.signIn(...credentials);
+      await saveState();
+    } finally {
+      setIsSigningIn(false);
+    }
+  };
+
+  if (!account || isSigningIn) return <SignInScreen signIn={signIn} />;
   if (!member) return <CompanyPickerScreen memberships={account.memberships} />;
   if (!isReady) return <Spinner />;
   return (

@@ -18,6 +18,7 @@ import FailureBanner from '@app/components/FailureBanner';
 import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
 import IconButton from '@app/components/IconButton';
+import type { ApiClient } from '@app/data/ApiClient';
 import { useRuntime } from '@app/data/Runtime';
 import { selectSession } from '@app/data/session/slice';
 import { useForm } from '@app/hooks/useForm';
@@ -30,9 +31,9 @@ const schema = z.object({
   ...credentialFields,
 });
 
-export default function SignInScreen() {
+export default function SignInScreen({ signIn }: Pick<ApiClient, 'signIn'>) {
   const { t } = useTranslation();
-  const { client, device } = useRuntime();
+  const { device } = useRuntime();
   const { serverUrl: lastServer, expiredLogin } = useSelector(selectSession);
   const fixedServer = device.connection.serverUrl;
   const [isPasswordShown, setIsPasswordShown] = useState(false);
@@ -44,7 +45,7 @@ export default function SignInScreen() {
       password: '',
     },
     onSubmit: ({ server, login, password }) =>
-      client.signIn(serverOrigin(server) ?? server, login, password),
+      signIn(serverOrigin(server) ?? server, login, password),
   });
   const typedAsIs = {
     autoCapitalize: 'none',
