@@ -23,7 +23,6 @@ export type Dimensions = Pick<Photo, 'width' | 'height'>;
 export const photoSizes = { thumbnail: 320, display: 1440 };
 export type PhotoSize = keyof typeof photoSizes;
 
-export const photoTypes = ['image/jpeg', 'image/png', 'image/webp'];
 export const MAX_PHOTOS = 30;
 export const MAX_PHOTO_MB = 25;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 1024 * 1024;

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +13,7 @@ import { GUTTER } from '@app/theme';
 import Banner from '../Banner';
 import FailureBanner from '../FailureBanner';
 import Sheet, { type SheetProps } from '../page/Sheet';
+import SheetBody from '../page/SheetBody';
 import { usePrompts } from '../prompts/prompts';
 
 interface Props<Values extends object> extends Omit<SheetProps, 'action'> {
@@ -85,18 +86,11 @@ export default function FormSheet<Values extends object>({
           <FailureBanner failure={form.failure} />
         </View>
       )}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <SheetBody>{children}</SheetBody>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   failure: { paddingHorizontal: GUTTER, paddingTop: 12 },
-  content: { gap: 12, padding: GUTTER, paddingBottom: 24 },
 });
