@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { analyticsRoutes } from './analytics/routes';
 import { authRoutes } from './auth/routes';
 import { cashRoutes } from './cash/routes';
+import { chatRoutes } from './chats/routes';
 import { commentRoutes } from './comments/routes';
 import { companyRoutes } from './companies/routes';
 import { customerRoutes } from './customers/routes';
@@ -14,6 +15,7 @@ import { homeRoutes } from './home/routes';
 import { intakeRoutes } from './intakes/routes';
 import { itemRoutes } from './items/routes';
 import { labelRoutes } from './labels/routes';
+import { memberRoutes } from './members/routes';
 import { photoRoutes } from './photos/routes';
 import type { Right } from './rights';
 import { searchRoutes } from './search/routes';
@@ -27,6 +29,7 @@ export const api = {
   ...analyticsRoutes,
   ...authRoutes,
   ...cashRoutes,
+  ...chatRoutes,
   ...commentRoutes,
   ...companyRoutes,
   ...customerRoutes,
@@ -38,6 +41,7 @@ export const api = {
   ...intakeRoutes,
   ...itemRoutes,
   ...labelRoutes,
+  ...memberRoutes,
   ...photoRoutes,
   ...searchRoutes,
   ...stocktakeRoutes,
@@ -60,12 +64,15 @@ export type ReadName = Exclude<
   NamesOf<{ method: 'GET'; access: Right }>,
   FileRouteName
 >;
-/** Writes whose body is a photo instead of JSON. */
+/** Writes whose body is a file instead of JSON. */
 export type UploadName = NamesOf<{ maxBytes: number }>;
 export type CommandName = Exclude<
   NamesOf<{ method: 'PUT' | 'POST'; access: Right }>,
   UploadName
 >;
+/** Writes whose commands are the server's own. */
+export type ServerCommandName = UploadName | NamesOf<{ isServerOnly: true }>;
+export type SharedCommandName = Exclude<CommandName, ServerCommandName>;
 export type MemberRouteName = NamesOf<{ access: Right }>;
 export type AccountRouteName = Exclude<RouteName, MemberRouteName>;
 
@@ -74,6 +81,9 @@ export const isFileRoute = (name: RouteName): name is FileRouteName =>
 
 export const isUpload = (name: RouteName): name is UploadName =>
   'maxBytes' in api[name];
+
+export const isServerCommand = (name: RouteName): name is ServerCommandName =>
+  isUpload(name) || 'isServerOnly' in api[name];
 
 /** What a client sends. */
 export type Input<Name extends RouteName> = z.input<Api[Name]['input']>;

@@ -1,5 +1,6 @@
-import type { CommandName, ParsedInput, Reply } from './api';
+import type { ParsedInput, Reply, SharedCommandName } from './api';
 import { cashCommands } from './cash/commands';
+import { chatCommands } from './chats/commands';
 import { commentCommands } from './comments/commands';
 import { companyCommands } from './companies/commands';
 import { customerCommands } from './customers/commands';
@@ -16,12 +17,13 @@ import { stocktakeCommands } from './stocktakes/commands';
 import { warehouseCommands } from './warehouses/commands';
 
 const commands: {
-  [Name in CommandName]: (
+  [Name in SharedCommandName]: (
     work: Work,
     input: ParsedInput<Name>,
   ) => Promise<Reply<Name>>;
 } = {
   ...cashCommands,
+  ...chatCommands,
   ...commentCommands,
   ...companyCommands,
   ...customerCommands,
@@ -48,13 +50,13 @@ export const outcomeOf = ({ document }: Problem): Outcome => ({
 });
 
 /** Throws a Problem when it refuses; the server must then keep none of the work. */
-export async function perform<Name extends CommandName>(
+export const perform = <Name extends SharedCommandName>(
   work: Work,
   name: Name,
   input: ParsedInput<Name>,
-): Promise<Outcome> {
-  const reply = await commands[name](work, input);
-  return work.isStale
+): Promise<Reply<Name>> => commands[name](work, input);
+
+export const outcomeOfWork = (work: Work, reply: unknown): Outcome =>
+  work.isStale
     ? outcomeOf(new Problem('updated_elsewhere', { record: reply }))
     : { status: 200, body: reply };
-}

@@ -21,6 +21,10 @@ export const problemTypes = {
   invalid_input: [422, 'Some fields are not valid.'],
   key_reused: [422, 'This Idempotency-Key was used for another request.'],
   already_a_member: [422, '{{login}} is already a member of this company.'],
+  private_address: [
+    422,
+    '{{host}} is on a private network, which this server may not reach.',
+  ],
 
   item_deleted: [422, '{{article}} is deleted, so it can only be viewed.'],
   item_reserved: [422, '{{article}} {{name}} is reserved in deal #{{deal}}.'],

@@ -1,4 +1,4 @@
-import { api, type RouteName } from './api';
+import { api, isUpload, type RouteName } from './api';
 
 /** A field's length limit can cut an emoji in half, and a half cannot be encoded. */
 const encode = (value: unknown) =>
@@ -15,7 +15,7 @@ export function requestFor(name: RouteName, input: object) {
     fields.delete(field);
     return value;
   });
-  if (method !== 'GET')
+  if (method !== 'GET' && !isUpload(name))
     return { method, url, body: Object.fromEntries(fields) };
   const query = Array.from(
     fields,

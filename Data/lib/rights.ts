@@ -46,8 +46,15 @@ const grants = {
   'stocktake.work': { staff: ['warehouse'], section: 'stocktake' },
   'deals.work': { staff: ['sales'], section: 'deals' },
   'customers.work': { staff: ['sales'], section: 'customers' },
+  'channels.manage': { staff: [], section: 'customers' },
+  'deliveries.work': { staff: ['sales'], section: 'deliveries' },
+  'storefront.work': { staff: ['sales'], section: 'storefront' },
   'cash.manage': { staff: [], section: 'cash' },
   'analytics.read': { staff: [], section: 'analytics' },
+  'chats.work': { staff: ['warehouse', 'sales'], section: 'chats' },
+  'tasks.work': { staff: ['warehouse', 'sales'], section: 'tasks' },
+  'time.own': { staff: ['warehouse', 'sales'], section: 'time' },
+  'time.manage': { staff: [], section: 'time' },
 } satisfies Record<string, Grant>;
 
 export type Right = keyof typeof grants;

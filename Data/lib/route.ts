@@ -23,8 +23,10 @@ export interface Route extends RouteRules {
   reply: z.ZodType;
   /** The reply is a file of this type, not JSON. */
   mediaType?: string;
-  /** The body is a file of at most this size, and all the input is in the path. */
+  /** The body is a file of at most this size, and the input is in the path and the query. */
   maxBytes?: number;
+  /** A write that needs more than records, so the server has its command. */
+  isServerOnly?: true;
 }
 
 export function route<
@@ -41,6 +43,11 @@ export function route<
     reply: definition.reply as Reply,
   };
 }
+
+export const serverOnly = <Write extends Route>(write: Write) => ({
+  ...write,
+  isServerOnly: true as const,
+});
 
 export const mediaTypes = {
   pdf: 'application/pdf',
@@ -96,7 +103,7 @@ export const pageOf = <Row extends z.ZodType>(row: Row) =>
 export type CommandsFor<Routes extends Record<string, Route>> = {
   [
     Name in keyof Routes as Routes[Name] extends
-      { method: 'GET' } | { maxBytes: number }
+      { method: 'GET' } | { maxBytes: number } | { isServerOnly: true }
       ? never
       : Routes[Name]['access'] extends Right
         ? Name

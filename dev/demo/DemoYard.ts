@@ -1,9 +1,13 @@
 import { SimpleFaker } from '@faker-js/faker';
 import sharp from 'sharp';
 
-import type { CommandName, Input, Reply, UploadName } from '@unbolt/data/api';
+import type { Input, Reply, SharedCommandName } from '@unbolt/data/api';
 import type { Outcome } from '@unbolt/data/commands';
 import { dayOf } from '@unbolt/data/days';
+import {
+  type PhotoUploadName,
+  uploadCommands,
+} from '@unbolt/data/photos/commands';
 import type { Dimensions } from '@unbolt/data/photos/schema';
 import { newId } from '@unbolt/data/records/record';
 import type { Actor } from '@unbolt/data/records/Work';
@@ -35,14 +39,14 @@ function replyOf(name: string, { status, body }: Outcome): unknown {
 export class DemoYard {
   readonly random = new SimpleFaker({ seed: 25 });
   readonly data: CompanyData;
-  private readonly writePath: WritePath;
+  readonly writePath: WritePath;
   private readonly events: { time: number; happen(): Promise<unknown> }[] = [];
   private readonly photos = new Map<string, Promise<StoredPhoto>>();
   private time = 0;
 
   constructor(
     database: Database,
-    private readonly media: MediaStore,
+    readonly media: MediaStore,
     readonly staff: Record<Role, Actor>,
     private readonly now: Date,
   ) {
@@ -71,7 +75,7 @@ export class DemoYard {
     }
   }
 
-  async run<Name extends CommandName>(
+  async run<Name extends SharedCommandName>(
     who: Role | Actor,
     name: Name,
     input: Input<Name>,
@@ -100,16 +104,14 @@ export class DemoYard {
     return photo;
   }
 
-  async addPhoto(name: UploadName, id: string, photo: Promise<StoredPhoto>) {
+  async addPhoto(
+    name: PhotoUploadName,
+    id: string,
+    photo: Promise<StoredPhoto>,
+  ) {
     const { photoId, size } = await photo;
-    replyOf(
-      name,
-      await this.writePath.addPhoto(
-        this.staff.warehouse,
-        name,
-        { id, photoId },
-        size,
-      ),
+    await this.writePath.transact<unknown>(this.staff.warehouse, work =>
+      uploadCommands[name](work, { id, photoId }, size),
     );
   }
 

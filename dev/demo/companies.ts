@@ -21,11 +21,12 @@ export const foundCompany = (database: Database, name: string, on: Date) =>
 export async function hireStaff(
   database: Database,
   owner: Actor,
+  on: Date,
 ): Promise<Record<Role, Actor>> {
   const { companyId } = owner;
   const hire = (role: Role) =>
     database.transaction(transaction =>
-      addMember(transaction, { ...testLogin(role), companyId }),
+      addMember(transaction, { ...testLogin(role), companyId }, on),
     );
   return {
     owner,

@@ -39,7 +39,7 @@ async function loadDemoYard(
   const yard = new DemoYard(
     database,
     media,
-    await hireStaff(database, owner),
+    await hireStaff(database, owner, founded),
     now,
   );
   for (const plan of features) plan(yard);

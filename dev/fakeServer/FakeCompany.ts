@@ -1,12 +1,22 @@
 import type {
-  CommandName,
   ParsedInput,
   ReadName,
-  UploadName,
+  SharedCommandName,
 } from '@unbolt/data/api';
-import { type Outcome, outcomeOf, perform } from '@unbolt/data/commands';
+import {
+  type Outcome,
+  outcomeOf,
+  outcomeOfWork,
+  perform,
+} from '@unbolt/data/commands';
+import { membershipOf } from '@unbolt/data/companies/membership';
 import type { Membership } from '@unbolt/data/companies/schema';
-import { type PhotoOfCard, uploadCommands } from '@unbolt/data/photos/commands';
+import type { Member } from '@unbolt/data/members/schema';
+import {
+  type PhotoOfCard,
+  type PhotoUploadName,
+  uploadCommands,
+} from '@unbolt/data/photos/commands';
 import { Problem, refuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
 import { type Actor, Work } from '@unbolt/data/records/Work';
@@ -16,7 +26,7 @@ import { cashReads } from './cashReads';
 import { companyReads } from './companyReads';
 import { dealReads } from './dealReads';
 import type { MemoryStorage } from './MemoryStorage';
-import { type Member, needsFixedReply, type Reads } from './Reads';
+import { needsFixedReply, type Reads } from './Reads';
 import { stockReads } from './stockReads';
 import { warehouseReads } from './warehouseReads';
 
@@ -38,7 +48,6 @@ export function refusalOf(error: unknown): Outcome {
 
 /** One company on the fake server: its members, its write path and its listeners. */
 export class FakeCompany {
-  readonly members: Member[] = [];
   readonly listeners = new Set<(message: SocketMessage) => void>();
   private readonly outcomes = new Map<string, [string, Promise<Outcome>]>();
   private lastWrite: Promise<unknown> = Promise.resolve();
@@ -49,11 +58,16 @@ export class FakeCompany {
     private readonly now: () => Date,
   ) {}
 
-  membershipOf(member: Member): Membership {
-    const company = this.storage.get('company', this.id);
-    const { name: companyName, timeZone, currency, enabledSections } = company;
-    const details = { companyName, timeZone, currency, enabledSections };
-    return { ...member, companyId: this.id, ...details };
+  get members(): Member[] {
+    return this.storage.all('member');
+  }
+
+  membershipOf({ id }: Member): Membership {
+    const { storage } = this;
+    return membershipOf(
+      storage.get('company', this.id),
+      storage.get('member', id),
+    );
   }
 
   async read<Name extends ReadName>(
@@ -67,7 +81,7 @@ export class FakeCompany {
     return { status: 200, body: await read(this.storage, input, context) };
   }
 
-  command<Name extends CommandName>(
+  command<Name extends SharedCommandName>(
     actor: Actor,
     name: Name,
     input: ParsedInput<Name>,
@@ -77,17 +91,26 @@ export class FakeCompany {
     const request = name + JSON.stringify(input);
     const [firstRequest, outcome] = this.outcomes.get(claim) ?? [
       request,
-      this.write(actor, work => perform(work, name, input)).catch(refusalOf),
+      this.answer(actor, work => perform(work, name, input)),
     ];
     this.outcomes.set(claim, [firstRequest, outcome]);
     return request === firstRequest ? outcome : refuse('key_reused');
   }
 
-  upload(actor: Actor, name: UploadName, input: PhotoOfCard): Promise<Outcome> {
-    return this.write(actor, async work => ({
-      status: 200,
-      body: await uploadCommands[name](work, input, PHOTO_SIZE),
-    })).catch(refusalOf);
+  addPhoto(
+    actor: Actor,
+    name: PhotoUploadName,
+    input: PhotoOfCard,
+  ): Promise<Outcome> {
+    return this.answer(actor, work =>
+      uploadCommands[name](work, input, PHOTO_SIZE),
+    );
+  }
+
+  private answer(actor: Actor, command: (work: Work) => Promise<unknown>) {
+    return this.write(actor, async work =>
+      outcomeOfWork(work, await command(work)),
+    ).catch(refusalOf);
   }
 
   /** Writes take turns, which stands in for the database's locks. */

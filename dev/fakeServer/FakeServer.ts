@@ -2,14 +2,14 @@ import { admit } from '@unbolt/data/admit';
 import {
   type AccountRouteName,
   api,
-  type CommandName,
   isFileRoute,
-  isUpload,
+  isServerCommand,
   type MemberRouteName,
   type ParsedInput,
   type ReadName,
   type Reply,
   type RouteName,
+  type SharedCommandName,
 } from '@unbolt/data/api';
 import type { Account } from '@unbolt/data/auth/schema';
 import type { Outcome } from '@unbolt/data/commands';
@@ -18,8 +18,12 @@ import type { Membership } from '@unbolt/data/companies/schema';
 import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
 import type { Actor } from '@unbolt/data/records/Work';
 import { serializeFor } from '@unbolt/data/rights';
-import type { SocketHello, SocketMessage } from '@unbolt/data/sync/schema';
-import { frameFor } from '@unbolt/data/sync/visibility';
+import type {
+  Change,
+  SocketHello,
+  SocketMessage,
+} from '@unbolt/data/sync/schema';
+import { maySee } from '@unbolt/data/sync/visibility';
 
 import { FakeAccounts } from './FakeAccounts';
 import { type FakeCompany, refusalOf } from './FakeCompany';
@@ -81,20 +85,10 @@ export class FakeServer {
     key?: string,
   ): Promise<Outcome> {
     const input = admit(actor, name, sent);
-    const company = this.companyOf(actor);
     const fixed = this.fixedReplies[name];
     const { status, body } = fixed
       ? { status: 200, body: await fixed(input) }
-      : api[name].method === 'GET'
-        ? await company.read(actor, name as ReadName, input as never)
-        : isUpload(name)
-          ? await company.upload(actor, name, input as never)
-          : await company.command(
-              actor,
-              name as CommandName,
-              input as never,
-              key,
-            );
+      : await this.decide(actor, name, input as never, key);
     if (isFileRoute(name)) return { status, body };
     return { status, body: JSON.parse(serializeFor(actor, body)) };
   }
@@ -106,8 +100,17 @@ export class FakeServer {
   subscribe(hello: SocketHello, onFrame: (frame: string) => void): () => void {
     const member = this.memberFor(hello);
     const { storage, listeners } = this.companyOf(member);
+    const isSeen = (change: Change) =>
+      maySee(member, change, id => storage.find('chat', id));
     const listener = (message: SocketMessage) =>
-      onFrame(frameFor(member, message));
+      onFrame(
+        serializeFor(
+          member,
+          message.type === 'changes'
+            ? { ...message, data: message.data.filter(isSeen) }
+            : message,
+        ),
+      );
     listener({ type: 'position', cursor: String(storage.position) });
     listeners.add(listener);
     return () => void listeners.delete(listener);
@@ -115,6 +118,22 @@ export class FakeServer {
 
   memberFor({ token, companyId }: SocketHello): Membership {
     return chooseMembership(this.accountOf(token).memberships, companyId);
+  }
+
+  private decide(
+    actor: Actor,
+    name: MemberRouteName,
+    input: never,
+    key?: string,
+  ) {
+    const company = this.companyOf(actor);
+    if (name === 'addItemPhoto' || name === 'addDonorPhoto') {
+      return company.addPhoto(actor, name, input);
+    }
+    if (isServerCommand(name)) needsFixedReply(name);
+    return api[name].method === 'GET'
+      ? company.read(actor, name as ReadName, input)
+      : company.command(actor, name as SharedCommandName, input, key);
   }
 
   private async forAccount<Name extends AccountRouteName>(
@@ -139,7 +158,7 @@ export class FakeServer {
     const user = this.accounts.identify(token);
     const memberships = [...this.companies.values()].flatMap(company =>
       company.members
-        .filter(member => member.userId === user.id)
+        .filter(member => member.userId === user.id && !member.removedAt)
         .map(member => company.membershipOf(member)),
     );
     return { user, memberships };

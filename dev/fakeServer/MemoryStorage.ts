@@ -78,6 +78,17 @@ export class MemoryStorage implements Storage {
     this.insert(kind, records);
   }
 
+  remove(kind: Kind, ids: readonly string[]): void {
+    const { records } = this.state;
+    const kept = Object.entries(records[kind] ?? {}).filter(
+      ([id]) => !ids.includes(id),
+    );
+    this.state = {
+      ...this.state,
+      records: { ...records, [kind]: Object.fromEntries(kept) },
+    };
+  }
+
   async nextNumber(counter: string): Promise<number> {
     const { counters } = this.state;
     const next = (counters[counter] ?? 0) + 1;
@@ -130,14 +141,10 @@ export class MemoryStorage implements Storage {
 
   /** Takes a change that no command made. */
   apply({ kind, id, record }: Change): void {
-    const { records, changes } = this.state;
-    const { [id]: _before, ...others } = records[kind] ?? {};
-    const after = record ? { ...others, [id]: record } : others;
-    this.state = {
-      ...this.state,
-      records: { ...records, [kind]: after },
-      changes: [...changes, { kind, id }],
-    };
+    if (record) this.insert(kind, [record]);
+    else this.remove(kind, [id]);
+    const changes = [...this.state.changes, { kind, id }];
+    this.state = { ...this.state, changes };
   }
 
   historyOf(id: string): Remembered[] {

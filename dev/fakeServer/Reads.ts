@@ -1,9 +1,8 @@
 import type { ParsedInput, ReadName, Reply } from '@unbolt/data/api';
 import type { Membership } from '@unbolt/data/companies/schema';
+import type { Member } from '@unbolt/data/members/schema';
 
 import type { MemoryStorage } from './MemoryStorage';
-
-export type Member = Pick<Membership, 'id' | 'userId' | 'role' | 'name'>;
 
 /** Fails the test, where an empty answer would let it pass by mistake. */
 export function needsFixedReply(what: string): never {

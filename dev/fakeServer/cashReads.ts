@@ -1,10 +1,11 @@
 import { requireForwards } from '@unbolt/data/cash/period';
 import type { CashEntry, CashRow } from '@unbolt/data/cash/schema';
+import type { Member } from '@unbolt/data/members/schema';
 import { sum } from '@unbolt/data/money';
 
 import { pageOf } from './lists';
 import type { MemoryStorage } from './MemoryStorage';
-import type { Member, Reads } from './Reads';
+import type { Reads } from './Reads';
 
 function totalsOf(entries: CashEntry[]) {
   const total = (direction: CashEntry['direction']) =>

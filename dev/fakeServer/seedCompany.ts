@@ -5,16 +5,13 @@ import type {
   Reply,
   UploadName,
 } from '@unbolt/data/api';
-import {
-  blankCompanyDetails,
-  type Company,
-} from '@unbolt/data/companies/schema';
+import { foundCompany } from '@unbolt/data/companies/founding';
+import { serverActor } from '@unbolt/data/companies/membership';
 import type { ProblemDocument } from '@unbolt/data/Problem';
 import type { Draft } from '@unbolt/data/records/kinds';
 import { newId } from '@unbolt/data/records/record';
 import { Work } from '@unbolt/data/records/Work';
-import { type Role, sections } from '@unbolt/data/rights';
-import { blankWarehouse } from '@unbolt/data/warehouses/schema';
+import type { Role } from '@unbolt/data/rights';
 
 import { FAKE_PASSWORD } from './FakeAccounts';
 import { FakeCompany } from './FakeCompany';
@@ -37,8 +34,20 @@ function addMember(
   }: Person = {},
 ) {
   const userId = server.accounts.userFor(login, name).id;
-  const member = { id: newId(), userId, role, name };
-  company.members.push(member);
+  const { storage } = company;
+  const work = new Work(
+    storage,
+    serverActor(storage.get('company', company.id)),
+    server.now(),
+  );
+  const member = work.create('member', {
+    id: newId(),
+    userId,
+    role,
+    name,
+    removedAt: null,
+  });
+  storage.keepJournal(work);
 
   /** Acts as this member on a device of their own. Throws on a refusal. */
   async function call<Name extends ReadName | CommandName | UploadName>(
@@ -75,41 +84,23 @@ export function seedCompany(
   const company = new FakeCompany(id, storage, server.now);
   server.companies.set(id, company);
 
-  const now = server.now();
-  const record: Company = {
-    ...blankCompanyDetails,
-    name: 'North Yard',
-    timeZone: 'Asia/Vladivostok',
-    currency: 'RUB',
-    enabledSections: sections,
-    ...details,
-    id,
-    companyId: id,
-    version: 1,
-    createdAt: now.toISOString(),
-    updatedAt: now.toISOString(),
-  };
-  storage.insert('company', [record]);
+  const { work, warehouse, desk } = foundCompany(
+    storage,
+    {
+      id,
+      name: 'North Yard',
+      timeZone: 'Asia/Vladivostok',
+      currency: 'RUB',
+      ...details,
+    },
+    server.now(),
+  );
+  storage.keepJournal(work);
 
   const add = (role: Role, person?: Person) =>
     addMember(server, company, role, person);
-  const owner = add('owner');
-  const work = new Work(storage, company.membershipOf(owner), now);
-  work.journal.push({ kind: 'company', id, version: 1 });
-  const warehouse = work.create('warehouse', {
-    ...blankWarehouse,
-    id: newId(),
-    name: 'Main warehouse',
-  });
-  const desk = work.create('desk', {
-    id: newId(),
-    name: 'Main desk',
-    archived: false,
-  });
-  storage.keepJournal(work);
-
   const members = {
-    owner,
+    owner: add('owner'),
     manager: add('manager'),
     warehouse: add('warehouse'),
     sales: add('sales'),

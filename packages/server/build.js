@@ -14,7 +14,14 @@ await build({
   platform: 'node',
   target: 'node20',
   // These load native code or their own files.
-  external: ['@node-rs/argon2', 'pg-native', 'pdfkit', 'exceljs', 'sharp'],
+  external: [
+    '@node-rs/argon2',
+    'graphile-worker',
+    'pg-native',
+    'pdfkit',
+    'exceljs',
+    'sharp',
+  ],
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
   },

@@ -50,7 +50,7 @@ describe('the OpenAPI description', async () => {
       } = description.paths[path.replace(/:(\w+)/g, '{$1}')][
         method.toLowerCase()
       ];
-      const body = requestBody?.content['application/json'].schema.properties;
+      const body = requestBody?.content['application/json']?.schema.properties;
       const fields = parameters.flatMap(each =>
         each.in === 'header' ? [] : each.name,
       );

@@ -74,9 +74,9 @@ test('the fake socket carries changes and replayed events until rights change', 
   const { cost, ...visible } = item;
   const update = changeOf('item', item.id, visible);
   expect(heard).toEqual([
-    { type: 'position', cursor: '3' },
-    { type: 'changes', after: '3', cursor: '4', data: [update] },
-    { type: 'changes', after: '4', cursor: '5', data: [removal] },
+    { type: 'position', cursor: '8' },
+    { type: 'changes', after: '8', cursor: '9', data: [update] },
+    { type: 'changes', after: '9', cursor: '10', data: [removal] },
     ACCESS_CHANGED,
   ]);
 });

@@ -12,6 +12,7 @@ import { homeScreens } from '@app/features/home/routes';
 import { intakeScreens } from '@app/features/intakes/routes';
 import { itemScreens } from '@app/features/items/routes';
 import { labelScreens } from '@app/features/labels/routes';
+import { memberScreens } from '@app/features/members/routes';
 import { photoScreens } from '@app/features/photos/routes';
 import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
@@ -40,6 +41,7 @@ export const screens: Screens = {
   ...calendarScreens,
   ...cashScreens,
   ...analyticsScreens,
+  ...memberScreens,
   ...syncScreens,
   ...settingsScreens,
 };

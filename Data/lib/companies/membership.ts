@@ -1,5 +1,38 @@
+import { NIL } from 'uuid';
+
+import type { Member } from '../members/schema';
 import { refuse } from '../Problem';
-import type { Membership } from './schema';
+import type { Company, Membership } from './schema';
+
+type Employer = Pick<
+  Company,
+  'id' | 'name' | 'timeZone' | 'currency' | 'enabledSections'
+>;
+
+export const membershipOf = (
+  {
+    id: companyId,
+    name: companyName,
+    timeZone,
+    currency,
+    enabledSections,
+  }: Employer,
+  { id, userId, role, name }: Pick<Member, 'id' | 'userId' | 'role' | 'name'>,
+): Membership => ({
+  id,
+  companyId,
+  userId,
+  role,
+  name,
+  companyName,
+  timeZone,
+  currency,
+  enabledSections,
+});
+
+/** Who a write is by when no member made it. */
+export const serverActor = (company: Employer) =>
+  membershipOf(company, { id: NIL, userId: NIL, role: 'manager', name: '' });
 
 /** The company that a request is for. A member of one company need not name it. */
 export function chooseMembership(

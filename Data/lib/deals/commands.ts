@@ -1,3 +1,4 @@
+import { announceStep } from '../chats/dealsGroup';
 import { refuse, refuseFields } from '../Problem';
 import { requireNewIds } from '../records/requireNewIds';
 import type { Work } from '../records/Work';
@@ -46,6 +47,9 @@ async function loadFor(work: Work, action: DealAction, seen: Seen) {
   return refusal ? refuse(refusal, refusalParams(deal)) : deal;
 }
 
+const step = (work: Work, deal: Deal, patch: Partial<Deal>) =>
+  announceStep(work, work.update('deal', deal, patch));
+
 async function reserve(
   work: Work,
   deal: Deal,
@@ -53,7 +57,7 @@ async function reserve(
 ): Promise<Deal> {
   const reservedUntil = futureDeadline(work, until);
   reserveParts(work, deal, await loadParts(work, deal.lines));
-  return work.update('deal', deal, {
+  return step(work, deal, {
     ...advance(deal, 'reserve', signature(work)),
     reservedUntil,
   });
@@ -92,7 +96,7 @@ export const dealCommands: CommandsFor<typeof dealRoutes> = {
       payMethod === 'balance'
         ? await payFromBalance(work, deal)
         : await payInMoney(work, deal, input);
-    return work.update('deal', deal, {
+    return step(work, deal, {
       ...advance(deal, 'pay', payment),
       payMethod,
     });
@@ -101,7 +105,7 @@ export const dealCommands: CommandsFor<typeof dealRoutes> = {
   async issueDeal(work, input) {
     const deal = await loadFor(work, 'issue', input);
     sellParts(work, deal, await loadParts(work, deal.lines));
-    return work.update('deal', deal, {
+    return step(work, deal, {
       ...advance(deal, 'issue', signature(work)),
       issuedOn: work.today,
     });
@@ -116,14 +120,15 @@ export const dealCommands: CommandsFor<typeof dealRoutes> = {
     });
     if (deal.status === 'paid') releaseParts(work, items);
     else await unsellParts(work, deal, items, 'returned');
-    return work.update('deal', deal, {
+    return step(work, deal, {
       ...advance(deal, 'refund', refund),
       refundDue: 0,
     });
   },
 
   async stepBackDeal(work, input) {
-    return stepBack(work, await loadFor(work, 'stepBack', input));
+    const deal = await loadFor(work, 'stepBack', input);
+    return announceStep(work, await stepBack(work, deal), { isBack: true });
   },
 
   async payOutDeal(work, { documentId, ...input }) {

@@ -99,6 +99,8 @@ export const uploadCommands = {
   addDonorPhoto: ofDonor.add,
 };
 
+export type PhotoUploadName = keyof typeof uploadCommands;
+
 export const photoCommands: CommandsFor<typeof photoRoutes> = {
   rotateItemPhoto: ofItem.rotate,
   removeItemPhoto: ofItem.remove,

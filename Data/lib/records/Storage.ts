@@ -25,6 +25,7 @@ export interface Storage {
     records: RecordOf<K>[],
     changedFields: ReadonlySet<string>,
   ): void;
+  remove(kind: Kind, ids: readonly string[]): void;
   nextNumber(counter: Counter): Promise<number>;
   /** The next articles from A100 on whose codes are free. */
   nextArticles(count: number): Promise<string[]>;

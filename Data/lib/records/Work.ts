@@ -1,6 +1,7 @@
 import type { Membership } from '../companies/schema';
 import { dayOf } from '../days';
 import type { HistoryAction, HistoryEntry } from '../history/schema';
+import type { JobName } from '../jobs';
 import { refuse } from '../Problem';
 import {
   type Draft,
@@ -37,6 +38,7 @@ type UpdateReason = HistoryAction | 'derived';
  */
 export class Work {
   readonly journal: JournalEntry[] = [];
+  readonly jobs: { name: JobName; id: string }[] = [];
   readonly now: string;
   /** The edit was applied on top of somebody else's. */
   isStale = false;
@@ -156,5 +158,22 @@ export class Work {
     const changed = results.filter((after, index) => after !== records[index]);
     if (changed.length > 0) this.storage.update(kind, changed, fields);
     return results;
+  }
+
+  /** For good. Whatever other records refer to is archived instead. */
+  remove<K extends Kind>(kind: K, records: readonly RecordOf<K>[]): void {
+    if (records.length === 0) return;
+    this.storage.remove(
+      kind,
+      records.map(record => record.id),
+    );
+    for (const { id, version } of records) {
+      this.journal.push({ kind, id, version: version + 1 });
+    }
+  }
+
+  /** The job runs for this record once the work is committed, and only then. */
+  schedule(name: JobName, id: string): void {
+    this.jobs.push({ name, id });
   }
 }

@@ -1,6 +1,13 @@
 import type * as z from 'zod';
 
+import { attachmentSchema } from '../attachments/schema';
 import { cashEntrySchema, deskSchema } from '../cash/schema';
+import {
+  chatMemberSchema,
+  chatSchema,
+  folderSchema,
+  messageSchema,
+} from '../chats/schema';
 import { commentSchema } from '../comments/schema';
 import { companySchema } from '../companies/schema';
 import { balanceEntrySchema, customerSchema } from '../customers/schema';
@@ -10,6 +17,7 @@ import { donorSchema } from '../donors/schema';
 import { intakeSchema } from '../intakes/schema';
 import { itemSchema } from '../items/schema';
 import { labelBatchSchema } from '../labels/schema';
+import { memberSchema } from '../members/schema';
 import type { Right } from '../rights';
 import { scanSchema, stocktakeSchema } from '../stocktakes/schema';
 import { shelfSchema, warehouseSchema } from '../warehouses/schema';
@@ -17,9 +25,9 @@ import type { Stamp } from './record';
 
 export interface KindRules {
   schema: z.ZodObject;
-  /** Who is sent these records by the change feed. */
+  /** Who is sent these records by the change feed. `sync/visibility.ts` narrows some. */
   right: Right;
-  /** Rows of a ledger never change, so they need no history. */
+  /** Making one leaves no history: the row itself says who made it, and when. */
   isLedger?: boolean;
   /** Fields that history leaves out. */
   untracked?: readonly string[];
@@ -28,6 +36,7 @@ export interface KindRules {
 /** Every kind of record that a company owns. */
 export const kinds = {
   company: { schema: companySchema, right: 'member' },
+  member: { schema: memberSchema, right: 'member' },
   warehouse: { schema: warehouseSchema, right: 'member' },
   shelf: { schema: shelfSchema, right: 'stock.read' },
   donor: { schema: donorSchema, right: 'donors.read', untracked: ['photos'] },
@@ -64,6 +73,11 @@ export const kinds = {
   },
   desk: { schema: deskSchema, right: 'member' },
   cashEntry: { schema: cashEntrySchema, right: 'cash.manage', isLedger: true },
+  chat: { schema: chatSchema, right: 'member' },
+  chatMember: { schema: chatMemberSchema, right: 'member', isLedger: true },
+  folder: { schema: folderSchema, right: 'chats.work' },
+  message: { schema: messageSchema, right: 'member', isLedger: true },
+  attachment: { schema: attachmentSchema, right: 'member', isLedger: true },
 } satisfies Record<string, KindRules>;
 
 export type Kind = keyof typeof kinds;

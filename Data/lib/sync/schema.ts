@@ -13,12 +13,21 @@ export type Change = {
   };
 }[Kind];
 
+/** Kinds whose events say more than "updated". */
+const verbs: { [K in Kind]?: (record: RecordOf<K>) => string | undefined } = {
+  message({ version, labelledAt, updatedAt }) {
+    if (version === 1) return 'created';
+    return labelledAt === updatedAt ? 'label' : undefined;
+  },
+};
+
 export function changeOf<K extends Kind>(
   kind: K,
   recordId: string,
   record: RecordOf<K> | null,
 ): Change {
-  const event = `${kind.toLowerCase()}.${record ? 'updated' : 'removed'}`;
+  const verb = record ? (verbs[kind]?.(record) ?? 'updated') : 'removed';
+  const event = `${kind.toLowerCase()}.${verb}`;
   return { event, kind, id: recordId, record } as Change;
 }
 

@@ -1,6 +1,33 @@
-import { type Kind, kindNames, kinds } from '../records/kinds';
-import { can, serializeFor, type Standing } from '../rights';
-import type { SocketMessage } from './schema';
+import { mayOpenChat } from '../chats/access';
+import type { Chat } from '../chats/schema';
+import type { Membership } from '../companies/schema';
+import { type Kind, kindNames, kinds, type RecordOf } from '../records/kinds';
+import { can, type Standing } from '../rights';
+import type { Change } from './schema';
+
+/** The chats that `chatIdsIn` names, as they are now. */
+export type ChatFinder = (id: string) => Chat | null | undefined;
+
+const isOwn = (record: { userId: string }, member: Membership) =>
+  record.userId === member.userId;
+
+/** Kinds whose right is not enough: each record has its own readers. */
+const privateKinds: {
+  [K in Kind]?: (
+    record: RecordOf<K>,
+    member: Membership,
+    findChat: ChatFinder,
+  ) => boolean;
+} = {
+  attachment: isOwn,
+  chatMember: isOwn,
+  folder: isOwn,
+  chat: (chat, member) => mayOpenChat(member, chat),
+  message({ chatId }, member, findChat) {
+    const chat = findChat(chatId);
+    return chat ? mayOpenChat(member, chat) : false;
+  },
+};
 
 /** Those of the wanted kinds that a member's change feed carries. */
 export const visibleKinds = (
@@ -8,10 +35,22 @@ export const visibleKinds = (
   wanted: readonly Kind[] = kindNames,
 ) => wanted.filter(kind => can(standing, kinds[kind].right));
 
-/** A socket message, cut to the records and fields that a member may see. */
-export function frameFor(standing: Standing, message: SocketMessage): string {
-  if (message.type === 'position') return JSON.stringify(message);
-  const visible = visibleKinds(standing);
-  const data = message.data.filter(({ kind }) => visible.includes(kind));
-  return serializeFor(standing, { ...message, data });
+export const isPrivate = ({ kind }: Change) => kind in privateKinds;
+
+export const chatIdsIn = (changes: readonly Change[]) => [
+  ...new Set(
+    changes.flatMap(({ kind, record }) =>
+      kind === 'message' && record ? record.chatId : [],
+    ),
+  ),
+];
+
+/** A removal holds only an id, so all who have the kind's right hear of it. */
+export function maySee<K extends Kind>(
+  member: Membership,
+  { kind, record }: { kind: K; record: RecordOf<K> | null },
+  findChat: ChatFinder,
+): boolean {
+  if (!can(member, kinds[kind].right)) return false;
+  return !record || (privateKinds[kind]?.(record, member, findChat) ?? true);
 }

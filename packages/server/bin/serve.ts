@@ -19,6 +19,7 @@ async function serve() {
     secretKey: await loadSecretKey(settings),
     publicUrl: settings.PUBLIC_URL,
     trustedProxies: settings.TRUSTED_PROXIES,
+    privateNetworks: settings.PRIVATE_NETWORKS,
     webRoot: fileURLToPath(new URL('../../../App/web/dist', import.meta.url)),
   });
   const address = await server

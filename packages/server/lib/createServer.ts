@@ -11,16 +11,20 @@ import type { Clock } from './Clock';
 import type { Database } from './database/connect';
 import { Notifications } from './database/Notifications';
 import { Gatekeeper } from './features/auth/Gatekeeper';
-import { accountHandlers } from './features/auth/handlers';
 import { Sessions } from './features/auth/Sessions';
 import { TokenSigner } from './features/auth/TokenSigner';
-import { servePhotos } from './features/photos/servePhotos';
 import { SocketHub } from './features/sync/SocketHub';
+import { endpoints } from './handlers';
 import { registerApiRoutes } from './http/apiRoutes';
 import { answerUnparsed, sendProblem } from './http/problems';
 import { serveWebApp } from './http/webApp';
+import { jobs } from './jobs';
+import { JobRunner } from './jobs/JobRunner';
 import { MediaGrants } from './media/MediaGrants';
 import type { MediaStore } from './media/MediaStore';
+import { Outbound } from './Outbound';
+import type { Services } from './Services';
+import { WritePath } from './write/WritePath';
 
 export interface ServerOptions {
   /** Migrated already. Whoever opened it closes it. */
@@ -29,7 +33,9 @@ export interface ServerOptions {
   media: MediaStore;
   secretKey: string;
   publicUrl?: string;
-  trustedProxies?: string;
+  trustedProxies?: string[];
+  /** Private addresses and ranges that users' mailboxes, providers and photo links may reach. */
+  privateNetworks?: string[];
   /** The folder of the built web app. */
   webRoot?: string;
   logLevel?: LogLevel;
@@ -65,6 +71,7 @@ export async function createServer({
         'style-src': ["'self'", "'unsafe-inline'"],
         'font-src': ["'self'", 'data:'],
         'img-src': ["'self'", 'data:', 'blob:'],
+        'media-src': ["'self'", 'blob:'],
         'connect-src': ["'self'", 'blob:'],
         'frame-src': ["'self'", 'blob:'],
         'upgrade-insecure-requests': isHttps ? [] : null,
@@ -80,15 +87,33 @@ export async function createServer({
 
   const notifications = new Notifications(database.url);
   const signer = new TokenSigner(options.secretKey);
-  const sessions = new Sessions(database.sql, signer, clock);
   const gatekeeper = new Gatekeeper(database.sql, signer, clock, notifications);
   const hub = new SocketHub(database.sql, gatekeeper, notifications, error =>
     app.log.error({ err: error }, 'live changes failed'),
   );
-  app.addHook('onReady', () => notifications.start());
-  app.addHook('onClose', () => {
+  const services: Services = {
+    database,
+    notifications,
+    clock,
+    media,
+    gatekeeper,
+    secretKey: options.secretKey,
+    sessions: new Sessions(database.sql, signer, clock),
+    grants: new MediaGrants(options.secretKey, clock),
+    outbound: new Outbound(options.privateNetworks),
+    writePath: new WritePath(database, clock),
+    publicUrl: () =>
+      options.publicUrl?.replace(/\/+$/, '') ?? app.listeningOrigin,
+    log: app.log,
+  };
+  const jobRunner = new JobRunner(services, jobs);
+  app.addHook('onReady', async () => {
+    await Promise.all([notifications.start(), jobRunner.start()]);
+  });
+  app.addHook('onClose', async () => {
     hub.stop();
-    return notifications.stop();
+    await Promise.all([notifications.stop(), jobRunner.stop()]);
+    await services.outbound.close();
   });
 
   app.get('/api/health', async () => {
@@ -106,15 +131,7 @@ export async function createServer({
     wsHandler: socket => hub.accept(socket),
     handler: () => refuse('not_found'),
   });
-  const grants = new MediaGrants(options.secretKey, clock);
-  servePhotos(app, media, grants);
-  registerApiRoutes(app, {
-    database,
-    clock,
-    gatekeeper,
-    media,
-    grants,
-    accounts: accountHandlers(sessions, gatekeeper, isHttps),
-  });
+  for (const serve of endpoints) serve(app, services);
+  registerApiRoutes(app, services);
   return app;
 }

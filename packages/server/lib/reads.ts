@@ -3,6 +3,7 @@ import type { Api } from '@unbolt/data/api';
 import { analyticsReads } from './features/analytics/reads';
 import { cashFiles } from './features/cash/files';
 import { cashReads } from './features/cash/reads';
+import { chatReads } from './features/chats/reads';
 import { commentReads } from './features/comments/reads';
 import { companyReads } from './features/companies/reads';
 import { customerReads } from './features/customers/reads';
@@ -16,6 +17,7 @@ import { intakeReads } from './features/intakes/reads';
 import { itemReads } from './features/items/reads';
 import { labelFiles } from './features/labels/files';
 import { labelReads } from './features/labels/reads';
+import { memberReads } from './features/members/reads';
 import { photoReads } from './features/photos/reads';
 import { searchReads } from './features/search/reads';
 import { stocktakeReads } from './features/stocktakes/reads';
@@ -28,6 +30,7 @@ import type { ReadsFor } from './records/Reads';
 export const reads: ReadsFor<Api> = {
   ...analyticsReads,
   ...cashReads,
+  ...chatReads,
   ...commentReads,
   ...companyReads,
   ...customerReads,
@@ -39,6 +42,7 @@ export const reads: ReadsFor<Api> = {
   ...intakeReads,
   ...itemReads,
   ...labelReads,
+  ...memberReads,
   ...photoReads,
   ...searchReads,
   ...stocktakeReads,

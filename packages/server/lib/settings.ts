@@ -6,7 +6,11 @@ import * as z from 'zod';
 
 import { SetupError } from './SetupError';
 
-const networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
+const networks = z
+  .string()
+  .transform(list => list.trim().split(/\s*,\s*/))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+  .optional();
 
 /** Each description completes the sentence "Set NAME to …". */
 const settingsSchema = z.object({
@@ -34,13 +38,12 @@ const settingsSchema = z.object({
     .min(32)
     .optional()
     .describe('at least 32 random characters, or leave it unset'),
-  TRUSTED_PROXIES: z
-    .string()
-    .refine(list => networks.safeParse(list.trim().split(/\s*,\s*/)).success)
-    .optional()
-    .describe(
-      'the IP addresses or ranges of your reverse proxies, separated by commas',
-    ),
+  TRUSTED_PROXIES: networks.describe(
+    'the IP addresses or ranges of your reverse proxies, separated by commas',
+  ),
+  PRIVATE_NETWORKS: networks.describe(
+    'the private IP addresses or ranges that mailboxes, providers and photo links may reach, separated by commas',
+  ),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

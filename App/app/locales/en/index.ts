@@ -14,6 +14,7 @@ import { home } from './home';
 import { intakes } from './intakes';
 import { items } from './items';
 import { labels } from './labels';
+import { members } from './members';
 import { photos } from './photos';
 import { faults, problems } from './problems';
 import { scan } from './scan';
@@ -39,6 +40,7 @@ export const en = {
   home,
   items,
   labels,
+  members,
   photos,
   scan,
   search,

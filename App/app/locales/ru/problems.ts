@@ -21,6 +21,8 @@ export const problems: Record<ProblemCode, string> = {
   invalid_input: 'Некоторые поля заполнены неверно.',
   key_reused: 'Этот Idempotency-Key уже использован для другого запроса.',
   already_a_member: '{{login}} уже работает в этой компании.',
+  private_address:
+    '{{host}} находится в частной сети, куда этому серверу обращаться нельзя.',
 
   item_deleted: 'Карточка {{article}} удалена и доступна только для просмотра.',
   item_reserved: 'Деталь {{article}} «{{name}}» в резерве по сделке №{{deal}}.',

@@ -1,3 +1,4 @@
+import { Logger, runMigrations } from 'graphile-worker';
 import { type Migration, Migrator, sql } from 'kysely';
 
 import { SetupError } from '../SetupError';
@@ -7,6 +8,9 @@ import writePath from './migrations/002-write-path';
 import stock from './migrations/003-stock';
 import sales from './migrations/004-sales';
 import warehouse from './migrations/005-warehouse';
+import members from './migrations/006-members';
+import chats from './migrations/007-chats';
+import attachments from './migrations/008-attachments';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -15,6 +19,9 @@ const scripts = {
   '003-stock': stock,
   '004-sales': sales,
   '005-warehouse': warehouse,
+  '006-members': members,
+  '007-chats': chats,
+  '008-attachments': attachments,
 };
 
 const migrationOf = (script: string): Migration => ({
@@ -40,4 +47,9 @@ export async function migrate(database: Database): Promise<void> {
       `Cannot bring the database up to date (${(error as Error).message}): set DATABASE_URL to a database that this user owns and that no newer Unbolt has used.`,
     );
   }
+  // The job queue keeps its tables in a schema of its own.
+  await runMigrations({
+    connectionString: database.url,
+    logger: new Logger(() => () => {}),
+  });
 }

@@ -3,7 +3,6 @@ import type { Generated } from 'kysely';
 import type { User } from '@unbolt/data/auth/schema';
 import type { HistoryEntry } from '@unbolt/data/history/schema';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
-import type { Role } from '@unbolt/data/rights';
 
 interface Sales {
   companyId: string;
@@ -14,14 +13,7 @@ interface Sales {
 /** Columns are named as the API's fields are, so rows need no mapping. */
 export interface CompanyTables {
   companies: RecordOf<'company'>;
-  members: {
-    id: string;
-    companyId: string;
-    userId: string;
-    role: Role;
-    name: string;
-    removedAt: string | null;
-  };
+  members: RecordOf<'member'>;
   counters: { companyId: string; name: string; value: number };
   changes: { companyId: string; kind: Kind; id: string; position: number };
   history: Omit<HistoryEntry, 'authorName'> & {
@@ -83,6 +75,12 @@ export interface CompanyTables {
   > & { income: number; expense: number; payments: number };
   revenueDays: Sales & { day: string; clerkId: string };
   donorSales: Sales & { donorId: string };
+
+  chats: RecordOf<'chat'>;
+  chatMembers: RecordOf<'chatMember'>;
+  folders: RecordOf<'folder'>;
+  messages: RecordOf<'message'>;
+  attachments: RecordOf<'attachment'>;
 }
 
 export interface Tables extends CompanyTables {
@@ -95,5 +93,5 @@ export interface Tables extends CompanyTables {
     createdAt: string;
     rotatedAt: string;
   };
-  signInAttempts: { key: string; count: number; resetsAt: string };
+  rateLimits: { key: string; count: number; resetsAt: string };
 }

@@ -1,3 +1,5 @@
+import { createHmac } from 'node:crypto';
+
 import type {
   FastifyInstance,
   FastifyReply,
@@ -9,43 +11,35 @@ import { admit } from '@unbolt/data/admit';
 import {
   type AccountRouteName,
   api,
-  type CommandName,
   type FileRouteName,
   isFileRoute,
+  isServerCommand,
   isUpload,
+  type MemberRouteName,
   type ParsedInput,
   type ReadName,
   type RouteName,
   routeNames,
-  type UploadName,
+  type ServerCommandName,
+  type SharedCommandName,
 } from '@unbolt/data/api';
 import type { Outcome } from '@unbolt/data/commands';
 import { chooseMembership } from '@unbolt/data/companies/membership';
 import type { Membership } from '@unbolt/data/companies/schema';
 import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
+import type { Actor } from '@unbolt/data/records/Work';
 import { serializeFor } from '@unbolt/data/rights';
+import type { Route } from '@unbolt/data/route';
 
-import type { Clock } from '../Clock';
-import type { Database } from '../database/connect';
-import type { Gatekeeper } from '../features/auth/Gatekeeper';
-import { type AccountHandlers, bearerToken } from '../features/auth/handlers';
-import { admitUpload } from '../features/photos/admitUpload';
-import { storePhoto } from '../features/photos/storePhoto';
-import type { MediaGrants } from '../media/MediaGrants';
-import type { MediaStore } from '../media/MediaStore';
+import { serverCommands } from '../commands';
+import { bearerToken } from '../features/auth/handlers';
+import { handlers } from '../handlers';
 import { files, reads } from '../reads';
 import { CompanyData } from '../records/CompanyData';
-import { WritePath } from '../write/WritePath';
+import type { ReadContext } from '../records/Reads';
+import type { Services } from '../Services';
+import { boundedBody } from './boundedBody';
 import { sendJson } from './sendJson';
-
-interface Services {
-  database: Database;
-  clock: Clock;
-  gatekeeper: Gatekeeper;
-  accounts: AccountHandlers;
-  media: MediaStore;
-  grants: MediaGrants;
-}
 
 const MAX_HEADER = 200;
 
@@ -59,8 +53,11 @@ function header({ headers }: FastifyRequest, name: string): string | undefined {
   return value || undefined;
 }
 
-function inputOf({ method, query, body, params }: FastifyRequest): object {
-  const sent = method === 'GET' ? query : (body ?? {});
+function inputOf(
+  { method, query, body, params }: FastifyRequest,
+  isInQuery = method === 'GET',
+): object {
+  const sent = isInQuery ? query : (body ?? {});
   if (typeof sent !== 'object' || Array.isArray(sent)) {
     refuse('malformed_request', { reason: 'the body must be a JSON object.' });
   }
@@ -85,15 +82,19 @@ const optionsOf = (name: RouteName): Omit<RouteOptions, 'handler'> => ({
 /** Serves each route of the contract. No route is registered any other way. */
 export function registerApiRoutes(
   app: FastifyInstance,
-  { database, clock, gatekeeper, accounts, media, grants }: Services,
+  services: Services,
 ): void {
-  const writePath = new WritePath(database, clock);
+  const { database, clock, gatekeeper, writePath, media, grants, publicUrl } =
+    services;
 
   const forAccount =
     <Name extends AccountRouteName>(name: Name) =>
     (request: FastifyRequest, reply: FastifyReply) => {
       const input = parseOrRefuse<unknown>(api[name].input, inputOf(request));
-      return accounts[name](input as ParsedInput<Name>, request, reply);
+      return handlers[name](
+        { ...services, request, reply },
+        input as ParsedInput<Name>,
+      );
     };
 
   async function memberOf(request: FastifyRequest): Promise<Membership> {
@@ -101,11 +102,13 @@ export function registerApiRoutes(
     return chooseMembership(memberships, header(request, 'x-company-id'));
   }
 
-  const readContext = (member: Membership) => ({
+  const readContext = (member: Membership): ReadContext => ({
     data: new CompanyData(database.sql, member.companyId),
     member,
     now: clock.now(),
+    media,
     grants,
+    publicUrl,
   });
 
   const forMember =
@@ -137,14 +140,17 @@ export function registerApiRoutes(
         .send(file.content);
     };
 
-  const forCommand = (name: CommandName) =>
+  const forWrite = (
+    name: MemberRouteName,
+    write: (
+      actor: Actor,
+      request: FastifyRequest,
+      key?: string,
+    ) => Promise<Outcome>,
+  ) =>
     forMember(async (member, request) => {
-      const outcome = await writePath.run(
-        actorOf(member, request),
-        name,
-        inputOf(request),
-        header(request, 'idempotency-key'),
-      );
+      const key = header(request, 'idempotency-key');
+      const outcome = await write(actorOf(member, request), request, key);
       // The author's next request may come before PostgreSQL's notification does.
       if (api[name].access === 'company.manage') {
         gatekeeper.forget(member.companyId);
@@ -152,59 +158,59 @@ export function registerApiRoutes(
       return outcome;
     });
 
-  const forUpload = (name: UploadName) =>
-    forMember(async (member, request) => {
-      const input = admit(member, name, request.params as object);
-      const file = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
-      const size = await storePhoto(
-        media,
-        member.companyId,
-        input.photoId,
-        file,
-      );
-      return writePath.addPhoto(
-        actorOf(member, request),
-        name,
-        input,
-        size,
-        header(request, 'idempotency-key'),
-      );
+  const forCommand = (name: SharedCommandName) =>
+    forWrite(name, (actor, request, key) =>
+      writePath.run(actor, name, inputOf(request), key),
+    );
+
+  const forServerCommand = <Name extends ServerCommandName>(name: Name) =>
+    forWrite(name, async (actor, request, key) => {
+      const { maxBytes = 0 }: Route = api[name];
+      const input = admit(actor, name, inputOf(request, isUpload(name)));
+      const declaredBytes = Number(request.headers['content-length'] ?? 0);
+      const read = () =>
+        declaredBytes > maxBytes
+          ? refuse('too_large')
+          : boundedBody(request.raw, maxBytes);
+      const context = {
+        ...readContext(actor),
+        services,
+        file: { declaredBytes, read },
+      };
+      const write = await serverCommands[name](context, input);
+      // It may hold a password, which a plain hash would leave open to guessing.
+      const sealed = createHmac('sha256', services.secretKey)
+        .update(JSON.stringify(input))
+        .digest('base64');
+      return writePath.commit(actor, { name, input: sealed, key }, write);
     });
 
-  // A scope of their own, in which a body is bytes whatever type it claims.
+  function handlerOf(name: RouteName) {
+    const { method, access } = api[name];
+    if (access === 'anyone' || access === 'user')
+      return forAccount(name as AccountRouteName);
+    if (isFileRoute(name)) return forFile(name);
+    if (isServerCommand(name)) return forServerCommand(name);
+    return method === 'GET'
+      ? forRead(name as ReadName)
+      : forCommand(name as SharedCommandName);
+  }
+
+  const serve = (scope: FastifyInstance, names: RouteName[]) =>
+    names.forEach(name =>
+      scope.route({ ...optionsOf(name), handler: handlerOf(name) }),
+    );
+
+  serve(
+    app,
+    routeNames.filter(name => !isUpload(name)),
+  );
+  // A scope of their own, in which a body stays unread whatever type it claims.
   void app.register(async uploads => {
     uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser(
-      '*',
-      { parseAs: 'buffer' },
-      (_request, body, done) => done(null, body),
-    );
-    for (const name of routeNames.filter(isUpload)) {
-      uploads.route({
-        ...optionsOf(name),
-        bodyLimit: api[name].maxBytes,
-        async preParsing(request) {
-          const context = readContext(await memberOf(request));
-          const bytes = Number(request.headers['content-length']);
-          await admitUpload(context, name, request.params as object, bytes);
-        },
-        handler: forUpload(name),
-      });
-    }
+    uploads.addContentTypeParser('*', (_request, _body, done) => done(null));
+    // A body that was given up halfway would block its connection's next request.
+    uploads.addHook('onResponse', async ({ raw }) => void raw.resume());
+    serve(uploads, routeNames.filter(isUpload));
   });
-
-  for (const name of routeNames.filter(each => !isUpload(each))) {
-    const { method, access } = api[name];
-    const isForMembers = access !== 'anyone' && access !== 'user';
-    app.route({
-      ...optionsOf(name),
-      handler: !isForMembers
-        ? forAccount(name as AccountRouteName)
-        : isFileRoute(name)
-          ? forFile(name)
-          : method === 'GET'
-            ? forRead(name as ReadName)
-            : forCommand(name as CommandName),
-    });
-  }
 }

@@ -43,6 +43,8 @@ const writeHeaders = readHeaders.extend({
   'X-Device-Id': optionalHeader("A device's own earlier edits raise no 409."),
 });
 
+const binary = { schema: { type: 'string', format: 'binary' } } as const;
+
 function describe(route: Route): ZodOpenApiOperationObject {
   const { method, access, summary, input, reply, mediaType } = route;
   const inPath = pathFields(route);
@@ -55,6 +57,7 @@ function describe(route: Route): ZodOpenApiOperationObject {
       ),
     );
   const isRead = method === 'GET';
+  const isUpload = route.maxBytes !== undefined;
   const isForMembers = access !== 'anyone' && access !== 'user';
   return {
     summary,
@@ -62,19 +65,21 @@ function describe(route: Route): ZodOpenApiOperationObject {
     security: access === 'anyone' ? [] : [{ bearer: [] }],
     requestParams: {
       path: fields(true),
-      ...(isRead && { query: fields(false) }),
+      ...((isRead || isUpload) && { query: fields(false) }),
       ...(isForMembers && { header: isRead ? readHeaders : writeHeaders }),
     },
     ...(!isRead && {
       requestBody: {
-        content: { 'application/json': { schema: fields(false) } },
+        content: isUpload
+          ? { 'application/octet-stream': binary }
+          : { 'application/json': { schema: fields(false) } },
       },
     }),
     responses: {
       200: {
         description: 'Done',
         content: mediaType
-          ? { [mediaType]: { schema: { type: 'string', format: 'binary' } } }
+          ? { [mediaType]: binary }
           : { 'application/json': { schema: reply } },
       },
       default: {

@@ -2,13 +2,16 @@ import type { ParsedInput, ReadName, Reply } from '@unbolt/data/api';
 import type { Membership } from '@unbolt/data/companies/schema';
 
 import type { MediaGrants } from '../media/MediaGrants';
+import type { MediaStore } from '../media/MediaStore';
 import type { CompanyData } from './CompanyData';
 
 export interface ReadContext {
   data: CompanyData;
   member: Membership;
   now: Date;
+  media: MediaStore;
   grants: MediaGrants;
+  publicUrl(): string;
 }
 
 /** A handler for each read among these routes. Rights and input are checked before it. */

@@ -10,6 +10,7 @@ import type { Store } from './Store';
 
 export const stores: { [K in Kind]: Store<K> } = {
   company: { table: 'companies' },
+  member: { table: 'members' },
   warehouse: { table: 'warehouses' },
   shelf: shelfStore,
   donor: donorStore,
@@ -26,4 +27,9 @@ export const stores: { [K in Kind]: Store<K> } = {
   revenueEntry: { table: 'revenueEntries' },
   desk: { table: 'desks' },
   cashEntry: { table: 'cashEntries' },
+  chat: { table: 'chats' },
+  chatMember: { table: 'chatMembers' },
+  folder: { table: 'folders' },
+  message: { table: 'messages' },
+  attachment: { table: 'attachments' },
 };

@@ -62,6 +62,10 @@ export class PostgresStorage implements Storage {
     this.writer.update(kind, records, changedFields);
   }
 
+  remove(kind: Kind, ids: readonly string[]): void {
+    this.writer.remove(kind, ids);
+  }
+
   nextNumber(counter: Counter): Promise<number> {
     return this.advance(counter, 1);
   }

@@ -84,6 +84,12 @@ export class RowWriter {
     this.noteStored(kind, records);
   }
 
+  remove(kind: Kind, ids: readonly string[]): void {
+    const { table, sideTables = [] } = stores[kind];
+    for (const side of sideTables) this.deleteRows(side.table, side.owner, ids);
+    this.deleteRows(table, 'id', ids);
+  }
+
   private replaceSideRows<K extends Kind>(
     kind: K,
     side: SideTable<K>,
@@ -97,9 +103,10 @@ export class RowWriter {
       );
     });
     if (changed.length === 0) return;
-    this.send(
-      `delete from "${side.table}" where "${side.owner}" = ${anyIdOf('$1')} and "companyId" = $2`,
-      [changed.map(record => record.id), this.companyId],
+    this.deleteRows(
+      side.table,
+      side.owner,
+      changed.map(record => record.id),
     );
     this.insertSideRows(side, changed);
   }
@@ -122,6 +129,13 @@ export class RowWriter {
     this.send(`insert into "${table}" select * from ${rowsOf(table)}`, [
       JSON.stringify(rows),
     ]);
+  }
+
+  private deleteRows(table: string, column: string, ids: readonly string[]) {
+    this.send(
+      `delete from "${table}" where "${column}" = ${anyIdOf('$1')} and "companyId" = $2`,
+      [ids, this.companyId],
+    );
   }
 
   private send(text: string, values: unknown[]): void {

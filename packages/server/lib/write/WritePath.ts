@@ -1,10 +1,14 @@
 import { hash } from 'node:crypto';
 
 import { admit } from '@unbolt/data/admit';
-import type { CommandName, UploadName } from '@unbolt/data/api';
-import { type Outcome, outcomeOf, perform } from '@unbolt/data/commands';
-import { uploadCommands } from '@unbolt/data/photos/commands';
-import type { Dimensions } from '@unbolt/data/photos/schema';
+import type { RouteName, SharedCommandName } from '@unbolt/data/api';
+import {
+  type Outcome,
+  outcomeOf,
+  outcomeOfWork,
+  perform,
+} from '@unbolt/data/commands';
+import { serverActor } from '@unbolt/data/companies/membership';
 import { Problem, refuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
 import { type Actor, Work } from '@unbolt/data/records/Work';
@@ -13,10 +17,25 @@ import type { Clock } from '../Clock';
 import type { Database } from '../database/connect';
 import { brokenUnique, isDeadlock } from '../database/errors';
 import type { Sql } from '../database/statements';
+import type { Transaction } from '../database/transaction';
+import { CompanyData } from '../records/CompanyData';
 import { writeJournal } from './journal';
 import { PostgresStorage } from './PostgresStorage';
 
 const MAX_ATTEMPTS = 8;
+const OUTCOME_KEY = 'outcome_key';
+
+/** It may run more than once, and only its last run is kept. */
+export type Write<Result> = (
+  work: Work,
+  transaction: Transaction,
+) => Promise<Result>;
+
+interface AdmittedRequest {
+  name: RouteName;
+  input: unknown;
+  key?: string;
+}
 
 interface Claim {
   companyId: string;
@@ -40,60 +59,55 @@ export class WritePath {
 
   async run(
     actor: Actor,
-    name: CommandName,
+    name: SharedCommandName,
     sent: object,
-    key = newId(),
+    key?: string,
   ): Promise<Outcome> {
     const input = admit(actor, name, sent);
-    return this.commit(actor, name + JSON.stringify(input), key, work =>
+    return this.commit(actor, { name, input, key }, work =>
       perform(work, name, input),
     );
   }
 
-  /** The write of an upload, whose file is stored already. */
-  async addPhoto(
+  /** The write of a request that has been admitted. */
+  async commit(
     actor: Actor,
-    name: UploadName,
-    sent: object,
-    size: Dimensions,
-    key = newId(),
-  ): Promise<Outcome> {
-    const input = admit(actor, name, sent);
-    return this.commit(
-      actor,
-      name + JSON.stringify(input),
-      key,
-      async work => ({
-        status: 200,
-        body: await uploadCommands[name](work, input, size),
-      }),
-    );
-  }
-
-  private async commit(
-    actor: Actor,
-    request: string,
-    key: string,
-    command: (work: Work) => Promise<Outcome>,
+    { name, input, key = newId() }: AdmittedRequest,
+    write: Write<unknown>,
   ): Promise<Outcome> {
     const { companyId, userId } = actor;
-    const fingerprint = hash('sha1', request, 'base64');
+    const fingerprint = hash('sha1', name + JSON.stringify(input), 'base64');
     const claim = { companyId, userId, key, fingerprint };
+    try {
+      return await this.transact(actor, async (work, transaction) => {
+        const outcome = outcomeOfWork(work, await write(work, transaction));
+        transaction.send(this.keep(transaction.sql, claim, outcome));
+        return outcome;
+      });
+    } catch (error) {
+      if (error instanceof Problem) return this.keepRefusal(claim, error);
+      if (brokenUnique(error) === OUTCOME_KEY) return this.replay(claim);
+      throw error;
+    }
+  }
 
+  /**
+   * A write that no member's request asked for: a job's, a buyer's or a
+   * provider's. It has no key, so it must itself be safe to repeat.
+   */
+  async transact<Result>(actor: Actor, write: Write<Result>): Promise<Result> {
     for (let attempt = 1; ; attempt++) {
       try {
         return await this.database.transaction(async transaction => {
-          const storage = new PostgresStorage(transaction, companyId);
+          const storage = new PostgresStorage(transaction, actor.companyId);
           const work = new Work(storage, actor, this.clock.now());
-          const outcome = await command(work);
-          transaction.send(this.keep(transaction.sql, claim, outcome));
+          const result = await write(work, transaction);
           writeJournal(transaction, work);
-          return outcome;
+          return result;
         });
       } catch (error) {
-        if (error instanceof Problem) return this.keepRefusal(claim, error);
         const constraint = brokenUnique(error);
-        if (constraint === 'outcome_key') return this.replay(claim);
+        if (constraint === OUTCOME_KEY) throw error;
         // It lost a race. Run again, it sees the winner and can say what is in the way.
         const lostRace = constraint !== undefined || isDeadlock(error);
         if (lostRace && attempt < MAX_ATTEMPTS) continue;
@@ -102,6 +116,15 @@ export class WritePath {
         throw error;
       }
     }
+  }
+
+  /** As `transact`, in nobody's name. */
+  async transactFor<Result>(companyId: string, write: Write<Result>) {
+    const data = new CompanyData(this.database.sql, companyId);
+    return this.transact(
+      serverActor(await data.get('company', companyId)),
+      write,
+    );
   }
 
   private keep(sql: Sql, claim: Claim, { status, body }: Outcome) {

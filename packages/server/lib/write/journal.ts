@@ -3,14 +3,19 @@ import { sql } from 'kysely';
 import type { Work } from '@unbolt/data/records/Work';
 
 import type { Transaction } from '../database/transaction';
+import { addJob } from '../jobs/addJob';
 
 /**
- * Writes history and the change feed, and tells every server. It must be the
+ * Writes jobs, history and the change feed, and tells every server. It must be the
  * last statement before COMMIT: it locks the company's counter, and that lock
  * is what makes positions follow commit order.
  */
 export function writeJournal(transaction: Transaction, work: Work): void {
   const { journal, actor, now } = work;
+  for (const { name, id } of work.jobs) {
+    const job = addJob(name, actor.companyId, id);
+    transaction.send({ compile: () => job.compile(transaction.sql) });
+  }
   if (journal.length === 0) return;
   const statement = sql`
     with entries as (

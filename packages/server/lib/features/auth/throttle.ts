@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 
-import { refuse } from '@unbolt/data/Problem';
-
 import type { Sql } from '../../database/statements';
+import { spend } from '../../http/rateLimit';
 
 const WINDOW_MS = 15 * 60_000;
 
@@ -21,28 +20,8 @@ const allowances = ({ account, address }: Attempt) =>
 
 /** Counts an attempt before its password is checked, so parallel guesses count too. */
 export async function countAttempt(database: Sql, attempt: Attempt, now: Date) {
-  await database
-    .deleteFrom('signInAttempts')
-    .where('resetsAt', '<=', now.toISOString())
-    .execute();
-  const windowEnd = new Date(now.getTime() + WINDOW_MS).toISOString();
   for (const { key, failures } of allowances(attempt)) {
-    const { count, resetsAt } = await database
-      .insertInto('signInAttempts')
-      .values({ key, count: 1, resetsAt: windowEnd })
-      .onConflict(conflict =>
-        conflict
-          .column('key')
-          .doUpdateSet({ count: sql`"signInAttempts".count + 1` }),
-      )
-      .returning(['count', 'resetsAt'])
-      .executeTakeFirstOrThrow();
-    if (count > failures) {
-      const minutes = Math.ceil(
-        (Date.parse(resetsAt) - now.getTime()) / 60_000,
-      );
-      refuse('too_many_attempts', { minutes });
-    }
+    await spend(database, { key, limit: failures, windowMs: WINDOW_MS }, now);
   }
 }
 
@@ -50,7 +29,7 @@ export async function countAttempt(database: Sql, attempt: Attempt, now: Date) {
 export async function forgiveAttempt(database: Sql, attempt: Attempt) {
   for (const [index, { key }] of allowances(attempt).entries()) {
     await database
-      .updateTable('signInAttempts')
+      .updateTable('rateLimits')
       .set({ count: index === 0 ? 0 : sql`greatest(count - 1, 0)` })
       .where('key', '=', key)
       .execute();

@@ -1,72 +1,39 @@
 import type * as z from 'zod';
 
 import { deskSchema } from '@unbolt/data/cash/schema';
-import {
-  blankCompanyDetails,
-  companySchema,
-  type Membership,
-} from '@unbolt/data/companies/schema';
+import { foundCompany } from '@unbolt/data/companies/founding';
+import { membershipOf } from '@unbolt/data/companies/membership';
+import { companySchema, type Membership } from '@unbolt/data/companies/schema';
 import { parseOrRefuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
-import { Work } from '@unbolt/data/records/Work';
-import { sections } from '@unbolt/data/rights';
-import {
-  blankWarehouse,
-  warehouseFields,
-} from '@unbolt/data/warehouses/schema';
+import { warehouseFields } from '@unbolt/data/warehouses/schema';
 
 import type { Database } from '../../database/connect';
 import { writeJournal } from '../../write/journal';
 import { PostgresStorage } from '../../write/PostgresStorage';
-import { addMember, personSchema } from './members';
+import { hire, personSchema } from './members';
 
 const newCompanySchema = companySchema
   .pick({ name: true, timeZone: true, currency: true })
   .extend({
     owner: personSchema,
-    warehouse: warehouseFields.name.default('Main warehouse'),
-    desk: deskSchema.shape.name.default('Main desk'),
+    warehouse: warehouseFields.name.optional(),
+    desk: deskSchema.shape.name.optional(),
   });
 
-/** Makes a company with its owner, one warehouse and one cash desk. Gives the owner. */
+/** Makes a company with its owner. Gives the owner. */
 export function createCompany(
   database: Database,
   input: z.input<typeof newCompanySchema>,
   now: Date,
 ): Promise<Membership> {
-  const { owner, warehouse, desk, ...details } = parseOrRefuse(
-    newCompanySchema,
-    input,
-  );
-  const companyId = newId();
+  const { owner, ...details } = parseOrRefuse(newCompanySchema, input);
+  const id = newId();
   return database.transaction(async transaction => {
-    const storage = new PostgresStorage(transaction, companyId);
-    storage.insert('company', [
-      {
-        ...blankCompanyDetails,
-        ...details,
-        id: companyId,
-        companyId,
-        enabledSections: sections,
-        version: 1,
-        createdAt: now.toISOString(),
-        updatedAt: now.toISOString(),
-      },
-    ]);
-    const member = await addMember(transaction, {
-      ...owner,
-      companyId,
-      role: 'owner',
-    });
-    const work = new Work(storage, member, now);
-    work.journal.push({ kind: 'company', id: companyId, version: 1 });
-    work.create('warehouse', {
-      ...blankWarehouse,
-      id: newId(),
-      name: warehouse,
-    });
-    work.create('desk', { id: newId(), name: desk, archived: false });
+    const storage = new PostgresStorage(transaction, id);
+    const { work, company } = foundCompany(storage, { id, ...details }, now);
+    const member = await hire(work, transaction.sql, owner, 'owner');
     writeJournal(transaction, work);
-    return member;
+    return membershipOf(company, member);
   });
 }

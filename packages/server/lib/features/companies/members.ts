@@ -1,14 +1,19 @@
 import * as z from 'zod';
 
 import { newPassword } from '@unbolt/data/auth/schema';
+import { membershipOf, serverActor } from '@unbolt/data/companies/membership';
 import { id, requiredText } from '@unbolt/data/fields';
-import { parseOrRefuse, refuse, refuseFields } from '@unbolt/data/Problem';
+import { joinCompany } from '@unbolt/data/members/staff';
+import { parseOrRefuse, refuseFields } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
-import { roles } from '@unbolt/data/rights';
+import { Work } from '@unbolt/data/records/Work';
+import { type Role, roles } from '@unbolt/data/rights';
 
 import type { Sql } from '../../database/statements';
 import type { Transaction } from '../../database/transaction';
 import { CompanyData } from '../../records/CompanyData';
+import { writeJournal } from '../../write/journal';
+import { PostgresStorage } from '../../write/PostgresStorage';
 import { storedLogin } from '../auth/logins';
 import { findUser, hashPassword } from '../auth/users';
 
@@ -41,31 +46,34 @@ async function createUser(database: Sql, { login, name, password }: Person) {
     .executeTakeFirstOrThrow();
 }
 
-/** Adds a person to a company, making their account if they have none. */
+/** Adds a person to the company, making their account if they have none. */
+export async function hire(
+  work: Work,
+  database: Sql,
+  person: Person,
+  role: Role,
+) {
+  const user =
+    (await findUser(database, person.login)) ??
+    (await createUser(database, person));
+  const name = person.name ?? user.name;
+  return joinCompany(work, person.login, { userId: user.id, role, name });
+}
+
+/** As the server's operator does it. */
 export async function addMember(
-  { sql }: Transaction,
+  transaction: Transaction,
   input: z.input<typeof newMemberSchema>,
+  now = new Date(),
 ) {
   const { companyId, role, ...person } = parseOrRefuse(newMemberSchema, input);
-  const company = await new CompanyData(sql, companyId).get(
+  const company = await new CompanyData(transaction.sql, companyId).get(
     'company',
     companyId,
   );
-  const user =
-    (await findUser(sql, person.login)) ?? (await createUser(sql, person));
-  const standing = { role, name: person.name ?? user.name, removedAt: null };
-  const member = await sql
-    .insertInto('members')
-    .values({ id: newId(), companyId, userId: user.id, ...standing })
-    .onConflict(conflict =>
-      conflict
-        .columns(['userId', 'companyId'])
-        .doUpdateSet(standing)
-        .where('members.removedAt', 'is not', null),
-    )
-    .returning(['id', 'companyId', 'userId', 'role', 'name'])
-    .executeTakeFirst();
-  if (!member) refuse('already_a_member', { login: person.login });
-  const { name: companyName, timeZone, currency, enabledSections } = company;
-  return { ...member, companyName, timeZone, currency, enabledSections };
+  const storage = new PostgresStorage(transaction, companyId);
+  const work = new Work(storage, serverActor(company), now);
+  const member = await hire(work, transaction.sql, person, role);
+  writeJournal(transaction, work);
+  return membershipOf(company, member);
 }

@@ -23,14 +23,25 @@ const historyOf =
           .onRef('members.userId', '=', 'history.userId')
           .onRef('members.companyId', '=', 'history.companyId'),
       )
-      .select(['version', 'action', 'changes', 'at', 'name as authorName'])
+      .select([
+        'history.version',
+        'action',
+        'changes',
+        'at',
+        'name as authorName',
+      ])
       .where('recordId', '=', id)
       .where('kind', '=', kind)
       // That a hidden field was edited is hidden too.
       .where(
         sql<SqlBool>`(action <> 'edited' or changes - ${hidden}::text[] <> '{}')`,
       );
-    return pageOf(entries, { columns: ['version'], descending: true }, paging);
+    return pageOf(
+      entries,
+      { columns: ['history.version'], descending: true },
+      paging,
+      entry => [entry.version],
+    );
   };
 
 export const historyReads: ReadsFor<typeof historyRoutes> = {

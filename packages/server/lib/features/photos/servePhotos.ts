@@ -6,9 +6,8 @@ import { type PhotoSize, photoSizes } from '@unbolt/data/photos/schema';
 import { PHOTO_PATH } from '@unbolt/data/photos/url';
 import { parseOrRefuse } from '@unbolt/data/Problem';
 
-import type { MediaGrants } from '../../media/MediaGrants';
-import type { MediaStore } from '../../media/MediaStore';
 import { sendMedia } from '../../media/sendMedia';
+import type { Services } from '../../Services';
 import { photoKey } from './storePhoto';
 
 const pathSchema = z.object({
@@ -19,8 +18,7 @@ const querySchema = z.object({ grant: z.string().default('') });
 
 export function servePhotos(
   app: FastifyInstance,
-  media: MediaStore,
-  grants: MediaGrants,
+  { media, grants }: Services,
 ): void {
   app.get(PHOTO_PATH, async ({ params, query }, reply) => {
     const { grant } = parseOrRefuse(querySchema, query);

@@ -2,11 +2,12 @@ import type { WebSocket } from '@fastify/websocket';
 
 import type { Membership } from '@unbolt/data/companies/schema';
 import { kindNames } from '@unbolt/data/records/kinds';
-import type { SocketMessage } from '@unbolt/data/sync/schema';
-import { frameFor } from '@unbolt/data/sync/visibility';
+import { serializeFor } from '@unbolt/data/rights';
+import type { Change, SocketMessage } from '@unbolt/data/sync/schema';
+import { isPrivate, maySee } from '@unbolt/data/sync/visibility';
 
 import type { CompanyData } from '../../records/CompanyData';
-import { feedHead, readFeed } from './feed';
+import { feedHead, type FeedPage, readFeed } from './feed';
 
 const BATCH = 500;
 
@@ -49,12 +50,7 @@ export class CompanyChannel {
       this.isCatchUpQueued = false;
       const page = await readFeed(this.data, this.position, kindNames, BATCH);
       if (page.position === this.position) return;
-      this.broadcast({
-        type: 'changes',
-        after: String(this.position),
-        cursor: String(page.position),
-        data: page.changes,
-      });
+      this.broadcast(page);
       this.position = page.position;
       if (page.hasMore) this.catchUp();
     });
@@ -69,14 +65,24 @@ export class CompanyChannel {
     });
   }
 
-  private broadcast(message: SocketMessage): void {
-    const framesByRights = new Map<string, Buffer>();
+  /** Members who may see the same changes share one frame. */
+  private broadcast({ changes, position, findChat }: FeedPage): void {
+    const cursors = { after: String(this.position), cursor: String(position) };
+    const privateChanges = changes.filter(isPrivate);
+    const frames = new Map<string, Buffer>();
     for (const [socket, member] of this.members) {
-      const rights = `${member.role} ${member.enabledSections.join()}`;
-      let frame = framesByRights.get(rights);
+      const isSeen = (change: Change) => maySee(member, change, findChat);
+      const view = [
+        member.role,
+        member.enabledSections,
+        privateChanges.map(isSeen),
+      ].join(' ');
+      let frame = frames.get(view);
       if (!frame) {
-        frame = Buffer.from(frameFor(member, message));
-        framesByRights.set(rights, frame);
+        const data = changes.filter(isSeen);
+        const message: SocketMessage = { type: 'changes', ...cursors, data };
+        frame = Buffer.from(serializeFor(member, message));
+        frames.set(view, frame);
       }
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
       else socket.send(frame, { binary: false });

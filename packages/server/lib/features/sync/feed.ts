@@ -1,6 +1,7 @@
 import type { Kind } from '@unbolt/data/records/kinds';
 import { requireKnownPosition } from '@unbolt/data/sync/cursor';
 import { type Change, changeOf } from '@unbolt/data/sync/schema';
+import { type ChatFinder, chatIdsIn } from '@unbolt/data/sync/visibility';
 
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
 
@@ -14,8 +15,10 @@ export async function feedHead(data: CompanyData): Promise<number> {
   return counter?.value ?? 0;
 }
 
-interface FeedPage {
+export interface FeedPage {
+  /** Not yet cut to what any one member may see. */
   changes: Change[];
+  findChat: ChatFinder;
   position: number;
   hasMore: boolean;
 }
@@ -50,11 +53,16 @@ export async function readFeed(
     }
   }
 
+  const chatIds = chatIdsIn([...found.values()]);
+  const chats = chatIds.length > 0 ? await data.getMany('chat', chatIds) : [];
+  const chatsById = new Map(chats.map(chat => [chat.id, chat]));
+
   const position = entries[limit - 1]?.position ?? head;
   return {
     changes: entries.map(
       ({ kind, id }) => found.get(kind + id) ?? changeOf(kind, id, null),
     ),
+    findChat: id => chatsById.get(id),
     position,
     hasMore: position < head,
   };

@@ -1,5 +1,5 @@
 import type { syncRoutes } from '@unbolt/data/sync/routes';
-import { visibleKinds } from '@unbolt/data/sync/visibility';
+import { maySee, visibleKinds } from '@unbolt/data/sync/visibility';
 
 import type { ReadsFor } from '../../records/Reads';
 import { readFeed } from './feed';
@@ -9,7 +9,7 @@ export const syncReads: ReadsFor<typeof syncRoutes> = {
     const wanted = visibleKinds(member, kinds);
     const page = await readFeed(data, Number(cursor), wanted, limit);
     return {
-      data: page.changes,
+      data: page.changes.filter(each => maySee(member, each, page.findChat)),
       nextCursor: String(page.position),
       hasMore: page.hasMore,
     };

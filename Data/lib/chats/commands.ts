@@ -1,0 +1,77 @@
+import { attachedFileSchema } from '../attachments/schema';
+import { refuse, refuseFields } from '../Problem';
+import type { Work } from '../records/Work';
+import type { CommandsFor } from '../route';
+import { changeOwnState } from './ownState';
+import { loadChat, postMessage } from './post';
+import type { chatRoutes } from './routes';
+import type { Message } from './schema';
+
+const QUOTE_LENGTH = 200;
+
+async function loadMessageIn(work: Work, chatId: string, id: string) {
+  const message = await work.load('message', id, 'none');
+  return message.chatId === chatId ? message : refuse('not_found');
+}
+
+const replyTo = ({ id, authorName, text, attachments }: Message) => ({
+  replyToId: id,
+  quote: {
+    authorName,
+    text: Array.from(text).slice(0, QUOTE_LENGTH).join(''),
+    attachmentType: attachments[0]?.type ?? null,
+  },
+});
+
+async function loadOwnFiles(work: Work, ids: readonly string[]) {
+  const uploads = await work.loadMany('attachment', ids, 'refer');
+  return uploads.map(upload =>
+    upload.userId === work.actor.userId
+      ? attachedFileSchema.parse(upload)
+      : refuse('not_found'),
+  );
+}
+
+export const chatCommands: CommandsFor<typeof chatRoutes> = {
+  async sendMessage(work, { chatId, id, text, attachmentIds = [], replyToId }) {
+    const chat = await loadChat(work, chatId);
+    const quoted = replyToId && (await loadMessageIn(work, chatId, replyToId));
+    const attachments = await loadOwnFiles(work, attachmentIds);
+    const sent = await work.loadForEdit('message', id);
+    if (sent) {
+      const isRepeat =
+        sent.chatId === chatId && sent.authorId === work.actor.userId;
+      return isRepeat ? sent : refuse('not_found');
+    }
+    if (!text && attachmentIds.length === 0) {
+      refuseFields({ field: 'text', code: 'required' });
+    }
+    return postMessage(work, chat, {
+      id,
+      text,
+      attachments,
+      ...(quoted && replyTo(quoted)),
+    });
+  },
+
+  async labelMessage(work, { id, label }) {
+    const message = await work.load('message', id);
+    await loadChat(work, message.chatId, 'none');
+    if (message.label === label) return message;
+    return work.update('message', message, { label, labelledAt: work.now });
+  },
+
+  async muteChat(work, { chatId, muted }) {
+    await loadChat(work, chatId, 'none');
+    return changeOwnState(work, chatId, () => ({ muted }));
+  },
+
+  async markChatRead(work, { chatId, messageId }) {
+    await loadChat(work, chatId, 'none');
+    const { createdAt } = await loadMessageIn(work, chatId, messageId);
+    // Another of the user's devices may be further on.
+    return changeOwnState(work, chatId, ({ readAt }) =>
+      readAt && readAt > createdAt ? {} : { readAt: createdAt },
+    );
+  },
+};

@@ -1,0 +1,8 @@
+import type { Api } from '@unbolt/data/api';
+
+import { photoUploads } from './features/photos/uploads';
+import type { ServerCommandsFor } from './write/ServerCommands';
+
+export const serverCommands: ServerCommandsFor<Api> = {
+  ...photoUploads,
+};

@@ -1,0 +1,64 @@
+import { announce } from './announce';
+import { recordColumns, sameCompany } from './recordColumns';
+
+export default `
+create table chats (${recordColumns},
+  kind text not null,
+  title text not null,
+  pinned boolean not null,
+  "activeAt" timestamptz(3) not null,
+  circle text check ((circle is not null) = (kind = 'team')),
+  "userIds" uuid[] not null,
+  "creatorId" uuid references users,
+  "customerId" uuid,
+  "channelId" uuid,
+  "externalId" text,
+  contact jsonb,
+  "itemId" uuid,
+  ${sameCompany('customerId', 'customers')},
+  ${sameCompany('itemId', 'items')},
+  unique ("channelId", "externalId")
+);
+create index on chats ("companyId", kind);
+create unique index on chats ("companyId", "userIds") where circle = 'direct';
+
+insert into chats (id, "companyId", version, "createdAt", "updatedAt",
+  kind, title, pinned, "activeAt", circle, "userIds")
+select overlay(id::text placing '8' from 15)::uuid, id, 1, now(), now(),
+  'team', '', false, now(), 'deals', '{}'
+from companies;
+${announce('chat', 'chats')}
+
+create table "chatMembers" (${recordColumns},
+  "chatId" uuid not null,
+  "userId" uuid not null references users,
+  muted boolean not null,
+  "readAt" timestamptz(3),
+  ${sameCompany('chatId', 'chats')},
+  unique ("userId", "chatId")
+);
+
+create table folders (${recordColumns},
+  "userId" uuid not null references users,
+  name text not null,
+  "chatIds" uuid[] not null
+);
+create index on folders ("userId", "companyId");
+
+create table messages (${recordColumns},
+  "chatId" uuid not null,
+  "authorId" uuid,
+  "authorName" text not null,
+  text text not null,
+  attachments jsonb not null,
+  "replyToId" uuid,
+  quote jsonb,
+  label text,
+  "labelledAt" timestamptz(3),
+  deals jsonb not null,
+  "dealStep" jsonb,
+  delivery text,
+  ${sameCompany('chatId', 'chats')}
+);
+create index on messages ("chatId", "createdAt", id);
+`;
