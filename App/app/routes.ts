@@ -21,6 +21,8 @@ export interface Entrance {
   activeIcon?: string;
   /** Its place in the phone's tab bar. Without one, it is listed under More. */
   tabPosition?: number;
+  /** How many things wait there, such as unread messages. */
+  useBadge?(): number | undefined;
   /** It has no place in the sidebar. */
   isPhoneOnly?: boolean;
   /** Gives it a tile on Home, with a live count if there is a hook for one. */

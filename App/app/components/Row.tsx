@@ -19,6 +19,8 @@ export interface RowProps {
   /** A coloured row is an action, and has no chevron. */
   ink?: Ink;
   leading?: ReactNode;
+  /** Before the chevron, such as a count. */
+  mark?: ReactNode;
   /** Takes the chevron's place. */
   trailing?: ReactNode;
   /** In a list of choices, where it replaces the chevron. */
@@ -74,6 +76,7 @@ export default function Row({
           {value}
         </Text>
       )}
+      {props.mark}
       {props.trailing}
       {props.isChecked && <Icon path={mdiCheck} ink="accent" size={22} />}
       {hasChevron && (

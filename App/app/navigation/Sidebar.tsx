@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import EntranceBadge from '@app/components/EntranceBadge';
 import Icon from '@app/components/Icon';
 import Mark from '@app/components/Mark';
 import PromptHost from '@app/components/prompts/PromptHost';
@@ -42,9 +43,11 @@ export default function Sidebar({ isCurrent }: Props) {
         <Text
           ink={isActive ? 'accent' : 'text'}
           weight={isActive ? 'semibold' : undefined}
+          style={styles.title}
         >
           {t(entrance.title)}
         </Text>
+        <EntranceBadge useBadge={entrance.useBadge} />
       </Touchable>
     );
   }
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
   names: { flex: 1, alignItems: 'flex-start' },
   groups: { paddingHorizontal: 10, paddingBottom: 16, gap: 14 },
   caption: { paddingHorizontal: 10, paddingBottom: 4 },
+  title: { flex: 1 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

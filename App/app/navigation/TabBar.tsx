@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import EntranceBadge from '@app/components/EntranceBadge';
 import Icon from '@app/components/Icon';
 import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
@@ -55,6 +56,9 @@ export default function TabBar({ isCurrent, onChoose }: Props) {
             >
               {t(tab.title)}
             </Text>
+            <View style={styles.badge}>
+              <EntranceBadge useBadge={tab.useBadge} />
+            </View>
           </Touchable>
         );
       })}
@@ -71,4 +75,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 5 },
 });

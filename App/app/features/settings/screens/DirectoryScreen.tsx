@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import EntranceBadge from '@app/components/EntranceBadge';
 import Group from '@app/components/Group';
 import Page from '@app/components/page/Page';
 import Row from '@app/components/Row';
@@ -15,8 +16,14 @@ export default function DirectoryScreen() {
     <Page title={t('settings.more')}>
       {inGroups(entrances).map(({ group, members }, index) => (
         <Group key={index} caption={group && t(`common.groups.${group}`)}>
-          {members.map(({ screen, title, icon, open }) => (
-            <Row key={screen} label={t(title)} icon={icon} onPress={open} />
+          {members.map(({ screen, title, icon, open, useBadge }) => (
+            <Row
+              key={screen}
+              label={t(title)}
+              icon={icon}
+              onPress={open}
+              mark={<EntranceBadge useBadge={useBadge} />}
+            />
           ))}
         </Group>
       ))}
