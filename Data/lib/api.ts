@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import { analyticsRoutes } from './analytics/routes';
+import { attachmentRoutes } from './attachments/routes';
 import { authRoutes } from './auth/routes';
 import { cashRoutes } from './cash/routes';
 import { chatRoutes } from './chats/routes';
@@ -27,6 +28,7 @@ import { warehouseRoutes } from './warehouses/routes';
 /** The whole HTTP API. Server routes, OpenAPI and the app's hooks all come from it. */
 export const api = {
   ...analyticsRoutes,
+  ...attachmentRoutes,
   ...authRoutes,
   ...cashRoutes,
   ...chatRoutes,

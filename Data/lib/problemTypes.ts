@@ -143,6 +143,10 @@ export const problemTypes = {
   too_many_photos: [422, 'A card holds at most {{limit}} photos.'],
   link_expired: [403, 'This link has expired. Open the card again.'],
 
+  attachment_empty: [422, 'This file is empty.'],
+  attachment_too_large: [413, 'A file can be at most {{limit}} MB.'],
+  video_too_long: [422, 'A video can be at most {{limit}} minutes long.'],
+
   no_labels: [422, 'There are no labels to print.'],
   too_many_labels: [422, 'Print at most {{limit}} labels at a time.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;

@@ -24,3 +24,4 @@ export type AttachedFile = z.infer<typeof attachedFileSchema>;
 export const attachmentSchema = recordOf({ ...fileFields, userId: id });
 
 export const MAX_ATTACHMENTS = 10;
+export const MAX_FILE_NAME = 255;

@@ -1,8 +1,10 @@
 import type { Api } from '@unbolt/data/api';
 
+import { attachmentUploads } from './features/attachments/uploads';
 import { photoUploads } from './features/photos/uploads';
 import type { ServerCommandsFor } from './write/ServerCommands';
 
 export const serverCommands: ServerCommandsFor<Api> = {
+  ...attachmentUploads,
   ...photoUploads,
 };

@@ -53,8 +53,8 @@ export async function createServer({
   const app = Fastify({
     logger: { level: options.logLevel ?? 'warn' },
     bodyLimit: MAX_BODY_BYTES,
-    // Long enough for a photo over a weak signal.
-    requestTimeout: 5 * 60_000,
+    // Long enough for a video over a weak signal.
+    requestTimeout: 30 * 60_000,
     trustProxy: options.trustedProxies,
     frameworkErrors: sendProblem,
     clientErrorHandler: answerUnparsed,

@@ -1,6 +1,7 @@
 import type { Api } from '@unbolt/data/api';
 
 import { analyticsReads } from './features/analytics/reads';
+import { attachmentReads } from './features/attachments/reads';
 import { cashFiles } from './features/cash/files';
 import { cashReads } from './features/cash/reads';
 import { chatReads } from './features/chats/reads';
@@ -29,6 +30,7 @@ import type { ReadsFor } from './records/Reads';
 
 export const reads: ReadsFor<Api> = {
   ...analyticsReads,
+  ...attachmentReads,
   ...cashReads,
   ...chatReads,
   ...commentReads,

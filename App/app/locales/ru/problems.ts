@@ -99,6 +99,10 @@ export const problems: Record<ProblemCode, string> = {
   too_many_photos: 'В карточке может быть не больше {{limit}} фото.',
   link_expired: 'Срок действия ссылки истёк. Откройте карточку заново.',
 
+  attachment_empty: 'Этот файл пуст.',
+  attachment_too_large: 'Размер файла не должен превышать {{limit}} МБ.',
+  video_too_long: 'Видео должно быть не длиннее {{limit}} минут.',
+
   no_labels: 'Нет этикеток для печати.',
   too_many_labels: 'За один раз можно напечатать не больше {{limit}} этикеток.',
 };

@@ -1,12 +1,18 @@
 import { Signer } from '@fastify/cookie';
+import * as z from 'zod';
 
 import { GRANT_PERIOD_MS } from '@unbolt/data/photos/url';
-import { refuse } from '@unbolt/data/Problem';
+import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
 
 import type { Clock } from '../Clock';
 
-/** A grant opens one folder of one company's files. */
-type Folder = 'photos';
+/** A grant opens a company's photos, or the files of one record, such as `chat:{id}`. */
+type Folder = 'photos' | `${string}:${string}`;
+
+const querySchema = z.object({ grant: z.string().default('') });
+
+export const grantIn = (query: unknown) =>
+  parseOrRefuse(querySchema, query).grant;
 
 export class MediaGrants {
   private readonly signer: Signer;

@@ -47,6 +47,7 @@ const shrinkInOwnColours = (file: Buffer) =>
 
 export async function renditionsOf(
   file: Buffer,
+  thumbnailSide = photoSizes.thumbnail,
 ): Promise<Record<PhotoSize, Buffer>> {
   requirePhotoType(file);
   const { width, height, hasProfile, space } = await headerOf(file);
@@ -54,5 +55,5 @@ export async function renditionsOf(
   const source =
     hasProfile && space === 'srgb' ? await shrinkInOwnColours(file) : file;
   const display = await render(source, photoSizes.display);
-  return { display, thumbnail: await render(display, photoSizes.thumbnail) };
+  return { display, thumbnail: await render(display, thumbnailSide) };
 }

@@ -6,6 +6,7 @@ import { type PhotoSize, photoSizes } from '@unbolt/data/photos/schema';
 import { PHOTO_PATH } from '@unbolt/data/photos/url';
 import { parseOrRefuse } from '@unbolt/data/Problem';
 
+import { grantIn } from '../../media/MediaGrants';
 import { sendMedia } from '../../media/sendMedia';
 import type { Services } from '../../Services';
 import { photoKey } from './storePhoto';
@@ -14,15 +15,13 @@ const pathSchema = z.object({
   id,
   size: z.enum(Object.keys(photoSizes) as PhotoSize[]),
 });
-const querySchema = z.object({ grant: z.string().default('') });
 
 export function servePhotos(
   app: FastifyInstance,
   { media, grants }: Services,
 ): void {
   app.get(PHOTO_PATH, async ({ params, query }, reply) => {
-    const { grant } = parseOrRefuse(querySchema, query);
-    const { companyId, secondsLeft } = grants.check('photos', grant);
+    const { companyId, secondsLeft } = grants.check('photos', grantIn(query));
     const photo = parseOrRefuse(pathSchema, params);
     return sendMedia(reply, media, {
       key: photoKey(companyId, photo.id, photo.size),
