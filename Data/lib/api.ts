@@ -3,12 +3,14 @@ import type * as z from 'zod';
 import { analyticsRoutes } from './analytics/routes';
 import { attachmentRoutes } from './attachments/routes';
 import { authRoutes } from './auth/routes';
+import { callRoutes } from './calls/routes';
 import { cashRoutes } from './cash/routes';
 import { chatRoutes } from './chats/routes';
 import { commentRoutes } from './comments/routes';
 import { companyRoutes } from './companies/routes';
 import { customerRoutes } from './customers/routes';
 import { dealRoutes } from './deals/routes';
+import { deliveryRoutes } from './deliveries/routes';
 import { documentRoutes } from './documents/routes';
 import { donorRoutes } from './donors/routes';
 import { historyRoutes } from './history/routes';
@@ -30,12 +32,14 @@ export const api = {
   ...analyticsRoutes,
   ...attachmentRoutes,
   ...authRoutes,
+  ...callRoutes,
   ...cashRoutes,
   ...chatRoutes,
   ...commentRoutes,
   ...companyRoutes,
   ...customerRoutes,
   ...dealRoutes,
+  ...deliveryRoutes,
   ...documentRoutes,
   ...donorRoutes,
   ...historyRoutes,

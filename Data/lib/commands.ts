@@ -1,10 +1,12 @@
 import type { ParsedInput, Reply, SharedCommandName } from './api';
+import { callCommands } from './calls/commands';
 import { cashCommands } from './cash/commands';
 import { chatCommands } from './chats/commands';
 import { commentCommands } from './comments/commands';
 import { companyCommands } from './companies/commands';
 import { customerCommands } from './customers/commands';
 import { dealCommands } from './deals/commands';
+import { deliveryCommands } from './deliveries/commands';
 import { documentCommands } from './documents/commands';
 import { donorCommands } from './donors/commands';
 import { intakeCommands } from './intakes/commands';
@@ -22,12 +24,14 @@ const commands: {
     input: ParsedInput<Name>,
   ) => Promise<Reply<Name>>;
 } = {
+  ...callCommands,
   ...cashCommands,
   ...chatCommands,
   ...commentCommands,
   ...companyCommands,
   ...customerCommands,
   ...dealCommands,
+  ...deliveryCommands,
   ...documentCommands,
   ...donorCommands,
   ...intakeCommands,

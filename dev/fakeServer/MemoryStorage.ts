@@ -1,4 +1,5 @@
 import { ARTICLE_PREFIX, FIRST_ARTICLE } from '@unbolt/data/codes';
+import { digitsOf } from '@unbolt/data/customers/phones';
 import type { HistoryEntry } from '@unbolt/data/history/schema';
 import { refuse } from '@unbolt/data/Problem';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
@@ -113,6 +114,12 @@ export class MemoryStorage implements Storage {
 
   /** Nothing to free: among `codes`, a card's article hides its blank tag. */
   useBlankTag(): void {}
+
+  async customersWithDigits(digits: string) {
+    return this.all('customer').filter(({ phone }) =>
+      digitsOf(phone).includes(digits),
+    );
+  }
 
   async isAnotherCompanys(kind: Kind, id: string) {
     return this.isElsewhere(kind, id);

@@ -1,4 +1,6 @@
+import { followCustomer } from '../calls/callers';
 import { bookCash } from '../cash/bookCash';
+import { readdress } from '../deliveries/parcels';
 import { refuse, refuseFields } from '../Problem';
 import { requireNewIds } from '../records/requireNewIds';
 import type { CommandsFor } from '../route';
@@ -42,7 +44,9 @@ export const customerCommands: Commands = {
     if (!before) {
       if (!fields.name) refuseFields({ field: 'name', code: 'required' });
       const blank = { ...blankCustomer, balance: 0, archived: false };
-      return work.create('customer', { id, ...blank, ...fields });
+      const added = work.create('customer', { id, ...blank, ...fields });
+      if (added.phone) await followCustomer(work, added);
+      return added;
     }
 
     const { name, balance } = before;
@@ -53,8 +57,13 @@ export const customerCommands: Commands = {
     if (customerName !== name) {
       const deals = await work.findAll('deal', { customerId: id });
       work.updateMany('deal', deals, () => ({ customerName }), 'derived');
+      await readdress(work, { customerId: id }, { customerName });
     }
-    return work.update('customer', before, fields);
+    const customer = work.update('customer', before, fields);
+    if (customerName !== name || customer.phone !== before.phone) {
+      await followCustomer(work, customer);
+    }
+    return customer;
   },
 
   topUpBalance: throughTill('top_up'),

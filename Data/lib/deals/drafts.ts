@@ -1,4 +1,5 @@
 import { requireActive } from '../customers/balance';
+import { readdress } from '../deliveries/parcels';
 import { requireUndeleted } from '../items/state';
 import { sum } from '../money';
 import { refuse, refuseFields } from '../Problem';
@@ -118,7 +119,9 @@ export async function changeDeal(
   const patch: Partial<Deal> = {};
   if (customerId !== deal.customerId) {
     if (!canChooseCustomer(deal)) refuse('deal_frozen', params);
-    Object.assign(patch, await buyer(work, customerId));
+    const customer = await buyer(work, customerId);
+    await readdress(work, { dealId: deal.id }, customer);
+    Object.assign(patch, customer);
   }
   if (reservedUntil && reservedUntil !== deal.reservedUntil) {
     if (deal.status !== 'reserved') refuse('deal_not_reserved', params);

@@ -33,6 +33,8 @@ export interface Storage {
   codeHolders(keys: string[]): Promise<Map<string, string | null>>;
   /** Frees a blank tag's code for the card that takes it. */
   useBlankTag(key: string): void;
+  /** Those whose phone has these digits in a row, oldest first. */
+  customersWithDigits(digits: string): Promise<RecordOf<'customer'>[]>;
   isAnotherCompanys(kind: Kind, id: string): Promise<boolean>;
   /** Whether the record's history after a version has a change that this device, if any, did not make. */
   changedElsewhere(

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import { attachmentSchema } from '../attachments/schema';
+import { callSchema } from '../calls/schema';
 import { cashEntrySchema, deskSchema } from '../cash/schema';
 import {
   chatMemberSchema,
@@ -12,6 +13,7 @@ import { commentSchema } from '../comments/schema';
 import { companySchema } from '../companies/schema';
 import { balanceEntrySchema, customerSchema } from '../customers/schema';
 import { dealSchema, revenueEntrySchema } from '../deals/schema';
+import { deliverySchema } from '../deliveries/schema';
 import { documentSchema } from '../documents/schema';
 import { donorSchema } from '../donors/schema';
 import { intakeSchema } from '../intakes/schema';
@@ -70,6 +72,12 @@ export const kinds = {
     schema: revenueEntrySchema,
     right: 'analytics.read',
     isLedger: true,
+  },
+  call: { schema: callSchema, right: 'customers.work' },
+  delivery: {
+    schema: deliverySchema,
+    right: 'deliveries.work',
+    untracked: ['history'],
   },
   desk: { schema: deskSchema, right: 'member' },
   cashEntry: { schema: cashEntrySchema, right: 'cash.manage', isLedger: true },

@@ -15,6 +15,7 @@ export type Change = {
 
 /** Kinds whose events say more than "updated". */
 const verbs: { [K in Kind]?: (record: RecordOf<K>) => string | undefined } = {
+  call: ({ version }) => (version === 1 ? 'created' : undefined),
   message({ version, labelledAt, updatedAt }) {
     if (version === 1) return 'created';
     return labelledAt === updatedAt ? 'label' : undefined;

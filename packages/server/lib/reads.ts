@@ -2,6 +2,7 @@ import type { Api } from '@unbolt/data/api';
 
 import { analyticsReads } from './features/analytics/reads';
 import { attachmentReads } from './features/attachments/reads';
+import { callReads } from './features/calls/reads';
 import { cashFiles } from './features/cash/files';
 import { cashReads } from './features/cash/reads';
 import { chatReads } from './features/chats/reads';
@@ -10,6 +11,7 @@ import { companyReads } from './features/companies/reads';
 import { customerReads } from './features/customers/reads';
 import { dealFiles } from './features/deals/files';
 import { dealReads } from './features/deals/reads';
+import { deliveryReads } from './features/deliveries/reads';
 import { documentReads } from './features/documents/reads';
 import { donorReads } from './features/donors/reads';
 import { historyReads } from './features/history/reads';
@@ -31,12 +33,14 @@ import type { ReadsFor } from './records/Reads';
 export const reads: ReadsFor<Api> = {
   ...analyticsReads,
   ...attachmentReads,
+  ...callReads,
   ...cashReads,
   ...chatReads,
   ...commentReads,
   ...companyReads,
   ...customerReads,
   ...dealReads,
+  ...deliveryReads,
   ...documentReads,
   ...donorReads,
   ...historyReads,

@@ -49,6 +49,8 @@ const table = [
     sales,
     'customers',
   ],
+  ['\\w+ /calls(/.+)?', sales, 'customers'],
+  ['\\w+ /(deliveries(/.+)?|carriers)', sales, 'deliveries'],
   ['\\w+ /(cash|desks)(/.+)?', managers, 'cash'],
   ['GET /analytics/.+', managers, 'analytics'],
 ];

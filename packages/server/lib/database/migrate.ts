@@ -11,6 +11,7 @@ import warehouse from './migrations/005-warehouse';
 import members from './migrations/006-members';
 import chats from './migrations/007-chats';
 import attachments from './migrations/008-attachments';
+import calls from './migrations/012-calls';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -22,6 +23,7 @@ const scripts = {
   '006-members': members,
   '007-chats': chats,
   '008-attachments': attachments,
+  '012-calls': calls,
 };
 
 const migrationOf = (script: string): Migration => ({

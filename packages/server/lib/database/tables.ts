@@ -66,6 +66,8 @@ export interface CompanyTables {
     isLive: boolean;
   };
   revenueEntries: RecordOf<'revenueEntry'>;
+  calls: RecordOf<'call'> & { phoneDigits: string; searchText: string };
+  deliveries: RecordOf<'delivery'> & { searchText: string };
   desks: RecordOf<'desk'>;
   cashEntries: RecordOf<'cashEntry'>;
 

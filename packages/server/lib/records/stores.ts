@@ -1,7 +1,9 @@
 import type { Kind } from '@unbolt/data/records/kinds';
 
+import { callStore } from '../features/calls/store';
 import { customerStore } from '../features/customers/store';
 import { dealStore } from '../features/deals/store';
+import { deliveryStore } from '../features/deliveries/store';
 import { donorStore } from '../features/donors/store';
 import { itemStore } from '../features/items/store';
 import { labelBatchStore } from '../features/labels/store';
@@ -25,6 +27,8 @@ export const stores: { [K in Kind]: Store<K> } = {
   balanceEntry: { table: 'balanceEntries' },
   deal: dealStore,
   revenueEntry: { table: 'revenueEntries' },
+  call: callStore,
+  delivery: deliveryStore,
   desk: { table: 'desks' },
   cashEntry: { table: 'cashEntries' },
   chat: { table: 'chats' },

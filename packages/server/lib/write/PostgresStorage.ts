@@ -12,6 +12,7 @@ import { codeKey } from '@unbolt/data/search/folding';
 
 import type { Transaction } from '../database/transaction';
 import { CompanyData, isAnyOf } from '../records/CompanyData';
+import { containing } from '../records/containing';
 import { stores } from '../records/stores';
 import { RowWriter } from './RowWriter';
 
@@ -101,6 +102,14 @@ export class PostgresStorage implements Storage {
         .where(where => where.and({ key, companyId: this.companyId }))
         .where('recordId', 'is', null),
     );
+  }
+
+  customersWithDigits(digits: string) {
+    return this.data
+      .records('customer')
+      .where(containing([digits], sql.ref('phoneDigits')))
+      .orderBy(sql`"createdAt", id`)
+      .execute();
   }
 
   async isAnotherCompanys(kind: Kind, id: string): Promise<boolean> {

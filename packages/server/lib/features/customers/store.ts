@@ -1,8 +1,8 @@
+import { digitsOf } from '@unbolt/data/customers/phones';
 import type { Customer } from '@unbolt/data/customers/schema';
 import { foldWords, naturalOrder } from '@unbolt/data/search/folding';
 
 import type { Store } from '../../records/Store';
-import { digitsOf } from './phones';
 
 export const nameOrder = ({ name }: Customer) => naturalOrder(name);
 

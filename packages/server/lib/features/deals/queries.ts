@@ -17,7 +17,7 @@ function anchoredIfShort(spelling: string): string {
   return /^\d+$/.test(spelling) ? ` ${spelling} ` : ` ${spelling}`;
 }
 
-const DEAL_NUMBER = /^([#№])?\s*(\d{1,15})$/;
+export const DEAL_NUMBER = /^([#№])?\s*(\d{1,15})$/;
 
 function answering(data: CompanyData, q: string) {
   const [, sign, number] = DEAL_NUMBER.exec(q) ?? [];

@@ -1,0 +1,103 @@
+import { phoneKey } from '../customers/phones';
+import { loadColleagues } from '../members/staff';
+import { refuseFields } from '../Problem';
+import type { Draft } from '../records/kinds';
+import { changedFields } from '../records/record';
+import type { Work } from '../records/Work';
+import { happenedAt } from '../reported';
+import { callbackMarks, callsOf, markCallbacks, unmarked } from './callbacks';
+import { adoptCalls, findCallerId } from './callers';
+import { type Call, callFacts, type CallFields } from './schema';
+
+type Edit = Partial<CallFields>;
+
+/** The names that a call keeps of what it refers to. */
+async function namesFor(work: Work, edit: Edit) {
+  const { customerId, answeredBy, dealId, itemId } = edit;
+  const customer =
+    customerId && (await work.load('customer', customerId, 'none'));
+  const deal = dealId && (await work.load('deal', dealId, 'none'));
+  const item = itemId && (await work.load('item', itemId, 'none'));
+  const [member] = await loadColleagues(work, answeredBy ? [answeredBy] : []);
+
+  const names: Partial<Call> = {};
+  if (customerId !== undefined) {
+    names.customerName = customer ? customer.name : null;
+  }
+  if (answeredBy !== undefined) names.answeredByName = member?.name ?? null;
+  if (dealId !== undefined) names.dealNumber = deal ? deal.number : null;
+  if (itemId !== undefined) {
+    names.part = item ? { article: item.article, name: item.name } : null;
+  }
+  return names;
+}
+
+/** The call with an edit, and with all that follows from it. */
+async function edited(work: Work, before: Draft<'call'>, wanted: Edit) {
+  const edit = changedFields<CallFields>(before, wanted);
+  if (edit.phone && !before.customerId && !edit.customerId) {
+    edit.customerId = await findCallerId(work, edit.phone);
+  }
+  const call = { ...before, ...edit, ...(await namesFor(work, edit)) };
+  call.at = happenedAt(work, call.at);
+  call.phoneKey = phoneKey(call.phone);
+  if (call.outcome !== 'answered') {
+    call.outcome = call.direction === 'in' ? 'missed' : 'no_answer';
+  }
+  if (call.outcome === 'missed') call.answeredBy = call.answeredByName = null;
+  if (!call.customerId && !call.phoneKey) return { ...call, ...unmarked };
+
+  const others = (await callsOf(work, call)).filter(({ id }) => id !== call.id);
+  const marks = callbackMarks([...others, call]);
+  work.updateMany('call', others, ({ id }) => marks.get(id) ?? {}, 'derived');
+  return { ...call, ...marks.get(call.id) };
+}
+
+async function withItsNumber(work: Work, call: Call): Promise<Call> {
+  const { id, phone, customerId, customerName } = call;
+  if (!customerId) return call;
+  await adoptCalls(work, phone, { customerId, customerName });
+  return work.load('call', id, 'none');
+}
+
+export async function addCall(
+  work: Work,
+  origin: Pick<Call, 'id'> & Partial<Call>,
+  fields: Edit,
+): Promise<Call> {
+  const blank: Draft<'call'> = {
+    direction: 'in',
+    outcome: 'answered',
+    phone: '',
+    phoneKey: '',
+    at: work.now,
+    durationS: null,
+    note: '',
+    customerId: null,
+    customerName: null,
+    answeredBy: null,
+    answeredByName: null,
+    dealId: null,
+    dealNumber: null,
+    itemId: null,
+    part: null,
+    recording: null,
+    channelId: null,
+    externalId: null,
+    ...unmarked,
+    ...origin,
+  };
+  const call = work.create('call', await edited(work, blank, fields));
+  return fields.customerId ? withItsNumber(work, call) : call;
+}
+
+export async function changeCall(work: Work, before: Call, edit: Edit) {
+  const changed = Object.keys(changedFields<CallFields>(before, edit));
+  const fact = changed.find(field => field in callFacts);
+  if (fact && before.channelId)
+    refuseFields({ field: fact, code: 'read_only' });
+
+  const call = work.update('call', before, await edited(work, before, edit));
+  await markCallbacks(work, before);
+  return changed.includes('customerId') ? withItsNumber(work, call) : call;
+}
