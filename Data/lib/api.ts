@@ -25,6 +25,8 @@ import { searchRoutes } from './search/routes';
 import { stocktakeRoutes } from './stocktakes/routes';
 import { suggestionRoutes } from './suggestions/routes';
 import { syncRoutes } from './sync/routes';
+import { taskRoutes } from './tasks/routes';
+import { timeRoutes } from './time/routes';
 import { warehouseRoutes } from './warehouses/routes';
 
 /** The whole HTTP API. Server routes, OpenAPI and the app's hooks all come from it. */
@@ -53,6 +55,8 @@ export const api = {
   ...stocktakeRoutes,
   ...suggestionRoutes,
   ...syncRoutes,
+  ...taskRoutes,
+  ...timeRoutes,
   ...warehouseRoutes,
 };
 

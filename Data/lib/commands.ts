@@ -16,6 +16,8 @@ import { photoCommands } from './photos/commands';
 import { Problem } from './Problem';
 import type { Work } from './records/Work';
 import { stocktakeCommands } from './stocktakes/commands';
+import { taskCommands } from './tasks/commands';
+import { timeCommands } from './time/commands';
 import { warehouseCommands } from './warehouses/commands';
 
 const commands: {
@@ -39,6 +41,8 @@ const commands: {
   ...labelCommands,
   ...photoCommands,
   ...stocktakeCommands,
+  ...taskCommands,
+  ...timeCommands,
   ...warehouseCommands,
 };
 

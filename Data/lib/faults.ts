@@ -26,6 +26,8 @@ export const faultMessages = {
   range_backwards: 'The end comes before the start.',
   range_too_long: 'Choose at most {{limit}} days.',
   in_the_past: 'Choose a time in the future.',
+  in_the_future: 'This time has not come yet.',
+  not_clock_time: 'Enter a time, such as 18:30.',
   not_email: 'Enter an email, such as name@example.com.',
   not_login: 'Enter an email, or a phone number with its country code.',
   not_time_zone: 'Enter an IANA time zone, such as Europe/Berlin.',

@@ -149,6 +149,37 @@ export const problemTypes = {
 
   no_labels: [422, 'There are no labels to print.'],
   too_many_labels: [422, 'Print at most {{limit}} labels at a time.'],
+
+  task_not_yours: [403, 'Only its author or a manager can delete a task.'],
+
+  no_work_site: [
+    422,
+    "No warehouse has a position yet, so an arrival cannot be checked. A manager sets it in the warehouse's card.",
+  ],
+  fix_missing: [
+    422,
+    'Your position could not be found. Turn location on, step outside and try again.',
+  ],
+  fix_stale: [
+    422,
+    'This device gave an old position. Wait a few seconds and try again.',
+  ],
+  fix_poor: [
+    422,
+    'Your position is not known to within {{limit}} m. Allow precise location, step outside and try again.',
+  ],
+  too_far_away: [
+    422,
+    'You are too far from {{name}}. An arrival is marked within {{radiusM}} m of it.',
+  ],
+  already_on_shift: [422, 'You are already on shift.'],
+  mark_changed: [422, 'This shift has just changed. Check it and try again.'],
+  shift_incomplete: [
+    422,
+    'This shift lacks an arrival or a leave. Enter its time first.',
+  ],
+  shift_settled: [422, 'This shift lacks no mark.'],
+  shifts_overlap: [422, "This would overlap another of this person's shifts."],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ProblemCode = keyof typeof problemTypes;

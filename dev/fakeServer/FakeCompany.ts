@@ -28,6 +28,7 @@ import { dealReads } from './dealReads';
 import type { MemoryStorage } from './MemoryStorage';
 import { needsFixedReply, type Reads } from './Reads';
 import { stockReads } from './stockReads';
+import { teamReads } from './teamReads';
 import { warehouseReads } from './warehouseReads';
 
 const reads: Reads = {
@@ -35,6 +36,7 @@ const reads: Reads = {
   ...companyReads,
   ...dealReads,
   ...stockReads,
+  ...teamReads,
   ...warehouseReads,
 };
 

@@ -12,15 +12,14 @@ export function requireForwards({ from, to }: Period): void {
 
 export const MAX_LISTED_DAYS = 3660;
 
-export function daysOf({ from, to }: Period): string[] {
+export function daysOf(
+  { from, to }: Period,
+  limit = MAX_LISTED_DAYS,
+): string[] {
   requireForwards({ from, to });
   const length = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
-  if (length > MAX_LISTED_DAYS) {
-    refuseFields({
-      field: 'to',
-      code: 'range_too_long',
-      limit: MAX_LISTED_DAYS,
-    });
+  if (length > limit) {
+    refuseFields({ field: 'to', code: 'range_too_long', limit });
   }
   return Array.from({ length }, (_, index) => addDays(from, index));
 }

@@ -22,6 +22,8 @@ import { labelBatchSchema } from '../labels/schema';
 import { memberSchema } from '../members/schema';
 import type { Right } from '../rights';
 import { scanSchema, stocktakeSchema } from '../stocktakes/schema';
+import { taskSchema } from '../tasks/schema';
+import { timeMarkSchema } from '../time/schema';
 import { shelfSchema, warehouseSchema } from '../warehouses/schema';
 import type { Stamp } from './record';
 
@@ -86,6 +88,8 @@ export const kinds = {
   folder: { schema: folderSchema, right: 'chats.work' },
   message: { schema: messageSchema, right: 'member', isLedger: true },
   attachment: { schema: attachmentSchema, right: 'member', isLedger: true },
+  task: { schema: taskSchema, right: 'tasks.work' },
+  timeMark: { schema: timeMarkSchema, right: 'time.own' },
 } satisfies Record<string, KindRules>;
 
 export type Kind = keyof typeof kinds;

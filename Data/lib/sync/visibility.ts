@@ -3,6 +3,7 @@ import type { Chat } from '../chats/schema';
 import type { Membership } from '../companies/schema';
 import { type Kind, kindNames, kinds, type RecordOf } from '../records/kinds';
 import { can, type Standing } from '../rights';
+import { maySeeMark } from '../time/access';
 import type { Change } from './schema';
 
 /** The chats that `chatIdsIn` names, as they are now. */
@@ -22,6 +23,7 @@ const privateKinds: {
   attachment: isOwn,
   chatMember: isOwn,
   folder: isOwn,
+  timeMark: maySeeMark,
   chat: (chat, member) => mayOpenChat(member, chat),
   message({ chatId }, member, findChat) {
     const chat = findChat(chatId);

@@ -26,6 +26,9 @@ import { searchReads } from './features/search/reads';
 import { stocktakeReads } from './features/stocktakes/reads';
 import { suggestionReads } from './features/suggestions/reads';
 import { syncReads } from './features/sync/reads';
+import { taskReads } from './features/tasks/reads';
+import { timeFiles } from './features/time/files';
+import { timeReads } from './features/time/reads';
 import { warehouseReads } from './features/warehouses/reads';
 import type { FilesFor } from './FileReply';
 import type { ReadsFor } from './records/Reads';
@@ -54,6 +57,8 @@ export const reads: ReadsFor<Api> = {
   ...stocktakeReads,
   ...suggestionReads,
   ...syncReads,
+  ...taskReads,
+  ...timeReads,
   ...warehouseReads,
 };
 
@@ -61,4 +66,5 @@ export const files: FilesFor<Api> = {
   ...cashFiles,
   ...dealFiles,
   ...labelFiles,
+  ...timeFiles,
 };

@@ -53,6 +53,10 @@ const table = [
   ['\\w+ /(deliveries(/.+)?|carriers)', sales, 'deliveries'],
   ['\\w+ /(cash|desks)(/.+)?', managers, 'cash'],
   ['GET /analytics/.+', managers, 'analytics'],
+
+  ['\\w+ /tasks(/.+)?', everyone, 'tasks'],
+  ['(GET|PUT) /(time-marks|shifts)(/.+)?', everyone, 'time'],
+  ['(POST /time-marks/.+|GET /timesheet(/export)?)', managers, 'time'],
 ];
 
 const rowOf = name => {

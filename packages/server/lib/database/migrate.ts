@@ -11,6 +11,8 @@ import warehouse from './migrations/005-warehouse';
 import members from './migrations/006-members';
 import chats from './migrations/007-chats';
 import attachments from './migrations/008-attachments';
+import tasks from './migrations/009-tasks';
+import time from './migrations/010-time';
 import calls from './migrations/012-calls';
 
 /** A released script never changes: add another. */
@@ -23,6 +25,8 @@ const scripts = {
   '006-members': members,
   '007-chats': chats,
   '008-attachments': attachments,
+  '009-tasks': tasks,
+  '010-time': time,
   '012-calls': calls,
 };
 

@@ -83,6 +83,8 @@ export interface CompanyTables {
   folders: RecordOf<'folder'>;
   messages: RecordOf<'message'>;
   attachments: RecordOf<'attachment'>;
+  tasks: RecordOf<'task'> & { dueOrder: string };
+  timeMarks: RecordOf<'timeMark'>;
 }
 
 export interface Tables extends CompanyTables {

@@ -7,6 +7,7 @@ import { deliveryStore } from '../features/deliveries/store';
 import { donorStore } from '../features/donors/store';
 import { itemStore } from '../features/items/store';
 import { labelBatchStore } from '../features/labels/store';
+import { taskStore } from '../features/tasks/store';
 import { shelfStore } from '../features/warehouses/store';
 import type { Store } from './Store';
 
@@ -36,4 +37,6 @@ export const stores: { [K in Kind]: Store<K> } = {
   folder: { table: 'folders' },
   message: { table: 'messages' },
   attachment: { table: 'attachments' },
+  task: taskStore,
+  timeMark: { table: 'timeMarks' },
 };

@@ -1,13 +1,17 @@
-import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-
-import ExcelJS from 'exceljs';
+import type ExcelJS from 'exceljs';
 
 import type { CashFilter, CashTotals } from '@unbolt/data/cash/routes';
 import type { CashRow } from '@unbolt/data/cash/schema';
 import type { Company } from '@unbolt/data/companies/schema';
 import type { FileLanguage } from '@unbolt/data/route';
 
+import {
+  literal,
+  momentColumn,
+  textColumn,
+  wallClock,
+  writeWorkbook,
+} from '../../xlsx';
 import { cashWords } from './words';
 
 interface CashBook {
@@ -21,24 +25,6 @@ interface CashBook {
 const moneyColumn = { width: 16, style: { numFmt: '#,##0.00' } };
 const inMajorUnits = (amount: number) => amount / 100;
 
-/** XLSX reads `_x0041_` as "A" unless its underscore is escaped, which exceljs leaves to us. */
-const literal = (cell: ExcelJS.CellValue) =>
-  typeof cell === 'string'
-    ? cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
-    : cell;
-
-/** A spreadsheet's times have no zone, so they are written as the company's clock shows them. */
-function wallClock(timeZone: string) {
-  // Swedish dates read as ISO 8601 does.
-  const clock = new Intl.DateTimeFormat('sv', {
-    timeZone,
-    dateStyle: 'short',
-    timeStyle: 'medium',
-  });
-  return (moment: string) =>
-    new Date(`${clock.format(new Date(moment)).replace(' ', 'T')}Z`);
-}
-
 async function addEntries(
   workbook: ExcelJS.Workbook,
   { language, company, rows }: CashBook,
@@ -47,22 +33,17 @@ async function addEntries(
   const sheet = workbook.addWorksheet(words.cashBook, {
     views: [{ state: 'frozen', ySplit: 1 }],
   });
-  const text = (header: string, width: number) => ({
-    header,
-    width,
-    style: { numFmt: '@' },
-  });
   sheet.columns = [
-    { header: words.time, width: 18, style: { numFmt: 'yyyy-mm-dd hh:mm' } },
-    text(words.operation, 28),
+    momentColumn(words.time),
+    textColumn(words.operation, 28),
     { header: words.income, ...moneyColumn },
     { header: words.expense, ...moneyColumn },
-    text(words.method, 16),
-    text(words.desk, 18),
+    textColumn(words.method, 16),
+    textColumn(words.desk, 18),
     { header: words.deal, width: 10 },
-    text(words.customer, 28),
-    text(words.author, 22),
-    text(words.note, 48),
+    textColumn(words.customer, 28),
+    textColumn(words.author, 22),
+    textColumn(words.note, 48),
   ];
   sheet.getRow(1).font = { bold: true };
 
@@ -110,17 +91,8 @@ function addTotals(
   sheet.commit();
 }
 
-export async function writeCashBook(book: CashBook): Promise<Buffer> {
-  const stream = new PassThrough();
-  const content = buffer(stream);
-  // Shared strings are typed as text; without them exceljs types each as a formula's result.
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
-    stream,
-    useStyles: true,
-    useSharedStrings: true,
+export const writeCashBook = (book: CashBook) =>
+  writeWorkbook(async workbook => {
+    await addEntries(workbook, book);
+    addTotals(workbook, book);
   });
-  await addEntries(workbook, book);
-  addTotals(workbook, book);
-  await workbook.commit();
-  return content;
-}
