@@ -147,6 +147,10 @@ export const problemTypes = {
   attachment_too_large: [413, 'A file can be at most {{limit}} MB.'],
   video_too_long: [422, 'A video can be at most {{limit}} minutes long.'],
 
+  not_a_group: [422, 'Only a group has a name and members to change.'],
+  group_full: [422, 'A group holds at most {{limit}} people.'],
+  too_many_folders: [422, 'You can have at most {{limit}} folders.'],
+
   no_labels: [422, 'There are no labels to print.'],
   too_many_labels: [422, 'Print at most {{limit}} labels at a time.'],
 

@@ -23,6 +23,7 @@ import { type Actor, Work } from '@unbolt/data/records/Work';
 import type { Change, SocketMessage } from '@unbolt/data/sync/schema';
 
 import { cashReads } from './cashReads';
+import { chatReads } from './chatReads';
 import { companyReads } from './companyReads';
 import { dealReads } from './dealReads';
 import type { MemoryStorage } from './MemoryStorage';
@@ -33,6 +34,7 @@ import { warehouseReads } from './warehouseReads';
 
 const reads: Reads = {
   ...cashReads,
+  ...chatReads,
   ...companyReads,
   ...dealReads,
   ...stockReads,

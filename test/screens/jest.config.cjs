@@ -5,6 +5,7 @@ const rootDir = path.join(__dirname, '../..');
 // These are published as ES modules or with JSX, so Babel must see them.
 const needBabel = [
   '(jest-)?react-native',
+  '@gorhom',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
@@ -19,6 +20,7 @@ const needBabel = [
 module.exports = {
   rootDir,
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
   roots: ['test/screens'],
   testMatch: ['**/*.test.tsx'],
   transform: {
@@ -28,7 +30,10 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!${needBabel.join('|')})`],
-  setupFiles: ['@shopify/flash-list/jestSetup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
   maxWorkers: 2,
   testTimeout: 180_000,

@@ -19,3 +19,7 @@ export function requireChat(member: Membership, chat: Chat): Chat {
   requireRight(member, rightFor(chat));
   return chat;
 }
+
+/** Anyone in a group may rename it, add to it and leave it. */
+export const mayRemoveOthers = (member: Membership, { creatorId }: Chat) =>
+  creatorId === member.userId || can(member, 'company.manage');

@@ -1,7 +1,10 @@
 import { attachedFileSchema } from '../attachments/schema';
 import { refuse, refuseFields } from '../Problem';
+import { requireNewIds } from '../records/requireNewIds';
 import type { Work } from '../records/Work';
 import type { CommandsFor } from '../route';
+import { folderCommands } from './folders';
+import { groupCommands } from './groups';
 import { changeOwnState } from './ownState';
 import { loadChat, postMessage } from './post';
 import type { chatRoutes } from './routes';
@@ -33,6 +36,9 @@ async function loadOwnFiles(work: Work, ids: readonly string[]) {
 }
 
 export const chatCommands: CommandsFor<typeof chatRoutes> = {
+  ...groupCommands,
+  ...folderCommands,
+
   async sendMessage(work, { chatId, id, text, attachmentIds = [], replyToId }) {
     const chat = await loadChat(work, chatId);
     const quoted = replyToId && (await loadMessageIn(work, chatId, replyToId));
@@ -59,6 +65,15 @@ export const chatCommands: CommandsFor<typeof chatRoutes> = {
     await loadChat(work, message.chatId, 'none');
     if (message.label === label) return message;
     return work.update('message', message, { label, labelledAt: work.now });
+  },
+
+  async forwardMessage(work, { id, chatId, newMessageId }) {
+    const original = await work.load('message', id, 'none');
+    await loadChat(work, original.chatId, 'none');
+    const chat = await loadChat(work, chatId);
+    await requireNewIds(work, 'message', 'newMessageId', [newMessageId]);
+    const { text, attachments } = original;
+    return postMessage(work, chat, { id: newMessageId, text, attachments });
   },
 
   async muteChat(work, { chatId, muted }) {

@@ -17,6 +17,7 @@ export function createDealsGroup(work: Work): void {
     id: dealsGroupId(work.actor.companyId),
     kind: 'team',
     circle: 'deals',
+    pinned: true,
     activeAt: work.now,
   });
 }

@@ -23,3 +23,23 @@ export async function changeOwnState(
         ...change(untouched),
       });
 }
+
+/**
+ * For those who join or leave a group. Nothing earlier is unread for them, and
+ * this record of their own tells the devices that no longer hear of the chat.
+ */
+export async function markPassage(
+  work: Work,
+  chatId: string,
+  userIds: readonly string[],
+): Promise<void> {
+  const state = { readAt: work.now };
+  const kept = await work.findAll('chatMember', { chatId, userId: userIds });
+  work.updateMany('chatMember', kept, () => state, 'derived');
+  work.createMany(
+    'chatMember',
+    userIds
+      .filter(userId => !kept.some(each => each.userId === userId))
+      .map(userId => ({ id: newId(), chatId, userId, ...untouched, ...state })),
+  );
+}

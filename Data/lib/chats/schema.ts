@@ -73,6 +73,8 @@ export const chatMemberSchema = recordOf({
 });
 export type ChatMember = z.infer<typeof chatMemberSchema>;
 
+export const MAX_FOLDERS = 12;
+
 export const folderFields = {
   name: requiredText(40),
   chatIds: z.array(id).max(500),
@@ -132,3 +134,6 @@ export const chatRowSchema = chatSchema.extend({
   lastMessage: messageSchema.nullable(),
 });
 export type ChatRow = z.infer<typeof chatRowSchema>;
+
+export const messageHitSchema = messageSchema.extend({ chat: chatRowSchema });
+export type MessageHit = z.infer<typeof messageHitSchema>;

@@ -18,7 +18,7 @@ export const oldestFirst = <Row extends { createdAt: string; id: string }>(
   rows: readonly Row[],
 ) => sortBy(rows, row => row.createdAt + row.id);
 
-function withWords<Row>(
+export function withWords<Row>(
   rows: readonly Row[],
   foldedTextOf: (row: Row) => string,
   typed = '',

@@ -103,6 +103,10 @@ export const problems: Record<ProblemCode, string> = {
   attachment_too_large: 'Размер файла не должен превышать {{limit}} МБ.',
   video_too_long: 'Видео должно быть не длиннее {{limit}} минут.',
 
+  not_a_group: 'Название и состав можно менять только у группы.',
+  group_full: 'В группе может быть не больше {{limit}} человек.',
+  too_many_folders: 'Можно создать не больше {{limit}} папок.',
+
   no_labels: 'Нет этикеток для печати.',
   too_many_labels: 'За один раз можно напечатать не больше {{limit}} этикеток.',
 

@@ -81,7 +81,7 @@ export interface CompanyTables {
   chats: RecordOf<'chat'>;
   chatMembers: RecordOf<'chatMember'>;
   folders: RecordOf<'folder'>;
-  messages: RecordOf<'message'>;
+  messages: RecordOf<'message'> & { searchText: string | null };
   attachments: RecordOf<'attachment'>;
   tasks: RecordOf<'task'> & { dueOrder: string };
   timeMarks: RecordOf<'timeMark'>;

@@ -1,6 +1,7 @@
 import type { Kind } from '@unbolt/data/records/kinds';
 
 import { callStore } from '../features/calls/store';
+import { messageStore } from '../features/chats/store';
 import { customerStore } from '../features/customers/store';
 import { dealStore } from '../features/deals/store';
 import { deliveryStore } from '../features/deliveries/store';
@@ -35,7 +36,7 @@ export const stores: { [K in Kind]: Store<K> } = {
   chat: { table: 'chats' },
   chatMember: { table: 'chatMembers' },
   folder: { table: 'folders' },
-  message: { table: 'messages' },
+  message: messageStore,
   attachment: { table: 'attachments' },
   task: taskStore,
   timeMark: { table: 'timeMarks' },

@@ -25,7 +25,7 @@ create unique index on chats ("companyId", "userIds") where circle = 'direct';
 insert into chats (id, "companyId", version, "createdAt", "updatedAt",
   kind, title, pinned, "activeAt", circle, "userIds")
 select overlay(id::text placing '8' from 15)::uuid, id, 1, now(), now(),
-  'team', '', false, now(), 'deals', '{}'
+  'team', '', true, now(), 'deals', '{}'
 from companies;
 ${announce('chat', 'chats')}
 
@@ -58,7 +58,12 @@ create table messages (${recordColumns},
   deals jsonb not null,
   "dealStep" jsonb,
   delivery text,
+  "searchText" text,
   ${sameCompany('chatId', 'chats')}
 );
 create index on messages ("chatId", "createdAt", id);
+create index on messages using gin ("searchText" gin_trgm_ops)
+  with (gin_pending_list_limit = 128) where "searchText" is not null;
+create index on messages ("companyId", "createdAt", id)
+  where "searchText" is not null;
 `;
