@@ -2,7 +2,7 @@ import type * as z from 'zod';
 
 import { analyticsRoutes } from './analytics/routes';
 import { attachmentRoutes } from './attachments/routes';
-import { authRoutes } from './auth/routes';
+import { accountRoutes, authRoutes } from './auth/routes';
 import { callRoutes } from './calls/routes';
 import { cashRoutes } from './cash/routes';
 import { chatRoutes } from './chats/routes';
@@ -22,6 +22,7 @@ import { memberRoutes } from './members/routes';
 import { photoRoutes } from './photos/routes';
 import type { Right } from './rights';
 import { searchRoutes } from './search/routes';
+import { setupRoutes } from './setup/routes';
 import { stocktakeRoutes } from './stocktakes/routes';
 import { suggestionRoutes } from './suggestions/routes';
 import { syncRoutes } from './sync/routes';
@@ -31,6 +32,7 @@ import { warehouseRoutes } from './warehouses/routes';
 
 /** The whole HTTP API. Server routes, OpenAPI and the app's hooks all come from it. */
 export const api = {
+  ...accountRoutes,
   ...analyticsRoutes,
   ...attachmentRoutes,
   ...authRoutes,
@@ -52,6 +54,7 @@ export const api = {
   ...memberRoutes,
   ...photoRoutes,
   ...searchRoutes,
+  ...setupRoutes,
   ...stocktakeRoutes,
   ...suggestionRoutes,
   ...syncRoutes,

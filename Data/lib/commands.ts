@@ -12,6 +12,7 @@ import { donorCommands } from './donors/commands';
 import { intakeCommands } from './intakes/commands';
 import { itemCommands } from './items/commands';
 import { labelCommands } from './labels/commands';
+import { memberCommands } from './members/commands';
 import { photoCommands } from './photos/commands';
 import { Problem } from './Problem';
 import type { Work } from './records/Work';
@@ -39,6 +40,7 @@ const commands: {
   ...intakeCommands,
   ...itemCommands,
   ...labelCommands,
+  ...memberCommands,
   ...photoCommands,
   ...stocktakeCommands,
   ...taskCommands,

@@ -30,6 +30,10 @@ export const faultMessages = {
   not_clock_time: 'Enter a time, such as 18:30.',
   not_email: 'Enter an email, such as name@example.com.',
   not_login: 'Enter an email, or a phone number with its country code.',
+  login_taken: 'This login already has an account.',
+  wrong_password: 'This is not your password.',
+  same_password: 'Choose a password that differs from the old one.',
+  needs_https: 'Outside your own network the address must use https.',
   not_time_zone: 'Enter an IANA time zone, such as Europe/Berlin.',
   not_currency: 'Enter a three-letter currency code, such as EUR.',
 } as const;

@@ -26,6 +26,27 @@ export const problemTypes = {
     '{{host}} is on a private network, which this server may not reach.',
   ],
 
+  server_unclaimed: [
+    422,
+    'This server is not set up yet. Open the set-up link that it printed when it started.',
+  ],
+  link_spent: [422, 'This link has been used, has expired or was revoked.'],
+  owners_only: [403, 'Only an owner can manage owners.'],
+  last_owner: [422, 'A company needs an owner. Make somebody else one first.'],
+  reset_own_password: [422, 'Change your own password in Settings.'],
+  reset_shared_account: [
+    422,
+    '{{name}} also works in another company, so only whoever runs the server can reset this password.',
+  ],
+  new_password_needed: [
+    422,
+    'Your account will open more than one company, so choose a new password that only you know.',
+  ],
+  account_unconfirmed: [
+    422,
+    "The password of {{login}} was set by a company's link, so the account may be somebody else's. Send the person an invitation, or have them use a link from reset-password first.",
+  ],
+
   item_deleted: [422, '{{article}} is deleted, so it can only be viewed.'],
   item_reserved: [422, '{{article}} {{name}} is reserved in deal #{{deal}}.'],
   item_sold: [422, '{{article}} {{name}} was sold in deal #{{deal}}.'],

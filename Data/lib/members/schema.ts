@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { id, moment, requiredText } from '../fields';
+import { id, moment, requiredText, text } from '../fields';
 import { recordOf } from '../records/record';
 import { roles } from '../rights';
 
@@ -14,3 +14,19 @@ export const memberSchema = recordOf({
     .describe('A removed member keeps their name on what they did.'),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+export const invitationFields = {
+  role: memberFields.role,
+  name: text(100).describe('Who it is for. They may correct it.'),
+};
+
+export const MAX_INVITATION_DAYS = 30;
+
+/** It is removed when it is used or revoked. Its secret is derived, never stored. */
+export const invitationSchema = recordOf({
+  ...invitationFields,
+  makerId: id.describe('A user.'),
+  makerName: z.string(),
+  expiresAt: moment,
+});
+export type Invitation = z.infer<typeof invitationSchema>;

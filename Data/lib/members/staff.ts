@@ -1,3 +1,4 @@
+import { loginOf, type User } from '../auth/schema';
 import { refuse } from '../Problem';
 import { newId } from '../records/record';
 import type { Work } from '../records/Work';
@@ -14,6 +15,15 @@ export async function joinCompany(
   if (!known) return work.create('member', { id: newId(), ...standing });
   if (!known.removedAt) refuse('already_a_member', { login });
   return work.update('member', known, standing);
+}
+
+/** Uses the invitation up. Of two who race for it, the second finds it gone. */
+export async function acceptInvitation(work: Work, id: string, user: User) {
+  const [invitation] = await work.findAll('invitation', { id });
+  if (!invitation) refuse('link_spent');
+  work.remove('invitation', [invitation]);
+  const person = { userId: user.id, name: user.name, role: invitation.role };
+  return joinCompany(work, loginOf(user), person);
 }
 
 /** Each of these users once. All must be members now. */

@@ -19,7 +19,7 @@ import { donorSchema } from '../donors/schema';
 import { intakeSchema } from '../intakes/schema';
 import { itemSchema } from '../items/schema';
 import { labelBatchSchema } from '../labels/schema';
-import { memberSchema } from '../members/schema';
+import { invitationSchema, memberSchema } from '../members/schema';
 import type { Right } from '../rights';
 import { scanSchema, stocktakeSchema } from '../stocktakes/schema';
 import { taskSchema } from '../tasks/schema';
@@ -41,6 +41,7 @@ export interface KindRules {
 export const kinds = {
   company: { schema: companySchema, right: 'member' },
   member: { schema: memberSchema, right: 'member' },
+  invitation: { schema: invitationSchema, right: 'company.manage' },
   warehouse: { schema: warehouseSchema, right: 'member' },
   shelf: { schema: shelfSchema, right: 'stock.read' },
   donor: { schema: donorSchema, right: 'donors.read', untracked: ['photos'] },

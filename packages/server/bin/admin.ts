@@ -3,15 +3,18 @@ import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { Option, program } from 'commander';
 
+import { oneTimeLink } from '@unbolt/data/auth/links';
 import { Problem } from '@unbolt/data/Problem';
 import { type Role, roles } from '@unbolt/data/rights';
 
 import { connectDatabase, type Database } from '../lib/database/connect';
 import { migrate } from '../lib/database/migrate';
+import { secretFor } from '../lib/features/auth/links';
+import { startReset } from '../lib/features/auth/resets';
 import { findUser } from '../lib/features/auth/users';
 import { createCompany } from '../lib/features/companies/createCompany';
 import { addMember } from '../lib/features/companies/members';
-import { readSettings } from '../lib/settings';
+import { loadSecretKey, readSettings } from '../lib/settings';
 import { exitOnSetupError, SetupError } from '../lib/SetupError';
 
 const withDatabase =
@@ -111,6 +114,24 @@ program
       console.log(
         `Added ${member.name} to ${member.companyName} as ${member.role}.`,
       );
+    }),
+  );
+
+program
+  .command('reset-password')
+  .description("print a one-time link that sets a person's password")
+  .requiredOption('--login <login>', "the person's email or phone")
+  .action(
+    withDatabase<{ login: string }>(async ({ sql }, { login }) => {
+      const user = await findUser(sql, login);
+      if (!user) throw new SetupError(`Nobody has the login ${login}.`);
+      const settings = readSettings(process.env);
+      const { HOST, PORT, PUBLIC_URL = `http://${HOST}:${PORT}` } = settings;
+      const reset = { userId: user.id, managerId: null };
+      const { id } = await startReset(sql, reset, new Date());
+      const secret = secretFor(await loadSecretKey(settings), 'reset', id);
+      console.log(`Give this to ${login} alone. It works once, for 24 hours:`);
+      console.log(oneTimeLink(PUBLIC_URL, 'reset', secret));
     }),
   );
 

@@ -1,9 +1,12 @@
 import { fileURLToPath } from 'node:url';
 
+import { oneTimeLink } from '@unbolt/data/auth/links';
+
 import { systemClock } from '../lib/Clock';
 import { createServer } from '../lib/createServer';
 import { connectDatabase } from '../lib/database/connect';
 import { migrate } from '../lib/database/migrate';
+import { setupSecret } from '../lib/features/setup/claim';
 import { FolderStore } from '../lib/media/FolderStore';
 import { loadSecretKey, readSettings } from '../lib/settings';
 import { exitOnSetupError, SetupError } from '../lib/SetupError';
@@ -12,11 +15,13 @@ async function serve() {
   const settings = readSettings(process.env);
   const database = await connectDatabase(settings.DATABASE_URL);
   await migrate(database);
+  const secretKey = await loadSecretKey(settings);
+  const secret = await setupSecret(database.sql, secretKey);
   const server = await createServer({
     database,
     clock: systemClock,
     media: new FolderStore(settings.MEDIA_DIR),
-    secretKey: await loadSecretKey(settings),
+    secretKey,
     publicUrl: settings.PUBLIC_URL,
     trustedProxies: settings.TRUSTED_PROXIES,
     privateNetworks: settings.PRIVATE_NETWORKS,
@@ -29,7 +34,12 @@ async function serve() {
         `Cannot listen (${message}): set HOST and PORT to a free address.`,
       );
     });
-  console.log(`Unbolt is running at ${settings.PUBLIC_URL ?? address}`);
+  const url = settings.PUBLIC_URL ?? address;
+  console.log(`Unbolt is running at ${url}`);
+  if (secret) {
+    const link = oneTimeLink(url, 'setup', secret);
+    console.log(`Open this link to set it up. It works once:\n${link}`);
+  }
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void server.close().then(database.close));

@@ -1,10 +1,12 @@
 import type { Api } from '@unbolt/data/api';
 
 import { attachmentUploads } from './features/attachments/uploads';
+import { memberCommands } from './features/members/commands';
 import { photoUploads } from './features/photos/uploads';
 import type { ServerCommandsFor } from './write/ServerCommands';
 
 export const serverCommands: ServerCommandsFor<Api> = {
   ...attachmentUploads,
+  ...memberCommands,
   ...photoUploads,
 };

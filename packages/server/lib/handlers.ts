@@ -3,13 +3,19 @@ import type { FastifyInstance } from 'fastify';
 import type { Api } from '@unbolt/data/api';
 
 import { serveAttachments } from './features/attachments/serveAttachments';
+import { accountHandlers } from './features/auth/accountHandlers';
 import { authHandlers } from './features/auth/handlers';
+import { memberHandlers } from './features/members/handlers';
 import { servePhotos } from './features/photos/servePhotos';
+import { setupHandlers } from './features/setup/handlers';
 import type { HandlersFor } from './http/Handlers';
 import type { Services } from './Services';
 
 export const handlers: HandlersFor<Api> = {
+  ...accountHandlers,
   ...authHandlers,
+  ...memberHandlers,
+  ...setupHandlers,
 };
 
 /** What lies outside the JSON contract: files behind signed links, and outside protocols. */

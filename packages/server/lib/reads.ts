@@ -23,6 +23,7 @@ import { labelReads } from './features/labels/reads';
 import { memberReads } from './features/members/reads';
 import { photoReads } from './features/photos/reads';
 import { searchReads } from './features/search/reads';
+import { setupReads } from './features/setup/reads';
 import { stocktakeReads } from './features/stocktakes/reads';
 import { suggestionReads } from './features/suggestions/reads';
 import { syncReads } from './features/sync/reads';
@@ -54,6 +55,7 @@ export const reads: ReadsFor<Api> = {
   ...memberReads,
   ...photoReads,
   ...searchReads,
+  ...setupReads,
   ...stocktakeReads,
   ...suggestionReads,
   ...syncReads,

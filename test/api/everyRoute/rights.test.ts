@@ -22,6 +22,8 @@ const everyone = [...warehouse, 'sales'];
 const table = [
   ['GET /(company|today|photo-grant|changes|desks|warehouses(/:)?)', everyone],
   ['PUT /company', managers],
+  ['GET /members(/:)?', everyone],
+  ['\\w+ /(members/.+|invitations(/.+)?|first-steps)', managers],
 
   ['GET /(items|shelves|search)(/count|/:|/:/history)?', everyone, 'stock'],
   ['GET /line-parts', everyone, 'stock'],

@@ -14,6 +14,7 @@ import attachments from './migrations/008-attachments';
 import tasks from './migrations/009-tasks';
 import time from './migrations/010-time';
 import calls from './migrations/012-calls';
+import invitations from './migrations/015-invitations';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -28,6 +29,7 @@ const scripts = {
   '009-tasks': tasks,
   '010-time': time,
   '012-calls': calls,
+  '015-invitations': invitations,
 };
 
 const migrationOf = (script: string): Migration => ({

@@ -14,6 +14,7 @@ interface Sales {
 export interface CompanyTables {
   companies: RecordOf<'company'>;
   members: RecordOf<'member'>;
+  invitations: RecordOf<'invitation'>;
   counters: { companyId: string; name: string; value: number };
   changes: { companyId: string; kind: Kind; id: string; position: number };
   history: Omit<HistoryEntry, 'authorName'> & {
@@ -88,7 +89,18 @@ export interface CompanyTables {
 }
 
 export interface Tables extends CompanyTables {
-  users: User & { passwordHash: string };
+  users: User & {
+    passwordHash: string;
+    /** The password goes back to the operator, and not to a company's link. */
+    isVouchedFor: boolean;
+  };
+  passwordResets: {
+    id: string;
+    userId: string;
+    managerId: string | null;
+    expiresAt: string;
+  };
+  setupLinks: { id: string };
   sessions: {
     id: string;
     userId: string;
@@ -96,6 +108,8 @@ export interface Tables extends CompanyTables {
     receivedGeneration: Generated<number>;
     createdAt: string;
     rotatedAt: string;
+    deviceName: string;
+    isPhone: boolean;
   };
   rateLimits: { key: string; count: number; resetsAt: string };
 }

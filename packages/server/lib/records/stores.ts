@@ -15,6 +15,7 @@ import type { Store } from './Store';
 export const stores: { [K in Kind]: Store<K> } = {
   company: { table: 'companies' },
   member: { table: 'members' },
+  invitation: { table: 'invitations' },
   warehouse: { table: 'warehouses' },
   shelf: shelfStore,
   donor: donorStore,

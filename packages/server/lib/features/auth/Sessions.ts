@@ -1,20 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Tokens } from '@unbolt/data/auth/schema';
+import type { SignedInDevice, Tokens } from '@unbolt/data/auth/schema';
 import { refuse } from '@unbolt/data/Problem';
 
 import type { Clock } from '../../Clock';
 import type { Sql } from '../../database/statements';
-import { emailKey, isEmail, phoneTail } from './logins';
+import type { Tables } from '../../database/tables';
+import type { DeviceLabel } from './devices';
+import type { Caller } from './Gatekeeper';
 import { countAttempt, forgiveAttempt } from './throttle';
 import type { TokenSigner } from './TokenSigner';
-import { findUser, isRightPassword } from './users';
+import { findUser, isRightPassword, lockUser } from './users';
 
 export const ACCESS_LIFE_MS = 15 * 60_000;
 export const REFRESH_LIFE_MS = 90 * 24 * 60 * 60_000;
 
 /** This soon after it was spent, a token is a slow duplicate and not a theft. */
 const DUPLICATE_WINDOW_MS = 2 * 60_000;
+
+const LISTED_DEVICES = 100;
 
 /** One session per signed-in device. Each refresh moves it to its next generation. */
 export class Sessions {
@@ -24,22 +28,59 @@ export class Sessions {
     private readonly clock: Clock,
   ) {}
 
-  async signIn(login: string, password: string, address: string) {
-    const account = isEmail(login) ? emailKey(login) : phoneTail(login);
-    await countAttempt(this.database, { account, address }, this.clock.now());
+  /** The user whose password this is. Wrong guesses are throttled. */
+  async prove(login: string, password: string, address: string) {
+    await countAttempt(this.database, { login, address }, this.clock.now());
     const user = await findUser(this.database, login);
     if (!(await isRightPassword(user, password)) || !user) {
       refuse('wrong_credentials');
     }
-    await forgiveAttempt(this.database, { account, address });
+    await forgiveAttempt(this.database, { login, address });
+    return user;
+  }
 
+  async start(user: Tables['users'], device: DeviceLabel) {
     const id = randomUUID();
     const now = this.clock.now().toISOString();
     await this.database
       .insertInto('sessions')
-      .values({ id, userId: user.id, createdAt: now, rotatedAt: now })
+      .values({
+        ...device,
+        id,
+        userId: user.id,
+        createdAt: now,
+        rotatedAt: now,
+      })
       .execute();
-    return this.tokens(id, 1);
+    // A change of password that began meanwhile did not see this session to end it.
+    const { passwordHash } = await lockUser(this.database, user.id);
+    if (passwordHash === user.passwordHash) return this.tokens(id, 1);
+    await this.database.deleteFrom('sessions').where('id', '=', id).execute();
+    return refuse('wrong_credentials');
+  }
+
+  async listOf({ user, claims }: Caller): Promise<SignedInDevice[]> {
+    const oldest = new Date(this.clock.now().getTime() - REFRESH_LIFE_MS);
+    const devices = await this.database
+      .selectFrom('sessions')
+      .select(['id', 'deviceName as name', 'isPhone', 'rotatedAt as usedAt'])
+      .where('userId', '=', user.id)
+      .where('rotatedAt', '>', oldest.toISOString())
+      .orderBy('rotatedAt', 'desc')
+      .limit(LISTED_DEVICES)
+      .execute();
+    return devices.map(device => ({
+      ...device,
+      isCurrent: device.id === claims.sessionId,
+    }));
+  }
+
+  async endOthers({ user, claims }: Caller, onlyId?: string): Promise<void> {
+    const others = this.database
+      .deleteFrom('sessions')
+      .where('userId', '=', user.id)
+      .where('id', '<>', claims.sessionId);
+    await (onlyId ? others.where('id', '=', onlyId) : others).execute();
   }
 
   async refresh(refreshToken: string): Promise<Required<Tokens>> {

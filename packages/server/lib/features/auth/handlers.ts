@@ -2,14 +2,20 @@ import type { FastifyRequest } from 'fastify';
 
 import type { authRoutes } from '@unbolt/data/auth/routes';
 import type { Tokens } from '@unbolt/data/auth/schema';
+import { refuse } from '@unbolt/data/Problem';
 
 import type { Exchange, HandlersFor } from '../../http/Handlers';
+import { isClaimed } from '../setup/claim';
+import { labelDevice } from './devices';
 import { REFRESH_LIFE_MS } from './Sessions';
 
 const COOKIE = 'unbolt_refresh';
 
 export const bearerToken = ({ headers }: FastifyRequest) =>
   headers.authorization?.replace(/^Bearer +/i, '') ?? '';
+
+export const callerOf = ({ gatekeeper, request }: Exchange) =>
+  gatekeeper.identify(bearerToken(request));
 
 const cookieToken = ({ server, headers }: FastifyRequest) =>
   server.parseCookie(headers.cookie ?? '')[COOKIE] ?? '';
@@ -35,9 +41,13 @@ function asCookie(exchange: Exchange, tokens: Required<Tokens>): Tokens {
 }
 
 export const authHandlers: HandlersFor<typeof authRoutes> = {
-  async signIn(exchange, { login, password, useCookie }) {
-    const { sessions, request } = exchange;
-    const tokens = await sessions.signIn(login, password, request.ip);
+  async signIn(exchange, { login, password, useCookie, phoneModel }) {
+    const { database, sessions, request } = exchange;
+    if (!(await isClaimed(database.sql))) refuse('server_unclaimed');
+    const tokens = await sessions.start(
+      await sessions.prove(login, password, request.ip),
+      labelDevice(phoneModel, request.headers['user-agent']),
+    );
     return useCookie ? asCookie(exchange, tokens) : tokens;
   },
 
@@ -56,10 +66,8 @@ export const authHandlers: HandlersFor<typeof authRoutes> = {
     return {};
   },
 
-  async getAccount({ gatekeeper, request }) {
-    const { user, memberships } = await gatekeeper.identify(
-      bearerToken(request),
-    );
+  async getAccount(exchange) {
+    const { user, memberships } = await callerOf(exchange);
     return { user, memberships };
   },
 };

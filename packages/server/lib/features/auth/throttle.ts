@@ -2,21 +2,24 @@ import { sql } from 'kysely';
 
 import type { Sql } from '../../database/statements';
 import { spend } from '../../http/rateLimit';
+import { emailKey, isEmail, phoneTail } from './logins';
 
 const WINDOW_MS = 15 * 60_000;
 
 interface Attempt {
-  account: string;
+  login: string;
   address: string;
 }
 
 /** Narrowest first: a guesser is stopped before they can lock out the account's owner. */
-const allowances = ({ account, address }: Attempt) =>
-  [
+function allowances({ login, address }: Attempt) {
+  const account = isEmail(login) ? emailKey(login) : phoneTail(login);
+  return [
     { key: `pair ${address} ${account}`, failures: 10 },
     { key: `address ${address}`, failures: 100 },
     { key: `account ${account}`, failures: 100 },
-  ] as const;
+  ];
+}
 
 /** Counts an attempt before its password is checked, so parallel guesses count too. */
 export async function countAttempt(database: Sql, attempt: Attempt, now: Date) {

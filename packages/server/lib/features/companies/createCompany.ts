@@ -1,39 +1,38 @@
 import type * as z from 'zod';
 
-import { deskSchema } from '@unbolt/data/cash/schema';
 import { foundCompany } from '@unbolt/data/companies/founding';
 import { membershipOf } from '@unbolt/data/companies/membership';
-import { companySchema, type Membership } from '@unbolt/data/companies/schema';
+import type { Membership } from '@unbolt/data/companies/schema';
 import { parseOrRefuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
-import { warehouseFields } from '@unbolt/data/warehouses/schema';
+import { firstPlacesSchema, newCompanySchema } from '@unbolt/data/setup/schema';
 
 import type { Database } from '../../database/connect';
+import type { Transaction } from '../../database/transaction';
 import { writeJournal } from '../../write/journal';
 import { PostgresStorage } from '../../write/PostgresStorage';
 import { hire, personSchema } from './members';
 
-const newCompanySchema = companySchema
-  .pick({ name: true, timeZone: true, currency: true })
-  .extend({
-    owner: personSchema,
-    warehouse: warehouseFields.name.optional(),
-    desk: deskSchema.shape.name.optional(),
-  });
+const foundingSchema = newCompanySchema.extend({
+  owner: personSchema,
+  ...firstPlacesSchema.partial().shape,
+});
+type Founding = z.input<typeof foundingSchema>;
 
 /** Makes a company with its owner. Gives the owner. */
-export function createCompany(
-  database: Database,
-  input: z.input<typeof newCompanySchema>,
+export async function createCompanyIn(
+  transaction: Transaction,
+  input: Founding,
   now: Date,
 ): Promise<Membership> {
-  const { owner, ...details } = parseOrRefuse(newCompanySchema, input);
+  const { owner, ...details } = parseOrRefuse(foundingSchema, input);
   const id = newId();
-  return database.transaction(async transaction => {
-    const storage = new PostgresStorage(transaction, id);
-    const { work, company } = foundCompany(storage, { id, ...details }, now);
-    const member = await hire(work, transaction.sql, owner, 'owner');
-    writeJournal(transaction, work);
-    return membershipOf(company, member);
-  });
+  const storage = new PostgresStorage(transaction, id);
+  const { work, company } = foundCompany(storage, { id, ...details }, now);
+  const member = await hire(work, transaction.sql, owner, 'owner');
+  writeJournal(transaction, work);
+  return membershipOf(company, member);
 }
+
+export const createCompany = (database: Database, input: Founding, now: Date) =>
+  database.transaction(transaction => createCompanyIn(transaction, input, now));

@@ -1,11 +1,10 @@
 import * as z from 'zod';
 
-import { newPassword } from '@unbolt/data/auth/schema';
+import { newPersonSchema } from '@unbolt/data/auth/schema';
 import { membershipOf, serverActor } from '@unbolt/data/companies/membership';
-import { id, requiredText } from '@unbolt/data/fields';
+import { id } from '@unbolt/data/fields';
 import { joinCompany } from '@unbolt/data/members/staff';
-import { parseOrRefuse, refuseFields } from '@unbolt/data/Problem';
-import { newId } from '@unbolt/data/records/record';
+import { parseOrRefuse, refuse, refuseFields } from '@unbolt/data/Problem';
 import { Work } from '@unbolt/data/records/Work';
 import { type Role, roles } from '@unbolt/data/rights';
 
@@ -14,14 +13,13 @@ import type { Transaction } from '../../database/transaction';
 import { CompanyData } from '../../records/CompanyData';
 import { writeJournal } from '../../write/journal';
 import { PostgresStorage } from '../../write/PostgresStorage';
-import { storedLogin } from '../auth/logins';
-import { findUser, hashPassword } from '../auth/users';
+import { cancelReset } from '../auth/passwords';
+import { createUser, findUser, hashPassword, lockUser } from '../auth/users';
 
-export const personSchema = z.object({
-  login: requiredText(200),
-  name: requiredText(100).optional(),
-  /** Needed for a new account. An existing one keeps its own. */
-  password: newPassword.optional(),
+/** A new account needs a password. An existing one keeps its own. */
+export const personSchema = newPersonSchema.partial({
+  name: true,
+  password: true,
 });
 type Person = z.output<typeof personSchema>;
 
@@ -30,32 +28,36 @@ const newMemberSchema = personSchema.extend({
   role: z.enum(roles),
 });
 
-async function createUser(database: Sql, { login, name, password }: Person) {
-  const { email, phone } = storedLogin(login);
+/**
+ * Nobody checks the login of an account that a company's link made or reset, so
+ * it may be anyone's. Naming that login must not let it into another company.
+ */
+async function vouchedUser(database: Sql, { login, name, password }: Person) {
+  const known = await findUser(database, login);
+  if (known) {
+    const user = await lockUser(database, known.id);
+    if (!user.isVouchedFor) refuse('account_unconfirmed', { login });
+    await cancelReset(database, user.id);
+    return user;
+  }
   if (!password) refuseFields({ field: 'password', code: 'required' });
-  return database
-    .insertInto('users')
-    .values({
-      id: newId(),
-      name: name ?? email?.split('@')[0] ?? login,
-      email,
-      phone,
-      passwordHash: await hashPassword(password),
-    })
-    .returning(['id', 'name'])
-    .executeTakeFirstOrThrow();
+  const passwordHash = await hashPassword(password);
+  return createUser(database, {
+    login,
+    name,
+    passwordHash,
+    isVouchedFor: true,
+  });
 }
 
-/** Adds a person to the company, making their account if they have none. */
+/** Adds a person on the operator's word, making their account if they have none. */
 export async function hire(
   work: Work,
   database: Sql,
   person: Person,
   role: Role,
 ) {
-  const user =
-    (await findUser(database, person.login)) ??
-    (await createUser(database, person));
+  const user = await vouchedUser(database, person);
   const name = person.name ?? user.name;
   return joinCompany(work, person.login, { userId: user.id, role, name });
 }

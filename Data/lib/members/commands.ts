@@ -1,0 +1,35 @@
+import { newId } from '../records/record';
+import type { CommandsFor } from '../route';
+import { changeMember, lockTeam } from './authority';
+import type { memberRoutes } from './routes';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+export const memberCommands: CommandsFor<typeof memberRoutes> = {
+  saveMember: (work, { id, ...fields }) => changeMember(work, id, fields),
+
+  async invite(work, { days, ...fields }) {
+    (await lockTeam(work)).requireManages(fields.role);
+    const earlier = await work.findAll('invitation', {});
+    work.remove(
+      'invitation',
+      earlier.filter(({ expiresAt }) => expiresAt <= work.now),
+    );
+    return work.create('invitation', {
+      ...fields,
+      // The link's secret comes from the id, so no client chooses it.
+      id: newId(),
+      makerId: work.actor.userId,
+      makerName: work.actor.name,
+      expiresAt: new Date(Date.parse(work.now) + days * DAY_MS).toISOString(),
+    });
+  },
+
+  async revokeInvitation(work, { id }) {
+    const { requireManages } = await lockTeam(work);
+    const invitation = await work.load('invitation', id);
+    requireManages(invitation.role);
+    work.remove('invitation', [invitation]);
+    return {};
+  },
+};

@@ -1,0 +1,44 @@
+import { getTimezone } from 'countries-and-timezones';
+import countryToCurrency from 'country-to-currency';
+
+import { isTimeZone } from '@unbolt/data/days';
+import type { SetupChoices } from '@unbolt/data/setup/schema';
+
+const currencyOf: Record<string, string> = countryToCurrency;
+
+/** The zone's place in the user's language, and its offset outside summer time. */
+function describeZone(timeZone: string, language: string): string {
+  const place = new Intl.DateTimeFormat(language, {
+    timeZone,
+    timeZoneName: 'shortGeneric',
+  })
+    .formatToParts()
+    .find(part => part.type === 'timeZoneName')?.value;
+  const offset = getTimezone(timeZone)?.utcOffsetStr;
+  return [place, offset && `UTC${offset}`].filter(Boolean).join(' · ');
+}
+
+/** The server words these because a phone's JavaScript knows no such names. */
+export function setupChoices(
+  language: string,
+  deviceTimeZone: string,
+): SetupChoices {
+  const timeZone = isTimeZone(deviceTimeZone) ? deviceTimeZone : 'UTC';
+  const [country = ''] = getTimezone(timeZone)?.countries ?? [];
+  const currencyNames = new Intl.DisplayNames(language, { type: 'currency' });
+  const choices = (values: string[], describe: (value: string) => string) =>
+    [...new Set(values)]
+      .sort()
+      .map(value => ({ value, detail: describe(value) }));
+  return {
+    suggested: { timeZone, currency: currencyOf[country] ?? 'USD' },
+    timeZones: choices(
+      [timeZone, ...Intl.supportedValuesOf('timeZone')],
+      zone => describeZone(zone, language),
+    ),
+    currencies: choices(
+      Object.values(currencyOf),
+      code => currencyNames.of(code) ?? '',
+    ),
+  };
+}
