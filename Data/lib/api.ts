@@ -5,6 +5,7 @@ import { attachmentRoutes } from './attachments/routes';
 import { accountRoutes, authRoutes } from './auth/routes';
 import { callRoutes } from './calls/routes';
 import { cashRoutes } from './cash/routes';
+import { channelRoutes } from './channels/routes';
 import { chatRoutes } from './chats/routes';
 import { commentRoutes } from './comments/routes';
 import { companyRoutes } from './companies/routes';
@@ -38,6 +39,7 @@ export const api = {
   ...authRoutes,
   ...callRoutes,
   ...cashRoutes,
+  ...channelRoutes,
   ...chatRoutes,
   ...commentRoutes,
   ...companyRoutes,

@@ -24,3 +24,10 @@ export async function claimArticle(work: Work, article: string) {
   if (isBlankTag) work.storage.useBlankTag(key);
   return { labelPrinted: isBlankTag };
 }
+
+export async function findItemId(work: Work, article = '') {
+  if (!article) return undefined;
+  const key = codeKey(article);
+  const id = (await work.storage.codeHolders([key])).get(key);
+  return id && (await work.exists('item', { id })) ? id : undefined;
+}

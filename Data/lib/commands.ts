@@ -1,6 +1,7 @@
 import type { ParsedInput, Reply, SharedCommandName } from './api';
 import { callCommands } from './calls/commands';
 import { cashCommands } from './cash/commands';
+import { channelCommands } from './channels/commands';
 import { chatCommands } from './chats/commands';
 import { commentCommands } from './comments/commands';
 import { companyCommands } from './companies/commands';
@@ -29,6 +30,7 @@ const commands: {
 } = {
   ...callCommands,
   ...cashCommands,
+  ...channelCommands,
   ...chatCommands,
   ...commentCommands,
   ...companyCommands,

@@ -172,6 +172,15 @@ export const problemTypes = {
   group_full: [422, 'A group holds at most {{limit}} people.'],
   too_many_folders: [422, 'You can have at most {{limit}} folders.'],
 
+  channel_off: [422, '{{name}} is turned off, so nothing can be sent there.'],
+  channel_closed: [410, '{{name}} is turned off and takes no events.'],
+  bad_signature: [401, 'The signature is refused: {{reason}}.'],
+  reply_too_large: [
+    422,
+    'The files of one reply to a customer can be at most {{limit}} MB.',
+  ],
+  too_many_channels: [422, 'A company can have at most {{limit}} channels.'],
+
   no_labels: [422, 'There are no labels to print.'],
   too_many_labels: [422, 'Print at most {{limit}} labels at a time.'],
 

@@ -115,6 +115,12 @@ export class MemoryStorage implements Storage {
   /** Nothing to free: among `codes`, a card's article hides its blank tag. */
   useBlankTag(): void {}
 
+  async customersWithEmail(wanted: string) {
+    return this.all('customer').filter(
+      ({ email }) => email.toLowerCase() === wanted.toLowerCase(),
+    );
+  }
+
   async customersWithDigits(digits: string) {
     return this.all('customer').filter(({ phone }) =>
       digitsOf(phone).includes(digits),

@@ -25,6 +25,13 @@ export function movableClock() {
   };
 }
 
+/** Only loopback has an address, so no generated input leads anywhere else. */
+async function loopbackOnly(host) {
+  const address = host === 'localhost' ? '127.0.0.1' : host;
+  if (/^(127(\.\d+){3}|::1)$/.test(address)) return [{ address }];
+  throw Object.assign(new Error(`${host} is unknown.`), { code: 'ENOTFOUND' });
+}
+
 /** The real server on a loopback port, with a database of its own. */
 export async function startRealServer(options = {}) {
   const databaseName = `unbolt_test_${randomUUID().slice(0, 8)}`;
@@ -39,6 +46,7 @@ export async function startRealServer(options = {}) {
     clock,
     media,
     secretKey,
+    lookUp: loopbackOnly,
     ...options,
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

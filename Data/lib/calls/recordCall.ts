@@ -1,8 +1,9 @@
 import type { AttachedFile } from '../attachments/schema';
+import { findItemId } from '../codes';
 import { refuse } from '../Problem';
 import { newId } from '../records/record';
 import type { Work } from '../records/Work';
-import { codeKey, foldWords } from '../search/folding';
+import { foldWords } from '../search/folding';
 import { holdCallLog } from './callers';
 import { addCall } from './log';
 import type { Call, CallReport } from './schema';
@@ -25,13 +26,6 @@ async function findEmployeeId(work: Work, employee = '') {
       userId === employee || foldWords(name) === foldWords(employee),
   );
   return namesake ? undefined : member?.userId;
-}
-
-async function findItemId(work: Work, article = '') {
-  if (!article) return undefined;
-  const key = codeKey(article);
-  const id = (await work.storage.codeHolders([key])).get(key);
-  return id && (await work.exists('item', { id })) ? id : undefined;
 }
 
 /** Takes a phone system's call once. A later event can only bring its recording. */

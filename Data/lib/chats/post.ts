@@ -1,3 +1,4 @@
+import { queueReply } from '../channels/delivery';
 import type { Draft } from '../records/kinds';
 import type { Lock } from '../records/Storage';
 import type { Work } from '../records/Work';
@@ -15,6 +16,11 @@ export const blankMessage = {
   deals: [],
   dealStep: null,
   delivery: null,
+  deliveryFault: null,
+  channelId: null,
+  externalId: null,
+  earlierText: null,
+  omission: null,
 } satisfies Partial<Message>;
 
 export const loadChat = async (work: Work, id: string, lock?: Lock) =>
@@ -28,6 +34,7 @@ export async function postMessage(
 ): Promise<Message> {
   const number = dealNumbersIn(content.text, chat).map(each => each.number);
   const deals = await work.findAll('deal', { number }, 'none');
+  const delivery = await queueReply(work, chat, content);
   work.update('chat', chat, { activeAt: work.now }, 'derived');
   return work.create('message', {
     ...blankMessage,
@@ -35,7 +42,8 @@ export async function postMessage(
     authorId: work.actor.userId,
     authorName: work.actor.name,
     deals: deals.map(deal => ({ id: deal.id, number: deal.number })),
-    delivery: chat.channelId ? 'queued' : null,
+    channelId: chat.channelId,
+    delivery,
     ...content,
   });
 }

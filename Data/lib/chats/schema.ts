@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { attachedFileSchema, attachmentTypes } from '../attachments/schema';
+import { channelFaultSchema } from '../channels/fault';
 import { dealStatuses } from '../deals/schema';
 import { id, moment, requiredText, text } from '../fields';
 import { recordOf } from '../records/record';
@@ -122,6 +123,16 @@ export const messageSchema = recordOf({
     .enum(['queued', 'sent', 'failed'])
     .nullable()
     .describe('Of a message that leaves through a channel.'),
+  deliveryFault: channelFaultSchema
+    .nullable()
+    .describe('Why it is still queued, or why it failed.'),
+  channelId: id.nullable(),
+  externalId: z.string().nullable().describe('What its channel calls it.'),
+  earlierText: z.string().nullable().describe('The mails that a mail quotes.'),
+  omission: z
+    .enum(['too_large', 'too_long', 'unreadable'])
+    .nullable()
+    .describe('Why a mail is not shown in full.'),
 });
 export type Message = z.infer<typeof messageSchema>;
 

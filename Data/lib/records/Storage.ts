@@ -35,6 +35,8 @@ export interface Storage {
   useBlankTag(key: string): void;
   /** Those whose phone has these digits in a row, oldest first. */
   customersWithDigits(digits: string): Promise<RecordOf<'customer'>[]>;
+  /** Those with this address in any case, oldest first. */
+  customersWithEmail(email: string): Promise<RecordOf<'customer'>[]>;
   isAnotherCompanys(kind: Kind, id: string): Promise<boolean>;
   /** Whether the record's history after a version has a change that this device, if any, did not make. */
   changedElsewhere(

@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { attachmentSchema } from '../attachments/schema';
 import { callSchema } from '../calls/schema';
 import { cashEntrySchema, deskSchema } from '../cash/schema';
+import { channelSchema } from '../channels/schema';
 import {
   chatMemberSchema,
   chatSchema,
@@ -84,6 +85,7 @@ export const kinds = {
   },
   desk: { schema: deskSchema, right: 'member' },
   cashEntry: { schema: cashEntrySchema, right: 'cash.manage', isLedger: true },
+  channel: { schema: channelSchema, right: 'customers.work' },
   chat: { schema: chatSchema, right: 'member' },
   chatMember: { schema: chatMemberSchema, right: 'member', isLedger: true },
   folder: { schema: folderSchema, right: 'chats.work' },

@@ -7,6 +7,11 @@ import { refuse } from '@unbolt/data/Problem';
 
 type Address = ipaddr.IPv4 | ipaddr.IPv6;
 
+export type Lookup = (host: string) => Promise<{ address: string }[]>;
+
+const systemLookup: Lookup = host =>
+  lookup(host, { all: true, order: 'ipv4first' });
+
 const rangeOf = (network: string): [Address, number] =>
   ipaddr.parseCIDR(
     network.includes('/')
@@ -20,16 +25,16 @@ export class Outbound {
   private agent?: Agent;
 
   /** The operator may open some private addresses or ranges. */
-  constructor(privateNetworks: readonly string[] = []) {
+  constructor(
+    privateNetworks: readonly string[] = [],
+    private readonly lookUp = systemLookup,
+  ) {
     this.allowed = privateNetworks.map(rangeOf);
   }
 
   /** Connect to this IP address and not to the name, which could resolve differently next time. */
   async resolve(host: string): Promise<string> {
-    const found = await lookup(host.replace(/^\[|]$/g, ''), {
-      all: true,
-      order: 'ipv4first',
-    });
+    const found = await this.lookUp(host.replace(/^\[|]$/g, ''));
     const open = found.find(({ address }) =>
       this.isOpen(ipaddr.process(address)),
     );

@@ -1,12 +1,14 @@
 import type { Api } from '@unbolt/data/api';
 
 import { attachmentUploads } from './features/attachments/uploads';
+import { channelServerCommands } from './features/channels/commands';
 import { memberCommands } from './features/members/commands';
 import { photoUploads } from './features/photos/uploads';
 import type { ServerCommandsFor } from './write/ServerCommands';
 
 export const serverCommands: ServerCommandsFor<Api> = {
   ...attachmentUploads,
+  ...channelServerCommands,
   ...memberCommands,
   ...photoUploads,
 };

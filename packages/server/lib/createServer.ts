@@ -22,7 +22,7 @@ import { jobs } from './jobs';
 import { JobRunner } from './jobs/JobRunner';
 import { MediaGrants } from './media/MediaGrants';
 import type { MediaStore } from './media/MediaStore';
-import { Outbound } from './Outbound';
+import { type Lookup, Outbound } from './Outbound';
 import type { Services } from './Services';
 import { WritePath } from './write/WritePath';
 
@@ -36,6 +36,8 @@ export interface ServerOptions {
   trustedProxies?: string[];
   /** Private addresses and ranges that users' mailboxes, providers and photo links may reach. */
   privateNetworks?: string[];
+  /** Finds the addresses of their hosts. The system's resolver by default. */
+  lookUp?: Lookup;
   /** The folder of the built web app. */
   webRoot?: string;
   logLevel?: LogLevel;
@@ -100,7 +102,7 @@ export async function createServer({
     secretKey: options.secretKey,
     sessions: new Sessions(database.sql, signer, clock),
     grants: new MediaGrants(options.secretKey, clock),
-    outbound: new Outbound(options.privateNetworks),
+    outbound: new Outbound(options.privateNetworks, options.lookUp),
     writePath: new WritePath(database, clock),
     publicUrl: () =>
       options.publicUrl?.replace(/\/+$/, '') ?? app.listeningOrigin,

@@ -5,6 +5,7 @@ import type { Api } from '@unbolt/data/api';
 import { serveAttachments } from './features/attachments/serveAttachments';
 import { accountHandlers } from './features/auth/accountHandlers';
 import { authHandlers } from './features/auth/handlers';
+import { serveGateway } from './features/channels/serveGateway';
 import { memberHandlers } from './features/members/handlers';
 import { servePhotos } from './features/photos/servePhotos';
 import { setupHandlers } from './features/setup/handlers';
@@ -20,4 +21,4 @@ export const handlers: HandlersFor<Api> = {
 
 /** What lies outside the JSON contract: files behind signed links, and outside protocols. */
 export const endpoints: ((app: FastifyInstance, services: Services) => void)[] =
-  [serveAttachments, servePhotos];
+  [serveAttachments, serveGateway, servePhotos];

@@ -1,5 +1,7 @@
 import type { JobName } from '@unbolt/data/jobs';
 
+import { deliverReplies } from './features/channels/deliverReplies';
+import { fetchMail } from './features/channels/fetchMail';
 import type { Job } from './jobs/Job';
 
-export const jobs: Record<JobName, Job> = {};
+export const jobs: Record<JobName, Job> = { deliverReplies, fetchMail };

@@ -5,6 +5,7 @@ import { attachmentReads } from './features/attachments/reads';
 import { callReads } from './features/calls/reads';
 import { cashFiles } from './features/cash/files';
 import { cashReads } from './features/cash/reads';
+import { channelReads } from './features/channels/reads';
 import { chatReads } from './features/chats/reads';
 import { commentReads } from './features/comments/reads';
 import { companyReads } from './features/companies/reads';
@@ -39,6 +40,7 @@ export const reads: ReadsFor<Api> = {
   ...attachmentReads,
   ...callReads,
   ...cashReads,
+  ...channelReads,
   ...chatReads,
   ...commentReads,
   ...companyReads,

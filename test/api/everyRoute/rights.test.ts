@@ -53,6 +53,9 @@ const table = [
   ],
   ['\\w+ /calls(/.+)?', sales, 'customers'],
   ['\\w+ /(deliveries(/.+)?|carriers)', sales, 'deliveries'],
+  ['GET /channels(/:)?', sales, 'customers'],
+  ['POST /messages/:/retry', sales, 'customers'],
+  ['\\w+ /channels/.+', managers, 'customers'],
   ['\\w+ /(cash|desks)(/.+)?', managers, 'cash'],
   ['GET /analytics/.+', managers, 'analytics'],
 

@@ -120,6 +120,12 @@ export const problems: Record<ProblemCode, string> = {
   group_full: 'В группе может быть не больше {{limit}} человек.',
   too_many_folders: 'Можно создать не больше {{limit}} папок.',
 
+  channel_off: 'Канал «{{name}}» отключён, отправить в него нельзя.',
+  channel_closed: 'Канал «{{name}}» отключён и не принимает события.',
+  bad_signature: 'Подпись не принята: {{reason}}.',
+  reply_too_large: 'Файлы в одном ответе клиенту — не больше {{limit}} МБ.',
+  too_many_channels: 'Каналов у компании может быть не больше {{limit}}.',
+
   no_labels: 'Нет этикеток для печати.',
   too_many_labels: 'За один раз можно напечатать не больше {{limit}} этикеток.',
 
@@ -169,6 +175,9 @@ export const faults: Record<FaultCode, string> = {
   in_the_past: 'Выберите время в будущем.',
   in_the_future: 'Это время ещё не наступило.',
   not_clock_time: 'Введите время, например 18:30.',
+  not_host: 'Введите только имя сервера, например mail.example.com.',
+  not_web_address: 'Введите адрес, который начинается с https://.',
+  password_again: 'Введите пароль ещё раз: изменился сервер или логин.',
   not_email: 'Введите адрес почты, например name@example.com.',
   not_login: 'Введите почту или телефон с кодом страны.',
   login_taken: 'Аккаунт с таким логином уже есть.',

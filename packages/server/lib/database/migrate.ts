@@ -13,6 +13,7 @@ import chats from './migrations/007-chats';
 import attachments from './migrations/008-attachments';
 import tasks from './migrations/009-tasks';
 import time from './migrations/010-time';
+import channels from './migrations/011-channels';
 import calls from './migrations/012-calls';
 import invitations from './migrations/015-invitations';
 
@@ -28,6 +29,7 @@ const scripts = {
   '008-attachments': attachments,
   '009-tasks': tasks,
   '010-time': time,
+  '011-channels': channels,
   '012-calls': calls,
   '015-invitations': invitations,
 };

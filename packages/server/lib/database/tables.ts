@@ -1,8 +1,10 @@
 import type { Generated } from 'kysely';
 
 import type { User } from '@unbolt/data/auth/schema';
+import type { Mailbox } from '@unbolt/data/channels/schema';
 import type { HistoryEntry } from '@unbolt/data/history/schema';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
+import type { Position } from '@unbolt/integration-mail/inbox';
 
 interface Sales {
   companyId: string;
@@ -78,6 +80,22 @@ export interface CompanyTables {
   > & { income: number; expense: number; payments: number };
   revenueDays: Sales & { day: string; clerkId: string };
   donorSales: Sales & { donorId: string };
+
+  channels: RecordOf<'channel'>;
+  channelSettings: {
+    companyId: string;
+    channelId: string;
+    sealedSecret: string;
+    providerUrl: string;
+    mailbox: Mailbox | null;
+    inboxPosition: Position | null;
+  };
+  channelEvents: {
+    companyId: string;
+    channelId: string;
+    id: string;
+    at: string;
+  };
 
   chats: RecordOf<'chat'>;
   chatMembers: RecordOf<'chatMember'>;

@@ -38,7 +38,7 @@ import { files, reads } from '../reads';
 import { CompanyData } from '../records/CompanyData';
 import type { ReadContext } from '../records/Reads';
 import type { Services } from '../Services';
-import { boundedBody } from './boundedBody';
+import { boundedBody, leaveBodiesUnread } from './boundedBody';
 import { sendJson } from './sendJson';
 
 const MAX_HEADER = 200;
@@ -108,6 +108,7 @@ export function registerApiRoutes(
     now: clock.now(),
     media,
     grants,
+    secretKey: services.secretKey,
     publicUrl,
   });
 
@@ -205,12 +206,8 @@ export function registerApiRoutes(
     app,
     routeNames.filter(name => !isUpload(name)),
   );
-  // A scope of their own, in which a body stays unread whatever type it claims.
   void app.register(async uploads => {
-    uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser('*', (_request, _body, done) => done(null));
-    // A body that was given up halfway would block its connection's next request.
-    uploads.addHook('onResponse', async ({ raw }) => void raw.resume());
+    leaveBodiesUnread(uploads);
     serve(uploads, routeNames.filter(isUpload));
   });
 }

@@ -1,5 +1,7 @@
 import { Readable } from 'node:stream';
 
+import type { FastifyInstance } from 'fastify';
+
 import { Problem, refuse } from '@unbolt/data/Problem';
 
 async function* upTo(body: Readable, maxBytes: number) {
@@ -20,3 +22,11 @@ async function* upTo(body: Readable, maxBytes: number) {
 /** A body that fails as soon as it passes its limit, whatever size it declared. */
 export const boundedBody = (body: Readable, maxBytes: number) =>
   Readable.from(upTo(body, maxBytes), { objectMode: false });
+
+/** In this scope a body is left to its handler, whatever type it claims. */
+export function leaveBodiesUnread(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+  // A body that was given up halfway would block its connection's next request.
+  scope.addHook('onResponse', async ({ raw }) => void raw.resume());
+}

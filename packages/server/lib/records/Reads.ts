@@ -11,6 +11,7 @@ export interface ReadContext {
   now: Date;
   media: MediaStore;
   grants: MediaGrants;
+  secretKey: string;
   publicUrl(): string;
 }
 

@@ -34,6 +34,7 @@ export const stores: { [K in Kind]: Store<K> } = {
   delivery: deliveryStore,
   desk: { table: 'desks' },
   cashEntry: { table: 'cashEntries' },
+  channel: { table: 'channels' },
   chat: { table: 'chats' },
   chatMember: { table: 'chatMembers' },
   folder: { table: 'folders' },

@@ -112,6 +112,14 @@ export class PostgresStorage implements Storage {
       .execute();
   }
 
+  customersWithEmail(email: string) {
+    return this.data
+      .records('customer')
+      .where(sql<SqlBool>`lower(email) = lower(${email})`)
+      .orderBy(sql`"createdAt", id`)
+      .execute();
+  }
+
   async isAnotherCompanys(kind: Kind, id: string): Promise<boolean> {
     const { rows } = await sql`
       select id from ${sql.table(stores[kind].table)}

@@ -1,0 +1,79 @@
+import { buffer } from 'node:stream/consumers';
+
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+
+import { GATEWAY_PATH } from '@unbolt/data/channels/schema';
+import { id } from '@unbolt/data/fields';
+import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
+import {
+  type InboundEvent,
+  inboundEvents,
+  MAX_EVENT_BYTES,
+  outsideId,
+} from '@unbolt/integration-gateway/events';
+
+import { boundedBody, leaveBodiesUnread } from '../../http/boundedBody';
+import { spend } from '../../http/rateLimit';
+import { CompanyData } from '../../records/CompanyData';
+import type { Services } from '../../Services';
+import { loadLine } from './Line';
+import { takeEvent } from './takeEvent';
+
+export const MAX_EVENTS_A_MINUTE = 600;
+
+const pathSchema = z.object({ id });
+const headerSchema = z.object({ 'webhook-id': outsideId });
+
+export function serveGateway(app: FastifyInstance, services: Services): void {
+  const { database, clock, secretKey } = services;
+
+  async function findLine(channelId: string) {
+    const { companyId } =
+      (await database.sql
+        .selectFrom('channels')
+        .select('companyId')
+        .where('id', '=', channelId)
+        .executeTakeFirst()) ?? refuse('not_found');
+    const data = new CompanyData(database.sql, companyId);
+    return loadLine(data, secretKey, channelId);
+  }
+
+  void app.register(async scope => {
+    // The signature is of the body's very bytes.
+    leaveBodiesUnread(scope);
+    scope.post(GATEWAY_PATH, async ({ params, headers, ip, raw }, reply) => {
+      const line = await findLine(parseOrRefuse(pathSchema, params).id);
+      const { channel, secret } = line;
+      const { kind, name } = channel;
+      if (kind === 'mail') return refuse('not_found');
+      if (!secret) {
+        return refuse('bad_signature', {
+          reason: 'The secret must be replaced',
+        });
+      }
+      // Counted by sender, so that a stranger cannot use up the provider's share.
+      const allowance = {
+        key: `gateway ${channel.id} ${ip}`,
+        limit: MAX_EVENTS_A_MINUTE,
+        windowMs: 60_000,
+      };
+      await spend(database.sql, allowance, clock.now());
+      if (Number(headers['content-length']) > MAX_EVENT_BYTES)
+        refuse('too_large');
+
+      const { readSigned } =
+        await import('@unbolt/integration-gateway/signing');
+      const body = await buffer(boundedBody(raw, MAX_EVENT_BYTES));
+      const sent = readSigned(secret, body, headers);
+      if (channel.archived) refuse('channel_closed', { name });
+      await takeEvent(
+        services,
+        channel,
+        parseOrRefuse(headerSchema, headers)['webhook-id'],
+        parseOrRefuse<InboundEvent>(inboundEvents[kind], sent),
+      );
+      return reply.status(204).send();
+    });
+  });
+}
