@@ -19,6 +19,9 @@ const light = {
   good: '#187A3C',
   waiting: '#9A5200',
   danger: '#C62828',
+  purple: '#7133A8',
+  teal: '#08697A',
+  yellow: '#6B5E00',
   onAccent: '#FFFFFF',
   pressed: 'rgba(17, 19, 24, 0.08)',
   scrim: 'rgba(17, 19, 24, 0.4)',
@@ -28,6 +31,9 @@ const light = {
     good: '#E0F4E6',
     waiting: '#FFEED4',
     danger: '#FDE7E7',
+    purple: '#F2E8FB',
+    teal: '#DAF3F6',
+    yellow: '#FBF7C6',
   },
 };
 
@@ -43,6 +49,9 @@ const dark: Palette = {
   good: '#5FD68A',
   waiting: '#FFB74D',
   danger: '#FF7B72',
+  purple: '#CDA2F7',
+  teal: '#55D3E4',
+  yellow: '#E6DA5C',
   onAccent: '#06142B',
   pressed: 'rgba(255, 255, 255, 0.12)',
   scrim: 'rgba(0, 0, 0, 0.65)',
@@ -52,6 +61,9 @@ const dark: Palette = {
     good: '#14331F',
     waiting: '#3B2A0F',
     danger: '#411A18',
+    purple: '#321F47',
+    teal: '#0E3238',
+    yellow: '#33300D',
   },
 };
 

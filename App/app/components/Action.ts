@@ -1,9 +1,13 @@
 import type { GestureResponderEvent } from 'react-native';
 
+import type { Tone } from '@app/theme';
+
 /** Something that a user can do: a button, an icon in the bar or a line of a menu. */
 export interface Action {
   label: string;
   icon?: string;
+  /** In a menu: the colour that it stands for. */
+  tone?: Tone;
   onPress(event: GestureResponderEvent): unknown;
   isPrimary?: boolean;
   isDestructive?: boolean;

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import {
-  type GestureResponderEvent,
-  Platform,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
+import type {
+  GestureResponderEvent,
+  PressableProps,
+  StyleProp,
+  ViewStyle,
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { noteTap } from '@app/hooks/doubleTap';
 import { usePalette } from '@app/theme';
+
+import { rightClick } from './rightClick';
 
 type Handler = (event: GestureResponderEvent) => void;
 
@@ -33,17 +34,10 @@ export default function Touchable({
   ...props
 }: Props) {
   const { pressed } = usePalette();
-  const rightClick = Platform.OS === 'web' &&
-    onMenu && {
-      onContextMenu(event: GestureResponderEvent) {
-        event.preventDefault();
-        onMenu(event);
-      },
-    };
   return (
     <TouchableRipple
       {...props}
-      {...rightClick}
+      {...rightClick(onMenu)}
       role={role}
       borderless
       disabled={isDisabled}

@@ -6,15 +6,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { mdiCheck } from '@mdi/js';
-
 import { useIsDesk } from '@app/hooks/useIsDesk';
-import { GUTTER, RADIUS, usePalette } from '@app/theme';
+import { RADIUS, usePalette } from '@app/theme';
 
 import type { Action } from '../Action';
-import Icon from '../Icon';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import MenuLine from './MenuLine';
 
 export interface Point {
   x: number;
@@ -55,37 +51,9 @@ export default function Menu({
       ]}
     >
       <ScrollView role="menu">
-        {actions.map(
-          ({ label, icon, isChecked, isDestructive, ...action }, index) => (
-            <Touchable
-              key={index}
-              role="menuitem"
-              aria-current={isChecked}
-              isDisabled={action.isDisabled}
-              onPress={action.onPress}
-              style={[
-                styles.line,
-                isDesk && styles.deskLine,
-                action.isDisabled && styles.disabled,
-              ]}
-            >
-              {icon && (
-                <Icon
-                  path={icon}
-                  size={20}
-                  ink={isDestructive ? 'danger' : 'secondary'}
-                />
-              )}
-              <Text
-                ink={isDestructive ? 'danger' : 'text'}
-                style={styles.label}
-              >
-                {label}
-              </Text>
-              {isChecked && <Icon path={mdiCheck} size={20} ink="accent" />}
-            </Touchable>
-          ),
-        )}
+        {actions.map((action, index) => (
+          <MenuLine key={index} {...action} style={isDesk && styles.deskLine} />
+        ))}
       </ScrollView>
     </View>
   );
@@ -99,14 +67,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: '0 8px 28px rgba(0, 0, 0, 0.18)',
   },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 54,
-    paddingHorizontal: GUTTER,
-  },
   deskLine: { minHeight: DESK_LINE },
-  label: { flex: 1 },
-  disabled: { opacity: 0.4 },
 });

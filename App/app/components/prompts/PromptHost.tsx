@@ -9,11 +9,16 @@ import TapCover from '../TapCover';
 import Dialog from './Dialog';
 import Menu, { type Point } from './Menu';
 import Overlay from './Overlay';
-import { type Prompts, PromptsContext, type Question } from './prompts';
+import {
+  type OwnMenu,
+  type Prompts,
+  PromptsContext,
+  type Question,
+} from './prompts';
 
 type Prompt =
   | { question: Question; resolve(isYes: boolean): void }
-  | { actions: Action[]; near: Point };
+  | { actions: Action[]; near: Point; as?: OwnMenu };
 
 const SMALL_CONTROL = 280;
 
@@ -39,9 +44,9 @@ export default function PromptHost({ children }: { children: ReactNode }) {
     (): Prompts => ({
       confirm: question =>
         new Promise(resolve => setPrompt({ question, resolve })),
-      showMenu(event, actions) {
+      showMenu(event, actions, as) {
         Keyboard.dismiss();
-        setPrompt({ actions: offered(actions), near: placeOf(event) });
+        setPrompt({ actions: offered(actions), near: placeOf(event), as });
       },
     }),
     [],
@@ -63,6 +68,8 @@ export default function PromptHost({ children }: { children: ReactNode }) {
   }
 
   const isQuestion = prompt && 'question' in prompt;
+  const ownMenu = isQuestion ? undefined : prompt?.as;
+  const MenuView = ownMenu ?? Menu;
   const answer = (isYes: boolean) =>
     closeThen(() => isQuestion && prompt.resolve(isYes));
 
@@ -73,14 +80,15 @@ export default function PromptHost({ children }: { children: ReactNode }) {
         <Overlay
           label={isQuestion ? prompt.question.title : t('common.menu')}
           isVisible={!isLeaving}
-          isClear={isDesk && !isQuestion}
+          isClear={Boolean(ownMenu) || (isDesk && !isQuestion)}
           onClose={() => answer(false)}
           onGone={isLeaving ? finish : undefined}
         >
           {isQuestion ? (
             <Dialog {...prompt.question} onAnswer={answer} />
           ) : (
-            <Menu
+            <MenuView
+              onClose={() => answer(false)}
               near={prompt.near}
               actions={prompt.actions.map(action => ({
                 ...action,

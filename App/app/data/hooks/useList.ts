@@ -9,7 +9,7 @@ import { replies } from '../cache/replies';
 import type { Failure } from '../Failure';
 import { overlayRows } from '../outbox/overlay';
 import { selectUnsent } from '../syncStatus';
-import { useLiveRefresh } from './useLiveRefresh';
+import { type LiveOptions, useLiveRefresh } from './useLiveRefresh';
 import { useQuestion } from './useQuestion';
 import type { Read } from './useRead';
 
@@ -34,6 +34,7 @@ const MAX_REFRESHED_PAGES = 6;
 export function useList<Name extends ListName>(
   name: Name,
   input: Input<Name> | null,
+  options?: LiveOptions,
 ): List<RowOf<Name>> & { firstPage: Reply<Name> | undefined } {
   const question = useQuestion(name, input);
   const result = replies.endpoints.list.useInfiniteQuery(
@@ -46,7 +47,7 @@ export function useList<Name extends ListName>(
     ?.pages;
   const refresh = () => result.refetch({ refetchCachedPages: true });
   const isShallow = (pages?.length ?? 0) <= MAX_REFRESHED_PAGES;
-  useLiveRefresh(isShallow ? question : undefined, 'list', refresh);
+  useLiveRefresh(isShallow ? question : undefined, 'list', refresh, options);
 
   const unsent = useSelector(selectUnsent);
   const rows = useMemo(

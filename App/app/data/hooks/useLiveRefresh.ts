@@ -19,17 +19,25 @@ function alters(question: Question, change: Change): boolean {
   );
 }
 
+export interface LiveOptions {
+  /** The caller puts each change into the cache, so only unknown changes ask again. */
+  takesChangesItself?: boolean;
+}
+
 /** Asks again when a change may alter the reply: not too often, and only while in view. */
 export function useLiveRefresh(
   question: Question | undefined,
   endpoint: 'read' | 'list',
   refetch: () => PromiseLike<unknown>,
+  { takesChangesItself }: LiveOptions = {},
 ) {
   const { changes, store } = useRuntime();
   const navigation = useContext(NavigationContext);
   const isAlteredBy = useEffectEvent(
     (batch?: readonly Change[]) =>
-      question && (batch?.some(change => alters(question, change)) ?? true),
+      question &&
+      (batch?.some(change => !takesChangesItself && alters(question, change)) ??
+        true),
   );
   const runningRequest = useEffectEvent(
     () =>
