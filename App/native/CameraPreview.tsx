@@ -1,18 +1,17 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   type CameraDevice,
   CommonResolutions,
-  getCameraDevice,
   usePhotoOutput,
-  VisionCamera,
 } from 'react-native-vision-camera';
 
 import { type PreviewProps, zoomsWithin } from '@app/device/Camera';
 
 import { askForCamera } from './cameraPermission';
 import { openFile } from './shots';
+import { useBackCamera } from './useBackCamera';
 
 /** iOS counts zoom from its widest lens, and Android from the main one. */
 function mainZoomOf({ physicalDevices, zoomLensSwitchFactors }: CameraDevice) {
@@ -33,31 +32,17 @@ export default function CameraPreview({
   onStart,
   onProblem,
 }: PreviewProps) {
-  const [device, setDevice] = useState<CameraDevice>();
+  const device = useBackCamera(
+    askForCamera,
+    ['ultra-wide-angle', 'wide-angle', 'telephoto'],
+    onProblem,
+  );
   const [isStarted, setIsStarted] = useState(false);
   const output = usePhotoOutput({
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.QHD_4_3,
     quality: 0.85,
   });
-
-  const findLenses = useEffectEvent(async () => {
-    try {
-      const permission = await askForCamera();
-      if (permission !== 'granted') return onProblem(permission);
-      const found = getCameraDevice(
-        await VisionCamera.createDeviceFactory(),
-        'back',
-        {
-          physicalDevices: ['ultra-wide-angle', 'wide-angle', 'telephoto'],
-        },
-      );
-      return found ? setDevice(found) : onProblem('missing');
-    } catch {
-      onProblem('failed');
-    }
-  });
-  useEffect(() => void findLenses(), []);
 
   async function shoot() {
     const { filePath } = await output.capturePhotoToFile({}, {});

@@ -1,3 +1,4 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import { trigger } from 'react-native-haptic-feedback';
 
 import type { Device } from '@app/device/Device';
@@ -5,10 +6,14 @@ import type { Device } from '@app/device/Device';
 import { camera } from './camera';
 import { connection } from './connection';
 import { files } from './files';
+import { keepAwake } from './keepAwake';
+import { passOn } from './passOn';
+import { picker } from './picker';
 import { pictures } from './pictures';
 import { recognizer } from './recognizer';
 import { scanner } from './scanner';
 import { storage } from './storage';
+import { videos } from './videos';
 
 export const phone: Device = {
   connection,
@@ -17,6 +22,11 @@ export const phone: Device = {
   scanner,
   camera,
   pictures,
+  videos,
+  picker,
+  clipboard: { copyText: async text => Clipboard.setString(text) },
+  passOn,
+  keepAwake,
   recognizer,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
   buzz: outcome =>

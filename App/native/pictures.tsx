@@ -1,17 +1,15 @@
 import { Platform, StyleSheet } from 'react-native';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { launchImageLibrary } from 'react-native-image-picker';
 
 import { toByteArray } from 'base64-js';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { refuseBroken } from '@unbolt/data/photos/file';
 import { newId } from '@unbolt/data/records/record';
 
 import type { Pictures } from '@app/device/Pictures';
-import { SHOT_SIDE } from '@app/device/Shot';
 
+import { askGallery } from './gallery';
 import { openFile } from './shots';
 
 export const pictures: Pictures = {
@@ -27,26 +25,7 @@ export const pictures: Pictures = {
     />
   ),
 
-  // The system's picker needs no permission.
-  async pick(selectionLimit) {
-    const {
-      assets = [],
-      errorCode,
-      errorMessage,
-    } = await launchImageLibrary({
-      mediaType: 'photo',
-      selectionLimit,
-      maxWidth: SHOT_SIDE,
-      maxHeight: SHOT_SIDE,
-      quality: 0.9,
-      assetRepresentationMode: 'compatible',
-    });
-    if (errorCode) throw new Error(errorMessage ?? errorCode);
-    return assets.map(({ uri, fileName = '' }) => ({
-      name: fileName,
-      open: async () => openFile(uri ?? refuseBroken()),
-    }));
-  },
+  pick: limit => askGallery('photo', limit),
 
   async readClipboard() {
     const dataUrl: string | null = await (Platform.OS === 'ios'

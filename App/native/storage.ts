@@ -4,6 +4,7 @@ import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
 import { createTurns } from '@app/data/createTurns';
 import type { DeviceStorage } from '@app/device/DeviceStorage';
 
+import { fileStorage } from './fileStorage';
 import { photoStorage } from './photoStorage';
 
 // Without `none`, every read would ask for a fingerprint from a gloved hand.
@@ -15,6 +16,7 @@ const keychainOptions = {
 export const storage: DeviceStorage = {
   open: createAsyncStorage,
   photos: photoStorage,
+  files: fileStorage,
 
   keychain: {
     read: async key => (await getItem(key, keychainOptions))?.value,

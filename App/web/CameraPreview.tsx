@@ -5,6 +5,7 @@ import { SHOT_SIDE } from '@app/device/Shot';
 
 import { shotOf } from './shots';
 import { onTurn } from './turns';
+import { useCameraStream, wholeParent } from './useCameraStream';
 
 declare global {
   interface MediaTrackCapabilities {
@@ -21,54 +22,33 @@ function zoomRange(track: MediaStreamTrack) {
   return { min, max, main: Math.max(min, 1) };
 }
 
-function problemOf({ name }: Error) {
-  if (!window.isSecureContext) return 'insecure';
-  if (name === 'NotAllowedError') return 'denied';
-  return name === 'NotFoundError' ? 'missing' : 'failed';
-}
+const wanted = {
+  video: {
+    facingMode: 'environment',
+    width: SHOT_SIDE,
+    height: SHOT_SIDE * 0.75,
+  },
+};
 
 export default function CameraPreview({ zoom, ...props }: PreviewProps) {
-  const picture = useRef<HTMLVideoElement>(null);
   const turn = useRef(0);
   const [track, setTrack] = useState<MediaStreamTrack>();
-  const onStart = useEffectEvent(props.onStart);
   const onProblem = useEffectEvent(props.onProblem);
 
   useEffect(() => onTurn(degrees => (turn.current = degrees)), []);
 
-  useEffect(() => {
-    let isWanted = true;
-    let opened: MediaStreamTrack | undefined;
-
-    async function start(video: HTMLVideoElement) {
-      const stream = await navigator.mediaDevices.getUserMedia({
-        video: {
-          facingMode: 'environment',
-          width: SHOT_SIDE,
-          height: SHOT_SIDE * 0.75,
-        },
-      });
-      opened = stream.getVideoTracks()[0] as MediaStreamTrack;
-      if (!isWanted) return opened.stop();
-      opened.onended = () => onProblem('failed');
-      video.srcObject = stream;
-      await video.play();
+  const picture = useCameraStream(wanted, {
+    onProblem: props.onProblem,
+    onStart(stream, video) {
+      const opened = stream.getVideoTracks()[0] as MediaStreamTrack;
       const { min, max, main } = zoomRange(opened);
       if (max > min) setTrack(opened);
-      onStart({
+      props.onStart({
         zooms: zoomsWithin(min / main, max / main),
         shoot: () => shotOf(video, -turn.current),
       });
-    }
-
-    start(picture.current as HTMLVideoElement).catch(
-      (error: Error) => isWanted && onProblem(problemOf(error)),
-    );
-    return () => {
-      isWanted = false;
-      opened?.stop();
-    };
-  }, []);
+    },
+  });
 
   useEffect(() => {
     if (!track) return;
@@ -78,7 +58,7 @@ export default function CameraPreview({ zoom, ...props }: PreviewProps) {
       .catch(() => onProblem('failed'));
   }, [track, zoom]);
 
-  return <video ref={picture} muted playsInline aria-hidden style={whole} />;
+  return (
+    <video ref={picture} muted playsInline aria-hidden style={wholeParent} />
+  );
 }
-
-const whole = { position: 'absolute', width: '100%', height: '100%' } as const;

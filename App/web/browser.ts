@@ -1,14 +1,19 @@
+import copyText from 'clipboard-copy';
+
 import type { Device } from '@app/device/Device';
 
 import CameraPreview from './CameraPreview';
 import { connection } from './connection';
 import { desk } from './desk';
-import { files } from './files';
+import { files, passOn } from './files';
+import { keepAwake } from './keepAwake';
+import { picker } from './picker';
 import { pictures } from './pictures';
 import { recognizer } from './recognizer';
 import { scanner } from './scanner';
 import { storage } from './storage';
 import { onTurn } from './turns';
+import { videos } from './videos';
 
 export const browser: Device = {
   connection,
@@ -17,6 +22,11 @@ export const browser: Device = {
   scanner,
   camera: { Preview: CameraPreview, onTurn },
   pictures,
+  videos,
+  picker,
+  clipboard: { copyText },
+  passOn,
+  keepAwake,
   recognizer,
   desk,
   language: navigator.language,

@@ -1,4 +1,4 @@
-import type { DownloadedFile, Files } from '@app/device/Files';
+import type { DownloadedFile, Files, RemoteFile } from '@app/device/Files';
 
 const KEEP_MS = 10 * 60_000;
 
@@ -6,6 +6,13 @@ function linkTo({ bytes, type }: DownloadedFile): string {
   const url = URL.createObjectURL(new Blob([bytes], { type }));
   setTimeout(() => URL.revokeObjectURL(url), KEEP_MS);
   return url;
+}
+
+function download(url: string, name: string): void {
+  const link = document.createElement('a');
+  link.href = url;
+  link.download = name;
+  link.click();
 }
 
 export const files: Files = {
@@ -19,10 +26,9 @@ export const files: Files = {
     setTimeout(() => frame.remove(), KEEP_MS);
   },
 
-  async save(file) {
-    const link = document.createElement('a');
-    link.href = linkTo(file);
-    link.download = file.name;
-    link.click();
-  },
+  save: async file => download(linkTo(file), file.name),
 };
+
+export async function passOn(remote: RemoteFile[]): Promise<void> {
+  for (const { url, name } of remote) download(url, name);
+}

@@ -1,6 +1,6 @@
 const photos = new Map<string, Blob>();
 
-/** An address for a photo in memory. */
+/** An address for a photo in memory, or for any other file. */
 export function linkPhoto(photo: Blob): string {
   const uri = URL.createObjectURL(photo);
   photos.set(uri, photo);
@@ -13,7 +13,8 @@ export function unlinkPhoto(uri: string): void {
 }
 
 /** A linked photo is not fetched, because the browser's Back breaks a `fetch` off. */
-export async function readPhoto(uri: string): Promise<ArrayBuffer> {
-  const photo = photos.get(uri) ?? (await fetch(uri));
-  return photo.arrayBuffer();
-}
+export const blobAt = async (uri: string) =>
+  photos.get(uri) ?? (await fetch(uri)).blob();
+
+export const readPhoto = async (uri: string) =>
+  (await blobAt(uri)).arrayBuffer();

@@ -5,6 +5,7 @@ import TabsLock from 'browser-tabs-lock';
 import { createTurns } from '@app/data/createTurns';
 import type { DeviceStorage } from '@app/device/DeviceStorage';
 
+import { fileStorage } from './fileStorage';
 import { photoStorage } from './photoStorage';
 
 const channel = new BroadcastChannel('unbolt');
@@ -20,6 +21,7 @@ async function withTabsLock<Result>(name: string, task: () => Promise<Result>) {
 export const storage: DeviceStorage = {
   open: createAsyncStorage,
   photos: photoStorage,
+  files: fileStorage,
 
   exclusively: async (name, task) =>
     window.isSecureContext

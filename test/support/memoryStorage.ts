@@ -24,6 +24,7 @@ export function memoryStorage() {
   const stores = new Map();
   const secrets = new Map();
   const photoFiles = new Map();
+  const messageFiles = new Map();
   const locks = new Map();
   const listeners = new Set();
   const disk = {
@@ -39,6 +40,15 @@ export function memoryStorage() {
       uriOf: async key => photoFiles.get(key)?.uri,
       remove: async key => void photoFiles.delete(key),
       clearDownloaded: async () => {},
+    },
+    messageFiles,
+    // A file's address is its content, as text.
+    files: {
+      keep: async (key, { uri }) => void messageFiles.set(key, uri),
+      uriOf: async key => messageFiles.get(key),
+      remove: async key => void messageFiles.delete(key),
+      bodyOf: async uri => Buffer.from(uri, 'latin1'),
+      release() {},
     },
     keychain: {
       read: async key => secrets.get(key),

@@ -8,7 +8,7 @@ import type { ChangeBus } from './live/ChangeBus';
 
 /** One member's time in one company, under one set of rights. */
 export interface Visit {
-  device: Pick<Device, 'connection' | 'storage'>;
+  device: Pick<Device, 'connection' | 'storage' | 'videos' | 'keepAwake'>;
   store: DataStore;
   changes: ChangeBus;
   member: Membership;

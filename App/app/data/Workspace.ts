@@ -6,6 +6,8 @@ import { keepReplies } from './cache/savedReplies';
 import { Chore } from './Chore';
 import { selectIsOnline } from './connectivity';
 import { LiveFeed } from './live/LiveFeed';
+import { Drafts } from './messages/Drafts';
+import { MessageQueue, MESSAGES_TOPIC } from './messages/MessageQueue';
 import type { Entry } from './outbox/entries';
 import { Outbox } from './outbox/Outbox';
 import { OUTBOX_TOPIC } from './outbox/StoredEntries';
@@ -26,6 +28,8 @@ export class Workspace {
   readonly outbox: Outbox;
   readonly photos: PhotoQueue;
   readonly photoGrant: PhotoGrant;
+  readonly messages: MessageQueue;
+  readonly drafts: Drafts;
   /** Asks the server until it answers, which is how the app learns that it is back. */
   private readonly probing: Chore;
   private isCopyStarted = false;
@@ -38,6 +42,8 @@ export class Workspace {
     this.outbox = new Outbox(visit, (kind, id) => this.find(kind, id));
     this.photos = new PhotoQueue(visit, () => this.outbox.findUnmade());
     this.photoGrant = new PhotoGrant(visit);
+    this.messages = new MessageQueue(visit);
+    this.drafts = new Drafts(visit);
     this.probing = new Chore(() =>
       client.reloadAccount().then(() => this.syncNow()),
     );
@@ -47,6 +53,7 @@ export class Workspace {
     if (!selectIsOnline(this.visit.store.getState())) this.probing.run();
     this.outbox.sending.run();
     this.photos.send();
+    this.messages.send();
     this.photoGrant.renew();
     if (this.isCopyStarted) this.stock.catchingUp.run();
   }
@@ -59,7 +66,7 @@ export class Workspace {
 
   /** Keeps the device in step until the returned function is called. */
   start(): () => void {
-    const { visit, stock, outbox, photos, probing } = this;
+    const { visit, stock, outbox, photos, messages, probing } = this;
     const { device, store, changes } = visit;
     void this.readDisk();
     const headStart = setTimeout(() => {
@@ -81,6 +88,10 @@ export class Workspace {
       ),
       watch(store, selectUnsent, () => photos.send()),
       () => photos.stop(),
+      device.storage.tabs?.listen(MESSAGES_TOPIC, () =>
+        messages.load().catch(() => messages.send()),
+      ),
+      () => messages.stop(),
       () => this.photoGrant.stop(),
       changes.onSaved(saved => stock.keep(saved)),
       watch(store, selectUnsent, () => changes.publish()),
@@ -106,6 +117,8 @@ export class Workspace {
     const reads = await Promise.allSettled([
       this.outbox.load(),
       this.photos.load(),
+      this.messages.load(),
+      this.drafts.load(),
       this.stock.recallLastSync(),
       keepReplies(this.visit),
     ]);

@@ -4,15 +4,18 @@ import type { Input, Reply, RouteName } from '@unbolt/data/api';
 import { requestFor } from '@unbolt/data/request';
 
 import type { Connection } from '@app/device/Connection';
+import type { FileBody } from '@app/device/FileStorage';
 
 import { type Failure, RequestError } from './Failure';
 
 const TIMEOUT_MS = 10_000;
 const FILE_TIMEOUT_MS = 120_000;
+/** A slow upload may take as long as it needs, while it moves. */
+export const STALL_MS = 45_000;
 
 /** A file to send as the body. It has no time limit but its signal. */
 export interface Transfer {
-  bytes: ArrayBuffer;
+  bytes: ArrayBuffer | FileBody;
   signal: AbortSignal;
   onProgress(share: number): void;
 }
@@ -45,6 +48,8 @@ export async function sendRequest<Name extends RouteName>(
       validateStatus: null,
       ...(transfer && {
         data: transfer.bytes,
+        // axios would send a phone's file address as JSON.
+        transformRequest: [],
         headers: { ...headers, 'Content-Type': 'application/octet-stream' },
         timeout: 0,
         signal: transfer.signal,

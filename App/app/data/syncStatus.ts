@@ -4,6 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
+import type { Progress, Unsent } from './messages/Unsent';
 import type { Entry } from './outbox/entries';
 import type { PhotoEdit } from './photos/edits';
 
@@ -14,6 +15,9 @@ export interface SyncState {
   photoEdits: PhotoEdit[];
   uploading: { id: string; share: number } | null;
   photoGrant: string;
+  messages: Unsent[];
+  /** The messages on their way from this tab, by id. */
+  sending: Record<string, Progress | undefined>;
   syncedAt: string | null;
   copiedItems: number;
   /** Known only while the first download runs. */
@@ -29,6 +33,8 @@ const initialState: SyncState = {
   photoEdits: [],
   uploading: null,
   photoGrant: '',
+  messages: [],
+  sending: {},
   syncedAt: null,
   copiedItems: 0,
   totalItems: null,

@@ -1,13 +1,16 @@
 import { createRequiredContext } from '@app/hooks/createRequiredContext';
 
 import type { Camera } from './Camera';
+import type { Clipboard } from './Clipboard';
 import type { Connection } from './Connection';
 import type { Desk } from './Desk';
 import type { DeviceStorage } from './DeviceStorage';
-import type { Files } from './Files';
+import type { FilePicker } from './FilePicker';
+import type { Files, RemoteFile } from './Files';
 import type { Pictures } from './Pictures';
 import type { Recognizer } from './Recognizer';
 import type { Scanner } from './Scanner';
+import type { Videos } from './Videos';
 
 /** All that the app asks of what it runs on. Each entry hands in its own. */
 export interface Device {
@@ -17,10 +20,17 @@ export interface Device {
   scanner: Scanner;
   camera: Camera;
   pictures: Pictures;
+  videos: Videos;
+  picker: FilePicker;
+  clipboard: Clipboard;
   recognizer: Recognizer;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */
   language: string;
+  /** To the share sheet on a phone, and to the downloads in a browser. */
+  passOn(files: RemoteFile[]): Promise<void>;
+  /** The screen stays on until the result is called. */
+  keepAwake(): () => void;
   buzz(outcome: 'good' | 'bad'): void;
 }
 

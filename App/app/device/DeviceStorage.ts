@@ -1,5 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
+import type { FileStorage } from './FileStorage';
 import type { PhotoStorage } from './PhotoStorage';
 
 export interface Keychain {
@@ -17,6 +18,7 @@ export interface Tabs {
 export interface DeviceStorage {
   open(name: string): AsyncStorage;
   photos: PhotoStorage;
+  files: FileStorage;
   /** Absent in a browser, whose refresh token is an httpOnly cookie. */
   keychain?: Keychain;
   tabs?: Tabs;

@@ -4,6 +4,7 @@ import { analyticsScreens } from '@app/features/analytics/routes';
 import { calendarScreens } from '@app/features/calendar/routes';
 import { cashScreens } from '@app/features/cash/routes';
 import { commentScreens } from '@app/features/comments/routes';
+import { composerScreens } from '@app/features/composer/routes';
 import { customerScreens } from '@app/features/customers/routes';
 import { dealScreens } from '@app/features/deals/routes';
 import { documentScreens } from '@app/features/documents/routes';
@@ -28,6 +29,7 @@ export const screens: Screens = {
   ...itemScreens,
   ...commentScreens,
   ...photoScreens,
+  ...composerScreens,
   ...searchScreens,
   ...scanScreens,
   ...donorScreens,

@@ -7,24 +7,14 @@ import { folderCommands } from './folders';
 import { groupCommands } from './groups';
 import { changeOwnState } from './ownState';
 import { loadChat, postMessage } from './post';
+import { quoting } from './quote';
 import type { chatRoutes } from './routes';
 import type { Message } from './schema';
-
-const QUOTE_LENGTH = 200;
 
 async function loadMessageIn(work: Work, chatId: string, id: string) {
   const message = await work.load('message', id, 'none');
   return message.chatId === chatId ? message : refuse('not_found');
 }
-
-const replyTo = ({ id, authorName, text, attachments }: Message) => ({
-  replyToId: id,
-  quote: {
-    authorName,
-    text: Array.from(text).slice(0, QUOTE_LENGTH).join(''),
-    attachmentType: attachments[0]?.type ?? null,
-  },
-});
 
 async function loadOwnFiles(work: Work, ids: readonly string[]) {
   const uploads = await work.loadMany('attachment', ids, 'refer');
@@ -56,7 +46,7 @@ export const chatCommands: CommandsFor<typeof chatRoutes> = {
       id,
       text,
       attachments,
-      ...(quoted && replyTo(quoted)),
+      ...(quoted && quoting(quoted)),
     });
   },
 

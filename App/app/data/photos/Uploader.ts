@@ -1,13 +1,11 @@
 import { refuseBroken } from '@unbolt/data/photos/file';
 
+import { STALL_MS } from '../http';
 import { storageFailed } from '../stored';
 import { syncChanged } from '../syncStatus';
 import type { Visit } from '../Visit';
 import type { Upload } from './edits';
 import { sendEdit } from './sendEdit';
-
-/** A slow upload may take as long as it needs, while it moves. */
-const STALL_MS = 45_000;
 
 /** Sends one file at a time and shows how far it has got. */
 export class Uploader {

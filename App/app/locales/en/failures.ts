@@ -15,6 +15,8 @@ export const failures = {
   upload_refused:
     'A photo was not saved. See Sync, under the cloud icon on Home.',
   upload_stopped: 'Sending was stopped.',
+  message_unsent: 'A message was not sent. It waits in its chat.',
+  attachment_lost: 'Its file is no longer on this device.',
   file_failed: 'The file could not be made. Try again.',
   earlier_attempt_went_through:
     'Your earlier attempt went through. Check it before you try again.',

@@ -1,9 +1,11 @@
 import { analytics } from './analytics';
+import { attachments } from './attachments';
 import { auth } from './auth';
 import { calendar } from './calendar';
 import { cash } from './cash';
 import { comments } from './comments';
 import { common } from './common';
+import { composer } from './composer';
 import { customers } from './customers';
 import { deals } from './deals';
 import { documents } from './documents';
@@ -26,11 +28,13 @@ import { warehouses } from './warehouses';
 
 export const ru = {
   analytics,
+  attachments,
   auth,
   calendar,
   cash,
   comments,
   common,
+  composer,
   customers,
   deals,
   documents,

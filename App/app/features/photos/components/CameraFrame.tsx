@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -7,22 +7,30 @@ import { mdiCameraOffOutline } from '@mdi/js';
 import EmptyState from '@app/components/EmptyState';
 import Spinner from '@app/components/Spinner';
 import { useNotices } from '@app/data/hooks/useNotices';
-import type { Lens } from '@app/device/Camera';
 import { useDevice } from '@app/device/Device';
 import type { CameraProblem } from '@app/device/Scanner';
 
-interface Props {
-  zoom: number;
+interface Props<Lens> {
+  /** Whose words say what to do without a camera. */
+  hints: 'photos' | 'composer';
   lens?: Lens;
   onLens(lens?: Lens): void;
+  renderPreview(listeners: {
+    onStart(lens: Lens): void;
+    onProblem(problem: CameraProblem): void;
+  }): ReactNode;
 }
 
 /** The live picture, or why there is none. */
-export default function CameraFrame({ zoom, lens, onLens }: Props) {
+export default function CameraFrame<Lens>({
+  hints,
+  lens,
+  onLens,
+  renderPreview,
+}: Props<Lens>) {
   const { t } = useTranslation();
   const { tellFailure } = useNotices();
-  const { camera, scanner } = useDevice();
-  const { openSettings, onPermissionChange } = scanner;
+  const { openSettings, onPermissionChange } = useDevice().scanner;
   const [problem, setProblem] = useState<CameraProblem>();
   useEffect(
     () =>
@@ -36,7 +44,7 @@ export default function CameraFrame({ zoom, lens, onLens }: Props) {
     return (
       <>
         <View style={StyleSheet.absoluteFill}>
-          <camera.Preview zoom={zoom} onStart={onLens} onProblem={setProblem} />
+          {renderPreview({ onStart: onLens, onProblem: setProblem })}
         </View>
         {!lens && <Spinner />}
       </>
@@ -57,7 +65,7 @@ export default function CameraFrame({ zoom, lens, onLens }: Props) {
       title={t(
         why === 'failed' ? 'photos.cameraFailed' : `scan.noCamera.${why}.title`,
       )}
-      hint={t(`photos.noCamera.${why}`)}
+      hint={t(`${hints}.noCamera.${why}`)}
       actions={[why !== 'insecure' && { ...remedy, isPrimary: true }]}
     />
   );

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { ImageViewer } from 'react-native-image-zoom-viewer';
@@ -8,6 +8,7 @@ import { mdiClose } from '@mdi/js';
 import { turned } from '@unbolt/data/photos/list';
 import type { Dimensions } from '@unbolt/data/photos/schema';
 
+import type { Action } from '@app/components/Action';
 import Overlay from '@app/components/prompts/Overlay';
 import type { ShownPhoto } from '@app/data/photos/edits';
 import { useDevice } from '@app/device/Device';
@@ -17,22 +18,36 @@ import OverPhoto from './OverPhoto';
 import Pager from './Pager';
 import PhotoView from './PhotoView';
 
-interface Props {
-  photos: ShownPhoto[];
+interface Props<Shown> {
+  photos: Shown[];
   first: number;
+  /** For photos that are not a card's. */
+  renderPhoto?(photo: Shown, frame: Dimensions): ReactNode;
+  actionFor?(photo: Shown): Action & { icon: string };
   onClose(last: number): void;
 }
 
 const MAX_ZOOM = 5;
 
+const renderCardPhoto = (photo: ShownPhoto, frame: Dimensions) => (
+  <PhotoView photo={photo} size="display" frame={frame} fit="contain" />
+);
+
 /** Pinch or double tap to zoom, swipe for the next, and swipe down to close. */
-export default function PhotoViewer({ photos, first, onClose }: Props) {
+export default function PhotoViewer<Shown extends ShownPhoto>({
+  photos,
+  first,
+  renderPhoto = renderCardPhoto,
+  actionFor,
+  onClose,
+}: Props<Shown>) {
   const { t } = useTranslation();
   const { onViewerInput } = useDevice().pictures;
   const window = useWindowDimensions();
   const [reached, setReached] = useState(first);
   const [loupe, setLoupe] = useState({ scale: 1, x: 0.5, y: 0.5 });
   const index = Math.min(reached, photos.length - 1);
+  const action = photos[index] && actionFor?.(photos[index]);
   const close = () => onClose(index);
 
   function show(wanted = 0) {
@@ -89,20 +104,12 @@ export default function PhotoViewer({ photos, first, onClose }: Props) {
               photo,
               style,
             }: {
-              photo: ShownPhoto;
+              photo: Shown;
               style: Dimensions;
-            }) => (
-              <View style={magnified}>
-                <PhotoView
-                  photo={photo}
-                  size="display"
-                  frame={style}
-                  fit="contain"
-                />
-              </View>
-            )}
+            }) => <View style={magnified}>{renderPhoto(photo, style)}</View>}
           />
           <Pager index={index} count={photos.length} onShow={show} />
+          {action && <OverPhoto {...action} place={styles.action} ink="text" />}
           <OverPhoto
             place={styles.close}
             icon={mdiClose}
@@ -123,5 +130,6 @@ const styles = StyleSheet.create({
     userSelect: 'none',
     ...Platform.select({ web: { touchAction: 'none' } }),
   },
+  action: { top: 8, right: 60 },
   close: { top: 8, right: 8 },
 });

@@ -80,7 +80,16 @@ export default function CameraScreen({
   const screen = (
     <Darkroom>
       <View style={[styles.frame, developing > 0 && styles.blink]}>
-        {isInFront && <CameraFrame zoom={zoom} lens={lens} onLens={setLens} />}
+        {isInFront && (
+          <CameraFrame
+            hints="photos"
+            lens={lens}
+            onLens={setLens}
+            renderPreview={listeners => (
+              <camera.Preview zoom={zoom} {...listeners} />
+            )}
+          />
+        )}
       </View>
       <View style={styles.foot}>
         {refusals.length > 0 && (

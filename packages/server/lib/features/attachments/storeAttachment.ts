@@ -1,9 +1,7 @@
 import { Readable } from 'node:stream';
 
-import {
-  type AttachedFile,
-  MAX_FILE_NAME,
-} from '@unbolt/data/attachments/schema';
+import { plainName, withExtension } from '@unbolt/data/attachments/names';
+import type { AttachedFile } from '@unbolt/data/attachments/schema';
 import type { FileVariant } from '@unbolt/data/attachments/url';
 import { MAX_PHOTO_BYTES } from '@unbolt/data/photos/schema';
 import { Problem } from '@unbolt/data/Problem';
@@ -28,13 +26,6 @@ export const attachmentKey = (
   id: string,
   variant: FileVariant,
 ) => `${companyId}/attachments/${id.slice(-2)}/${id}-${variant}`;
-
-/** No folders, and none of the marks that make "fdp.exe" read as "exe.pdf". */
-const plainName = (name: string) =>
-  name
-    .slice(-MAX_FILE_NAME)
-    .replace(/[/\\\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '_')
-    .trim() || 'file';
 
 // Loaded on first use, so that an idle server stays small.
 const darkroom = () => import('../photos/renditions');
@@ -104,7 +95,7 @@ export async function storeAttachment(
   return keep(pictures.display, {
     ...pictures.size,
     type,
-    name: name.replace(/(\.\w{1,5})?$/, '.jpg'),
+    name: withExtension(name, 'jpg'),
     mediaType: 'image/jpeg',
     hasThumbnail: true,
   });

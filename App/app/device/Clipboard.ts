@@ -1,0 +1,4 @@
+/** Pasted pictures and files come through `Pictures` and `FilePicker`. */
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}

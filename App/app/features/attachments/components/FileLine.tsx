@@ -1,0 +1,58 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { mdiFileDocumentOutline, mdiPlay } from '@mdi/js';
+
+import Icon from '@app/components/Icon';
+import Text from '@app/components/Text';
+import type { FileFacts } from '@app/data/messages/Unsent';
+import { TARGET, usePalette } from '@app/theme';
+
+interface Props {
+  file: FileFacts;
+  isBusy?: boolean;
+}
+
+export default function FileLine({ file, isBusy }: Props) {
+  const { t } = useTranslation();
+  const { accent, onAccent } = usePalette();
+  const kilobytes = Math.ceil(file.bytes / 1024);
+  return (
+    <View style={styles.line}>
+      <View style={[styles.disc, { backgroundColor: accent }]}>
+        {isBusy ? (
+          <ActivityIndicator color={onAccent} aria-hidden />
+        ) : (
+          <Icon
+            path={file.type === 'audio' ? mdiPlay : mdiFileDocumentOutline}
+            ink="onAccent"
+          />
+        )}
+      </View>
+      <View style={styles.words}>
+        <Text weight="medium" numberOfLines={2}>
+          {file.name}
+        </Text>
+        <Text size="detail" ink="secondary">
+          {kilobytes < 1000
+            ? t('attachments.kilobytes', { size: kilobytes })
+            : t('attachments.megabytes', {
+                size: Math.round(kilobytes / 102.4) / 10,
+              })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  disc: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  words: { flex: 1 },
+});
