@@ -61,7 +61,10 @@ export default defineConfig({
             },
           },
           {
-            urlPattern: ({ url }) => url.pathname.startsWith('/api/photos/'),
+            urlPattern: ({ url, request }) =>
+              url.pathname.startsWith('/api/photos/') ||
+              (url.pathname.startsWith('/api/files/') &&
+                request.destination === 'image'),
             handler: 'CacheFirst',
             options: {
               cacheName: 'unbolt-photos',

@@ -9,7 +9,6 @@ import { changeOwnState } from './ownState';
 import { loadChat, postMessage } from './post';
 import { quoting } from './quote';
 import type { chatRoutes } from './routes';
-import type { Message } from './schema';
 
 async function loadMessageIn(work: Work, chatId: string, id: string) {
   const message = await work.load('message', id, 'none');
