@@ -44,3 +44,18 @@ export function firstMomentOf(day: string, timeZone: string): string {
   }
   return new Date(before + QUARTER_HOUR_MS).toISOString();
 }
+
+const sinceMidnight = (time: string) =>
+  (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * 60_000;
+
+/** When a company's clock shows HH:mm on a day, also if the clock is changed that day. */
+export function momentAt(day: string, time: string, timeZone: string): string {
+  const midnight = (ahead: number) =>
+    Date.parse(firstMomentOf(addDays(day, ahead), timeZone));
+  const beforeChange = new Date(midnight(0) + sinceMidnight(time));
+  const afterChange = new Date(
+    midnight(1) - sinceMidnight('24:00') + sinceMidnight(time),
+  );
+  const shown = beforeChange.toLocaleTimeString('en-GB', { timeZone });
+  return (shown.startsWith(time) ? beforeChange : afterChange).toISOString();
+}

@@ -3,11 +3,13 @@ import { findUser } from '@unbolt/server/features/auth/users';
 import type { MediaStore } from '@unbolt/server/media/MediaStore';
 
 import { testLogin } from '../logins';
+import { planCalls } from './calls';
 import { planCashBook } from './cash';
 import { planComments } from './comments';
 import { foundCompany, hireStaff, planShop } from './companies';
 import { planCustomers } from './customers';
 import { planDeals } from './deals';
+import { planDeliveries } from './deliveries';
 import { DAY_MS, DAYS_OF_TRADE, DemoYard } from './DemoYard';
 import { planDocuments } from './documents';
 import { planDonors } from './donors';
@@ -27,6 +29,8 @@ const features = [
   planCashBook,
   planDocuments,
   planStocktakes,
+  planCalls,
+  planDeliveries,
 ];
 
 async function loadDemoYard(

@@ -1,5 +1,5 @@
 import { ARTICLE_PREFIX, FIRST_ARTICLE } from '@unbolt/data/codes';
-import { digitsOf } from '@unbolt/data/customers/phones';
+import { digitsOf } from '@unbolt/data/customers/dialling';
 import type { HistoryEntry } from '@unbolt/data/history/schema';
 import { refuse } from '@unbolt/data/Problem';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';

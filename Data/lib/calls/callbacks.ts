@@ -1,9 +1,10 @@
+import { DAY_MS } from '../days';
 import type { Match } from '../records/Storage';
 import type { Work } from '../records/Work';
 import type { Call } from './schema';
 
 /** Later than this, a call to the same person is about something new. */
-export const CALLBACK_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+export const CALLBACK_WINDOW_MS = 7 * DAY_MS;
 
 type Marks = Pick<Call, 'isCallback' | 'followUp' | 'followedUpAt'>;
 type Turn = Pick<Call, 'id' | 'at' | 'direction' | 'outcome'>;

@@ -7,7 +7,13 @@ import type { Work } from '../records/Work';
 import { happenedAt } from '../reported';
 import { callbackMarks, callsOf, markCallbacks, unmarked } from './callbacks';
 import { adoptCalls, findCallerId } from './callers';
-import { type Call, callFacts, type CallFields } from './schema';
+import {
+  blankCall,
+  type Call,
+  callFacts,
+  type CallFields,
+  outcomeFor,
+} from './schema';
 
 type Edit = Partial<CallFields>;
 
@@ -41,9 +47,7 @@ async function edited(work: Work, before: Draft<'call'>, wanted: Edit) {
   const call = { ...before, ...edit, ...(await namesFor(work, edit)) };
   call.at = happenedAt(work, call.at);
   call.phoneKey = phoneKey(call.phone);
-  if (call.outcome !== 'answered') {
-    call.outcome = call.direction === 'in' ? 'missed' : 'no_answer';
-  }
+  call.outcome = outcomeFor(call.direction, call.outcome);
   if (call.outcome === 'missed') call.answeredBy = call.answeredByName = null;
   if (!call.customerId && !call.phoneKey) return { ...call, ...unmarked };
 
@@ -66,20 +70,12 @@ export async function addCall(
   fields: Edit,
 ): Promise<Call> {
   const blank: Draft<'call'> = {
-    direction: 'in',
-    outcome: 'answered',
-    phone: '',
+    ...blankCall,
     phoneKey: '',
     at: work.now,
-    durationS: null,
-    note: '',
-    customerId: null,
     customerName: null,
-    answeredBy: null,
     answeredByName: null,
-    dealId: null,
     dealNumber: null,
-    itemId: null,
     part: null,
     recording: null,
     channelId: null,

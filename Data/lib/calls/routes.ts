@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { id, text } from '../fields';
+import { id, moment, text } from '../fields';
 import { editOf } from '../records/record';
 import { pageOf, paging, route } from '../route';
 import { callFields, callSchema } from './schema';
@@ -52,6 +52,18 @@ export const callRoutes = {
     kind: 'call',
     input: { id },
     reply: callSchema,
+  }),
+  getRecordingLink: route({
+    method: 'GET',
+    path: '/calls/:id/recording-link',
+    summary:
+      "Where the call's recording can be fetched without a header, for at least an hour",
+    access: 'customers.work',
+    input: { id },
+    reply: z.object({
+      url: z.string().describe("From the server's origin."),
+      expiresAt: moment,
+    }),
   }),
   saveCall: route({
     method: 'PUT',

@@ -52,6 +52,27 @@ export const callSchema = recordOf({
 export type Call = z.infer<typeof callSchema>;
 export type CallFields = Pick<Call, keyof typeof callFields>;
 
+export const blankCall: Omit<CallFields, 'at'> = {
+  direction: 'in',
+  outcome: 'answered',
+  phone: '',
+  durationS: null,
+  customerId: null,
+  answeredBy: null,
+  dealId: null,
+  itemId: null,
+  note: '',
+};
+
+/** Only an incoming call can be missed. */
+export function outcomeFor(
+  direction: Call['direction'],
+  told: Call['outcome'],
+) {
+  if (told === 'answered') return told;
+  return direction === 'in' ? 'missed' : 'no_answer';
+}
+
 /** A finished call, as a phone system tells of it. */
 export const callReportSchema = z.object({
   direction: callFacts.direction,

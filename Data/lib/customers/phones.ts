@@ -1,8 +1,7 @@
 import { AsYouType } from 'libphonenumber-js';
 
 import type { Work } from '../records/Work';
-
-export const digitsOf = (phone: string) => phone.replace(/\D/g, '');
+import { digitsOf, hasCountryCode, numbersIn } from './dialling';
 
 /** Fewer digits than this are inside too many numbers to find one by. */
 export const MIN_PHONE_DIGITS = 4;
@@ -13,7 +12,7 @@ export const MIN_PHONE_DIGITS = 4;
  */
 export function readPhone(typed: string) {
   const digits = digitsOf(typed);
-  if (!/^\D*(\+|00)/.test(typed) && !/^[^08]\d{10}/.test(digits)) {
+  if (!hasCountryCode(typed)) {
     return { national: digits.replace(/^[08]/, '') };
   }
   const international = digits.replace(/^00/, '');
@@ -24,10 +23,6 @@ export function readPhone(typed: string) {
     national: reader.getNumber()?.nationalNumber ?? international,
   };
 }
-
-/** A phone field may hold a second number, an extension or a remark. */
-const numbersIn = (typed: string) =>
-  typed.split(/[,;@\p{L}]+/u).filter(digitsOf);
 
 /** The same for every spelling. A leading 8 may be a prefix or an area code, so it never counts. */
 export const phoneKey = (typed: string) =>

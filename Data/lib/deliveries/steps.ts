@@ -1,3 +1,4 @@
+import type { Deal } from '../deals/schema';
 import {
   type Delivery,
   type DeliveryStatus,
@@ -34,3 +35,12 @@ export const afterStep = (
   { history }: Pick<Delivery, 'history'>,
   step: DeliveryStep,
 ) => ({ status: step.status, history: [...history, step] });
+
+/** A delivery never moves its deal, so a clerk is told when the deal lags behind. */
+export function whatDealLacks({ status }: Delivery, deal: Deal) {
+  if (status === 'returned' || status === 'cancelled') return undefined;
+  if (deal.status === 'draft' || deal.status === 'reserved') return 'unpaid';
+  return deal.status === 'paid' && status !== 'preparing'
+    ? 'notIssued'
+    : undefined;
+}

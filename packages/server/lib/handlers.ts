@@ -5,6 +5,7 @@ import type { Api } from '@unbolt/data/api';
 import { serveAttachments } from './features/attachments/serveAttachments';
 import { accountHandlers } from './features/auth/accountHandlers';
 import { authHandlers } from './features/auth/handlers';
+import { serveRecordings } from './features/calls/serveRecordings';
 import { serveGateway } from './features/channels/serveGateway';
 import { memberHandlers } from './features/members/handlers';
 import { servePhotos } from './features/photos/servePhotos';
@@ -21,4 +22,4 @@ export const handlers: HandlersFor<Api> = {
 
 /** What lies outside the JSON contract: files behind signed links, and outside protocols. */
 export const endpoints: ((app: FastifyInstance, services: Services) => void)[] =
-  [serveAttachments, serveGateway, servePhotos];
+  [serveAttachments, serveGateway, servePhotos, serveRecordings];

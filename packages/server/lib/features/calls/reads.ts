@@ -6,6 +6,7 @@ import type {
   callRoutes,
   CallView,
 } from '@unbolt/data/calls/routes';
+import { refuse } from '@unbolt/data/Problem';
 import { searchWords } from '@unbolt/data/search/folding';
 
 import { containing } from '../../records/containing';
@@ -13,6 +14,7 @@ import { pageOf } from '../../records/paging';
 import type { ReadContext, ReadsFor } from '../../records/Reads';
 import { count } from '../analytics/aggregates';
 import { hasPhone } from '../customers/phones';
+import { recordingUrl } from './serveRecordings';
 
 function inView(view: CallView, now: Date) {
   const since = new Date(now.getTime() - CALLBACK_WINDOW_MS);
@@ -52,4 +54,10 @@ export const callReads: ReadsFor<typeof callRoutes> = {
       .executeTakeFirstOrThrow(),
 
   getCall: ({ data }, { id }) => data.get('call', id),
+
+  async getRecordingLink({ data, grants }, { id }) {
+    if (!(await data.get('call', id)).recording) refuse('not_found');
+    const { grant, expiresAt } = grants.issue(`call:${id}`, data.companyId);
+    return { url: recordingUrl(id, grant), expiresAt };
+  },
 };

@@ -1,4 +1,4 @@
-import { digitsOf } from '@unbolt/data/customers/phones';
+import { digitsOf } from '@unbolt/data/customers/dialling';
 import { foldWords } from '@unbolt/data/search/folding';
 
 import type { Store } from '../../records/Store';

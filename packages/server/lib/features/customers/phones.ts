@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 
-import {
-  digitsOf,
-  MIN_PHONE_DIGITS,
-  readPhone,
-} from '@unbolt/data/customers/phones';
+import { digitsOf } from '@unbolt/data/customers/dialling';
+import { MIN_PHONE_DIGITS, readPhone } from '@unbolt/data/customers/phones';
 
 import { containing } from '../../records/containing';
 

@@ -1,4 +1,4 @@
-import { digitsOf } from '@unbolt/data/customers/phones';
+import { digitsOf } from '@unbolt/data/customers/dialling';
 import type { Customer } from '@unbolt/data/customers/schema';
 import { foldWords, naturalOrder } from '@unbolt/data/search/folding';
 
