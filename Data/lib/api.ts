@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { analyticsRoutes } from './analytics/routes';
 import { attachmentRoutes } from './attachments/routes';
 import { accountRoutes, authRoutes } from './auth/routes';
+import { buyerChatRoutes } from './buyerChat/routes';
 import { callRoutes } from './calls/routes';
 import { cashRoutes } from './cash/routes';
 import { channelRoutes } from './channels/routes';
@@ -25,6 +26,8 @@ import type { Right } from './rights';
 import { searchRoutes } from './search/routes';
 import { setupRoutes } from './setup/routes';
 import { stocktakeRoutes } from './stocktakes/routes';
+import { storefrontRoutes } from './storefront/routes';
+import { shopRoutes } from './storefront/shopRoutes';
 import { suggestionRoutes } from './suggestions/routes';
 import { syncRoutes } from './sync/routes';
 import { taskRoutes } from './tasks/routes';
@@ -37,6 +40,7 @@ export const api = {
   ...analyticsRoutes,
   ...attachmentRoutes,
   ...authRoutes,
+  ...buyerChatRoutes,
   ...callRoutes,
   ...cashRoutes,
   ...channelRoutes,
@@ -57,7 +61,9 @@ export const api = {
   ...photoRoutes,
   ...searchRoutes,
   ...setupRoutes,
+  ...shopRoutes,
   ...stocktakeRoutes,
+  ...storefrontRoutes,
   ...suggestionRoutes,
   ...syncRoutes,
   ...taskRoutes,
@@ -86,7 +92,8 @@ export type CommandName = Exclude<
   UploadName
 >;
 /** Writes whose commands are the server's own. */
-export type ServerCommandName = UploadName | NamesOf<{ isServerOnly: true }>;
+export type ServerCommandName =
+  (UploadName & MemberRouteName) | NamesOf<{ isServerOnly: true }>;
 export type SharedCommandName = Exclude<CommandName, ServerCommandName>;
 export type MemberRouteName = NamesOf<{ access: Right }>;
 export type AccountRouteName = Exclude<RouteName, MemberRouteName>;

@@ -18,6 +18,7 @@ import { photoCommands } from './photos/commands';
 import { Problem } from './Problem';
 import type { Work } from './records/Work';
 import { stocktakeCommands } from './stocktakes/commands';
+import { storefrontCommands } from './storefront/commands';
 import { taskCommands } from './tasks/commands';
 import { timeCommands } from './time/commands';
 import { warehouseCommands } from './warehouses/commands';
@@ -45,6 +46,7 @@ const commands: {
   ...memberCommands,
   ...photoCommands,
   ...stocktakeCommands,
+  ...storefrontCommands,
   ...taskCommands,
   ...timeCommands,
   ...warehouseCommands,

@@ -37,6 +37,9 @@ export const faultMessages = {
   wrong_password: 'This is not your password.',
   same_password: 'Choose a password that differs from the old one.',
   needs_https: 'Outside your own network the address must use https.',
+  not_contact: 'Enter a phone number or an email.',
+  not_slug: 'Use Latin letters, digits and hyphens, as in north-yard.',
+  no_parts: 'Choose at least one part.',
   not_time_zone: 'Enter an IANA time zone, such as Europe/Berlin.',
   not_currency: 'Enter a three-letter currency code, such as EUR.',
 } as const;

@@ -214,6 +214,13 @@ export const problemTypes = {
   ],
   shift_settled: [422, 'This shift lacks no mark.'],
   shifts_overlap: [422, "This would overlap another of this person's shifts."],
+
+  kit_other_donor: [422, '{{article}} {{name}} is not a part of this donor.'],
+  kit_changed: [422, 'This kit has just changed. Check it and try again.'],
+  kit_gone: [422, 'This kit is no longer on sale.'],
+  kit_request_accepted: [422, 'This request is already in deal #{{deal}}.'],
+  kit_request_declined: [422, 'This request has been declined.'],
+  chat_needs_cookies: [422, 'Open the chat first, and keep its cookie.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ProblemCode = keyof typeof problemTypes;

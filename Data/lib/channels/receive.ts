@@ -27,7 +27,10 @@ type Incoming = { externalId: string; text: string } & Partial<
 const NAMED_ARTICLE =
   /(?:^|[\s(])(?:article|артикул|art\.|арт\.)[\s:№#]{0,4}([\w\u0400-\u04ff-]{1,40})/i;
 
-async function findCustomerId(work: Work, { phone, email }: Contact) {
+export async function findCustomerId(
+  work: Work,
+  { phone, email }: Omit<Contact, 'name'>,
+) {
   const byPhone = phone && (await findCallerId(work, phone));
   if (byPhone || !email) return byPhone || null;
   const holders = await work.storage.customersWithEmail(email);

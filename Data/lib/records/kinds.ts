@@ -23,6 +23,8 @@ import { labelBatchSchema } from '../labels/schema';
 import { invitationSchema, memberSchema } from '../members/schema';
 import type { Right } from '../rights';
 import { scanSchema, stocktakeSchema } from '../stocktakes/schema';
+import { offerSchema, orderSchema, requestSchema } from '../storefront/schema';
+import { siteSchema } from '../storefront/site';
 import { taskSchema } from '../tasks/schema';
 import { timeMarkSchema } from '../time/schema';
 import { shelfSchema, warehouseSchema } from '../warehouses/schema';
@@ -93,6 +95,10 @@ export const kinds = {
   attachment: { schema: attachmentSchema, right: 'member', isLedger: true },
   task: { schema: taskSchema, right: 'tasks.work' },
   timeMark: { schema: timeMarkSchema, right: 'time.own' },
+  site: { schema: siteSchema, right: 'member' },
+  kitOffer: { schema: offerSchema, right: 'storefront.work' },
+  kitRequest: { schema: requestSchema, right: 'storefront.work' },
+  kitOrder: { schema: orderSchema, right: 'storefront.work' },
 } satisfies Record<string, KindRules>;
 
 export type Kind = keyof typeof kinds;

@@ -4,6 +4,7 @@ import { attachmentUploads } from './features/attachments/uploads';
 import { channelServerCommands } from './features/channels/commands';
 import { memberCommands } from './features/members/commands';
 import { photoUploads } from './features/photos/uploads';
+import { siteCommands } from './features/storefront/commands';
 import type { ServerCommandsFor } from './write/ServerCommands';
 
 export const serverCommands: ServerCommandsFor<Api> = {
@@ -11,4 +12,5 @@ export const serverCommands: ServerCommandsFor<Api> = {
   ...channelServerCommands,
   ...memberCommands,
   ...photoUploads,
+  ...siteCommands,
 };

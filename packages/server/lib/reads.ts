@@ -26,6 +26,7 @@ import { photoReads } from './features/photos/reads';
 import { searchReads } from './features/search/reads';
 import { setupReads } from './features/setup/reads';
 import { stocktakeReads } from './features/stocktakes/reads';
+import { storefrontReads } from './features/storefront/reads';
 import { suggestionReads } from './features/suggestions/reads';
 import { syncReads } from './features/sync/reads';
 import { taskReads } from './features/tasks/reads';
@@ -59,6 +60,7 @@ export const reads: ReadsFor<Api> = {
   ...searchReads,
   ...setupReads,
   ...stocktakeReads,
+  ...storefrontReads,
   ...suggestionReads,
   ...syncReads,
   ...taskReads,

@@ -57,6 +57,9 @@ const table = [
   ['POST /messages/:/retry', sales, 'customers'],
   ['\\w+ /channels/.+', managers, 'customers'],
   ['\\w+ /(cash|desks)(/.+)?', managers, 'cash'],
+  ['GET /site', everyone],
+  ['PUT /site', managers],
+  ['\\w+ /kit-(offers|requests|orders)(/.+)?', sales, 'storefront'],
   ['GET /analytics/.+', managers, 'analytics'],
 
   ['\\w+ /tasks(/.+)?', everyone, 'tasks'],

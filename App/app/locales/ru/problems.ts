@@ -147,6 +147,13 @@ export const problems: Record<ProblemCode, string> = {
     'В этой смене нет прихода или ухода. Сначала укажите время.',
   shift_settled: 'В этой смене уже есть все отметки.',
   shifts_overlap: 'Это время пересекается с другой сменой сотрудника.',
+
+  kit_other_donor: 'Деталь {{article}} «{{name}}» снята не с этого донора.',
+  kit_changed: 'Комплект только что изменился. Проверьте его и повторите.',
+  kit_gone: 'Этого комплекта уже нет в продаже.',
+  kit_request_accepted: 'По этой заявке уже создана сделка №{{deal}}.',
+  kit_request_declined: 'Эта заявка отклонена.',
+  chat_needs_cookies: 'Сначала откройте чат и сохраните его cookie.',
 };
 
 export const faults: Record<FaultCode, string> = {
@@ -184,6 +191,9 @@ export const faults: Record<FaultCode, string> = {
   wrong_password: 'Неверный пароль.',
   same_password: 'Новый пароль должен отличаться от прежнего.',
   needs_https: 'Вне вашей локальной сети нужен адрес с https.',
+  not_contact: 'Введите номер телефона или адрес почты.',
+  not_slug: 'Только латинские буквы, цифры и дефисы, например north-yard.',
+  no_parts: 'Выберите хотя бы одну деталь.',
   not_time_zone: 'Введите часовой пояс IANA, например Europe/Moscow.',
   not_currency: 'Введите трёхбуквенный код валюты, например RUB.',
 };

@@ -15,6 +15,7 @@ import tasks from './migrations/009-tasks';
 import time from './migrations/010-time';
 import channels from './migrations/011-channels';
 import calls from './migrations/012-calls';
+import storefront from './migrations/013-storefront';
 import invitations from './migrations/015-invitations';
 
 /** A released script never changes: add another. */
@@ -31,6 +32,7 @@ const scripts = {
   '010-time': time,
   '011-channels': channels,
   '012-calls': calls,
+  '013-storefront': storefront,
   '015-invitations': invitations,
 };
 

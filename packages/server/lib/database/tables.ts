@@ -104,6 +104,12 @@ export interface CompanyTables {
   attachments: RecordOf<'attachment'>;
   tasks: RecordOf<'task'> & { dueOrder: string };
   timeMarks: RecordOf<'timeMark'>;
+
+  sites: RecordOf<'site'>;
+  siteAddresses: { slug: string; companyId: string };
+  kitOffers: RecordOf<'kitOffer'> & { searchText: string };
+  kitRequests: RecordOf<'kitRequest'> & { isNew: boolean };
+  kitOrders: RecordOf<'kitOrder'>;
 }
 
 export interface Tables extends CompanyTables {

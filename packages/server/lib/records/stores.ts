@@ -8,6 +8,7 @@ import { deliveryStore } from '../features/deliveries/store';
 import { donorStore } from '../features/donors/store';
 import { itemStore } from '../features/items/store';
 import { labelBatchStore } from '../features/labels/store';
+import { kitOfferStore, kitRequestStore } from '../features/storefront/store';
 import { taskStore } from '../features/tasks/store';
 import { shelfStore } from '../features/warehouses/store';
 import type { Store } from './Store';
@@ -42,4 +43,8 @@ export const stores: { [K in Kind]: Store<K> } = {
   attachment: { table: 'attachments' },
   task: taskStore,
   timeMark: { table: 'timeMarks' },
+  site: { table: 'sites' },
+  kitOffer: kitOfferStore,
+  kitRequest: kitRequestStore,
+  kitOrder: { table: 'kitOrders' },
 };
