@@ -7,6 +7,7 @@ import { camera } from './camera';
 import { connection } from './connection';
 import { files } from './files';
 import { keepAwake } from './keepAwake';
+import { location } from './location';
 import { passOn } from './passOn';
 import { picker } from './picker';
 import { pictures } from './pictures';
@@ -28,6 +29,7 @@ export const phone: Device = {
   passOn,
   keepAwake,
   recognizer,
+  location,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
   buzz: outcome =>
     trigger(outcome === 'good' ? 'notificationSuccess' : 'notificationError', {

@@ -7,6 +7,7 @@ import { connection } from './connection';
 import { desk } from './desk';
 import { files, passOn } from './files';
 import { keepAwake } from './keepAwake';
+import { location } from './location';
 import { picker } from './picker';
 import { pictures } from './pictures';
 import { recognizer } from './recognizer';
@@ -28,6 +29,7 @@ export const browser: Device = {
   passOn,
   keepAwake,
   recognizer,
+  location,
   desk,
   language: navigator.language,
   buzz(outcome) {

@@ -16,6 +16,8 @@ import { planDonors } from './donors';
 import { planItemEdits } from './items';
 import { planRefunds } from './refunds';
 import { planStocktakes } from './stocktakes';
+import { planTasks } from './tasks';
+import { planShifts } from './time';
 import { planWarehouses } from './warehouses';
 
 const features = [
@@ -29,6 +31,8 @@ const features = [
   planCashBook,
   planDocuments,
   planStocktakes,
+  planTasks,
+  planShifts,
   planCalls,
   planDeliveries,
 ];

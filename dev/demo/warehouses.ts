@@ -1,6 +1,7 @@
 import { newId } from '@unbolt/data/records/record';
 
 import { DAYS_OF_TRADE, type DemoYard } from './DemoYard';
+import { YARD_POSITION } from './position';
 
 const numbered = (prefix: string, length: number) =>
   Array.from({ length }, (_, index) => ({
@@ -12,7 +13,7 @@ export function planWarehouses(yard: DemoYard): void {
   yard.plan(DAYS_OF_TRADE + 4, 0, async () => {
     const main = await yard.data.records('warehouse').executeTakeFirstOrThrow();
     const warehouses = [
-      { id: main.id, lat: 43.1737, lng: 131.9421, shelves: numbered('S', 40) },
+      { id: main.id, ...YARD_POSITION, shelves: numbered('S', 40) },
       {
         id: newId(),
         name: 'Back shed',

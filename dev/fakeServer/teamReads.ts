@@ -3,7 +3,7 @@ import { dayOf } from '@unbolt/data/days';
 import { refuse } from '@unbolt/data/Problem';
 import { sortBy } from '@unbolt/data/search/smallLists';
 import type { TaskFilter } from '@unbolt/data/tasks/routes';
-import { dueOrder, isTaskOverdue } from '@unbolt/data/tasks/rules';
+import { inListOrder, isTaskOverdue } from '@unbolt/data/tasks/rules';
 import type { TaskStatus } from '@unbolt/data/tasks/schema';
 import { maySeeMark } from '@unbolt/data/time/access';
 import type { MarkFilter } from '@unbolt/data/time/routes';
@@ -53,15 +53,8 @@ function shifts(...[storage, filter, asker]: Parameters<typeof marks>) {
 
 export const teamReads: Reads = {
   getTask: (storage, { id }) => storage.get('task', id),
-  listTasks(storage, query, asker) {
-    const found = tasks(storage, query, asker);
-    return pageOf(
-      query.status === 'done'
-        ? sortBy(found, task => task.finishedAt + task.id).reverse()
-        : sortBy(found, task => dueOrder(task) + task.id),
-      query,
-    );
-  },
+  listTasks: (storage, query, asker) =>
+    pageOf(inListOrder(tasks(storage, query, asker), query.status), query),
   countTasks: (storage, filter, asker) => ({
     todo: tasks(storage, { ...filter, status: 'todo' }, asker).length,
     doing: tasks(storage, { ...filter, status: 'doing' }, asker).length,

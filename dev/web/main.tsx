@@ -4,16 +4,26 @@ import { browser } from '../../App/web/browser';
 import { mount } from '../../App/web/mount';
 import CameraControls from './camera/CameraControls';
 import { devCamera } from './camera/devCamera';
+import { devLocation } from './location/devLocation';
+import LocationControls from './location/LocationControls';
 import Panel from './Panel';
 import { devScanner } from './scanner/devScanner';
 import ScannerControls from './scanner/ScannerControls';
 
 mount(
   <>
-    <App device={{ ...browser, scanner: devScanner, camera: devCamera }} />
+    <App
+      device={{
+        ...browser,
+        scanner: devScanner,
+        camera: devCamera,
+        location: devLocation,
+      }}
+    />
     <Panel>
       <ScannerControls />
       <CameraControls />
+      <LocationControls />
     </Panel>
   </>,
 );

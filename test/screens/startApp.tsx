@@ -75,6 +75,10 @@ export function newYard() {
     passOn: jest.fn(async () => {}),
     keepAwake: jest.fn(() => () => {}),
     recognizer: { readText: jest.fn(async () => '') },
+    location: {
+      read: jest.fn(async () => ({})),
+      openSettings: jest.fn(async () => {}),
+    },
     language: 'en-US',
     buzz: jest.fn(),
   };

@@ -7,6 +7,7 @@ import type { Desk } from './Desk';
 import type { DeviceStorage } from './DeviceStorage';
 import type { FilePicker } from './FilePicker';
 import type { Files, RemoteFile } from './Files';
+import type { Location } from './Location';
 import type { Pictures } from './Pictures';
 import type { Recognizer } from './Recognizer';
 import type { Scanner } from './Scanner';
@@ -24,6 +25,7 @@ export interface Device {
   picker: FilePicker;
   clipboard: Clipboard;
   recognizer: Recognizer;
+  location: Location;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */
   language: string;

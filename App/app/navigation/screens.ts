@@ -20,6 +20,8 @@ import { searchScreens } from '@app/features/search/routes';
 import { settingsScreens } from '@app/features/settings/routes';
 import { stocktakeScreens } from '@app/features/stocktakes/routes';
 import { syncScreens } from '@app/features/sync/routes';
+import { taskScreens } from '@app/features/tasks/routes';
+import { timeScreens } from '@app/features/time/routes';
 import { warehouseScreens } from '@app/features/warehouses/routes';
 import type { Entrance, Routes, Screens } from '@app/routes';
 
@@ -44,6 +46,8 @@ export const screens: Screens = {
   ...cashScreens,
   ...analyticsScreens,
   ...memberScreens,
+  ...taskScreens,
+  ...timeScreens,
   ...syncScreens,
   ...settingsScreens,
 };

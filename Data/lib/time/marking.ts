@@ -3,7 +3,7 @@ import { refuse } from '../Problem';
 import type { Work } from '../records/Work';
 import type { Fix, MarkType, TimeMark } from './schema';
 import { isOpenArrival, lastMomentToLeave, MINUTE_MS } from './shifts';
-import { judgeWhereabouts, MAX_ERROR_M } from './whereabouts';
+import { judgeWhereabouts, requireOnSite } from './whereabouts';
 
 export const settled = { state: 'accepted', reviewDueAt: null } as const;
 
@@ -68,7 +68,7 @@ export async function addMark(
 
   if (type === 'in') {
     if (open?.day === today) refuse('already_on_shift');
-    if (doubt) refuse(doubt, { ...nearest, limit: MAX_ERROR_M });
+    requireOnSite({ doubt, nearest });
     // Yesterday's shift was never left, so it goes to a manager.
     if (open) work.update('timeMark', open, { reviewDueAt: now });
     const reviewDueAt = lastMomentToLeave(now, actor.timeZone);

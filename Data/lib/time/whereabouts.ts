@@ -1,5 +1,6 @@
 import { getDistance } from 'geolib';
 
+import { refuse } from '../Problem';
 import { sortBy } from '../search/smallLists';
 import type { Warehouse } from '../warehouses/schema';
 import type { Fix } from './schema';
@@ -15,9 +16,10 @@ export interface Whereabouts {
   nearest?: { name: string; distanceM: number; radiusM: number };
 }
 
-export function whyFixFails({ ageS, accuracyM }: Fix) {
-  if (ageS > MAX_FIX_AGE_S) return 'fix_stale';
-  return accuracyM > MAX_ERROR_M ? 'fix_poor' : undefined;
+export function whyFixFails(fix: Fix | undefined) {
+  if (!fix) return 'fix_missing';
+  if (fix.ageS > MAX_FIX_AGE_S) return 'fix_stale';
+  return fix.accuracyM > MAX_ERROR_M ? 'fix_poor' : undefined;
 }
 
 export const workSites = (warehouses: readonly Warehouse[]) =>
@@ -32,9 +34,8 @@ export function judgeWhereabouts(
 ): Whereabouts {
   const sites = workSites(warehouses);
   if (sites.length === 0) return { doubt: 'no_work_site' };
-  if (!fix) return { doubt: 'fix_missing' };
   const fault = whyFixFails(fix);
-  if (fault) return { doubt: fault };
+  if (fault || !fix) return { doubt: fault };
 
   const measured = sites.map(({ name, radiusM, ...position }) => ({
     name,
@@ -48,4 +49,8 @@ export function judgeWhereabouts(
   return inside
     ? { nearest: inside }
     : { doubt: 'too_far_away', nearest: outside };
+}
+
+export function requireOnSite({ doubt, nearest }: Whereabouts): void {
+  if (doubt) refuse(doubt, { ...nearest, limit: MAX_ERROR_M });
 }

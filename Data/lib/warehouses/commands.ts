@@ -23,6 +23,10 @@ async function closeDown(work: Work, { id, name }: Warehouse) {
 export const warehouseCommands: CommandsFor<typeof warehouseRoutes> = {
   async saveWarehouse(work, { id, baseVersion, ...fields }) {
     const warehouse = await work.loadForEdit('warehouse', id, baseVersion);
+    const { lat, lng } = { ...(warehouse ?? blankWarehouse), ...fields };
+    if ((lat === null) !== (lng === null)) {
+      refuseFields({ field: lat === null ? 'lat' : 'lng', code: 'required' });
+    }
     if (!warehouse) {
       if (!fields.name) refuseFields({ field: 'name', code: 'required' });
       return work.create('warehouse', { ...blankWarehouse, ...fields, id });

@@ -24,6 +24,8 @@ import { search } from './search';
 import { settings } from './settings';
 import { stocktakes } from './stocktakes';
 import { sync } from './sync';
+import { tasks } from './tasks';
+import { time } from './time';
 import { warehouses } from './warehouses';
 
 export const en = {
@@ -51,6 +53,8 @@ export const en = {
   settings,
   stocktakes,
   sync,
+  tasks,
+  time,
   warehouses,
   faults,
   problems: { ...problems, ...failures },

@@ -1,7 +1,7 @@
 export const warehouses = {
   title: 'Warehouses',
   new: 'New warehouse',
-  rename: 'Rename warehouse',
+  edit: 'Name and position',
   name: 'Name',
   parts: 'Parts',
   reserved: 'Reserved',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const warehouses: Translation<typeof english> = {
   title: 'Склады',
   new: 'Новый склад',
-  rename: 'Переименовать склад',
+  edit: 'Название и место',
   name: 'Название',
   parts: 'Деталей',
   reserved: 'В резерве',

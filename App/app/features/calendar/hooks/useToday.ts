@@ -17,3 +17,7 @@ function onTimePassing(listener: () => void) {
 /** The company's day, which turns on a screen that stays open overnight. */
 export const useToday = () =>
   useSyncExternalStore(onTimePassing, useFormat().today);
+
+const thisMinute = () => `${new Date().toISOString().slice(0, 16)}:00.000Z`;
+
+export const useMinute = () => useSyncExternalStore(onTimePassing, thisMinute);

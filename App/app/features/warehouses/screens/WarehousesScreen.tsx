@@ -94,7 +94,7 @@ export default function WarehousesScreen({ id }: { id?: string }) {
             warehouseId,
           }),
           canManage && {
-            label: t('warehouses.rename'),
+            label: t('warehouses.edit'),
             icon: mdiPencilOutline,
             onPress: () => ask('WarehouseEditor', { id: warehouseId }),
           },
