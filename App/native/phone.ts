@@ -13,6 +13,7 @@ import { picker } from './picker';
 import { pictures } from './pictures';
 import { recognizer } from './recognizer';
 import { scanner } from './scanner';
+import { sound } from './sound';
 import { storage } from './storage';
 import { videos } from './videos';
 
@@ -29,6 +30,7 @@ export const phone: Device = {
   passOn,
   keepAwake,
   recognizer,
+  sound,
   location,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
   buzz: outcome =>

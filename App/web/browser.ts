@@ -12,6 +12,7 @@ import { picker } from './picker';
 import { pictures } from './pictures';
 import { recognizer } from './recognizer';
 import { scanner } from './scanner';
+import { sound } from './sound';
 import { storage } from './storage';
 import { onTurn } from './turns';
 import { videos } from './videos';
@@ -29,6 +30,7 @@ export const browser: Device = {
   passOn,
   keepAwake,
   recognizer,
+  sound,
   location,
   desk,
   language: navigator.language,

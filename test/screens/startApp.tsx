@@ -79,6 +79,7 @@ export function newYard() {
       read: jest.fn(async () => ({})),
       openSettings: jest.fn(async () => {}),
     },
+    sound: { play: jest.fn(), SeekBar: () => null },
     language: 'en-US',
     buzz: jest.fn(),
   };

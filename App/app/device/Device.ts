@@ -11,6 +11,7 @@ import type { Location } from './Location';
 import type { Pictures } from './Pictures';
 import type { Recognizer } from './Recognizer';
 import type { Scanner } from './Scanner';
+import type { Sound } from './Sound';
 import type { Videos } from './Videos';
 
 /** All that the app asks of what it runs on. Each entry hands in its own. */
@@ -25,6 +26,7 @@ export interface Device {
   picker: FilePicker;
   clipboard: Clipboard;
   recognizer: Recognizer;
+  sound: Sound;
   location: Location;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */

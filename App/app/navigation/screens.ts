@@ -2,11 +2,13 @@ import { type Section, sectionOf } from '@unbolt/data/rights';
 
 import { analyticsScreens } from '@app/features/analytics/routes';
 import { calendarScreens } from '@app/features/calendar/routes';
+import { callScreens } from '@app/features/calls/routes';
 import { cashScreens } from '@app/features/cash/routes';
 import { commentScreens } from '@app/features/comments/routes';
 import { composerScreens } from '@app/features/composer/routes';
 import { customerScreens } from '@app/features/customers/routes';
 import { dealScreens } from '@app/features/deals/routes';
+import { deliveryScreens } from '@app/features/deliveries/routes';
 import { documentScreens } from '@app/features/documents/routes';
 import { donorScreens } from '@app/features/donors/routes';
 import { homeScreens } from '@app/features/home/routes';
@@ -42,6 +44,8 @@ export const screens: Screens = {
   ...stocktakeScreens,
   ...dealScreens,
   ...customerScreens,
+  ...callScreens,
+  ...deliveryScreens,
   ...calendarScreens,
   ...cashScreens,
   ...analyticsScreens,

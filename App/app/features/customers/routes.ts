@@ -14,7 +14,8 @@ declare module '@app/routes' {
     Customer: { id: string };
     /** `typed` is a search that found nobody: a new customer's name or phone. */
     CustomerEditor: { id?: string; typed?: string };
-    CustomerPicker: { chosenId?: string | null };
+    /** `nobody` words the row that answers with null. */
+    CustomerPicker: { chosenId?: string | null; nobody?: string };
     BalanceMove: { id: string; command: 'topUpBalance' | 'withdrawBalance' };
   }
   interface Answers {

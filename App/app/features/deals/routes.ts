@@ -12,12 +12,17 @@ declare module '@app/routes' {
     /** `card` is the deal beside the list, since `open` is one of the filters. */
     Deals: (DealFilter & { card?: string }) | undefined;
     Deal: { id: string };
+    /** It offers this customer's deals until something is searched for. */
+    DealPicker: { customerId?: string };
     // These sheets get the deal as the clerk saw it, and act on that version alone.
     DealLine: { deal: Deal; line: DealLine };
     Pay: { deal: Deal };
     Refund: { deal: Deal };
     /** Without `only`, every return that is due. */
     PayOut: { deal: Deal; only?: DealReturn };
+  }
+  interface Answers {
+    DealPicker: Deal;
   }
 }
 
@@ -43,6 +48,7 @@ export const dealScreens = {
     parent: 'Deals',
     load: () => import('./screens/DealScreen'),
   },
+  DealPicker: { ...sheet, load: () => import('./screens/DealPickerScreen') },
   DealLine: { ...sheet, load: () => import('./screens/DealLineScreen') },
   Pay: { ...sheet, load: () => import('./screens/PayScreen') },
   Refund: { ...sheet, load: () => import('./screens/RefundScreen') },

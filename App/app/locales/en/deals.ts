@@ -23,6 +23,9 @@ export const deals = {
     from: 'From {{day}}',
     to: 'To {{day}}',
   },
+  pick: 'Choose a deal',
+  noneToPick: 'No deals to choose from',
+  noneToPickHint: 'Search by number to find any deal.',
   status: {
     open: 'Open',
     draft: 'Draft',

@@ -27,6 +27,9 @@ export const deals: Translation<typeof english> = {
     from: 'С {{day}}',
     to: 'По {{day}}',
   },
+  pick: 'Выберите сделку',
+  noneToPick: 'Подходящих сделок нет',
+  noneToPickHint: 'Любую сделку можно найти по номеру.',
   status: {
     open: 'В работе',
     draft: 'Черновик',

@@ -2,12 +2,14 @@ import { analytics } from './analytics';
 import { attachments } from './attachments';
 import { auth } from './auth';
 import { calendar } from './calendar';
+import { calls } from './calls';
 import { cash } from './cash';
 import { comments } from './comments';
 import { common } from './common';
 import { composer } from './composer';
 import { customers } from './customers';
 import { deals } from './deals';
+import { deliveries } from './deliveries';
 import { documents } from './documents';
 import { donors } from './donors';
 import { failures } from './failures';
@@ -33,12 +35,14 @@ export const ru = {
   attachments,
   auth,
   calendar,
+  calls,
   cash,
   comments,
   common,
   composer,
   customers,
   deals,
+  deliveries,
   documents,
   donors,
   intakes,

@@ -14,6 +14,7 @@ import CustomerSummary from '../components/CustomerSummary';
 
 export default function CustomerPickerScreen({
   chosenId,
+  nobody,
 }: Routes['CustomerPicker']) {
   const { t } = useTranslation();
   const ask = useAsk();
@@ -56,7 +57,7 @@ export default function CustomerPickerScreen({
         onPress={create}
       />
       <Row
-        label={t('deals.walkIn')}
+        label={nobody ?? t('deals.walkIn')}
         isChecked={!chosenId}
         onPress={() => answer(null)}
       />

@@ -21,6 +21,8 @@ import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
+import CustomerCalls from '@app/features/calls/components/CustomerCalls';
+import CustomerDeliveries from '@app/features/deliveries/components/CustomerDeliveries';
 import { useFormat } from '@app/hooks/useFormat';
 import { useRefusal } from '@app/hooks/useRefusal';
 import type { Routes } from '@app/routes';
@@ -104,7 +106,11 @@ export default function CustomerScreen({ id }: { id: string }) {
           </Group>
           {hasDeals && <CustomerDeals customer={customer} />}
         </>
-        <Ledger customerId={id} />
+        <>
+          <CustomerDeliveries customerId={id} />
+          <CustomerCalls customerId={id} />
+          <Ledger customerId={id} />
+        </>
       </Columns>
     </Page>
   );

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiAccountGroupOutline, mdiPlus } from '@mdi/js';
+import { mdiAccountGroupOutline, mdiPhoneOutline, mdiPlus } from '@mdi/js';
 
 import type { Customer } from '@unbolt/data/customers/schema';
 
@@ -30,7 +30,7 @@ export default function CustomersScreen(
 ) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { dispatch } = useNavigation();
+  const { dispatch, navigate } = useNavigation();
   const ask = useAsk();
   const pane = useDetailPane('Customer', params.open);
   const [q, searchField] = useLinkedSearch(params.q);
@@ -88,7 +88,14 @@ export default function CustomersScreen(
           subtitle: totals?.balance
             ? t('customers.held', { amount: money(totals.balance) })
             : undefined,
-          actions: [newCustomer],
+          actions: [
+            {
+              label: t('calls.title'),
+              icon: mdiPhoneOutline,
+              onPress: () => navigate('Calls'),
+            },
+            newCustomer,
+          ],
         }}
         list={customers}
         keyOf={customer => customer.id}

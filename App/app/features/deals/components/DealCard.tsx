@@ -12,6 +12,7 @@ import Columns from '@app/components/page/Columns';
 import { useIsWide } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import { usePrompts } from '@app/components/prompts/prompts';
+import DealDeliveries from '@app/features/deliveries/components/DealDeliveries';
 import { useIsNew } from '@app/hooks/doubleTap';
 import { useRefusal } from '@app/hooks/useRefusal';
 import { GUTTER, usePalette } from '@app/theme';
@@ -82,6 +83,7 @@ export default function DealCard({ deal }: { deal: Deal }) {
               <Banner tone="secondary" icon={mdiUndo} text={hint} />
             ) : null}
             <Returns deal={deal} attempt={attempt} />
+            <DealDeliveries deal={deal} />
             <Payments deal={deal} />
             <Timeline deal={deal} />
           </>

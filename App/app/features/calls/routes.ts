@@ -1,0 +1,37 @@
+import type { CallFilter } from '@unbolt/data/calls/routes';
+import type { Call } from '@unbolt/data/calls/schema';
+
+import type { Screens } from '@app/routes';
+
+declare module '@app/routes' {
+  interface Routes {
+    Calls: (Pick<CallFilter, 'q' | 'only'> & { open?: string }) | undefined;
+    Call: { id: string };
+    /** `returning` is a missed call, whose callback is being logged. */
+    CallEditor: { id?: string; returning?: string };
+  }
+  interface Answers {
+    CallEditor: Call;
+  }
+}
+
+const rules = { right: 'customers.work', parent: 'Customers' } as const;
+
+export const callScreens = {
+  Calls: {
+    ...rules,
+    path: 'customers/calls',
+    load: () => import('./screens/CallsScreen'),
+  },
+  Call: {
+    ...rules,
+    path: 'customers/calls/:id',
+    load: () => import('./screens/CallScreen'),
+  },
+  CallEditor: {
+    ...rules,
+    path: 'edit/call/:id?',
+    isModal: true,
+    load: () => import('./screens/CallEditorScreen'),
+  },
+} satisfies Partial<Screens>;

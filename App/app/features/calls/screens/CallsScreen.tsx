@@ -1,0 +1,81 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { mdiPhoneOutline, mdiPlus } from '@mdi/js';
+
+import { type CallView, callViews } from '@unbolt/data/calls/routes';
+
+import Chips from '@app/components/Chips';
+import ListPage from '@app/components/list/ListPage';
+import SplitView from '@app/components/page/SplitView';
+import SearchField from '@app/components/SearchField';
+import { useList } from '@app/data/hooks/useList';
+import { useRead } from '@app/data/hooks/useRead';
+import { useAsk } from '@app/hooks/useAsk';
+import { useDetailPane } from '@app/hooks/useDetailPane';
+import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
+import type { Routes } from '@app/routes';
+
+import CallSummary from '../components/CallSummary';
+import { useCallBack } from '../hooks/useCallBack';
+import { useCallColumns } from '../hooks/useCallColumns';
+import CallScreen from './CallScreen';
+
+function emptyTitle(q?: string, only?: CallView) {
+  if (!q && only === 'to_call_back') return 'calls.noneToReturn';
+  return q || only ? 'search.nothing' : 'calls.empty';
+}
+
+export default function CallsScreen(params: NonNullable<Routes['Calls']>) {
+  const { t } = useTranslation();
+  const { dispatch } = useNavigation();
+  const ask = useAsk();
+  const pane = useDetailPane('Call', params.open);
+  const [q, searchField] = useLinkedSearch(params.q);
+  const only = callViews.find(view => view === params.only);
+  const count = useRead('countCallsToReturn', {}).data?.count;
+  const isNarrowed = Boolean(q || only);
+  const logCall = {
+    label: t('calls.log'),
+    icon: mdiPlus,
+    isPrimary: true,
+    async onPress() {
+      const call = await ask('CallEditor', {});
+      if (call) pane.open(call.id);
+    },
+  };
+
+  return (
+    <SplitView pane={pane} card={CallScreen}>
+      <ListPage
+        bar={{
+          title: t('calls.title'),
+          subtitle: count ? t('calls.toReturn', { count }) : undefined,
+          actions: [logCall],
+        }}
+        list={useList('listCalls', { q, only })}
+        keyOf={call => call.id}
+        columns={useCallColumns()}
+        summary={CallSummary}
+        openKey={pane.id}
+        onOpen={call => pane.open(call.id)}
+        menuFor={useCallBack()}
+        empty={{
+          icon: mdiPhoneOutline,
+          title: t(emptyTitle(q, only)),
+          hint: isNarrowed ? undefined : t('calls.emptyHint'),
+          actions: [!isNarrowed && logCall],
+        }}
+      >
+        <SearchField placeholder={t('calls.search')} {...searchField} />
+        <Chips
+          chips={[undefined, ...callViews].map(view => ({
+            label: t(view ? `calls.views.${view}` : 'common.all'),
+            isChecked: view === only,
+            onPress: () => dispatch(CommonActions.setParams({ only: view })),
+          }))}
+        />
+      </ListPage>
+    </SplitView>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Delivery } from '@unbolt/data/deliveries/schema';
+
+import ButtonRow from '@app/components/ButtonRow';
+import Group from '@app/components/Group';
+import Icon from '@app/components/Icon';
+import Columns from '@app/components/page/Columns';
+import Page from '@app/components/page/Page';
+import Row from '@app/components/Row';
+import { useIsOnline } from '@app/data/connectivity';
+import { useIsNew } from '@app/hooks/doubleTap';
+import { useFormat } from '@app/hooks/useFormat';
+
+import { useDeliveryActions } from '../hooks/useDeliveryActions';
+import DeliveryBadge from './DeliveryBadge';
+import DeliveryDeal from './DeliveryDeal';
+
+export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { moment } = useFormat();
+  const { advance, changeStatus, copy } = useDeliveryActions()(delivery);
+  const { id, dealId } = delivery;
+  const isHeld = useIsNew(delivery.version);
+  const edit = {
+    label: t('common.edit'),
+    isDisabled: !useIsOnline(),
+    onPress: () => navigate('DeliveryEditor', { id, dealId }),
+  };
+
+  return (
+    <Page title={t('deliveries.one')} actions={[edit]}>
+      <Columns>
+        <>
+          <Group>
+            <Row
+              label={delivery.carrier || t('deliveries.noCarrier')}
+              trailing={<DeliveryBadge status={delivery.status} />}
+            />
+            {copy && (
+              <Row
+                label={t('deliveries.fields.tracking')}
+                value={delivery.tracking}
+                isCode
+                trailing={<Icon path={copy.icon} ink="accent" size={20} />}
+                onPress={copy.onPress}
+              />
+            )}
+          </Group>
+          <ButtonRow isHeld={isHeld} actions={[advance]} />
+          <ButtonRow isHeld={isHeld} actions={[changeStatus]} />
+          {(['address', 'note'] as const).map(field => (
+            <Group key={field} caption={t(`deliveries.fields.${field}`)}>
+              {delivery[field] ? <Row label={delivery[field]} /> : null}
+            </Group>
+          ))}
+          <DeliveryDeal delivery={delivery} />
+        </>
+        <Group caption={t('deals.timeline')}>
+          {delivery.history.map(({ status, at, byName, note }, position) => (
+            <Row
+              key={position}
+              label={t(`deliveries.status.${status}`)}
+              detail={[note, byName ?? t('deliveries.byCarrier')]
+                .filter(Boolean)
+                .join('\n')}
+              value={moment(at)}
+            />
+          ))}
+        </Group>
+      </Columns>
+    </Page>
+  );
+}

@@ -1,0 +1,73 @@
+import type { calls as english } from '../en/calls';
+import type { Translation } from '../Translation';
+
+export const calls: Translation<typeof english> = {
+  title: 'Звонки',
+  log: 'Внести звонок',
+  edit: 'Изменить звонок',
+  search: 'Телефон, имя или запчасть',
+  toReturn: 'перезвонить: {{count}}',
+  empty: 'Звонков пока нет',
+  emptyHint:
+    'Звонки появятся здесь, когда в настройках будет подключена телефония. Без неё их можно вносить вручную.',
+  noneToReturn: 'Никто не ждёт звонка',
+  hiddenNumber: 'Скрытый номер',
+  views: {
+    to_call_back: 'Ждут звонка',
+    missed: 'Пропущенные',
+    incoming: 'Входящие',
+    outgoing: 'Исходящие',
+    callbacks: 'Обратные',
+  },
+  marks: {
+    in: 'Входящий',
+    out: 'Исходящий',
+    missed: 'Пропущен',
+    callback: 'Обратный',
+    answered: 'Поговорили',
+    no_answer: 'Нет ответа',
+    tried: 'Недозвон',
+    called_back: 'Перезвонили',
+    called_again: 'Дозвонился',
+  },
+  fields: {
+    direction: 'Направление',
+    outcome: 'Результат',
+    phone: 'Телефон',
+    at: 'Когда',
+    durationS: 'Разговор',
+    customerId: 'Клиент',
+    answeredBy: 'Сотрудник',
+    itemId: 'Запчасть',
+    dealId: 'Сделка',
+    note: 'Примечание',
+  },
+  call: 'Звонок',
+  day: 'День',
+  hour: 'Час',
+  minute: 'Минута',
+  by: { in: 'Кто ответил', out: 'Кто звонил' },
+  callBack: 'Перезвонить',
+  callAgain: 'Позвонить ещё раз',
+  logCallback: 'Внести звонок',
+  cannotDial:
+    'С этого устройства нельзя позвонить. Наберите {{phone}} на телефоне.',
+  link: 'Привязать к клиенту',
+  about: 'О чём звонок',
+  openPart: 'Открыть запчасть',
+  openDeal: 'Открыть сделку',
+  chooseAnother: 'Выбрать другую',
+  player: {
+    title: 'Запись разговора',
+    play: 'Слушать',
+    pause: 'Пауза',
+    position: 'Место в записи',
+    speed: 'Скорость {{speed}}×',
+    failed:
+      'Не удалось воспроизвести запись. Проверьте связь и запустите её ещё раз.',
+    offline: 'Для прослушивания нужна связь.',
+    unknownFormat:
+      'Телефония прислала запись в формате, который здесь не воспроизводится.',
+    download: 'Скачать файл',
+  },
+};

@@ -1,0 +1,43 @@
+import type { deliveries as english } from '../en/deliveries';
+import type { Translation } from '../Translation';
+
+export const deliveries: Translation<typeof english> = {
+  title: 'Доставки',
+  one: 'Доставка',
+  new: 'Новая доставка',
+  edit: 'Изменить доставку',
+  arrange: 'Оформить доставку',
+  addParcel: 'Добавить ещё посылку',
+  search: 'Трек-номер, сделка, клиент или адрес',
+  openCount: '{{count}} в работе',
+  empty: 'Доставок пока нет',
+  emptyHint: 'Оформите доставку по сделке и следите за посылкой здесь.',
+  fields: {
+    carrier: 'Перевозчик',
+    tracking: 'Трек-номер',
+    address: 'Адрес',
+    note: 'Примечание',
+    status: 'Статус',
+    deal: 'Сделка',
+    updated: 'Обновлено',
+  },
+  status: {
+    open: 'В работе',
+    preparing: 'Готовится',
+    shipped: 'Отправлена',
+    in_transit: 'В пути',
+    arrived: 'В пункте выдачи',
+    delivered: 'Доставлена',
+    returned: 'Возвращена',
+    cancelled: 'Отменена',
+  },
+  mark: { shipped: 'Отметить отправку', delivered: 'Отметить вручение' },
+  setStatus: 'Изменить статус',
+  noCarrier: 'Перевозчик не выбран',
+  sameAddress: 'Подставить прошлый адрес',
+  copy: 'Скопировать трек-номер',
+  copied: 'Трек-номер скопирован.',
+  byCarrier: 'По данным перевозчика',
+  unpaid: 'Сделка №{{number}} не оплачена.',
+  notIssued: 'Посылка уехала, а сделка №{{number}} ещё не выдана.',
+};
