@@ -17,6 +17,7 @@ import { documentRoutes } from './documents/routes';
 import { donorRoutes } from './donors/routes';
 import { historyRoutes } from './history/routes';
 import { homeRoutes } from './home/routes';
+import { importRoutes } from './imports/routes';
 import { intakeRoutes } from './intakes/routes';
 import { itemRoutes } from './items/routes';
 import { labelRoutes } from './labels/routes';
@@ -54,6 +55,7 @@ export const api = {
   ...donorRoutes,
   ...historyRoutes,
   ...homeRoutes,
+  ...importRoutes,
   ...intakeRoutes,
   ...itemRoutes,
   ...labelRoutes,

@@ -10,6 +10,7 @@ import { dealCommands } from './deals/commands';
 import { deliveryCommands } from './deliveries/commands';
 import { documentCommands } from './documents/commands';
 import { donorCommands } from './donors/commands';
+import { importCommands } from './imports/commands';
 import { intakeCommands } from './intakes/commands';
 import { itemCommands } from './items/commands';
 import { labelCommands } from './labels/commands';
@@ -40,6 +41,7 @@ const commands: {
   ...deliveryCommands,
   ...documentCommands,
   ...donorCommands,
+  ...importCommands,
   ...intakeCommands,
   ...itemCommands,
   ...labelCommands,

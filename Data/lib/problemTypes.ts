@@ -181,6 +181,53 @@ export const problemTypes = {
   ],
   too_many_channels: [422, 'A company can have at most {{limit}} channels.'],
 
+  import_too_large: [
+    413,
+    'A file can be at most {{limit}} MB. Split it into several.',
+  ],
+  import_too_many_rows: [
+    422,
+    'A file can have at most {{limit}} rows. Split it into several.',
+  ],
+  import_too_many_cards: [
+    422,
+    'The quantities add up to more than {{limit}} cards.',
+  ],
+  import_too_wide: [422, 'A file can have at most {{limit}} columns.'],
+  import_unpacks_too_far: [
+    422,
+    'This workbook unpacks to more than {{limit}} MB. Save it as CSV.',
+  ],
+  import_wrong_type: [
+    422,
+    'This is not a CSV or XLSX file. Save it as one, without a password.',
+  ],
+  import_broken_workbook: [
+    422,
+    'This workbook is damaged. Open it and save it again.',
+  ],
+  import_broken_quotes: [
+    422,
+    'Row {{row}} has a quote that is not closed properly. Mend it, or save the file as XLSX.',
+  ],
+  import_long_row: [
+    422,
+    'Row {{row}} is too long to be a row. It may have a quote that is not closed.',
+  ],
+  import_empty: [422, 'This file has no rows under its headers.'],
+  import_no_sheet: [422, 'This workbook has no sheet named {{sheet}}.'],
+  import_no_key_column: [
+    422,
+    'No column is matched to a name or a number. Check the headers and the encoding.',
+  ],
+  import_same_field: [
+    422,
+    'Columns “{{first}}” and “{{second}}” fill the same field. Leave one out.',
+  ],
+  import_busy: [422, '{{name}} is being imported. Wait for it to finish.'],
+  import_moved_on: [422, 'This import is past that step.'],
+  import_interrupted: [422, 'The command was stopped midway. Run it again.'],
+
   no_labels: [422, 'There are no labels to print.'],
   too_many_labels: [422, 'Print at most {{limit}} labels at a time.'],
 

@@ -6,7 +6,7 @@ await rm('dist', { recursive: true, force: true });
 
 // One bundle starts faster and holds less memory than a tree of modules.
 await build({
-  entryPoints: ['bin/serve.ts'],
+  entryPoints: ['bin/serve.ts', 'bin/importThread.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

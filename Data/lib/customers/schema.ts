@@ -35,6 +35,7 @@ export const balanceSources = [
   'withdrawal',
   'payment',
   'refund',
+  'opening',
 ] as const;
 
 export const balanceEntrySchema = recordOf({

@@ -83,6 +83,15 @@ const currencySigns: Record<string, RegExp> = {
   GBP: /^£$/,
 };
 
+/** Nothing when the sign is not a currency's. */
+export function whoseCurrency(sign: string, currency: string) {
+  const bare = sign.toLowerCase().replace(/\.$/, '');
+  const isOf = (code: string) =>
+    bare === code.toLowerCase() || currencySigns[code]?.test(bare);
+  if (isOf(currency)) return 'ours';
+  return Object.keys(currencySigns).some(isOf) ? 'other' : undefined;
+}
+
 const AMOUNT = /^([^\d.,]*)([\d.,](?:[\d.,\s'’]*\d)?)(\D*)$/;
 
 /** "1,250.50" and "1.250,50" lose their marks of thousands. A lone "1,250" could be either. */
@@ -111,15 +120,10 @@ export const asMoney: CellReader<number> = (text, { typed, currency }) => {
   if (!digits) return new Unreadable('not_money');
   if (/[-−–(]/.test(before)) return new Unreadable('negative_amount');
 
-  const sign = (before + after).trim().toLowerCase().replace(/\.$/, '');
-  const isOurs =
-    ['', currency.toLowerCase()].includes(sign) ||
-    currencySigns[currency]?.test(sign);
-  if (!isOurs) {
-    return Object.values(currencySigns).some(other => other.test(sign))
-      ? new Unreadable('other_currency', currency)
-      : new Unreadable('not_money');
-  }
+  const sign = (before + after).trim();
+  const whose = sign ? whoseCurrency(sign, currency) : 'ours';
+  if (whose === 'other') return new Unreadable('other_currency', currency);
+  if (!whose) return new Unreadable('not_money');
   const plain = withoutGroups(digits);
   return plain ? minorUnits(plain) : new Unreadable('ambiguous_amount');
 };

@@ -95,3 +95,14 @@ export const gearboxWords: Words<Donor['gearbox']> = {
   variator: ['CVT', 'Вариатор'],
   robot: ['Robot', 'Робот', 'amt', 'dsg', 'ркпп'],
 };
+
+/** By the field of the column that they fill. */
+export const choiceWords: Record<string, Record<string, Names> | undefined> = {
+  condition: conditionWords,
+  side: sideWords,
+  frontRear: frontRearWords,
+  status: statusWords,
+  steering: steeringWords,
+  drive: driveWords,
+  gearbox: gearboxWords,
+};

@@ -42,9 +42,10 @@ export interface Reason {
   detail?: string | number;
 }
 
-/** A reason, and the field whose column it is about. */
+/** A reason, and the column that it is about: by its field, or by its place. */
 export interface Remark extends Reason {
   field?: string;
+  index?: number;
 }
 
 export interface Note extends Reason {
@@ -52,6 +53,8 @@ export interface Note extends Reason {
   row: number;
   /** The file's own header. Empty when the note is about the whole row. */
   column: string;
+  /** Names the column when the file lacks it. */
+  field?: string;
   value: string;
 }
 

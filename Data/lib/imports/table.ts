@@ -1,3 +1,5 @@
+import { refuse } from '../Problem';
+
 /** A workbook's cell that holds something other than text. `text` is how it is shown. */
 export type TypedCell =
   | { type: 'number'; text: string; value: number; hasFormat: boolean }
@@ -25,7 +27,13 @@ export type Encoding = (typeof encodings)[number];
 export const MAX_IMPORT_MB = 300;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MB * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 500_000;
+export const MAX_IMPORT_CARDS = 1_000_000;
 export const MAX_COLUMNS = 500;
+
+export function requireImportBytes(count: number): void {
+  if (count > MAX_IMPORT_BYTES)
+    refuse('import_too_large', { limit: MAX_IMPORT_MB });
+}
 
 export const textOf = (cell: Cell = '') =>
   (typeof cell === 'string' ? cell : cell.text).trim();

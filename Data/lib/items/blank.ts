@@ -31,4 +31,6 @@ export const newItemState = {
   intakeId: null,
   takenInBy: null,
   labelPrinted: false,
+  isImported: false,
+  sharedCode: null,
 } satisfies Partial<Item>;

@@ -57,6 +57,12 @@ export const itemSchema = recordOf({
   intakeId: id.nullable(),
   takenInBy: id.nullable().describe('The user who earns its intake points.'),
   labelPrinted: z.boolean(),
+  isImported: z.boolean(),
+  sharedCode: code
+    .nullable()
+    .describe(
+      'The old tag of a row that an import split into copies. It finds them all.',
+    ),
 });
 export type Item = z.infer<typeof itemSchema>;
 export type ItemFields = Pick<Item, keyof typeof itemFields>;

@@ -12,11 +12,15 @@ type Searchable = Pick<
   | 'car'
   | 'side'
   | 'frontRear'
->;
+> &
+  Partial<Pick<Item, 'sharedCode'>>;
 
 /** The whole numbers that find an item. */
-export function numberKeys({ article, oemNumber, crossNumbers }: Searchable) {
-  const keys = [article, oemNumber, ...crossNumbers].map(numberKey);
+export function numberKeys(item: Searchable) {
+  const { article, sharedCode, oemNumber, crossNumbers } = item;
+  const keys = [article, sharedCode ?? '', oemNumber, ...crossNumbers].map(
+    numberKey,
+  );
   return [...new Set(keys)].filter(Boolean);
 }
 
@@ -87,5 +91,6 @@ export function reasonByWords(
 
 export function reasonByNumber(item: Searchable, key: string): MatchReason {
   if (numberKey(item.article) === key) return 'article';
+  if (item.sharedCode && numberKey(item.sharedCode) === key) return 'article';
   return numberKey(item.oemNumber) === key ? 'oem' : 'cross';
 }

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 
 import type { ItemFilter, ItemOrder } from '../items/filters';
 import type { Item } from '../items/schema';
-import type { Page, Paging } from '../route';
+import { MAX_PAGE, type Page, type Paging } from '../route';
 import type { Shelf } from '../warehouses/schema';
 import { asLatinLayout, codeKey, numberKey, otherCodeKeys } from './folding';
 import { indexEntry, matcherFor } from './itemIndex';
@@ -31,11 +31,34 @@ const itemHit = (item: Item, reason: MatchReason): Hit => ({
   item,
 });
 
+/** The first of an import's copies has their shared code as its article. */
+async function withCopies(index: StockIndex, first: Item): Promise<Item[]> {
+  const { article } = first;
+  if (first.sharedCode !== article) return [first];
+  const copies: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await index.items({
+      numberKey: numberKey(article),
+      deleted: 'last',
+      sort: 'article',
+      limit: MAX_PAGE,
+      cursor,
+    });
+    copies.push(...page.data.filter(item => item.sharedCode === article));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return copies.length > 0 ? copies : [first];
+}
+
 async function byCodeKeys(index: StockIndex, keys: string[]): Promise<Hit[]> {
   if (keys.length === 0) return [];
-  const items = await index.itemsByCode(keys);
+  const holders = await index.itemsByCode(keys);
   const shelves =
-    items.length < keys.length ? await index.shelvesByCode(keys) : [];
+    holders.length < keys.length ? await index.shelvesByCode(keys) : [];
+  const items: Item[] = [];
+  for (const holder of holders)
+    items.push(...(await withCopies(index, holder)));
   return [
     ...shelves.map((shelf): Hit => ({ kind: 'shelf', shelf })),
     ...items

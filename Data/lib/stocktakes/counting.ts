@@ -3,6 +3,7 @@ import { newId } from '../records/record';
 import type { Work } from '../records/Work';
 import { codeKey } from '../search/folding';
 import type { Shelf } from '../warehouses/schema';
+import { copyToCount } from './copies';
 import {
   keysOf,
   type ScannedCode,
@@ -140,13 +141,51 @@ const lockScans = (
   sightings: Map<string, Sighting>,
 ) => work.findAll('scan', { stocktakeId: id, key: [...sightings.keys()] });
 
+/** A scan that says where it saw the part has had its copy chosen by the device. */
+async function withCopiesChosen(
+  work: Work,
+  { shelf, latest }: Count,
+  scans: readonly ScannedCode[],
+) {
+  const isOpen = ({ seen }: ScannedCode) => seen === undefined;
+  const codes = scans.filter(isOpen).map(scan => scan.code);
+  if (codes.length === 0) return scans;
+  const holderOf = await readCodes(work, codes);
+  function sharedCodeOf(code: string) {
+    const item = holderOf(code);
+    return typeof item === 'object' && item.sharedCode === item.article
+      ? item.article
+      : undefined;
+  }
+  const sharedCode = codes.flatMap(code => sharedCodeOf(code) ?? []);
+  if (sharedCode.length === 0) return scans;
+
+  const copies = await work.findAll('item', { sharedCode }, 'none');
+  const earlier = latest ? await loadScans(work, latest) : [];
+  const counted = new Set(earlier.map(scan => scan.key));
+  return scans.map(scan => {
+    const shared = isOpen(scan) && sharedCodeOf(scan.code);
+    const { article: code = scan.code } =
+      copyToCount(
+        shelf.id,
+        copies.filter(copy => copy.sharedCode === shared),
+        copy => counted.has(codeKey(copy.article)),
+      ) ?? {};
+    counted.add(codeKey(code));
+    return { ...scan, code };
+  });
+}
+
 export async function addScans(
   work: Work,
   count: Count,
   scans: readonly ScannedCode[],
 ): Promise<void> {
   const { latest } = count;
-  const sightings = await sightingsOf(work, scans);
+  const sightings = await sightingsOf(
+    work,
+    await withCopiesChosen(work, count, scans),
+  );
   if (latest?.status === 'open') {
     const repeated = await lockScans(work, join(work, latest), sightings);
     work.updateMany('scan', repeated, ({ key }) => ({

@@ -16,6 +16,7 @@ import { createCompany } from '../lib/features/companies/createCompany';
 import { addMember } from '../lib/features/companies/members';
 import { loadSecretKey, readSettings } from '../lib/settings';
 import { exitOnSetupError, SetupError } from '../lib/SetupError';
+import { importCommand, type ImportOptions, runImport } from './importCommand';
 
 const withDatabase =
   <Options>(run: (database: Database, options: Options) => Promise<void>) =>
@@ -134,5 +135,14 @@ program
       console.log(oneTimeLink(PUBLIC_URL, 'reset', secret));
     }),
   );
+
+program.addCommand(
+  importCommand.action((file: string, options: ImportOptions) =>
+    withDatabase(async database => {
+      await requireCompany(database, options.company);
+      await runImport(database, file, options);
+    })(options),
+  ),
+);
 
 await program.parseAsync().catch(exitOnSetupError);

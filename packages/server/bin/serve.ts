@@ -25,6 +25,7 @@ async function serve() {
     publicUrl: settings.PUBLIC_URL,
     trustedProxies: settings.TRUSTED_PROXIES,
     privateNetworks: settings.PRIVATE_NETWORKS,
+    importThread: new URL('importThread.js', import.meta.url),
     webRoot: fileURLToPath(new URL('../../../App/web/dist', import.meta.url)),
   });
   const address = await server

@@ -24,5 +24,6 @@ export interface Services {
   secretKey: string;
   /** The address that users open, with no slash at its end. */
   publicUrl(): string;
+  importThread?: URL;
   log: FastifyBaseLogger;
 }

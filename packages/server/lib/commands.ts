@@ -2,6 +2,7 @@ import type { Api } from '@unbolt/data/api';
 
 import { attachmentUploads } from './features/attachments/uploads';
 import { channelServerCommands } from './features/channels/commands';
+import { importUploads } from './features/imports/uploads';
 import { memberCommands } from './features/members/commands';
 import { photoUploads } from './features/photos/uploads';
 import { siteCommands } from './features/storefront/commands';
@@ -10,6 +11,7 @@ import type { ServerCommandsFor } from './write/ServerCommands';
 export const serverCommands: ServerCommandsFor<Api> = {
   ...attachmentUploads,
   ...channelServerCommands,
+  ...importUploads,
   ...memberCommands,
   ...photoUploads,
   ...siteCommands,

@@ -40,6 +40,8 @@ export interface ServerOptions {
   lookUp?: Lookup;
   /** The folder of the built web app. */
   webRoot?: string;
+  /** The built script that runs an import in a thread of its own, away from requests. */
+  importThread?: URL;
   logLevel?: LogLevel;
 }
 
@@ -106,6 +108,7 @@ export async function createServer({
     writePath: new WritePath(database, clock),
     publicUrl: () =>
       options.publicUrl?.replace(/\/+$/, '') ?? app.listeningOrigin,
+    importThread: options.importThread,
     log: app.log,
   };
   const jobRunner = new JobRunner(services, jobs);

@@ -17,6 +17,7 @@ import { documentReads } from './features/documents/reads';
 import { donorReads } from './features/donors/reads';
 import { historyReads } from './features/history/reads';
 import { homeReads } from './features/home/reads';
+import { importFiles, importReads } from './features/imports/reads';
 import { intakeReads } from './features/intakes/reads';
 import { itemReads } from './features/items/reads';
 import { labelFiles } from './features/labels/files';
@@ -52,6 +53,7 @@ export const reads: ReadsFor<Api> = {
   ...donorReads,
   ...historyReads,
   ...homeReads,
+  ...importReads,
   ...intakeReads,
   ...itemReads,
   ...labelReads,
@@ -71,6 +73,7 @@ export const reads: ReadsFor<Api> = {
 export const files: FilesFor<Api> = {
   ...cashFiles,
   ...dealFiles,
+  ...importFiles,
   ...labelFiles,
   ...timeFiles,
 };

@@ -31,6 +31,7 @@ const table = [
   ['PUT /(items|shelves)/:', warehouse, 'stock'],
   ['POST /(shelves|items/(move|reprice|:/duplicate))', warehouse, 'stock'],
   ['POST /items/:/(delete|restore)', managers, 'stock'],
+  ['\\w+ /imports(/.+)?', managers, 'stock'],
   ['PUT /warehouses/:', managers, 'stock'],
   ['\\w+ /items/:/photos/.+', warehouse, 'stock'],
   ['\\w+ /(label-batches/.+|labels/unprinted|part-names)', warehouse, 'stock'],

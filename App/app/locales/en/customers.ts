@@ -24,6 +24,7 @@ export const customers = {
   withdrawBalance: { title: 'Withdraw from the balance', action: 'Withdraw' },
   ledger: 'Balance ledger',
   sources: {
+    opening: 'Opening balance',
     top_up: 'Top-up',
     withdrawal: 'Withdrawal',
     payment: 'Payment for deal #{{number}}',

@@ -28,6 +28,7 @@ export const customers: Translation<typeof english> = {
   withdrawBalance: { title: 'Выдача с баланса', action: 'Выдать' },
   ledger: 'Движения по балансу',
   sources: {
+    opening: 'Начальный баланс',
     top_up: 'Пополнение',
     withdrawal: 'Выдача',
     payment: 'Оплата сделки №{{number}}',

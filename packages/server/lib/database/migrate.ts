@@ -17,6 +17,7 @@ import channels from './migrations/011-channels';
 import calls from './migrations/012-calls';
 import storefront from './migrations/013-storefront';
 import invitations from './migrations/015-invitations';
+import imports from './migrations/016-imports';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -34,6 +35,7 @@ const scripts = {
   '012-calls': calls,
   '013-storefront': storefront,
   '015-invitations': invitations,
+  '016-imports': imports,
 };
 
 const migrationOf = (script: string): Migration => ({

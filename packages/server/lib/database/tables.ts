@@ -6,6 +6,8 @@ import type { HistoryEntry } from '@unbolt/data/history/schema';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 import type { Position } from '@unbolt/integration-mail/inbox';
 
+import type { ImportBatchRow, ImportedRow } from '../features/imports/rows';
+
 interface Sales {
   companyId: string;
   revenue: number;
@@ -48,6 +50,10 @@ export interface CompanyTables {
   codes: { companyId: string; key: string; recordId: string | null };
   itemNumbers: { companyId: string; key: string; itemId: string };
   comments: RecordOf<'comment'>;
+
+  imports: RecordOf<'import'>;
+  importBatches: ImportBatchRow;
+  importedRows: ImportedRow;
 
   intakes: RecordOf<'intake'>;
   labelBatches: RecordOf<'labelBatch'>;

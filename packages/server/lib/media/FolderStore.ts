@@ -36,6 +36,10 @@ export class FolderStore implements MediaStore {
     );
   }
 
+  remove(key: string): Promise<void> {
+    return rm(join(this.root, key), { force: true });
+  }
+
   async read(key: string, range?: ByteRange): Promise<Readable> {
     return createReadStream(join(this.root, key), range);
   }

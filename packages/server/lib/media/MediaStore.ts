@@ -13,4 +13,6 @@ export interface MediaStore {
   /** In bytes. Nothing if there is no such file. */
   sizeOf(key: string): Promise<number | undefined>;
   read(key: string, range?: ByteRange): Promise<Readable>;
+  /** For good. A key that has no file is no fault. */
+  remove(key: string): Promise<void>;
 }

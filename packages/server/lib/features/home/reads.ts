@@ -20,7 +20,7 @@ export const homeReads: ReadsFor<typeof homeRoutes> = {
       .from('items')
       .select(count)
       .where(
-        sql<SqlBool>`not deleted and "createdAt" >= ${midnight(0)} and "createdAt" < ${midnight(1)}`,
+        sql<SqlBool>`not deleted and not "isImported" and "createdAt" >= ${midnight(0)} and "createdAt" < ${midnight(1)}`,
       );
     const figures = await data
       .from('companies')

@@ -4,7 +4,7 @@ import { numberKeys, searchLines } from '@unbolt/data/search/itemText';
 
 import type { Store } from '../../records/Store';
 
-const numbers = ['article', 'oemNumber', 'crossNumbers'] as const;
+const numbers = ['article', 'sharedCode', 'oemNumber', 'crossNumbers'] as const;
 
 export const itemStore: Store<'item'> = {
   table: 'items',
