@@ -30,6 +30,11 @@ module.exports = {
       '^App/app/(components|data|device|hooks|locales)/',
       '^App/app/features/',
     ),
+    never(
+      'public-pages-know-no-staff-code',
+      '^App/web/shop/',
+      '^(App/(?!web/(shop/|bundling)|app/palette)|Data/lib/(api|commands)\\.ts)',
+    ),
     never('data-layer-knows-no-ui', '^App/app/data/', '^App/app/components/'),
     never('our-imports-resolve', '', {
       couldNotResolve: true,

@@ -13,12 +13,18 @@ import { exitOnSetupError } from '@unbolt/server/SetupError';
 import { ensureDatabase } from './databases';
 import { loadDemoYardOnce } from './demo/loadDemoYard';
 import { testLogins } from './logins';
+import { shopPages } from './shopPages';
 
 const pathTo = (path: string) =>
   fileURLToPath(new URL(path, import.meta.url).href);
 
 async function start() {
-  const { DEV_DATABASE = 'unbolt_dev', HOST, PORT = '5173' } = process.env;
+  const {
+    DEV_DATABASE = 'unbolt_dev',
+    HOST,
+    PORT = '5173',
+    PUBLIC_URL,
+  } = process.env;
   const database = await connectDatabase(await ensureDatabase(DEV_DATABASE));
   await migrate(database);
   const media = new FolderStore(pathTo('../.dev'));
@@ -28,6 +34,7 @@ async function start() {
     database,
     clock: systemClock,
     media,
+    publicUrl: PUBLIC_URL ?? `http://localhost:${PORT}`,
     secretKey: await loadSecretKey({ MEDIA_DIR: pathTo('../.dev') }),
   });
   const apiUrl = await server.listen({ host: '127.0.0.1', port: 0 });
@@ -36,6 +43,7 @@ async function start() {
     configFile: pathTo('../App/web/vite.config.mts'),
     // A root of its own, so that a reload lands on the dev entry again.
     root: pathTo('web'),
+    plugins: [shopPages],
     server: {
       host: HOST,
       port: Number(PORT),

@@ -87,15 +87,14 @@ export type ReadName = Exclude<
   NamesOf<{ method: 'GET'; access: Right }>,
   FileRouteName
 >;
-/** Writes whose body is a file instead of JSON. */
-export type UploadName = NamesOf<{ maxBytes: number }>;
+/** Members' writes whose body is a file instead of JSON. */
+export type UploadName = NamesOf<{ maxBytes: number; access: Right }>;
 export type CommandName = Exclude<
   NamesOf<{ method: 'PUT' | 'POST'; access: Right }>,
   UploadName
 >;
 /** Writes whose commands are the server's own. */
-export type ServerCommandName =
-  (UploadName & MemberRouteName) | NamesOf<{ isServerOnly: true }>;
+export type ServerCommandName = UploadName | NamesOf<{ isServerOnly: true }>;
 export type SharedCommandName = Exclude<CommandName, ServerCommandName>;
 export type MemberRouteName = NamesOf<{ access: Right }>;
 export type AccountRouteName = Exclude<RouteName, MemberRouteName>;

@@ -1,0 +1,63 @@
+// Apart from the theme, so that the public pages can use it without React Native.
+
+export const light = {
+  page: '#F2F3F7',
+  card: '#FFFFFF',
+  hairline: '#DCDEE4',
+  well: '#E4E5EB',
+  text: '#111318',
+  secondary: '#62666F',
+  placeholder: '#72767F',
+  accent: '#1560D4',
+  good: '#187A3C',
+  waiting: '#9A5200',
+  danger: '#C62828',
+  purple: '#7133A8',
+  teal: '#08697A',
+  yellow: '#6B5E00',
+  onAccent: '#FFFFFF',
+  pressed: 'rgba(17, 19, 24, 0.08)',
+  scrim: 'rgba(17, 19, 24, 0.4)',
+  wash: {
+    secondary: '#E4E5EB',
+    accent: '#E2ECFD',
+    good: '#E0F4E6',
+    waiting: '#FFEED4',
+    danger: '#FDE7E7',
+    purple: '#F2E8FB',
+    teal: '#DAF3F6',
+    yellow: '#FBF7C6',
+  },
+};
+
+export const dark: Palette = {
+  page: '#000000',
+  card: '#1B1C20',
+  hairline: '#35373D',
+  well: '#292B30',
+  text: '#FFFFFF',
+  secondary: '#A0A4AD',
+  placeholder: '#858992',
+  accent: '#6BA6FF',
+  good: '#5FD68A',
+  waiting: '#FFB74D',
+  danger: '#FF7B72',
+  purple: '#CDA2F7',
+  teal: '#55D3E4',
+  yellow: '#E6DA5C',
+  onAccent: '#06142B',
+  pressed: 'rgba(255, 255, 255, 0.12)',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  wash: {
+    secondary: '#303238',
+    accent: '#162B4D',
+    good: '#14331F',
+    waiting: '#3B2A0F',
+    danger: '#411A18',
+    purple: '#321F47',
+    teal: '#0E3238',
+    yellow: '#33300D',
+  },
+};
+
+export type Palette = typeof light;
