@@ -9,6 +9,9 @@ import { placeTests } from './contract/places';
 import { saleTests } from './contract/sales';
 import { searchTests } from './contract/search';
 import { syncTests } from './contract/sync';
+import { taskTests } from './contract/tasks';
+import { timeTests } from './contract/time';
+import { timesheetTests } from './contract/timesheet';
 
 const real = await startRealServer();
 const fake = await startFakeServer();
@@ -22,7 +25,11 @@ describe.for(Object.entries({ real, fake }))('the %s server', ([, server]) => {
   describe('search', () => searchTests(server));
   describe('sessions and sync', () => syncTests(server));
   describe('sales', () => saleTests(server));
+  describe('tasks', () => taskTests(server));
+  describe('work time', () => timeTests(server));
 });
+
+describe('work time on the real server alone', () => timesheetTests(real));
 
 test('search in memory and in PostgreSQL find the same cards in the same order', () =>
   expectSearchesToAgree(fake, real));

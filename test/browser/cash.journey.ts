@@ -1,9 +1,9 @@
 import ExcelJS from 'exceljs';
 
-import { addDays, DAY_MS, dayOf } from '@unbolt/data/days';
+import { addDays } from '@unbolt/data/days';
 import { newId } from '@unbolt/data/records/record';
 
-import { newYard } from '../support/newYard';
+import { daysAgo, yardAtNoon } from './days';
 import {
   button,
   desk,
@@ -17,23 +17,6 @@ import {
   tap,
   test,
 } from './fixtures';
-
-/** A company where it is about noon, so that the day cannot turn during a journey. */
-async function yardAtNoon(server) {
-  const hoursBehind = server.clock.now().getUTCHours() - 12;
-  const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
-  const yard = await newYard(server, { timeZone });
-  return { ...yard, today: dayOf(server.clock.now(), timeZone) };
-}
-
-async function daysAgo(server, count, act) {
-  server.clock.advance(-count * DAY_MS);
-  try {
-    return await act();
-  } finally {
-    server.clock.advance(count * DAY_MS);
-  }
-}
 
 async function sell(clerk, item, till) {
   const { id, version } = await clerk.call('reserveItem', {

@@ -31,6 +31,7 @@ export default function MarkRow({
     accepted: 'closed',
     rejected: 'rejected',
   } as const;
+  const isFlagged = mark.offsite && shift.status === 'flagged';
   return (
     <>
       <Summary
@@ -40,7 +41,7 @@ export default function MarkRow({
         isGreyed={state === 'rejected'}
         badges={
           <>
-            <ShiftBadge status={statuses[state]} />
+            {!isFlagged && <ShiftBadge status={statuses[state]} />}
             {mark.offsite && <Badge tone="waiting" label={t('time.offsite')} />}
           </>
         }

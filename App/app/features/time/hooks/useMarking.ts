@@ -10,9 +10,10 @@ import {
   type Whereabouts,
 } from '@unbolt/data/time/whereabouts';
 
-import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useReadOnce } from '@app/data/hooks/useReadOnce';
+import { useRuntime } from '@app/data/Runtime';
+import { sendCommand } from '@app/data/sendCommand';
 import { useDevice } from '@app/device/Device';
 import { outlastDoubleTap } from '@app/hooks/doubleTap';
 import { useRefusal } from '@app/hooks/useRefusal';
@@ -29,7 +30,7 @@ export function useMarking() {
   const { failure, attempt } = useRefusal();
   const { locate, barrier } = useLocating();
   const readOnce = useReadOnce();
-  const addMark = useCommand('addTimeMark');
+  const runtime = useRuntime();
   const [whereabouts, setWhereabouts] = useState<Whereabouts>();
   const [running, setRunning] = useState<Step>();
   const isBusy = useRef(false);
@@ -47,7 +48,11 @@ export function useMarking() {
       requireOnSite(judged);
     }
     if (step === 'check') return;
-    const mark = await addMark.run({ id: newId(), type: step, ...fix });
+    // Not by `useCommand`, which would first repeat an unanswered attempt, with its old fix.
+    const id = newId();
+    const { visit } = runtime.workspace();
+    const input = { id, type: step, ...fix };
+    const mark = await sendCommand(visit, 'addTimeMark', input, id);
     buzz('good');
     tell(t(`time.saved.${mark.offsite ? 'offsite' : step}`));
   }

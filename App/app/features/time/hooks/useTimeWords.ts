@@ -21,7 +21,10 @@ export function useTimeWords() {
 
     return {
       clock,
-      day: (day: string) => `${format.day(day)}, ${format.dayAs(day, 'ddd')}`,
+      day: (day: string) =>
+        `${format.dayAs(day, 'ddd')}, ${format.day(day)}`.replace(/^./, first =>
+          first.toUpperCase(),
+        ),
       duration(total: number) {
         const [hours, minutes] = [Math.floor(total / 60), total % 60];
         return [

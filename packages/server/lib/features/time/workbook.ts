@@ -1,7 +1,7 @@
 import type ExcelJS from 'exceljs';
 
 import type { FileLanguage } from '@unbolt/data/route';
-import type { Shift, TimesheetRow } from '@unbolt/data/time/schema';
+import type { Shift, TimeMark, TimesheetRow } from '@unbolt/data/time/schema';
 import { endsOf } from '@unbolt/data/time/shifts';
 
 import {
@@ -52,6 +52,9 @@ function addHours(book: ExcelJS.Workbook, { language, days, rows }: Timesheet) {
 function addShifts(book: ExcelJS.Workbook, timesheet: Timesheet) {
   const words = timeWords[timesheet.language];
   const localTime = wallClock(timesheet.timeZone);
+  // Without seconds, as the hours are counted.
+  const minuteOf = (mark?: TimeMark) =>
+    mark ? localTime(`${mark.at.slice(0, 16)}Z`) : null;
   const sheet = book.addWorksheet(words.shifts, {
     views: [{ state: 'frozen', ySplit: 1 }],
   });
@@ -70,8 +73,8 @@ function addShifts(book: ExcelJS.Workbook, timesheet: Timesheet) {
     const cells = [
       new Date(shift.day),
       shift.userName,
-      arrival ? localTime(arrival.at) : null,
-      leave ? localTime(leave.at) : null,
+      minuteOf(arrival),
+      minuteOf(leave),
       shift.minutes / 60,
       words.statuses[shift.status],
       shift.marks.flatMap(mark => mark.rejectReason ?? []).join('; ') || null,
