@@ -4,6 +4,7 @@ import { analyticsScreens } from '@app/features/analytics/routes';
 import { calendarScreens } from '@app/features/calendar/routes';
 import { callScreens } from '@app/features/calls/routes';
 import { cashScreens } from '@app/features/cash/routes';
+import { chatScreens } from '@app/features/chats/routes';
 import { commentScreens } from '@app/features/comments/routes';
 import { composerScreens } from '@app/features/composer/routes';
 import { customerScreens } from '@app/features/customers/routes';
@@ -16,6 +17,7 @@ import { intakeScreens } from '@app/features/intakes/routes';
 import { itemScreens } from '@app/features/items/routes';
 import { labelScreens } from '@app/features/labels/routes';
 import { memberScreens } from '@app/features/members/routes';
+import { messageScreens } from '@app/features/messages/routes';
 import { photoScreens } from '@app/features/photos/routes';
 import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
@@ -49,6 +51,8 @@ export const screens: Screens = {
   ...calendarScreens,
   ...cashScreens,
   ...analyticsScreens,
+  ...chatScreens,
+  ...messageScreens,
   ...memberScreens,
   ...taskScreens,
   ...timeScreens,

@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { calendar } from './calendar';
 import { calls } from './calls';
 import { cash } from './cash';
+import { chats } from './chats';
 import { comments } from './comments';
 import { common } from './common';
 import { composer } from './composer';
@@ -19,6 +20,7 @@ import { intakes } from './intakes';
 import { items } from './items';
 import { labels } from './labels';
 import { members } from './members';
+import { messages } from './messages';
 import { photos } from './photos';
 import { faults, problems } from './problems';
 import { scan } from './scan';
@@ -37,6 +39,7 @@ export const en = {
   calendar,
   calls,
   cash,
+  chats,
   comments,
   common,
   composer,
@@ -51,6 +54,7 @@ export const en = {
   items,
   labels,
   members,
+  messages,
   photos,
   scan,
   search,

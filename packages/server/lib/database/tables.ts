@@ -103,7 +103,7 @@ export interface CompanyTables {
     at: string;
   };
 
-  chats: RecordOf<'chat'>;
+  chats: RecordOf<'chat'> & { searchText: string };
   chatMembers: RecordOf<'chatMember'>;
   folders: RecordOf<'folder'>;
   messages: RecordOf<'message'> & { searchText: string | null };

@@ -1,7 +1,7 @@
 import type { Kind } from '@unbolt/data/records/kinds';
 
 import { callStore } from '../features/calls/store';
-import { messageStore } from '../features/chats/store';
+import { chatStore, messageStore } from '../features/chats/store';
 import { customerStore } from '../features/customers/store';
 import { dealStore } from '../features/deals/store';
 import { deliveryStore } from '../features/deliveries/store';
@@ -37,7 +37,7 @@ export const stores: { [K in Kind]: Store<K> } = {
   desk: { table: 'desks' },
   cashEntry: { table: 'cashEntries' },
   channel: { table: 'channels' },
-  chat: { table: 'chats' },
+  chat: chatStore,
   chatMember: { table: 'chatMembers' },
   folder: { table: 'folders' },
   message: messageStore,

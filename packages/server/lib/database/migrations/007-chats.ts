@@ -15,11 +15,13 @@ create table chats (${recordColumns},
   "externalId" text,
   contact jsonb,
   "itemId" uuid,
+  "searchText" text not null default '',
   ${sameCompany('customerId', 'customers')},
   ${sameCompany('itemId', 'items')},
   unique ("channelId", "externalId")
 );
 create index on chats ("companyId", kind);
+create index on chats ("companyId", pinned, "activeAt", id) where circle is null;
 create unique index on chats ("companyId", "userIds") where circle = 'direct';
 
 insert into chats (id, "companyId", version, "createdAt", "updatedAt",

@@ -11,9 +11,7 @@ import { isAnyOf } from '../../records/CompanyData';
 import { containing } from '../../records/containing';
 import { newestFirst, oldestFirst, pageOf } from '../../records/paging';
 import type { ReadContext, ReadsFor } from '../../records/Reads';
-import { chatRowsOf } from './rows';
-
-const listOrder = { columns: ['pinned', 'activeAt', 'id'], descending: true };
+import { chatRowsOf, pageOfChats } from './rows';
 
 const teamChats = ({ data, member }: ReadContext) =>
   data
@@ -43,8 +41,16 @@ export const chatReads: ReadsFor<typeof chatRoutes> = {
       const found = findChats(await chats.execute(), members, member.userId, q);
       chats = chats.where(isAmong('id', found));
     }
-    const page = await pageOf(chats, listOrder, paging);
-    return { ...page, data: await chatRowsOf(context, page.data) };
+    return pageOfChats(context, chats, paging);
+  },
+
+  async listCustomerChats(context, { q = '', ...paging }) {
+    const words = searchWords(q).map(word => containing(word));
+    const chats = context.data
+      .records('chat')
+      .where('circle', 'is', null)
+      .where(where => where.and(words));
+    return pageOfChats(context, chats, paging);
   },
 
   async countUnreadChats(context) {

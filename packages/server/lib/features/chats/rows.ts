@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 
 import { type Chat, type ChatRow, MAX_UNREAD } from '@unbolt/data/chats/schema';
+import type { Paging } from '@unbolt/data/route';
 
-import { isAnyOf } from '../../records/CompanyData';
+import { isAnyOf, type RecordQuery } from '../../records/CompanyData';
+import { pageOf } from '../../records/paging';
 import type { ReadContext } from '../../records/Reads';
 
 type Reader = Pick<ReadContext, 'data' | 'member'>;
@@ -67,4 +69,15 @@ export async function chatRowsOf(
     const lastMessage = lastOf.get(chat.id) ?? null;
     return state ? { ...chat, ...state, lastMessage } : [];
   });
+}
+
+const listOrder = { columns: ['pinned', 'activeAt', 'id'], descending: true };
+
+export async function pageOfChats(
+  reader: Reader,
+  chats: RecordQuery<'chat'>,
+  paging: Paging,
+) {
+  const page = await pageOf(chats, listOrder, paging);
+  return { ...page, data: await chatRowsOf(reader, page.data) };
 }

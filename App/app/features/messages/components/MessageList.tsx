@@ -1,0 +1,173 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { mdiMessageOutline } from '@mdi/js';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import useLatestCallback from 'use-latest-callback';
+
+import type { ChatRow, Message } from '@unbolt/data/chats/schema';
+import { dayOf } from '@unbolt/data/days';
+
+import EmptyState from '@app/components/EmptyState';
+import Pending from '@app/components/Pending';
+import type { List } from '@app/data/hooks/useList';
+import { useMember } from '@app/data/session/member';
+import UnsentBody from '@app/features/composer/components/UnsentBody';
+import { useUnsent } from '@app/features/composer/hooks/useUnsent';
+
+import { useMarkRead } from '../hooks/useMarkRead';
+import { useMessageMenu } from '../hooks/useMessageMenu';
+import { useMessages } from '../hooks/useMessages';
+import Bubble from './Bubble';
+import MessageRow from './MessageRow';
+import Separator from './Separator';
+import ToLatestButton from './ToLatestButton';
+
+interface Props {
+  chat: ChatRow;
+  /** Opens at this message, not at the latest. */
+  aroundId: string | undefined;
+  /** Asks to be opened at a message that is not loaded, or at the latest. */
+  onReopen(aroundId?: string): void;
+  onReply(message: Message): void;
+}
+
+type Unsent = ReturnType<typeof useUnsent>[number];
+type Line = Message | { id: string; unsent: Unsent };
+
+/** Within this share of a screen from its end, the thread follows new messages. */
+const NEAR_END = 0.2;
+
+const isNearEnd = (scroll: NativeScrollEvent) =>
+  scroll.contentSize.height - scroll.contentOffset.y <=
+  scroll.layoutMeasurement.height * (1 + NEAR_END);
+
+const moreOf = (side: List<Message>) =>
+  side.hasMore ? <Pending read={{ ...side, retry: side.loadMore }} /> : null;
+
+export default function MessageList({ chat, aroundId, ...props }: Props) {
+  const { t } = useTranslation();
+  const { userId, timeZone } = useMember();
+  const messages = useMessages(chat.id, aroundId);
+  const { data, older, newer } = messages;
+  const unsent = useUnsent(chat.id);
+  const openMenu = useMessageMenu(props.onReply);
+  const list = useRef<FlashListRef<Line>>(null);
+  const [soughtId, setSoughtId] = useState(aroundId);
+  const [isScrolledAway, setIsScrolledAway] = useState(false);
+  const [unseen] = useState(() => ({
+    from: chat.readAt,
+    to: new Date().toISOString(),
+  }));
+
+  const hasLatest = !aroundId || (data !== undefined && !newer.hasMore);
+  const isAtEnd = hasLatest && !isScrolledAway;
+  const lines = useMemo((): Line[] => {
+    const waiting = unsent
+      .filter(({ id }) => hasLatest && !data?.some(sent => sent.id === id))
+      .map(each => ({ id: each.id, unsent: each }));
+    return [...(data ?? []), ...waiting];
+  }, [data, unsent, hasLatest]);
+
+  const received = data?.filter(message => message.authorId !== userId);
+  const firstUnread = received?.find(
+    ({ createdAt }) => createdAt > unseen.from && createdAt < unseen.to,
+  );
+  useMarkRead(chat, isAtEnd ? received?.at(-1) : undefined);
+
+  const seek = useLatestCallback((id: string) => {
+    const index = lines.findIndex(line => line.id === id);
+    if (index < 0) return props.onReopen(id);
+    setSoughtId(id);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+  });
+  const goToEnd = useLatestCallback(() =>
+    hasLatest
+      ? list.current?.scrollToEnd({ animated: false })
+      : props.onReopen(),
+  );
+
+  const unsentBefore = useRef(unsent.length);
+  useEffect(() => {
+    if (unsent.length > unsentBefore.current) goToEnd();
+    unsentBefore.current = unsent.length;
+  }, [unsent.length, goToEnd]);
+
+  function renderLine({ item, index }: { item: Line; index: number }) {
+    if ('unsent' in item) {
+      return (
+        <Bubble isOurs>
+          <UnsentBody key={item.id} unsent={item.unsent} />
+        </Bubble>
+      );
+    }
+    const before = data?.[index - 1];
+    const day = dayOf(item.createdAt, timeZone);
+    const startsDay = before
+      ? dayOf(before.createdAt, timeZone) !== day
+      : !older.hasMore;
+    return (
+      <>
+        <Separator
+          day={startsDay ? day : undefined}
+          startsUnread={item === firstUnread}
+        />
+        <MessageRow
+          message={item}
+          thread={item.attachments.length > 0 ? data : undefined}
+          kind={chat.kind}
+          circle={chat.circle}
+          startsRun={startsDay || before?.authorId !== item.authorId}
+          isSought={item.id === soughtId}
+          onMenu={openMenu}
+          onSeek={seek}
+        />
+      </>
+    );
+  }
+
+  const isLoading = !data && !messages.failure;
+  return (
+    <View role="region" aria-label={t('messages.thread')} style={styles.frame}>
+      {lines.length > 0 && !isLoading ? (
+        <FlashList
+          ref={list}
+          data={lines}
+          keyExtractor={line => line.id}
+          renderItem={renderLine}
+          maintainVisibleContentPosition={{
+            startRenderingFromBottom: true,
+            autoscrollToBottomThreshold: hasLatest ? NEAR_END : undefined,
+            animateAutoScrollToBottom: false,
+          }}
+          onLoad={() => aroundId && seek(aroundId)}
+          onScroll={event => setIsScrolledAway(!isNearEnd(event.nativeEvent))}
+          onStartReached={older.loadMore}
+          onStartReachedThreshold={1}
+          onEndReached={newer.loadMore}
+          ListHeaderComponent={
+            data ? moreOf(older) : <Pending read={messages} />
+          }
+          ListFooterComponent={moreOf(newer)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      ) : data ? (
+        <EmptyState
+          icon={mdiMessageOutline}
+          title={t('messages.empty')}
+          hint={t('messages.emptyHint')}
+        />
+      ) : (
+        <Pending read={messages} />
+      )}
+      {!isAtEnd && <ToLatestButton unread={chat.unread} onPress={goToEnd} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'center' },
+  content: { paddingBottom: 6 },
+});
