@@ -4,6 +4,8 @@ import { browser } from '../../App/web/browser';
 import { mount } from '../../App/web/mount';
 import CameraControls from './camera/CameraControls';
 import { devCamera } from './camera/devCamera';
+import { devPicker } from './gallery/devPicker';
+import GalleryControls from './gallery/GalleryControls';
 import { devLocation } from './location/devLocation';
 import LocationControls from './location/LocationControls';
 import Panel from './Panel';
@@ -17,12 +19,14 @@ mount(
         ...browser,
         scanner: devScanner,
         camera: devCamera,
+        picker: devPicker,
         location: devLocation,
       }}
     />
     <Panel>
       <ScannerControls />
       <CameraControls />
+      <GalleryControls />
       <LocationControls />
     </Panel>
   </>,

@@ -69,6 +69,7 @@ export class Handset {
               whileAlive((...args) => disk[method](...args)),
           }),
       },
+      keepAwake: () => () => {},
       connection: {
         httpAdapter: whileAlive(request => this.carry(request)),
         openSocket: url => this.openSocket(url),

@@ -5,6 +5,7 @@ import { mdiLogout } from '@mdi/js';
 
 import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
+import type { DataState } from '@app/data/DataStore';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useRuntime } from '@app/data/Runtime';
 import { selectAllUnsent } from '@app/data/syncStatus';
@@ -14,7 +15,10 @@ export default function SignOutRow() {
   const { confirm } = usePrompts();
   const { client } = useRuntime();
   const { tellFailure } = useNotices();
-  const count = useSelector(selectAllUnsent).length;
+  const count = useSelector(
+    (state: DataState) =>
+      selectAllUnsent(state).length + state.sync.messages.length,
+  );
 
   async function signOut() {
     const isSure = await confirm({
