@@ -11,7 +11,12 @@ const UNSATISFIABLE = -1;
 export async function sendMedia(
   reply: FastifyReply,
   media: MediaStore,
-  file: { key: string; type: string; maxAgeSeconds: number },
+  file: {
+    key: string;
+    type: string;
+    maxAgeSeconds: number;
+    disposition?: string;
+  },
 ) {
   const size = (await media.sizeOf(file.key)) ?? refuse('not_found');
   const asked = parseRange(size, reply.request.headers.range ?? '', {
@@ -32,6 +37,7 @@ export async function sendMedia(
   return reply
     .type(file.type)
     .headers({
+      ...(file.disposition && { 'content-disposition': file.disposition }),
       'accept-ranges': 'bytes',
       'cache-control': `private, max-age=${file.maxAgeSeconds}, immutable`,
       'content-length': range ? range.end - range.start + 1 : size,
