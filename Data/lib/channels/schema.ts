@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+import type { FieldFault } from '../faults';
 import * as z from 'zod';
 
 import { moment, requiredText, text } from '../fields';
@@ -50,6 +52,8 @@ export function stateOf(channel: Channel) {
   return channel.connectedAt ? 'connected' : 'waiting';
 }
 
+export const mailSides = ['imap', 'smtp'] as const;
+
 export const securities = ['tls', 'starttls', 'none'] as const;
 export type Security = (typeof securities)[number];
 
@@ -72,6 +76,15 @@ export const mailboxSchema = z.object({
 });
 export type Mailbox = z.infer<typeof mailboxSchema>;
 
+export const blankMailbox: Mailbox = {
+  address: '',
+  user: '',
+  imap: { host: '', port: usualPorts.imap.tls, security: 'tls' },
+  smtp: { host: '', port: usualPorts.smtp.tls, security: 'tls' },
+};
+
+export const userOf = ({ user, address }: Mailbox) => user || address;
+
 /** Spaces at its ends may be part of it. */
 export const mailboxPassword = z
   .string()
@@ -79,14 +92,16 @@ export const mailboxPassword = z
   .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'bad_character');
 
 /** A stored password goes only where, and only as safely as, it went when it was typed. */
-export const keepsPassword = (before: Mailbox, after: Mailbox) =>
-  (before.user || before.address) === (after.user || after.address) &&
-  (['imap', 'smtp'] as const).every(
-    side =>
-      before[side].host === after[side].host &&
-      before[side].port === after[side].port &&
-      before[side].security === after[side].security,
-  );
+export function whyPasswordIsNeeded(
+  stored: Mailbox | null | undefined,
+  wanted: Mailbox,
+): FieldFault | undefined {
+  if (!stored) return { field: 'password', code: 'required' };
+  const isSame =
+    userOf(stored) === userOf(wanted) &&
+    mailSides.every(side => dequal(stored[side], wanted[side]));
+  return isSame ? undefined : { field: 'password', code: 'password_again' };
+}
 
 export const providerUrl = text(500)
   .regex(/^$|^https?:\/\/[^\s/?#@\\]+([/?]\S*)?$/i, 'not_web_address')

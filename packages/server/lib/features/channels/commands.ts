@@ -3,7 +3,7 @@ import { faultOf } from '@unbolt/data/channels/fault';
 import type { channelRoutes } from '@unbolt/data/channels/routes';
 import {
   carriesChats,
-  keepsPassword,
+  whyPasswordIsNeeded,
   type Mailbox,
 } from '@unbolt/data/channels/schema';
 import { loadChannelOf, putChannel } from '@unbolt/data/channels/setUp';
@@ -39,13 +39,10 @@ async function storedPassword(
   channelId: string | undefined,
   mailbox: Mailbox,
 ): Promise<string> {
-  const line = channelId && (await loadLine(data, secretKey, channelId));
-  if (!line || !line.mailbox || !line.secret) {
-    return refuseFields({ field: 'password', code: 'required' });
-  }
-  return keepsPassword(line.mailbox, mailbox)
-    ? line.secret
-    : refuseFields({ field: 'password', code: 'password_again' });
+  const line = channelId ? await loadLine(data, secretKey, channelId) : null;
+  const fault = whyPasswordIsNeeded(line?.mailbox, mailbox);
+  if (fault) refuseFields(fault);
+  return line?.secret ?? refuseFields({ field: 'password', code: 'required' });
 }
 
 export const channelServerCommands: ServerCommandsFor<typeof channelRoutes> = {

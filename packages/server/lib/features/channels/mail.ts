@@ -1,5 +1,5 @@
 import { type ChannelFault, faultOf } from '@unbolt/data/channels/fault';
-import type { Mailbox } from '@unbolt/data/channels/schema';
+import { type Mailbox, userOf } from '@unbolt/data/channels/schema';
 import type { Account } from '@unbolt/integration-mail/Account';
 
 import type { Outbound } from '../../Outbound';
@@ -30,7 +30,7 @@ export async function tryMailbox(
   if (!secret) return faultOf('secret_lost');
   const account = {
     ...mailbox,
-    user: mailbox.user || mailbox.address,
+    user: userOf(mailbox),
     password: secret,
     resolve: (host: string) => outbound.resolve(host),
     signal,
