@@ -13,6 +13,7 @@ import { exitOnSetupError } from '@unbolt/server/SetupError';
 import { ensureDatabase } from './databases';
 import { loadDemoYardOnce } from './demo/loadDemoYard';
 import { testLogins } from './logins';
+import { providerConsole } from './provider/console';
 import { shopPages } from './shopPages';
 
 const pathTo = (path: string) =>
@@ -28,14 +29,16 @@ async function start() {
   const database = await connectDatabase(await ensureDatabase(DEV_DATABASE));
   await migrate(database);
   const media = new FolderStore(pathTo('../.dev'));
-  await loadDemoYardOnce(database, media);
+  const secretKey = await loadSecretKey({ MEDIA_DIR: pathTo('../.dev') });
+  await loadDemoYardOnce(database, media, secretKey);
 
   const server = await createServer({
     database,
     clock: systemClock,
     media,
     publicUrl: PUBLIC_URL ?? `http://localhost:${PORT}`,
-    secretKey: await loadSecretKey({ MEDIA_DIR: pathTo('../.dev') }),
+    secretKey,
+    privateNetworks: ['127.0.0.1'],
   });
   const apiUrl = await server.listen({ host: '127.0.0.1', port: 0 });
 
@@ -43,7 +46,7 @@ async function start() {
     configFile: pathTo('../App/web/vite.config.mts'),
     // A root of its own, so that a reload lands on the dev entry again.
     root: pathTo('web'),
-    plugins: [shopPages],
+    plugins: [await providerConsole(database, secretKey, apiUrl), shopPages],
     server: {
       host: HOST,
       port: Number(PORT),

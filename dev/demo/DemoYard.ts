@@ -47,6 +47,7 @@ export class DemoYard {
   constructor(
     database: Database,
     readonly media: MediaStore,
+    readonly secretKey: string,
     readonly staff: Record<Role, Actor>,
     private readonly now: Date,
   ) {

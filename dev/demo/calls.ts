@@ -3,6 +3,7 @@ import type { CallReport } from '@unbolt/data/calls/schema';
 import { newId } from '@unbolt/data/records/record';
 import { storeAttachment } from '@unbolt/server/features/attachments/storeAttachment';
 
+import { demoChannels } from './channels';
 import type { DemoYard } from './DemoYard';
 import { makeRecording } from './recording';
 
@@ -33,7 +34,7 @@ const stories: {
 
 export function planCalls(yard: DemoYard): void {
   const { data, media, writePath } = yard;
-  const channelId = newId();
+  const channelId = demoChannels.telephony.id;
 
   stories.forEach(({ daysAgo, turns, phone, note }, story) => {
     async function ring([direction, outcome]: Turn) {

@@ -5,6 +5,7 @@ import type { MediaStore } from '@unbolt/server/media/MediaStore';
 import { testLogin } from '../logins';
 import { planCalls } from './calls';
 import { planCashBook } from './cash';
+import { planChannels } from './channels';
 import { planComments } from './comments';
 import { foundCompany, hireStaff, planShop } from './companies';
 import { planCustomers } from './customers';
@@ -31,6 +32,7 @@ const features = [
   planCashBook,
   planDocuments,
   planStocktakes,
+  planChannels,
   planTasks,
   planShifts,
   planCalls,
@@ -40,6 +42,7 @@ const features = [
 async function loadDemoYard(
   database: Database,
   media: MediaStore,
+  secretKey: string,
 ): Promise<void> {
   const now = new Date();
   const founded = new Date(now.getTime() - (DAYS_OF_TRADE + 7) * DAY_MS);
@@ -47,6 +50,7 @@ async function loadDemoYard(
   const yard = new DemoYard(
     database,
     media,
+    secretKey,
     await hireStaff(database, owner, founded),
     now,
   );
@@ -59,6 +63,7 @@ async function loadDemoYard(
 export async function loadDemoYardOnce(
   database: Database,
   media: MediaStore,
+  secretKey: string,
 ): Promise<void> {
   if (await findUser(database.sql, testLogin('owner').login)) return;
   await database.transaction(transaction =>
@@ -69,6 +74,7 @@ export async function loadDemoYardOnce(
         transaction: run => run(transaction),
       },
       media,
+      secretKey,
     ),
   );
 }

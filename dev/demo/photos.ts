@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import type { Donor } from '@unbolt/data/donors/schema';
 
 import type { DemoYard } from './DemoYard';
@@ -21,4 +23,11 @@ export function photographPart(
   return Object.values(views)
     .slice(0, count)
     .map(view => yard.upload(picture(drawing, color, view)));
+}
+
+/** A buyer's photo of their own part, as a provider's event holds it. */
+export async function buyersPhoto(name: string) {
+  const svg = picture(drawings[name]?.join('') ?? '', 'Silver');
+  const file = await sharp(Buffer.from(svg)).jpeg().toBuffer();
+  return { name: 'photo.jpg', content: file.toString('base64') };
 }

@@ -28,6 +28,12 @@ mount(
       <CameraControls />
       <GalleryControls />
       <LocationControls />
+      <fieldset>
+        <legend>Customers</legend>
+        <a href="/provider" target="_blank">
+          Send a message, call or parcel status
+        </a>
+      </fieldset>
     </Panel>
   </>,
 );

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { expect, test as base } from '@playwright/test';
 
+import { StandInProvider } from '../../dev/provider/StandInProvider';
 import { startRealServer } from '../support/realServer';
 
 export { expect };
@@ -14,7 +15,10 @@ const webRoot = fileURLToPath(new URL('../../App/web/dist', import.meta.url));
 export const test = base.extend({
   server: [
     async ({}, provide) => {
-      const server = await startRealServer({ webRoot });
+      const server = await startRealServer({
+        webRoot,
+        privateNetworks: ['127.0.0.1'],
+      });
       await provide(server);
       await server.stop();
     },
@@ -28,6 +32,12 @@ export const test = base.extend({
     context.on('weberror', error => crashes.push(error.error()));
     await provide(context);
     expect(crashes).toEqual([]);
+  },
+
+  async provider({}, provide) {
+    const provider = await StandInProvider.start();
+    await provide(provider);
+    await provider.stop();
   },
 
   /** Opens a page on another device. */

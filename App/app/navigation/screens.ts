@@ -4,6 +4,7 @@ import { analyticsScreens } from '@app/features/analytics/routes';
 import { calendarScreens } from '@app/features/calendar/routes';
 import { callScreens } from '@app/features/calls/routes';
 import { cashScreens } from '@app/features/cash/routes';
+import { channelScreens } from '@app/features/channels/routes';
 import { chatScreens } from '@app/features/chats/routes';
 import { commentScreens } from '@app/features/comments/routes';
 import { composerScreens } from '@app/features/composer/routes';
@@ -56,6 +57,7 @@ export const screens: Screens = {
   ...memberScreens,
   ...taskScreens,
   ...timeScreens,
+  ...channelScreens,
   ...syncScreens,
   ...settingsScreens,
 };

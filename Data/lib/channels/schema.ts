@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import type { FieldFault } from '../faults';
 import * as z from 'zod';
 
+import type { FieldFault } from '../faults';
 import { moment, requiredText, text } from '../fields';
 import { recordOf } from '../records/record';
 import { channelFaultSchema } from './fault';

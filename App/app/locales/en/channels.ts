@@ -64,7 +64,8 @@ export const channels = {
     providerUrl: 'Address for replies',
     providerUrlHint:
       'The provider gives you this address. Replies wait until it is filled in.',
-    nextStep: 'After saving you get the address and the secret for the provider.',
+    nextStep:
+      'After saving you get the address and the secret for the provider.',
     forProvider: 'For the provider',
     eventUrl: 'Event address',
     copyEventUrl: 'Copy the event address',
@@ -103,9 +104,11 @@ export const channels = {
     turned_off: 'The channel was turned off.',
   },
   omissions: {
-    too_large: 'This mail is too large to show in full. Open it in your mailbox.',
+    too_large:
+      'This mail is too large to show in full. Open it in your mailbox.',
     too_long: 'This is only the start. The whole text is in the attached file.',
-    unreadable: 'This mail could not be read in full. Its original is attached.',
+    unreadable:
+      'This mail could not be read in full. Its original is attached.',
   },
   showEarlier: 'Show quoted text',
   hideEarlier: 'Hide quoted text',

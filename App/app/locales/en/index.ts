@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { calendar } from './calendar';
 import { calls } from './calls';
 import { cash } from './cash';
+import { channels } from './channels';
 import { chats } from './chats';
 import { comments } from './comments';
 import { common } from './common';
@@ -39,6 +40,7 @@ export const en = {
   calendar,
   calls,
   cash,
+  channels,
   chats,
   comments,
   common,

@@ -39,7 +39,8 @@ export const channels: Translation<typeof english> = {
   works: 'Работает',
   chat: {
     off: 'Канал «{{name}}» отключён, ответить нельзя.',
-    cannotSend: 'С каналом «{{name}}» нет связи. Ответы уйдут, когда она появится.',
+    cannotSend:
+      'С каналом «{{name}}» нет связи. Ответы уйдут, когда она появится.',
     cannotReceive: 'Ящик {{name}} сейчас недоступен, письма могут задержаться.',
   },
   mailbox: {
@@ -55,7 +56,11 @@ export const channels: Translation<typeof english> = {
     host: 'Сервер {{side}}',
     port: 'Порт {{side}}',
     security: 'Шифрование',
-    securities: { tls: 'SSL/TLS', starttls: 'STARTTLS', none: 'Без шифрования' },
+    securities: {
+      tls: 'SSL/TLS',
+      starttls: 'STARTTLS',
+      none: 'Без шифрования',
+    },
     unencrypted: 'Без шифрования пароль и письма можно перехватить по пути.',
     test: 'Проверить подключение',
     footer:
@@ -64,7 +69,8 @@ export const channels: Translation<typeof english> = {
   gateway: {
     name: 'Название',
     providerUrl: 'Адрес для ответов',
-    providerUrlHint: 'Этот адрес выдаёт сервис. Пока его нет, ответы ждут в очереди.',
+    providerUrlHint:
+      'Этот адрес выдаёт сервис. Пока его нет, ответы ждут в очереди.',
     nextStep: 'После сохранения вы получите адрес и секрет для сервиса.',
     forProvider: 'Данные для сервиса',
     eventUrl: 'Адрес для событий',
@@ -86,12 +92,14 @@ export const channels: Translation<typeof english> = {
   faults: {
     unreachable: 'Сервер не отвечает.',
     unknown_host: 'Сервера с таким именем нет.',
-    private_address: 'Адрес находится в частной сети, куда нашему серверу нельзя.',
+    private_address:
+      'Адрес находится в частной сети, куда нашему серверу нельзя.',
     bad_certificate: 'Сертификату сервера нельзя доверять.',
     no_encryption: 'На этом порту сервер не поддерживает такое шифрование.',
     wrong_password: 'Сервер не принял логин или пароль.',
     wrong_secret: 'Сервис не принимает секрет этого канала.',
-    secret_lost: 'Ключ сервера изменился. Введите пароль заново или замените секрет.',
+    secret_lost:
+      'Ключ сервера изменился. Введите пароль заново или замените секрет.',
     no_address: 'У канала нет адреса для ответов.',
     wrong_address: 'По этому адресу ответы не принимают.',
     sender_refused: 'Сервер не отправляет письма с этого адреса.',

@@ -21,10 +21,14 @@ export default function GatewayFacts({ channel, settings }: Props) {
   const { providerUrl, lastEventAt } = settings;
   return (
     <Group>
-      {sendFault && !archived && <FaultRow label={t('channels.replies')} fault={sendFault} />}
+      {sendFault && !archived && (
+        <FaultRow label={t('channels.replies')} fault={sendFault} />
+      )}
       <Row
         label={t('channels.gateway.lastEvent')}
-        value={lastEventAt ? moment(lastEventAt) : t('channels.gateway.noEvent')}
+        value={
+          lastEventAt ? moment(lastEventAt) : t('channels.gateway.noEvent')
+        }
       />
       {carriesChats(kind) && (
         <Row

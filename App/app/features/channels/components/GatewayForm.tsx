@@ -23,9 +23,17 @@ export default function GatewayForm({ initial, onSaved }: Props) {
     onSubmit: values => save.run(values).then(onSaved),
   });
   return (
-    <FormSheet title={t(`channels.kinds.${initial.kind}`)} form={form} needsConnection>
+    <FormSheet
+      title={t(`channels.kinds.${initial.kind}`)}
+      form={form}
+      needsConnection
+    >
       <Group footer={initial.name ? undefined : t('channels.gateway.nextStep')}>
-        <TextField label={t('channels.gateway.name')} autoFocus {...form.field('name')} />
+        <TextField
+          label={t('channels.gateway.name')}
+          autoFocus
+          {...form.field('name')}
+        />
       </Group>
       <Group footer={t('channels.gateway.providerUrlHint')}>
         {carriesChats(initial.kind) && (

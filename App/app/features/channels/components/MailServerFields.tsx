@@ -27,14 +27,19 @@ export default function MailServerFields({ form, side }: Props) {
 
   function chooseSecurity(security: Security) {
     const ports = usualPorts[side];
-    const port = server.port === ports[server.security] ? ports[security] : server.port;
+    const port =
+      server.port === ports[server.security] ? ports[security] : server.port;
     form.change({ [side]: { ...server, security, port } });
   }
 
   return (
     <Group
       caption={t(`channels.mailbox.${side}`)}
-      footer={server.security === 'none' ? t('channels.mailbox.unencrypted') : undefined}
+      footer={
+        server.security === 'none'
+          ? t('channels.mailbox.unencrypted')
+          : undefined
+      }
     >
       <TextField
         label={t('channels.mailbox.host', named)}
@@ -46,7 +51,9 @@ export default function MailServerFields({ form, side }: Props) {
       />
       <ChoiceField
         label={t('channels.mailbox.security')}
-        options={optionsOf(securities, each => t(`channels.mailbox.securities.${each}`))}
+        options={optionsOf(securities, each =>
+          t(`channels.mailbox.securities.${each}`),
+        )}
         value={server.security}
         onChange={chooseSecurity}
       />

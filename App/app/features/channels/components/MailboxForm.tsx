@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-
 import ButtonRow from '@app/components/ButtonRow';
 import FailureBanner from '@app/components/FailureBanner';
 import FormSheet from '@app/components/form/FormSheet';

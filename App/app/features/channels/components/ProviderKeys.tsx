@@ -67,7 +67,10 @@ export default function ProviderKeys({ id, eventUrl, attempt }: Props) {
   );
 
   return (
-    <Group caption={t('channels.gateway.forProvider')} footer={t('channels.gateway.footer')}>
+    <Group
+      caption={t('channels.gateway.forProvider')}
+      footer={t('channels.gateway.footer')}
+    >
       <Row
         label={t('channels.gateway.eventUrl')}
         detail={eventUrl}
@@ -75,7 +78,11 @@ export default function ProviderKeys({ id, eventUrl, attempt }: Props) {
       />
       <Row
         label={t('channels.gateway.secret')}
-        detail={secret === null ? t('channels.faults.secret_lost') : (secret ?? HIDDEN)}
+        detail={
+          secret === null
+            ? t('channels.faults.secret_lost')
+            : (secret ?? HIDDEN)
+        }
         trailing={
           secret ? (
             copyButton(t('channels.gateway.copySecret'), secret)

@@ -29,7 +29,10 @@ export function useMailboxForm({ channelId, stored, onSaved }: MailboxEdit) {
   const testing = useCommand('testMailbox');
   const { failure, attempt } = useRefusal();
   const [id] = useState(() => channelId ?? newId());
-  const [tested, setTested] = useState<{ values: Values; faults: LineFaults }>();
+  const [tested, setTested] = useState<{
+    values: Values;
+    faults: LineFaults;
+  }>();
 
   function moreFaults(values: Values) {
     const fault = !values.password && whyPasswordIsNeeded(stored, values);

@@ -10,17 +10,27 @@ import type { Routes } from '@app/routes';
 import GatewayForm from '../components/GatewayForm';
 import MailboxForm from '../components/MailboxForm';
 
-export default function ChannelEditorScreen({ kind, id, name = '' }: Routes['ChannelEditor']) {
+export default function ChannelEditorScreen({
+  kind,
+  id,
+  name = '',
+}: Routes['ChannelEditor']) {
   const { t } = useTranslation();
   const answer = useAnswer('ChannelEditor');
   const read = useRead('getChannelSettings', id ? { channelId: id } : null);
   const { mailbox, providerUrl = '' } = read.data ?? {};
   return (
-    <EditorGate title={t(`channels.kinds.${kind}`)} awaits={id ? read : undefined}>
+    <EditorGate
+      title={t(`channels.kinds.${kind}`)}
+      awaits={id ? read : undefined}
+    >
       {kind === 'mail' ? (
         <MailboxForm channelId={id} stored={mailbox} onSaved={answer} />
       ) : (
-        <GatewayForm initial={{ id: id ?? newId(), kind, name, providerUrl }} onSaved={answer} />
+        <GatewayForm
+          initial={{ id: id ?? newId(), kind, name, providerUrl }}
+          onSaved={answer}
+        />
       )}
     </EditorGate>
   );

@@ -85,15 +85,31 @@ export default function ChannelScreen({ id }: { id: string }) {
       <Columns>
         <>
           <Group>
-            <Row icon={channelIcons[kind]} label={name} trailing={<StateBadge channel={channel} />} />
+            <Row
+              icon={channelIcons[kind]}
+              label={name}
+              trailing={<StateBadge channel={channel} />}
+            />
           </Group>
-          {archived && <Banner tone="secondary" icon={mdiPower} text={t('channels.isOff')} />}
+          {archived && (
+            <Banner
+              tone="secondary"
+              icon={mdiPower}
+              text={t('channels.isOff')}
+            />
+          )}
           {stateOf(channel) === 'waiting' && (
-            <Banner tone="waiting" icon={mdiTimerSand} text={t('channels.isWaiting')} />
+            <Banner
+              tone="waiting"
+              icon={mdiTimerSand}
+              text={t('channels.isWaiting')}
+            />
           )}
           {kind === 'mail'
             ? !archived && <MailboxFaults faults={channel} />
-            : settings && <GatewayFacts channel={channel} settings={settings} />}
+            : settings && (
+                <GatewayFacts channel={channel} settings={settings} />
+              )}
           <ButtonRow
             actions={[
               archived && {
@@ -101,7 +117,8 @@ export default function ChannelScreen({ id }: { id: string }) {
                 isPrimary: true,
                 isDisabled,
                 isBusy: switching.isRunning,
-                onPress: () => attempt(() => switching.run({ id, archived: false })),
+                onPress: () =>
+                  attempt(() => switching.run({ id, archived: false })),
               },
               !archived &&
                 carriesChats(kind) && {
@@ -119,7 +136,11 @@ export default function ChannelScreen({ id }: { id: string }) {
         ) : settings.mailbox ? (
           <MailboxFacts mailbox={settings.mailbox} />
         ) : (
-          <ProviderKeys id={id} eventUrl={settings.eventUrl} attempt={attempt} />
+          <ProviderKeys
+            id={id}
+            eventUrl={settings.eventUrl}
+            attempt={attempt}
+          />
         )}
       </Columns>
     </Page>

@@ -1,7 +1,8 @@
 import type { Channel, Mailbox } from '@unbolt/data/channels/schema';
 
+import type { Sql } from '../../database/statements';
 import type { Transaction } from '../../database/transaction';
-import type { CompanyData } from '../../records/CompanyData';
+import { CompanyData } from '../../records/CompanyData';
 import { seal, unseal } from './vault';
 
 /** A channel together with what it takes to connect. It never leaves the server whole. */
@@ -20,6 +21,18 @@ export async function loadLine(
 }
 
 export type Line = Awaited<ReturnType<typeof loadLine>>;
+
+/** For a provider, which names no company. */
+export async function findLine(sql: Sql, secretKey: string, id: string) {
+  const found = await sql
+    .selectFrom('channels')
+    .select('companyId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return (
+    found && loadLine(new CompanyData(sql, found.companyId), secretKey, id)
+  );
+}
 
 export function saveLine(
   transaction: Transaction,

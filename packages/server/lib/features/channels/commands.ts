@@ -3,8 +3,8 @@ import { faultOf } from '@unbolt/data/channels/fault';
 import type { channelRoutes } from '@unbolt/data/channels/routes';
 import {
   carriesChats,
-  whyPasswordIsNeeded,
   type Mailbox,
+  whyPasswordIsNeeded,
 } from '@unbolt/data/channels/schema';
 import { loadChannelOf, putChannel } from '@unbolt/data/channels/setUp';
 import { refuse, refuseFields } from '@unbolt/data/Problem';

@@ -15,9 +15,8 @@ import {
 
 import { boundedBody, leaveBodiesUnread } from '../../http/boundedBody';
 import { spend } from '../../http/rateLimit';
-import { CompanyData } from '../../records/CompanyData';
 import type { Services } from '../../Services';
-import { loadLine } from './Line';
+import { findLine } from './Line';
 import { takeEvent } from './takeEvent';
 
 export const MAX_EVENTS_A_MINUTE = 600;
@@ -28,23 +27,14 @@ const headerSchema = z.object({ 'webhook-id': outsideId });
 export function serveGateway(app: FastifyInstance, services: Services): void {
   const { database, clock, secretKey } = services;
 
-  async function findLine(channelId: string) {
-    const { companyId } =
-      (await database.sql
-        .selectFrom('channels')
-        .select('companyId')
-        .where('id', '=', channelId)
-        .executeTakeFirst()) ?? refuse('not_found');
-    const data = new CompanyData(database.sql, companyId);
-    return loadLine(data, secretKey, channelId);
-  }
-
   void app.register(async scope => {
     // The signature is of the body's very bytes.
     leaveBodiesUnread(scope);
     scope.post(GATEWAY_PATH, async ({ params, headers, ip, raw }, reply) => {
-      const line = await findLine(parseOrRefuse(pathSchema, params).id);
-      const { channel, secret } = line;
+      const path = parseOrRefuse(pathSchema, params);
+      const { channel, secret } =
+        (await findLine(database.sql, secretKey, path.id)) ??
+        refuse('not_found');
       const { kind, name } = channel;
       if (kind === 'mail') return refuse('not_found');
       if (!secret) {
