@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -24,11 +25,17 @@ export default function ChannelBanner({ id }: { id: string }) {
   const trouble = channel && troubleOf(channel);
   if (!trouble) return null;
   return (
-    <Banner
-      tone="waiting"
-      icon={mdiLanDisconnect}
-      text={t(`channels.chat.${trouble}`, { name: channel.name })}
-      onPress={canManage ? () => navigate('Channel', { id }) : undefined}
-    />
+    <View style={styles.frame}>
+      <Banner
+        tone="waiting"
+        icon={mdiLanDisconnect}
+        text={t(`channels.chat.${trouble}`, { name: channel.name })}
+        onPress={canManage ? () => navigate('Channel', { id }) : undefined}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: 12, paddingVertical: 6 },
+});

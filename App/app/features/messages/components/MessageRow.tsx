@@ -17,6 +17,8 @@ import { rightClick } from '@app/components/rightClick';
 import Text from '@app/components/Text';
 import { useMember } from '@app/data/session/member';
 import Attachments from '@app/features/attachments/components/Attachments';
+import DeliveryNote from '@app/features/channels/components/DeliveryNote';
+import EarlierText from '@app/features/channels/components/EarlierText';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { usePalette } from '@app/theme';
 
@@ -94,7 +96,22 @@ function MessageRow({ message, thread, kind, circle, ...props }: Props) {
         {message.text !== '' && (
           <MessageText message={message} kind={kind} circle={circle} />
         )}
+        {message.omission && (
+          <Text size="detail" ink="waiting">
+            {t(`channels.omissions.${message.omission}`)}
+          </Text>
+        )}
+        {message.earlierText ? (
+          <EarlierText key={message.id} text={message.earlierText} />
+        ) : null}
         <MessageFoot message={message} />
+        {message.deliveryFault && (
+          <DeliveryNote
+            key={message.id}
+            message={message}
+            fault={message.deliveryFault}
+          />
+        )}
       </Bubble>
     </Pressable>
   );

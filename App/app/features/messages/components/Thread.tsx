@@ -10,6 +10,7 @@ import type { Actions } from '@app/components/Action';
 import EmptyState from '@app/components/EmptyState';
 import Pending from '@app/components/Pending';
 import { useRead } from '@app/data/hooks/useRead';
+import ChannelBanner from '@app/features/channels/components/ChannelBanner';
 import Composer from '@app/features/composer/components/Composer';
 import { usePalette } from '@app/theme';
 
@@ -62,6 +63,7 @@ export default function Thread({ chatId, messageId, actions }: Props) {
           onReopen={setAroundId}
           onReply={setReplyTo}
         />
+        {chat.data.channelId && <ChannelBanner id={chat.data.channelId} />}
         <Composer
           chatId={chatId}
           replyTo={replyTo}
