@@ -24,6 +24,7 @@ import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
 import { settingsScreens } from '@app/features/settings/routes';
 import { stocktakeScreens } from '@app/features/stocktakes/routes';
+import { storefrontScreens } from '@app/features/storefront/routes';
 import { syncScreens } from '@app/features/sync/routes';
 import { taskScreens } from '@app/features/tasks/routes';
 import { timeScreens } from '@app/features/time/routes';
@@ -49,6 +50,7 @@ export const screens: Screens = {
   ...customerScreens,
   ...callScreens,
   ...deliveryScreens,
+  ...storefrontScreens,
   ...calendarScreens,
   ...cashScreens,
   ...analyticsScreens,

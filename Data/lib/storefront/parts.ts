@@ -14,6 +14,13 @@ export const kitPartOf = ({
   name,
 });
 
+export const pricedPartOf = (
+  item: Pick<Item, 'id' | 'article' | 'name' | 'price'>,
+) => ({
+  ...kitPartOf(item),
+  price: item.price,
+});
+
 /** Refuses by naming the first part that is not in stock, or is another car's. */
 export async function loadKitParts(
   work: Work,

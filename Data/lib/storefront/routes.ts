@@ -42,7 +42,7 @@ export const storefrontRoutes = {
       summary: 'Choose the public address, and turn its pages on or off',
       access: 'company.manage',
       kind: 'site',
-      input: siteFields,
+      input: z.object(siteFields).partial().shape,
       reply: siteSchema,
     }),
   ),

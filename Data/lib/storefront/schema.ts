@@ -42,13 +42,15 @@ export type KitPart = z.infer<typeof partSchema>;
 export const offerRowSchema = offerSchema.extend({
   car: carSchema,
   cover: photoSchema.nullable(),
-  parts: z.array(partSchema),
+  parts: z.array(partSchema.extend({ price: money })),
   partsTotal: z.int().describe("The sum of the parts' own prices."),
   missing: z
     .array(partSchema)
     .describe('Out of stock, which keeps the offer out of the catalogue.'),
 });
 export type OfferRow = z.infer<typeof offerRowSchema>;
+
+export type PricedPart = OfferRow['parts'][number];
 
 export function offerState({ archived, missing, published }: OfferRow) {
   if (archived) return 'archived';

@@ -38,6 +38,9 @@ export const isOpen = (
   enabledSections: readonly Section[],
 ) => site[page] && enabledSections.includes(pageSections[page]);
 
+export const numberedSlug = (name: string, number: number) =>
+  `${name.slice(0, MAX_SLUG - 6).replace(/-$/, '')}-${number}`;
+
 export function blankSite(latinName: string): SiteFields {
   const name = latinName
     .toLowerCase()

@@ -28,6 +28,7 @@ import { scan } from './scan';
 import { search } from './search';
 import { settings } from './settings';
 import { stocktakes } from './stocktakes';
+import { storefront } from './storefront';
 import { sync } from './sync';
 import { tasks } from './tasks';
 import { time } from './time';
@@ -62,6 +63,7 @@ export const ru = {
   search,
   settings,
   stocktakes,
+  storefront,
   sync,
   tasks,
   time,

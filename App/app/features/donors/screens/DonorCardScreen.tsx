@@ -18,6 +18,7 @@ import DonorPayback from '@app/features/analytics/components/DonorPayback';
 import HistoryGroup from '@app/features/history/components/HistoryGroup';
 import { factsOf } from '@app/features/history/FieldViews';
 import CardPhotos from '@app/features/photos/components/CardPhotos';
+import DonorOffers from '@app/features/storefront/components/DonorOffers';
 import { useQueueState } from '@app/features/sync/hooks/useQueueState';
 
 import DonorParts from '../components/DonorParts';
@@ -47,6 +48,7 @@ export default function DonorCardScreen({ id }: { id: string }) {
   const read = useRead('getDonor', { id });
   const views = useDonorViews();
   const canEdit = useCan('donors.edit');
+  const hasStorefront = useCan('storefront.work');
   const hasStock = useCan('stock.read');
   const queueState = useQueueState(id);
   const donor = read.data;
@@ -86,6 +88,7 @@ export default function DonorCardScreen({ id }: { id: string }) {
         <>
           <DonorPayback donorId={id} />
           {hasStock && <DonorParts donorId={id} />}
+          {hasStorefront && <DonorOffers donorId={id} />}
           <HistoryGroup<DonorFields>
             route="listDonorHistory"
             id={id}

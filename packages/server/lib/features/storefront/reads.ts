@@ -1,23 +1,21 @@
-import slugify from 'slugify';
-
 import { carOf } from '@unbolt/data/donors/car';
 import { refuse } from '@unbolt/data/Problem';
-import { kitPartOf } from '@unbolt/data/storefront/parts';
+import { kitPartOf, pricedPartOf } from '@unbolt/data/storefront/parts';
 import type { storefrontRoutes } from '@unbolt/data/storefront/routes';
 import { type OfferRow, orderRowOf } from '@unbolt/data/storefront/schema';
-import { blankSite } from '@unbolt/data/storefront/site';
 
 import { newestFirst, pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
 import { count } from '../analytics/aggregates';
 import { type AssembledKit, assembleKits, matchingOffers } from './offers';
+import { unsavedSite } from './shops';
 import { isNew } from './store';
 
 const offerRowOf = (kit: AssembledKit): OfferRow => ({
   ...kit.offer,
   car: carOf(kit.donor),
   cover: kit.photos[0] ?? null,
-  parts: kit.parts.map(kitPartOf),
+  parts: kit.parts.map(pricedPartOf),
   partsTotal: kit.partsTotal,
   missing: kit.missing.map(kitPartOf),
 });
@@ -29,7 +27,7 @@ export const storefrontReads: ReadsFor<typeof storefrontRoutes> = {
       .select(['slug', 'hasCatalogue', 'hasChat'])
       .executeTakeFirst();
     return {
-      ...(site ?? blankSite(slugify(member.companyName))),
+      ...(site ?? unsavedSite(member)),
       origin: publicUrl(),
     };
   },

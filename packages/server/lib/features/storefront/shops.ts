@@ -1,11 +1,21 @@
+import slugify from 'slugify';
+
+import type { Membership } from '@unbolt/data/companies/schema';
 import { refuse } from '@unbolt/data/Problem';
 import { shopSchema } from '@unbolt/data/storefront/shopRoutes';
-import { isOpen, type PublicPage } from '@unbolt/data/storefront/site';
+import {
+  blankSite,
+  isOpen,
+  type PublicPage,
+} from '@unbolt/data/storefront/site';
 
 import { limitVisitor, type Visit } from '../../http/visitorLimit';
 import { CompanyData } from '../../records/CompanyData';
 
 const pace = { of: 'public pages', minutes: 1, perVisitor: 600 };
+
+export const unsavedSite = ({ companyName }: Membership) =>
+  blankSite(slugify(companyName));
 
 /** What the public may know of a company. Nothing while all its pages are off. */
 export async function findShop(data: CompanyData) {

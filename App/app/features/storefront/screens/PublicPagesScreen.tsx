@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Group from '@app/components/Group';
+import Columns from '@app/components/page/Columns';
+import Page from '@app/components/page/Page';
+import PendingPage from '@app/components/page/PendingPage';
+import Row from '@app/components/Row';
+import { useRead } from '@app/data/hooks/useRead';
+
+import PageSwitch from '../components/PageSwitch';
+
+export default function PublicPagesScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const read = useRead('getSite', {});
+  const site = read.data;
+  if (!site) return <PendingPage read={read} />;
+
+  return (
+    <Page title={t('storefront.site.title')}>
+      <Group footer={t('storefront.site.shown')}>
+        <Row
+          label={t('storefront.site.slug')}
+          value={site.slug}
+          isCode
+          onPress={() => navigate('PublicAddress', { slug: site.slug })}
+        />
+        <Row
+          label={t('settings.details')}
+          onPress={() => navigate('CompanyDetails')}
+        />
+      </Group>
+      <Columns>
+        <PageSwitch site={site} page="hasCatalogue" />
+        <PageSwitch site={site} page="hasChat" />
+      </Columns>
+    </Page>
+  );
+}
