@@ -3,6 +3,7 @@ import { afterAll, describe, test } from 'vitest';
 import { startFakeServer } from '../support/fakeServer';
 import { startRealServer } from '../support/realServer';
 import { expectSearchesToAgree } from './contract/agreement';
+import { chatTests } from './contract/chats';
 import { donorTests } from './contract/donors';
 import { itemTests } from './contract/items';
 import { placeTests } from './contract/places';
@@ -25,6 +26,7 @@ describe.for(Object.entries({ real, fake }))('the %s server', ([, server]) => {
   describe('search', () => searchTests(server));
   describe('sessions and sync', () => syncTests(server));
   describe('sales', () => saleTests(server));
+  describe('chats', () => chatTests(server));
   describe('tasks', () => taskTests(server));
   describe('work time', () => timeTests(server));
 });

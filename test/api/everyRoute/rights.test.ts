@@ -63,6 +63,12 @@ const table = [
   ['\\w+ /kit-(offers|requests|orders)(/.+)?', sales, 'storefront'],
   ['GET /analytics/.+', managers, 'analytics'],
 
+  ['\\w+ /chats(/unread|/direct|/:/members)?', everyone, 'chats'],
+  ['(PUT /chats/:|GET /messages|\\w+ /chat-folders.*)', everyone, 'chats'],
+  ['GET /customer-chats', sales, 'customers'],
+  // The chat itself says which section these need.
+  ['\\w+ /chats/:(/mute|/read|/messages(/:)?)?', everyone],
+  ['POST /messages/:/(label|forward)', everyone],
   ['\\w+ /tasks(/.+)?', everyone, 'tasks'],
   ['(GET|PUT) /(time-marks|shifts)(/.+)?', everyone, 'time'],
   ['(POST /time-marks/.+|GET /timesheet(/export)?)', managers, 'time'],

@@ -45,17 +45,23 @@ const migrationOf = (script: string): Migration => ({
 });
 
 /** Safe to run from several processes at once. */
-export async function migrate(database: Database): Promise<void> {
+export async function migrate(
+  database: Database,
+  upTo?: keyof typeof scripts,
+): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]) => [
       name,
       migrationOf(script),
     ]),
   );
-  const { error } = await new Migrator({
+  const migrator = new Migrator({
     db: database.sql,
     provider: { getMigrations: async () => migrations },
-  }).migrateToLatest();
+  });
+  const { error } = await (upTo
+    ? migrator.migrateTo(upTo)
+    : migrator.migrateToLatest());
   if (error) {
     throw new SetupError(
       `Cannot bring the database up to date (${(error as Error).message}): set DATABASE_URL to a database that this user owns and that no newer Unbolt has used.`,
