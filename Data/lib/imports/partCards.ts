@@ -33,7 +33,6 @@ export async function findCards(
     const field = 'article';
     for (const [index, copy] of own.entries()) {
       const card = cardOf(copy);
-      if (!card && !name) return { cause: 'required', field: 'name' };
       if (!copy.article || !idOf(copy)) continue;
       if (index === 0 && !card)
         return { cause: 'taken', field, detail: article };
@@ -42,9 +41,11 @@ export async function findCards(
       }
     }
     const padded = paddedForms(article).find(key => holders.get(key));
-    return padded && !cardOf({ article })
-      ? { cause: 'lost_zeros', field, detail: padded }
-      : undefined;
+    if (padded && !cardOf({ article }))
+      return { cause: 'lost_zeros', field, detail: padded };
+    return name || own.every(cardOf)
+      ? undefined
+      : { cause: 'required', field: 'name' };
   }
 
   return { cardOf, faultOf, isBlankTag: (copy: Copy) => idOf(copy) === null };

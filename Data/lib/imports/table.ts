@@ -16,8 +16,7 @@ export interface TableRow {
 export const encodings = [
   'utf-8',
   'windows-1251',
-  'utf-16le',
-  'utf-16be',
+  'utf-16',
   'windows-1252',
   'koi8-r',
   'cp866',

@@ -22,6 +22,8 @@ import {
 
 const detectEncodings = [
   'UTF-8',
+  'UTF-8-SIG',
+  'UTF-16',
   'windows-1251',
   'windows-1252',
   'UTF-16LE',
@@ -35,7 +37,7 @@ async function encodingOf(path: string): Promise<Encoding> {
     if (isAscii(chunk) && !chunk.includes(0)) continue;
     const found = detect(chunk, { detectEncodings, minimumThreshold: 0 });
     const name = found.encoding?.toLowerCase();
-    return encodings.find(encoding => encoding === name) ?? 'utf-8';
+    return encodings.find(encoding => name?.startsWith(encoding)) ?? 'utf-8';
   }
   return 'utf-8';
 }

@@ -54,7 +54,12 @@ const keptLines = ({ deals, documents }, ...statuses) =>
 export function expectMoneyAddsUp(books) {
   const { deals, customers, ledgers, paybacks, cash, sales } = books;
   const paid = deals.filter(deal => deal.status === 'paid');
-  expect(net(cash.data.filter(entry => entry.source !== 'manual'))).toBe(
+  // Opening balances are cash that came in before the books began.
+  const opening = ledgers.flat().filter(entry => entry.source === 'opening');
+  expect(
+    net(cash.data.filter(entry => entry.source !== 'manual')) +
+      total(opening, 'amount'),
+  ).toBe(
     sales.revenue +
       total(customers, 'balance') +
       total(paid, 'total') +
