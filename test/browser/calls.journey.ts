@@ -57,7 +57,7 @@ test('a missed call gets its customer, its callback and a recording that plays a
     article: 'A100',
   });
   await expect(button(page, /^Oleg Pak/)).toHaveText([
-    /1:40.*DoorCallback$/,
+    /1:40\sTest owner · DoorCallback$/,
     /CallbackNo answer$/,
     /MissedCalled back$/,
   ]);

@@ -2,6 +2,7 @@ import { customersWithPhone, holdsPhone, phoneKeys } from '../customers/phones';
 import type { Customer } from '../customers/schema';
 import type { Work } from '../records/Work';
 import { markCallbacks } from './callbacks';
+import type { Call } from './schema';
 
 /**
  * A call's marks depend on calls that may not exist yet, and those cannot be
@@ -26,17 +27,33 @@ export async function findCallerId(work: Work, phone: string) {
   return holder?.id ?? linkedId ?? null;
 }
 
-/** Gives a customer those calls of a number that are nobody's. */
-export async function adoptCalls(
+type Owner = Pick<Call, 'customerId' | 'customerName'>;
+
+/** Hands over a number's calls that are nobody's, or a mistaken customer's. */
+async function adoptCalls(
   work: Work,
   phone: string,
-  owner: { customerId: string; customerName: string | null },
+  owner: Owner,
+  mistakenId?: string,
 ) {
-  const calls = await callsFrom(work, phone);
-  const strays = calls.filter(call => !call.customerId);
-  if (strays.length === 0) return;
-  work.updateMany('call', strays, () => owner, 'derived');
-  await markCallbacks(work, { ...owner, phoneKey: '' });
+  const strays = (await callsFrom(work, phone)).filter(
+    ({ customerId }) => !customerId || customerId === mistakenId,
+  );
+  const [adopted] = work.updateMany('call', strays, () => owner, 'derived');
+  if (adopted) await markCallbacks(work, adopted);
+}
+
+/** A number's other calls follow the one that was linked, unless their customer's card has the number. */
+export async function followLink(
+  work: Work,
+  call: Call,
+  formerId?: string | null,
+) {
+  const { phone, customerId, customerName } = call;
+  const former = formerId && (await work.load('customer', formerId, 'none'));
+  const mistakenId =
+    former && !holdsPhone(former.phone, phone) ? former.id : undefined;
+  await adoptCalls(work, phone, { customerId, customerName }, mistakenId);
 }
 
 /** After a customer's name or phone was saved. */

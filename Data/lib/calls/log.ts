@@ -6,7 +6,7 @@ import { changedFields } from '../records/record';
 import type { Work } from '../records/Work';
 import { happenedAt } from '../reported';
 import { callbackMarks, callsOf, markCallbacks, unmarked } from './callbacks';
-import { adoptCalls, findCallerId } from './callers';
+import { findCallerId, followLink } from './callers';
 import {
   blankCall,
   type Call,
@@ -57,13 +57,6 @@ async function edited(work: Work, before: Draft<'call'>, wanted: Edit) {
   return { ...call, ...marks.get(call.id) };
 }
 
-async function withItsNumber(work: Work, call: Call): Promise<Call> {
-  const { id, phone, customerId, customerName } = call;
-  if (!customerId) return call;
-  await adoptCalls(work, phone, { customerId, customerName });
-  return work.load('call', id, 'none');
-}
-
 export async function addCall(
   work: Work,
   origin: Pick<Call, 'id'> & Partial<Call>,
@@ -84,7 +77,9 @@ export async function addCall(
     ...origin,
   };
   const call = work.create('call', await edited(work, blank, fields));
-  return fields.customerId ? withItsNumber(work, call) : call;
+  if (!fields.customerId) return call;
+  await followLink(work, call);
+  return work.load('call', call.id, 'none');
 }
 
 export async function changeCall(work: Work, before: Call, edit: Edit) {
@@ -94,6 +89,9 @@ export async function changeCall(work: Work, before: Call, edit: Edit) {
     refuseFields({ field: fact, code: 'read_only' });
 
   const call = work.update('call', before, await edited(work, before, edit));
+  if (changed.includes('customerId')) {
+    await followLink(work, call, before.customerId);
+  }
   await markCallbacks(work, before);
-  return changed.includes('customerId') ? withItsNumber(work, call) : call;
+  return work.load('call', call.id, 'none');
 }

@@ -178,6 +178,9 @@ export async function callTests(server) {
       outcome: 'answered',
     });
 
+    const wrong = await owner.create('saveCustomer', { name: 'Wrong' });
+    await owner.call('saveCall', { id: first.id, customerId: wrong.id });
+    expect(await list({ customerId: wrong.id })).toHaveLength(2);
     expect(await owner.call('saveCall', { id: second.id, customerId })).toEqual(
       await reread(second),
     );

@@ -5,8 +5,8 @@ export const calls: Translation<typeof english> = {
   title: 'Звонки',
   log: 'Внести звонок',
   edit: 'Изменить звонок',
-  search: 'Телефон, имя или запчасть',
-  toReturn: 'перезвонить: {{count}}',
+  search: 'Телефон, имя или деталь',
+  toReturn: 'ждут звонка: {{count}}',
   empty: 'Звонков пока нет',
   emptyHint:
     'Звонки появятся здесь, когда в настройках будет подключена телефония. Без неё их можно вносить вручную.',
@@ -38,7 +38,7 @@ export const calls: Translation<typeof english> = {
     durationS: 'Разговор',
     customerId: 'Клиент',
     answeredBy: 'Сотрудник',
-    itemId: 'Запчасть',
+    itemId: 'Деталь',
     dealId: 'Сделка',
     note: 'Примечание',
   },
@@ -54,7 +54,7 @@ export const calls: Translation<typeof english> = {
     'С этого устройства нельзя позвонить. Наберите {{phone}} на телефоне.',
   link: 'Привязать к клиенту',
   about: 'О чём звонок',
-  openPart: 'Открыть запчасть',
+  openPart: 'Открыть деталь',
   openDeal: 'Открыть сделку',
   chooseAnother: 'Выбрать другую',
   player: {

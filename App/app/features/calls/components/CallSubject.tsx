@@ -64,10 +64,10 @@ export default function CallSubject({ call, links, canOpen }: Props) {
           <ItemSummary row={item} />
         </Touchable>
       )}
-      {hasStock && !item && (
+      {hasStock && !(item && onPart) && (
         <PickerField
           label={t('calls.fields.itemId')}
-          value={itemId && (call.part?.name ?? '')}
+          value={itemId && ((item ?? call.part)?.name ?? '')}
           onPress={onPart}
         />
       )}

@@ -18,18 +18,20 @@ interface Props {
 
 export default function CallSummary({ row: call, isCallerKnown }: Props) {
   const { t } = useTranslation();
-  const [title = '', ...details] = [
-    !isCallerKnown && callerOf(call, t),
+  const when = [
     useFormat().moment(call.at),
     call.durationS && formatDuration(call.durationS),
-    call.answeredByName,
-    call.part?.name,
-  ].flatMap(word => word || []);
+  ];
+  const [title = '', ...lines] = [
+    [!isCallerKnown && callerOf(call, t)],
+    when,
+    [call.answeredByName, call.part?.name],
+  ].flatMap(words => words.filter(Boolean).join(' · ') || []);
   return (
     <Summary
       picture={<CallIcon call={call} />}
       title={title}
-      detail={details.join(' · ')}
+      detail={lines.join('\n')}
       badges={<CallBadges call={call} isStacked />}
     />
   );

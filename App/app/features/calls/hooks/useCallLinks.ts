@@ -5,6 +5,7 @@ import { mdiClose, mdiSwapHorizontal } from '@mdi/js';
 import type { CallFields } from '@unbolt/data/calls/schema';
 
 import type { Actions } from '@app/components/Action';
+import { useIsOnline } from '@app/data/connectivity';
 import { useAsk } from '@app/hooks/useAsk';
 
 /** The ways to set whom and what a call was about, for its card and its form. */
@@ -14,12 +15,13 @@ export function useCallLinks(
 ) {
   const { t } = useTranslation();
   const ask = useAsk();
+  const isOnline = useIsOnline();
 
   const replacing = (
     field: 'itemId' | 'dealId',
     pick: () => Promise<{ id: string } | undefined>,
   ): Actions => [
-    {
+    isOnline && {
       label: t('calls.chooseAnother'),
       icon: mdiSwapHorizontal,
       async onPress() {
@@ -27,11 +29,12 @@ export function useCallLinks(
         if (picked) change({ [field]: picked.id });
       },
     },
-    call[field] !== null && {
-      label: t('common.clear'),
-      icon: mdiClose,
-      onPress: () => change({ [field]: null }),
-    },
+    isOnline &&
+      call[field] !== null && {
+        label: t('common.clear'),
+        icon: mdiClose,
+        onPress: () => change({ [field]: null }),
+      },
   ];
 
   return {

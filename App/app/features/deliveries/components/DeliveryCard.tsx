@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import type { Delivery } from '@unbolt/data/deliveries/schema';
 
 import ButtonRow from '@app/components/ButtonRow';
 import Group from '@app/components/Group';
-import Icon from '@app/components/Icon';
+import IconButton from '@app/components/IconButton';
 import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
 import Row from '@app/components/Row';
@@ -44,8 +45,11 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
                 label={t('deliveries.fields.tracking')}
                 value={delivery.tracking}
                 isCode
-                trailing={<Icon path={copy.icon} ink="accent" size={20} />}
-                onPress={copy.onPress}
+                trailing={
+                  <View style={styles.copy}>
+                    <IconButton {...copy} />
+                  </View>
+                }
               />
             )}
           </Group>
@@ -58,7 +62,7 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
           ))}
           <DeliveryDeal delivery={delivery} />
         </>
-        <Group caption={t('deals.timeline')}>
+        <Group caption={t('deliveries.timeline')}>
           {delivery.history.map(({ status, at, byName, note }, position) => (
             <Row
               key={position}
@@ -74,3 +78,5 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ copy: { margin: -9 } });
