@@ -1,9 +1,11 @@
 import { AppState } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
+import { getBrand, getModel } from 'react-native-device-info';
 
 import type { Connection } from '@app/device/Connection';
 
 export const connection: Connection = {
+  phoneModel: `${getBrand()} ${getModel()}`,
   openSocket: url => new WebSocket(url),
 
   onChange(listener) {

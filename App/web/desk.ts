@@ -24,6 +24,13 @@ export const desk: Desk = {
 
   countOverlays: () => document.querySelectorAll('[aria-modal]').length,
 
+  watchAddress(listener) {
+    listener(location.href);
+    return listen(['hashchange'], event => listener(event.newURL));
+  },
+
+  clearAddress: () => history.replaceState(null, '', '/'),
+
   setLanguage(language) {
     document.documentElement.lang = language;
   },

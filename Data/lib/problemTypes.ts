@@ -31,7 +31,7 @@ export const problemTypes = {
     'This server is not set up yet. Open the set-up link that it printed when it started.',
   ],
   link_spent: [422, 'This link has been used, has expired or was revoked.'],
-  owners_only: [403, 'Only an owner can manage owners.'],
+  owners_only: [422, 'Only an owner can manage owners.'],
   last_owner: [422, 'A company needs an owner. Make somebody else one first.'],
   reset_own_password: [422, 'Change your own password in Settings.'],
   reset_shared_account: [

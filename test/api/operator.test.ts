@@ -10,7 +10,7 @@ import { connectDatabase } from '@unbolt/server/database/connect';
 import { loadSecretKey, readSettings } from '@unbolt/server/settings';
 import { SetupError } from '@unbolt/server/SetupError';
 
-import { signIn } from '../support/apiClient';
+import { send, signIn } from '../support/apiClient';
 import { eventually } from '../support/liveSocket';
 import { PASSWORD, startRealServer } from '../support/realServer';
 
@@ -88,6 +88,25 @@ describe('admin commands', () => {
     );
     await expect(second.add('sales', { login })).rejects.toThrow(
       `${login} is already a member of this company.`,
+    );
+  });
+
+  test('reset-password prints a link that sets the password', async () => {
+    const { login } = (await server.newCompany()).owner;
+    const { stdout } = await start(
+      'admin',
+      ['reset-password', '--login', login],
+      {
+        SECRET_KEY: server.secretKey,
+        PUBLIC_URL: server.url,
+      },
+    ).ended;
+
+    const [, secret] = stdout.trim().split(`${server.url}/reset#`);
+    const password = 'a newer password';
+    await send(server.url, 'resetPassword', { secret, newPassword: password });
+    expect((await send(server.url, 'signIn', { login, password })).status).toBe(
+      200,
     );
   });
 

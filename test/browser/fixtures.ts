@@ -9,7 +9,9 @@ export { expect };
 
 export const desk = { viewport: { width: 1440, height: 900 } };
 
-const webRoot = fileURLToPath(new URL('../../App/web/dist', import.meta.url));
+export const webRoot = fileURLToPath(
+  new URL('../../App/web/dist', import.meta.url),
+);
 
 /** Journeys run the production web build against the real server, each in a new company. */
 export const test = base.extend({

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { changeOf } from '@unbolt/data/sync/schema';
@@ -79,5 +81,38 @@ test('Home waits until the session is on disk, so that a restart keeps it', asyn
   expect(screen.getByLabelText('Password')).toBeOnTheScreen();
 
   finishWrite();
+  expect(await findHeading('Home')).toBeOnTheScreen();
+});
+
+test('a link or a QR code gives the address, which is shown before any password goes there', async () => {
+  const { owner, phone, server, signIn } = newYard();
+  await signIn({ login: owner.login, password: '' });
+  await type('Server address', 'http://yard.example.com');
+  await type('Password', owner.password);
+  await tap('Sign in');
+  await screen.findByText(
+    'Outside your own network the address must use https.',
+  );
+
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () =>
+    onLink({ url: 'unbolt://connect?server=http://yard.local' }),
+  );
+  await screen.findByText(/to http:..yard.local unencrypted/);
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+
+  await tap('Scan a QR code');
+  await screen.findByText('Point the camera at the code');
+  await act(async () =>
+    phone.scanner.tagInView.set(
+      'unbolt://connect?server=https%3A%2F%2Fyard.example.com',
+    ),
+  );
+  await screen.findByText(/will go to https:..yard.example.com/);
+  expect(server.requests).toEqual([]);
+
+  await type('Email or phone', owner.login);
+  await type('Password', owner.password);
+  await tap('Sign in');
   expect(await findHeading('Home')).toBeOnTheScreen();
 });

@@ -41,6 +41,7 @@ export function newYard() {
     deals: 7,
     newItems: 34,
   });
+  server.reply('getFirstSteps', { done: {}, isTrading: true });
   const company = seedCompany(server);
   const network = { isOffline: false };
   const sockets = fakeSockets(server, () => network.isOffline);

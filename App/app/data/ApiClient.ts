@@ -92,7 +92,8 @@ export class ApiClient {
   signIn(serverUrl: string, login: string, password: string): Promise<void> {
     return this.withRefreshToken(async () => {
       const useCookie = !this.device.storage.keychain;
-      const credentials = { login, password, useCookie };
+      const { phoneModel } = this.device.connection;
+      const credentials = { login, password, useCookie, phoneModel };
       const tokens = await this.send('signIn', credentials, { serverUrl });
       const account = await this.adopt(serverUrl, tokens);
       this.accessToken = Promise.resolve(tokens.token);

@@ -14,6 +14,8 @@ export interface Releases {
 export interface Connection {
   /** A browser knows its server. Without it, sign-in asks for the address. */
   serverUrl?: string;
+  /** Names a phone among the user's signed-in devices. */
+  phoneModel?: string;
   /** How requests travel, when it is not axios's own way. */
   httpAdapter?: AxiosAdapter;
   /** Where the app's code comes from the server too. */

@@ -6,5 +6,9 @@ export interface Desk {
   askBeforeLeaving(): () => void;
   /** Open sheets, dialogs and menus together. */
   countOverlays(): number;
+  /** The address now, and again when a link changes only its fragment. */
+  watchAddress(listener: (url: string) => void): () => void;
+  /** Leaves no link's secret in the address bar or behind the Back button. */
+  clearAddress(): void;
   setLanguage(language: string): void;
 }

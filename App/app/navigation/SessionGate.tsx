@@ -1,19 +1,28 @@
 import { lazy, Suspense, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Spinner from '@app/components/Spinner';
 import { useRuntime } from '@app/data/Runtime';
 import { MemberContext } from '@app/data/session/member';
 import {
+  companyChosen,
   selectAuthor,
   selectMember,
   selectSession,
 } from '@app/data/session/slice';
 import { selectReadyFor } from '@app/data/syncStatus';
+import type { SignIn } from '@app/features/auth/Door';
+import { useArrival } from '@app/features/auth/hooks/useArrival';
 import CompanyPickerScreen from '@app/features/auth/screens/CompanyPickerScreen';
 import SignInScreen from '@app/features/auth/screens/SignInScreen';
+import ClaimGate from '@app/features/setup/components/ClaimGate';
 
 const Navigation = lazy(() => import('./Navigation'));
+const doors = {
+  setup: lazy(() => import('@app/features/setup/screens/SetupScreen')),
+  join: lazy(() => import('@app/features/members/screens/JoinScreen')),
+  reset: lazy(() => import('@app/features/auth/screens/ResetPasswordScreen')),
+};
 
 /** Navigation starts after sign-in, so a link that was opened before it still lands. */
 export default function SessionGate({
@@ -22,8 +31,10 @@ export default function SessionGate({
   saveState(): Promise<unknown>;
 }) {
   const { client } = useRuntime();
+  const dispatch = useDispatch();
   const [isSigningIn, setIsSigningIn] = useState(false);
   const { account } = useSelector(selectSession);
+  const { arrival, arrive, leave } = useArrival(Boolean(account));
   const member = useSelector(selectMember);
   const isReady = useSelector(selectReadyFor) === useSelector(selectAuthor);
   // The URL belongs to the first visit; whoever comes next in this window starts at Home.
@@ -36,17 +47,43 @@ export default function SessionGate({
   }
 
   // The form stays until the session is on disk, or a quick reload would lose it.
-  const signIn: typeof client.signIn = async (...credentials) => {
+  const signIn: SignIn = async (serverUrl, { login, password, companyId }) => {
     setIsSigningIn(true);
     try {
-      await client.signIn(...credentials);
+      // A one-time link may be opened where somebody is signed in.
+      if (account) await client.signOut();
+      await client.signIn(serverUrl, login, password);
+      if (companyId) dispatch(companyChosen(companyId));
       await saveState();
+      leave();
     } finally {
       setIsSigningIn(false);
     }
   };
 
-  if (!account || isSigningIn) return <SignInScreen signIn={signIn} />;
+  if (arrival?.link) {
+    const { purpose, secret } = arrival.link;
+    const Door = doors[purpose];
+    const door = { serverUrl: arrival.serverUrl, secret, signIn, leave };
+    return (
+      <Suspense fallback={<Spinner />}>
+        <Door key={secret} {...door} />
+      </Suspense>
+    );
+  }
+  if (!account || isSigningIn) {
+    return (
+      <ClaimGate>
+        {/* Another server starts an empty form, so nothing typed for the last one goes there. */}
+        <SignInScreen
+          key={arrival?.serverUrl}
+          offeredServer={arrival?.serverUrl}
+          signIn={signIn}
+          onScan={arrive}
+        />
+      </ClaimGate>
+    );
+  }
   if (!member) return <CompanyPickerScreen memberships={account.memberships} />;
   if (!isReady) return <Spinner />;
   return (

@@ -1,6 +1,7 @@
 import { type Section, sectionOf } from '@unbolt/data/rights';
 
 import { analyticsScreens } from '@app/features/analytics/routes';
+import { accountScreens } from '@app/features/auth/routes';
 import { calendarScreens } from '@app/features/calendar/routes';
 import { callScreens } from '@app/features/calls/routes';
 import { cashScreens } from '@app/features/cash/routes';
@@ -23,6 +24,7 @@ import { photoScreens } from '@app/features/photos/routes';
 import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
 import { settingsScreens } from '@app/features/settings/routes';
+import { setupScreens } from '@app/features/setup/routes';
 import { stocktakeScreens } from '@app/features/stocktakes/routes';
 import { storefrontScreens } from '@app/features/storefront/routes';
 import { syncScreens } from '@app/features/sync/routes';
@@ -57,6 +59,8 @@ export const screens: Screens = {
   ...chatScreens,
   ...messageScreens,
   ...memberScreens,
+  ...accountScreens,
+  ...setupScreens,
   ...taskScreens,
   ...timeScreens,
   ...channelScreens,

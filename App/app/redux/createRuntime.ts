@@ -17,12 +17,14 @@ import { Workspaces } from '@app/data/Workspaces';
 import { recentItemsSlice } from '@app/features/home/slice';
 import { printerSlice } from '@app/features/labels/slice';
 import { preferencesSlice } from '@app/features/settings/slice';
+import { firstStepsSlice } from '@app/features/setup/slice';
 
 import { shareSession } from './shareSession';
 
 const reducer = combineSlices(
   sessionSlice,
   connectivitySlice,
+  firstStepsSlice,
   noticesSlice,
   preferencesSlice,
   printerSlice,
@@ -33,6 +35,7 @@ const reducer = combineSlices(
 
 const persisted = [
   sessionSlice,
+  firstStepsSlice,
   preferencesSlice,
   printerSlice,
   recentItemsSlice,

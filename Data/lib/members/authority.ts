@@ -35,10 +35,19 @@ export async function lockTeam(work: Work) {
   };
 }
 
-type Standing = Partial<Pick<Member, 'name' | 'role' | 'removedAt'>>;
+interface MemberChange extends Partial<
+  Pick<Member, 'name' | 'role' | 'removedAt'>
+> {
+  id: string;
+  baseVersion?: number;
+}
 
-export async function changeMember(work: Work, id: string, patch: Standing) {
+export async function changeMember(
+  work: Work,
+  { id, baseVersion, ...patch }: MemberChange,
+) {
   const { team, requireManages, managedMember } = await lockTeam(work);
+  await work.loadForEdit('member', id, baseVersion);
   const changed = work.update('member', managedMember(id), patch);
   requireManages(changed.role);
   const after = team.map(member => (member.id === id ? changed : member));

@@ -6,7 +6,7 @@ import type { memberRoutes } from './routes';
 const DAY_MS = 24 * 60 * 60_000;
 
 export const memberCommands: CommandsFor<typeof memberRoutes> = {
-  saveMember: (work, { id, ...fields }) => changeMember(work, id, fields),
+  saveMember: changeMember,
 
   async invite(work, { days, ...fields }) {
     (await lockTeam(work)).requireManages(fields.role);

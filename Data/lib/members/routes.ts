@@ -8,6 +8,7 @@ import {
   userSchema,
 } from '../auth/schema';
 import { id, moment, queryFlag } from '../fields';
+import { editOf } from '../records/record';
 import { pageOf, paging, route, serverOnly } from '../route';
 import {
   invitationFields,
@@ -52,7 +53,7 @@ export const memberRoutes = {
     summary: "Change a member's name or role",
     access: 'company.manage',
     kind: 'member',
-    input: { id, ...z.object(memberFields).partial().shape },
+    input: editOf(memberFields),
     reply: memberSchema,
   }),
   removeMember: serverOnly(

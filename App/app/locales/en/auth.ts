@@ -10,6 +10,54 @@ export const auth = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutText: 'You will need your password to come back.',
+  access: 'Signing in',
+  yourName: 'Your name',
+  nameHint: 'Colleagues see it in every company that you work in.',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  passwordRule: 'At least {{limit}} characters',
+  forgot: 'Forgot your password?',
+  forgotHint:
+    'Ask a manager for a reset link: Settings → Members → your name. If you are the only owner or work in several companies, ask whoever runs the server.',
+  goesTo:
+    'Your password will go to {{serverUrl}}. Go on only if that is your company’s server.',
+  goesPlainTo:
+    'Your password will go to {{serverUrl}} unencrypted. Go on only in your company’s own network.',
+  loopback:
+    'This address works only on this computer. For other devices, first open Unbolt by its network address.',
+  scan: {
+    title: 'Scan a QR code',
+    hint: 'An invitation, or the code under Settings → Connect a phone on a signed-in device.',
+    aim: 'Point the camera at the code',
+    other: 'This is not an Unbolt sign-in code',
+  },
+  openApp: 'Open Unbolt',
+  spent: {
+    title: 'This link no longer works',
+    setup: 'The server is already set up, or the link was not copied in full.',
+    join: 'It was used, has expired or was revoked. If you have joined, sign in. Otherwise ask for a new invitation.',
+    reset: 'It was used, has expired or was replaced. Ask for a new one.',
+  },
+  reset: {
+    title: 'Choose a password',
+    hint: 'For {{login}}. All your devices will be signed out.',
+    action: 'Save and sign in',
+  },
+  change: {
+    title: 'Change password',
+    hint: 'Your other devices will be signed out.',
+    done: 'The password is changed.',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    others: 'Other devices',
+    noOthers: 'You are signed in nowhere else.',
+    unnamed: 'Unknown device',
+    usedAt: 'Last used: {{moment}}',
+    signOut: 'Sign out {{name}}',
+    signOutAll: 'Sign out all other devices',
+    signOutText: 'Signing in there again will take your password.',
+  },
   choose: {
     title: 'Choose a company',
     hint: 'You can switch at any time from Home.',

@@ -27,6 +27,7 @@ import { faults, problems } from './problems';
 import { scan } from './scan';
 import { search } from './search';
 import { settings } from './settings';
+import { setup } from './setup';
 import { stocktakes } from './stocktakes';
 import { storefront } from './storefront';
 import { sync } from './sync';
@@ -62,6 +63,7 @@ export const ru = {
   scan,
   search,
   settings,
+  setup,
   stocktakes,
   storefront,
   sync,

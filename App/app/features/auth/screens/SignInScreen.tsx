@@ -1,57 +1,92 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import {
-  mdiEyeOffOutline,
-  mdiEyeOutline,
-  mdiInformationOutline,
-} from '@mdi/js';
+import { mdiInformationOutline, mdiLockReset, mdiQrcodeScan } from '@mdi/js';
 import * as z from 'zod';
 
 import { credentialFields } from '@unbolt/data/auth/schema';
 
 import Banner from '@app/components/Banner';
 import Button from '@app/components/Button';
-import FailureBanner from '@app/components/FailureBanner';
 import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
-import IconButton from '@app/components/IconButton';
-import type { ApiClient } from '@app/data/ApiClient';
-import { useRuntime } from '@app/data/Runtime';
+import Spinner from '@app/components/Spinner';
 import { selectSession } from '@app/data/session/slice';
+import { useDevice } from '@app/device/Device';
 import { useForm } from '@app/hooks/useForm';
 
+import type { Arrival } from '../arrival';
 import Doorway from '../components/Doorway';
-import { serverOrigin } from '../serverAddress';
+import DoorwayButtons from '../components/DoorwayButtons';
+import LoginField from '../components/LoginField';
+import PasswordField from '../components/PasswordField';
+import ServerNotice from '../components/ServerNotice';
+import type { SignIn } from '../Door';
+import { isEncrypted, mayCarryPasswords, serverOrigin } from '../serverAddress';
 
-const schema = z.object({
-  server: z.string().min(1).refine(serverOrigin),
-  ...credentialFields,
+const AddressScanner = lazy(() => import('../components/AddressScanner'));
+
+const credentials = z.object(credentialFields);
+const withServer = credentials.extend({
+  server: z
+    .string()
+    .min(1)
+    .refine(serverOrigin)
+    .refine(
+      typed => mayCarryPasswords(serverOrigin(typed) ?? ''),
+      'needs_https',
+    ),
 });
 
-export default function SignInScreen({ signIn }: Pick<ApiClient, 'signIn'>) {
+interface Props {
+  /** The address that a link or a QR code has brought. */
+  offeredServer?: string;
+  signIn: SignIn;
+  onScan(arrival: Arrival): void;
+}
+
+export default function SignInScreen({ offeredServer, signIn, onScan }: Props) {
   const { t } = useTranslation();
-  const { device } = useRuntime();
-  const { serverUrl: lastServer, expiredLogin } = useSelector(selectSession);
-  const fixedServer = device.connection.serverUrl;
-  const [isPasswordShown, setIsPasswordShown] = useState(false);
+  const fixedServer = useDevice().connection.serverUrl;
+  const session = useSelector(selectSession);
+  const expiredLogin = offeredServer ? null : session.expiredLogin;
+  const [aside, setAside] = useState<'camera' | 'forgotten'>();
   const form = useForm({
-    schema,
+    schema: fixedServer ? credentials : withServer,
     initial: {
-      server: fixedServer ?? lastServer,
+      server: fixedServer ?? offeredServer ?? session.serverUrl,
       login: expiredLogin ?? '',
       password: '',
     },
-    onSubmit: ({ server, login, password }) =>
-      signIn(serverOrigin(server) ?? server, login, password),
+    onSubmit: ({ server, ...who }) =>
+      signIn(serverOrigin(server) ?? server, who),
   });
-  const typedAsIs = {
-    autoCapitalize: 'none',
-    autoCorrect: false,
-    onSubmitEditing: form.submit,
-  } as const;
+  const origin = serverOrigin(form.values.server) ?? '';
+  const needsNotice =
+    mayCarryPasswords(origin) &&
+    (origin === offeredServer || !isEncrypted(origin));
+
+  if (aside === 'camera') {
+    return (
+      <Doorway title={t('auth.scan.title')} subtitle={t('auth.scan.hint')}>
+        <Suspense fallback={<Spinner />}>
+          <AddressScanner
+            onRead={arrival => {
+              setAside(undefined);
+              form.change({ server: arrival.serverUrl, password: '' });
+              onScan(arrival);
+            }}
+          />
+        </Suspense>
+        <Button
+          isPlain
+          label={t('common.cancel')}
+          onPress={() => setAside(undefined)}
+        />
+      </Doorway>
+    );
+  }
 
   return (
     <Doorway title="Unbolt" subtitle={t('auth.tagline')}>
@@ -62,54 +97,43 @@ export default function SignInScreen({ signIn }: Pick<ApiClient, 'signIn'>) {
           text={t('auth.expired')}
         />
       ) : null}
+      {!fixedServer && (
+        <Button
+          label={t('auth.scan.title')}
+          icon={mdiQrcodeScan}
+          onPress={() => setAside('camera')}
+        />
+      )}
       <Group>
         {!fixedServer && (
           <TextField
             label={t('auth.server')}
             placeholder="yard.example.com"
             inputMode="url"
-            {...typedAsIs}
+            autoCapitalize="none"
+            autoCorrect={false}
             {...form.field('server')}
           />
         )}
-        <TextField
-          label={t('auth.login')}
-          autoComplete="username"
-          {...typedAsIs}
-          {...form.field('login')}
-        />
-        <TextField
-          label={t('auth.password')}
-          autoComplete="current-password"
-          secureTextEntry={!isPasswordShown}
+        <LoginField onSubmitEditing={form.submit} {...form.field('login')} />
+        <PasswordField
           enterKeyHint="go"
-          trailing={
-            <View style={styles.eye}>
-              <IconButton
-                icon={isPasswordShown ? mdiEyeOffOutline : mdiEyeOutline}
-                ink="secondary"
-                label={t(isPasswordShown ? 'auth.hide' : 'auth.show')}
-                onPress={() => setIsPasswordShown(!isPasswordShown)}
-              />
-            </View>
-          }
-          {...typedAsIs}
+          onSubmitEditing={form.submit}
           {...form.field('password')}
         />
       </Group>
-      <FailureBanner failure={form.failure} />
-      <Button
-        isPrimary
+      {needsNotice && <ServerNotice serverUrl={origin} />}
+      <DoorwayButtons
+        form={form}
         label={t('auth.signIn')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-        style={styles.submit}
+        other={{
+          label: t('auth.forgot'),
+          onPress: () => setAside(aside ? undefined : 'forgotten'),
+        }}
       />
+      {aside && (
+        <Banner tone="accent" icon={mdiLockReset} text={t('auth.forgotHint')} />
+      )}
     </Doorway>
   );
 }
-
-const styles = StyleSheet.create({
-  eye: { marginTop: -22, marginRight: -10 },
-  submit: { minHeight: 50 },
-});

@@ -4,6 +4,7 @@ import Grid from '@app/components/Grid';
 import Page from '@app/components/page/Page';
 import { useCan } from '@app/data/session/member';
 import CompanySwitch from '@app/features/auth/components/CompanySwitch';
+import FirstSteps from '@app/features/setup/components/FirstSteps';
 import DeviceBanners from '@app/features/sync/components/DeviceBanners';
 import { useSyncAction } from '@app/features/sync/hooks/useSyncAction';
 import { useEntrances } from '@app/hooks/useEntrances';
@@ -28,6 +29,7 @@ export default function HomeScreen() {
     >
       <DeviceBanners />
       {hasStock && <CodeSearch />}
+      <FirstSteps />
       <TodayFigures />
       <Grid columns={isDesk ? 4 : 2}>
         {entrances.map(

@@ -40,7 +40,11 @@ export default function SettingsScreen() {
           <Facts
             caption={t('settings.profile')}
             facts={[
-              { label: t('settings.name'), value: member.name },
+              {
+                label: t('settings.name'),
+                value: member.name,
+                onPress: () => navigation.navigate('ChangeName'),
+              },
               { label: t('settings.email'), value: account?.user.email },
               { label: t('settings.phone'), value: account?.user.phone },
               {
@@ -65,6 +69,13 @@ export default function SettingsScreen() {
             />
             {isServerChosen && (
               <Row label={t('auth.server')} value={serverUrl} />
+            )}
+            {canManage && (
+              <Row
+                label={t('members.title')}
+                detail={t('members.hint')}
+                onPress={() => navigation.navigate('Members')}
+              />
             )}
             {canManage && (
               <Row
@@ -103,6 +114,20 @@ export default function SettingsScreen() {
               onChange={appearance =>
                 dispatch(preferencesChanged({ appearance }))
               }
+            />
+          </Group>
+          <Group caption={t('auth.access')}>
+            <Row
+              label={t('auth.change.title')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+            <Row
+              label={t('auth.devices.title')}
+              onPress={() => navigation.navigate('Devices')}
+            />
+            <Row
+              label={t('setup.steps.phone.title')}
+              onPress={() => navigation.navigate('ConnectPhone')}
             />
           </Group>
           <Group>

@@ -11,7 +11,7 @@ export const memberCommands: ServerCommandsFor<typeof memberRoutes> = {
   removeMember:
     async (_context, { id }) =>
     async (work, { sql }) => {
-      const member = await changeMember(work, id, { removedAt: work.now });
+      const member = await changeMember(work, { id, removedAt: work.now });
       const { userId } = member;
       const places = await memberRowsOf(sql, userId);
       // Somebody who works elsewhere too stays signed in there.
