@@ -6,6 +6,7 @@ import { testLogin } from '../logins';
 import { planCalls } from './calls';
 import { planCashBook } from './cash';
 import { planChannels } from './channels';
+import { planChats } from './chats';
 import { planComments } from './comments';
 import { foundCompany, hireStaff, planShop } from './companies';
 import { planCustomers } from './customers';
@@ -32,6 +33,7 @@ const features = [
   planCashBook,
   planDocuments,
   planStocktakes,
+  planChats,
   planChannels,
   planTasks,
   planShifts,
