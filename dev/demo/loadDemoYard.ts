@@ -18,6 +18,7 @@ import { planDonors } from './donors';
 import { planItemEdits } from './items';
 import { planRefunds } from './refunds';
 import { planStocktakes } from './stocktakes';
+import { planStorefront } from './storefront';
 import { planTasks } from './tasks';
 import { planShifts } from './time';
 import { planWarehouses } from './warehouses';
@@ -39,6 +40,7 @@ const features = [
   planShifts,
   planCalls,
   planDeliveries,
+  planStorefront,
 ];
 
 async function loadDemoYard(

@@ -90,6 +90,13 @@ export default function SettingsScreen() {
                 onPress={() => navigation.navigate('Sections')}
               />
             )}
+            {canManage && (
+              <Row
+                label={t('storefront.site.title')}
+                detail={t('storefront.site.hint')}
+                onPress={() => navigation.navigate('PublicPages')}
+              />
+            )}
           </Group>
         </>
         <>
