@@ -31,6 +31,7 @@ export default function SettingsScreen() {
   const { currencySign } = useFormat();
   const openCompanyMenu = useCompanyMenu();
   const canManage = useCan('company.manage');
+  const canConnect = useCan('channels.manage');
   const isServerChosen = !useDevice().connection.serverUrl;
 
   return (
@@ -88,6 +89,13 @@ export default function SettingsScreen() {
               <Row
                 label={t('settings.sections')}
                 onPress={() => navigation.navigate('Sections')}
+              />
+            )}
+            {canConnect && (
+              <Row
+                label={t('channels.title')}
+                detail={t('channels.hint')}
+                onPress={() => navigation.navigate('Channels')}
               />
             )}
             {canManage && (
