@@ -15,6 +15,7 @@ export const auth = {
   nameHint: 'Colleagues see it in every company that you work in.',
   currentPassword: 'Current password',
   newPassword: 'New password',
+  loginExample: 'name@example.com or +44 …',
   passwordRule: 'At least {{limit}} characters',
   forgot: 'Forgot your password?',
   forgotHint:

@@ -54,7 +54,7 @@ export const members = {
     share: 'Share',
   },
   join: {
-    hint: '{{name}} invites you to the team. Your role: {{role}}.',
+    hint: '{{name}} invites you to the team.\nYour role: {{role}}',
     account: 'Account',
     newAccount: 'I’m new here',
     ownAccount: 'I have an account',

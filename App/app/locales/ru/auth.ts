@@ -18,6 +18,7 @@ export const auth: Translation<typeof english> = {
   nameHint: 'Его видят коллеги во всех ваших компаниях.',
   currentPassword: 'Текущий пароль',
   newPassword: 'Новый пароль',
+  loginExample: 'name@example.com или +7 …',
   passwordRule: 'Не короче {{limit}} символов',
   forgot: 'Забыли пароль?',
   forgotHint:

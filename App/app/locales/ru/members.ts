@@ -59,7 +59,7 @@ export const members: Translation<typeof english> = {
     share: 'Поделиться',
   },
   join: {
-    hint: '{{name}} приглашает вас в команду. Ваша роль: {{role}}.',
+    hint: '{{name}} приглашает вас в команду.\nВаша роль: {{role}}',
     account: 'Аккаунт',
     newAccount: 'Я здесь впервые',
     ownAccount: 'Есть аккаунт',

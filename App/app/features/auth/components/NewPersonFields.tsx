@@ -24,7 +24,10 @@ export default function NewPersonFields({
         autoComplete="name"
         {...form.field('name')}
       />
-      <LoginField {...form.field('login')} />
+      <LoginField
+        placeholder={t('auth.loginExample')}
+        {...form.field('login')}
+      />
       <PasswordField
         isNew
         onSubmitEditing={form.submit}

@@ -17,6 +17,7 @@ import NewPersonFields from '@app/features/auth/components/NewPersonFields';
 import ServerNotice from '@app/features/auth/components/ServerNotice';
 import type { Door } from '@app/features/auth/Door';
 import { useDoor } from '@app/features/auth/hooks/useDoor';
+import { outlastDoubleTap } from '@app/hooks/doubleTap';
 import { useForm } from '@app/hooks/useForm';
 
 import ChoiceList from './ChoiceList';
@@ -35,11 +36,13 @@ export default function Wizard({
   const { knock, enter } = useDoor(door);
   const [page, setPage] = useState<(typeof pages)[number]>('company');
   const [picking, setPicking] = useState<keyof typeof lists>();
+  const turnTo = (next: typeof page) => () =>
+    outlastDoubleTap(Promise.resolve(next)).then(setPage);
 
   const company = useForm({
     schema: newCompanySchema,
     initial: { name: '', ...choices.suggested },
-    onSubmit: async () => setPage('places'),
+    onSubmit: turnTo('places'),
   });
   const places = useForm({
     schema: firstPlacesSchema,
@@ -47,7 +50,7 @@ export default function Wizard({
       warehouse: t('setup.firstWarehouse'),
       desk: t('setup.firstDesk'),
     },
-    onSubmit: async () => setPage('owner'),
+    onSubmit: turnTo('owner'),
   });
   const owner = useForm({
     schema: newPersonSchema,

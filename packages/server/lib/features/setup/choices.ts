@@ -1,4 +1,4 @@
-import { getTimezone } from 'countries-and-timezones';
+import { getCountry, getTimezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
 
 import { isTimeZone } from '@unbolt/data/days';
@@ -26,19 +26,19 @@ export function setupChoices(
   const timeZone = isTimeZone(deviceTimeZone) ? deviceTimeZone : 'UTC';
   const [country = ''] = getTimezone(timeZone)?.countries ?? [];
   const currencyNames = new Intl.DisplayNames(language, { type: 'currency' });
-  const choices = (values: string[], describe: (value: string) => string) =>
-    [...new Set(values)]
-      .sort()
-      .map(value => ({ value, detail: describe(value) }));
+  const zones = new Set([
+    timeZone,
+    ...(getCountry(country)?.timezones ?? []).filter(isTimeZone),
+    ...Intl.supportedValuesOf('timeZone'),
+  ]);
   return {
     suggested: { timeZone, currency: currencyOf[country] ?? 'USD' },
-    timeZones: choices(
-      [timeZone, ...Intl.supportedValuesOf('timeZone')],
-      zone => describeZone(zone, language),
-    ),
-    currencies: choices(
-      Object.values(currencyOf),
-      code => currencyNames.of(code) ?? '',
-    ),
+    timeZones: [...zones].map(value => ({
+      value,
+      detail: describeZone(value, language),
+    })),
+    currencies: [...new Set(Object.values(currencyOf))]
+      .sort()
+      .map(value => ({ value, detail: currencyNames.of(value) ?? '' })),
   };
 }
