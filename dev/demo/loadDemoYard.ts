@@ -15,6 +15,7 @@ import { planDeliveries } from './deliveries';
 import { DAY_MS, DAYS_OF_TRADE, DemoYard } from './DemoYard';
 import { planDocuments } from './documents';
 import { planDonors } from './donors';
+import { planInvitations } from './invitations';
 import { planItemEdits } from './items';
 import { planRefunds } from './refunds';
 import { planStocktakes } from './stocktakes';
@@ -34,6 +35,7 @@ const features = [
   planCashBook,
   planDocuments,
   planStocktakes,
+  planInvitations,
   planChats,
   planChannels,
   planTasks,

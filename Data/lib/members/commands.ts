@@ -1,9 +1,8 @@
+import { DAY_MS } from '../days';
 import { newId } from '../records/record';
 import type { CommandsFor } from '../route';
 import { changeMember, lockTeam } from './authority';
 import type { memberRoutes } from './routes';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 export const memberCommands: CommandsFor<typeof memberRoutes> = {
   saveMember: changeMember,

@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { DAY_MS } from '@unbolt/data/days';
 import { LINK_TRIES } from '@unbolt/server/features/auth/links';
 
 import { send, signIn } from '../../support/apiClient';
 import { doorsOf, invite, memberOf, newPerson, resetBy, tries } from './doors';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 export function invitations(server) {
   const { knock, joinAs, joinWith, invited } = doorsOf(server);
