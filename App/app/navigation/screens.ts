@@ -15,6 +15,7 @@ import { deliveryScreens } from '@app/features/deliveries/routes';
 import { documentScreens } from '@app/features/documents/routes';
 import { donorScreens } from '@app/features/donors/routes';
 import { homeScreens } from '@app/features/home/routes';
+import { importScreens } from '@app/features/imports/routes';
 import { intakeScreens } from '@app/features/intakes/routes';
 import { itemScreens } from '@app/features/items/routes';
 import { labelScreens } from '@app/features/labels/routes';
@@ -43,6 +44,7 @@ export const screens: Screens = {
   ...searchScreens,
   ...scanScreens,
   ...donorScreens,
+  ...importScreens,
   ...intakeScreens,
   ...warehouseScreens,
   ...labelScreens,

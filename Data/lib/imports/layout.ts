@@ -120,3 +120,16 @@ export function requireUsable({ subject, columns }: Layout): void {
 /** The columns that hold something and are left out. */
 export const unusedColumns = ({ columns }: Layout) =>
   columns.filter(({ field, header, sample }) => !field && (header || sample));
+
+/** Gives a column a field, which it takes from the column that had it unless they can share it. */
+export const withField = (
+  fields: (string | null)[],
+  index: number,
+  field: string | null,
+) =>
+  fields.map((other, at) => {
+    if (at === index) return field;
+    return other === field && !isListField(field) && !isStockField(field)
+      ? null
+      : other;
+  });

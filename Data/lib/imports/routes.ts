@@ -30,7 +30,7 @@ const wordedNoteSchema = z.object({
 });
 export type WordedNote = z.infer<typeof wordedNoteSchema>;
 
-export const SHOWN_NOTES = 20;
+export const SHOWN_NOTES = 5;
 
 export const importRoutes = {
   listImports: route({

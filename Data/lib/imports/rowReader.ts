@@ -16,6 +16,8 @@ export interface StockCount {
 
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|Н\/Д|ССЫЛКА!|ЗНАЧ!|ИМЯ\?|ДЕЛ\/0!|#{3,})$/;
+/** "Citroлn": what the accents of a Western file look like in Windows-1251. */
+const MISREAD_ACCENT = /[A-Za-z][бвгджзийклмнптфц-яЯ]|[БДЖЗЙЦЬЉЋ][a-z]/;
 const TOTAL = /^(итого|всего|total|grand total):?$/i;
 
 /** `="00731"` is how some programs keep a spreadsheet from dropping zeros. */
@@ -66,6 +68,9 @@ export function rowReader(
     ),
   );
 
+  const mayBeWestern =
+    encoding === 'windows-1251' &&
+    !columns.some(({ header }) => /[а-я]{2}/i.test(header));
   const isHeader = ({ cells }: TableRow) =>
     used.every(({ index }) => textOf(cells[index]) === columns[index]?.header);
   // A maker can be called Total too, so the rest must be figures.
@@ -88,7 +93,11 @@ export function rowReader(
 
     const values: Record<string, unknown> & { stock?: StockCount[] } = {};
     for (const { field, column, index, stock } of used) {
-      let value = readCell(column, row.cells[index] ?? '', currency);
+      const cell = row.cells[index] ?? '';
+      let value: unknown =
+        mayBeWestern && MISREAD_ACCENT.test(textOf(cell))
+          ? new Unreadable('wrong_encoding')
+          : readCell(column, cell, currency);
       const earlier = values[field];
       if (Array.isArray(earlier) && Array.isArray(value)) {
         value = [...new Set<unknown>([...earlier, ...value])];

@@ -20,12 +20,12 @@ import {
   type TableOptions,
 } from './Table';
 
+// With Windows-1252 among them, a few Russian letters would pass for accents.
 const detectEncodings = [
   'UTF-8',
   'UTF-8-SIG',
   'UTF-16',
   'windows-1251',
-  'windows-1252',
   'UTF-16LE',
   'UTF-16BE',
 ];

@@ -110,11 +110,10 @@ export async function fileTests(server, site) {
     });
   });
 
-  test.for(['utf-8', 'windows-1251', 'windows-1252'])(
+  test.for(['utf-8', 'windows-1251'])(
     '%s is told from a few letters, however late they come',
     async encoding => {
-      const name =
-        encoding === 'windows-1252' ? 'Citroën C4 wing' : 'Дверь передняя';
+      const name = 'АКПП';
       const file = csv(
         'Article,Name',
         ','.repeat(70_000),
@@ -124,6 +123,16 @@ export async function fileTests(server, site) {
       expect((await yard.card(encoding)).name).toBe(name);
     },
   );
+
+  test('Western accents are never taken for Russian letters', async () => {
+    const file = iconv.encode(
+      csv('Article,Name', 'W1,Citroën wing'),
+      'windows-1252',
+    );
+    expect(causes(await local(file))).toEqual([[2, 'Name', 'wrong_encoding']]);
+    await local(file, { encoding: 'windows-1252' });
+    expect((await yard.card('W1')).name).toBe('Citroën wing');
+  });
 
   test("a workbook's numbers keep their zeros, or are refused", async () => {
     const long = 'Щ'.repeat(9000);

@@ -17,6 +17,7 @@ import { donors } from './donors';
 import { failures } from './failures';
 import { history } from './history';
 import { home } from './home';
+import { imports } from './imports';
 import { intakes } from './intakes';
 import { items } from './items';
 import { labels } from './labels';
@@ -52,6 +53,7 @@ export const en = {
   deliveries,
   documents,
   donors,
+  imports,
   intakes,
   history,
   home,

@@ -14,6 +14,7 @@ import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
+import { useImportAction } from '@app/features/imports/hooks/useImportAction';
 import CardThumbnail from '@app/features/photos/components/CardThumbnail';
 import QueuedBadge from '@app/features/sync/components/QueuedBadge';
 import { useAsk } from '@app/hooks/useAsk';
@@ -25,6 +26,7 @@ import DonorCardScreen from './DonorCardScreen';
 
 export default function DonorsScreen({ open }: { open?: string }) {
   const { t } = useTranslation();
+  const importing = useImportAction();
   const ask = useAsk();
   const pane = useDetailPane('Donor', open);
   const [q, searchField] = useSearchText();
@@ -89,7 +91,7 @@ export default function DonorsScreen({ open }: { open?: string }) {
         bar={{
           title: t('donors.title'),
           subtitle: count ? t('donors.count', { count }) : undefined,
-          actions: [newDonor],
+          actions: [importing, newDonor],
         }}
         list={donors}
         keyOf={donor => donor.id}

@@ -7,6 +7,7 @@ import { mdiMagnify, mdiViewGridOutline } from '@mdi/js';
 import Chips from '@app/components/Chips';
 import type { EmptyStateProps } from '@app/components/EmptyState';
 import SearchField from '@app/components/SearchField';
+import { useImportAction } from '@app/features/imports/hooks/useImportAction';
 import { noFilter, stockFilterSchema } from '@app/features/search/stockFilter';
 import { useAsk } from '@app/hooks/useAsk';
 import { useSearchText } from '@app/hooks/useSearchText';
@@ -21,6 +22,7 @@ export default function StockScreen(params: Params) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ask = useAsk();
+  const importing = useImportAction();
   const [q, searchField] = useSearchText(params.q);
   const change = (patch: Params) =>
     navigation.dispatch(CommonActions.setParams(patch));
@@ -59,6 +61,7 @@ export default function StockScreen(params: Params) {
   return (
     <PartsPage
       title={t('items.stock')}
+      actions={[importing]}
       filter={{
         ...filter,
         q,

@@ -130,7 +130,7 @@ export default function Counting({ count }: { count: ShelfCount }) {
                 icon: mdiCheckCircleOutline,
                 label: t('stocktakes.countByHand', { code: article }),
                 isDisabled: !article,
-                onPress: () => scan(article),
+                onPress: () => count.countByHand(article),
               }}
             />
           )}

@@ -11,6 +11,7 @@ import { useDevice } from '@app/device/Device';
 import { type Count, countAfter, type Step } from '../countAfter';
 import { kindOfScan, type Outcome, outcomeLooks } from '../outcomes';
 import { useCountedParts } from './useCountedParts';
+import { isSharedTag, useNextCopy } from './useNextCopy';
 import { useSteps } from './useSteps';
 
 const NO_SCANS: Count['scans'] = [];
@@ -40,6 +41,7 @@ export function useShelfCount(id: string) {
   const scans = isJoined ? count.scans : NO_SCANS;
 
   const { list, cards, identify } = useCountedParts(id, scans);
+  const nextCopy = useNextCopy(id, scans, list.data);
   const report = useMemo(
     () =>
       stocktakeReport(
@@ -62,7 +64,7 @@ export function useShelfCount(id: string) {
     );
   const begin = () => send({ name: 'beginStocktake', input: { id } });
 
-  async function record(read: string) {
+  async function record(read: string, isByHand: boolean) {
     if (!codeField.safeParse(read).success) {
       return tell({ kind: 'foreign', code: read });
     }
@@ -71,7 +73,9 @@ export function useShelfCount(id: string) {
       const kind = tagged.shelf.id === id ? 'thisShelf' : 'otherShelf';
       return tell({ kind, code: tagged.shelf.code, ...tagged });
     }
-    const item = tagged?.item;
+    let item = tagged?.item;
+    if (item && !isByHand && isSharedTag(read, item))
+      item = await nextCopy(item);
     const code = item?.article ?? read;
     const seen = item && whereabouts(item);
     const kind = tagged ? kindOfScan(id, item, report) : 'unchecked';
@@ -81,6 +85,10 @@ export function useShelfCount(id: string) {
     // A repeat is sent too: a colleague may have undone the first scan.
     send({ name: 'addScans', input: { id, scans: [{ code, seen }] } }, code);
   }
+
+  const counting = (isByHand: boolean) => (code: string) => {
+    lookUps.current = Promise.all([lookUps.current, record(code, isByHand)]);
+  };
 
   return {
     shelf,
@@ -95,9 +103,9 @@ export function useShelfCount(id: string) {
     isClosed: isJoined && !count.isOpen,
     isClosedHere:
       !count.isOpen && steps.some(({ name }) => name === 'closeStocktake'),
-    scan(code: string) {
-      lookUps.current = Promise.all([lookUps.current, record(code)]);
-    },
+    scan: counting(false),
+    /** Counts this very card, even if its article is the tag of several. */
+    countByHand: counting(true),
     undo(code: string) {
       tell({ kind: 'undone', code, item: cards.get(codeKey(code)) });
       send({ name: 'undoScan', input: { id, code } }, code);
