@@ -14,7 +14,12 @@ export const worklets = (): Plugin => ({
         filename,
         babelrc: false,
         configFile: false,
-        parserOpts: { plugins: ['jsx'] },
+        // The dev server's scan for dependencies hands in TypeScript as it is written.
+        parserOpts: {
+          plugins: filename.endsWith('.ts')
+            ? ['typescript']
+            : ['jsx', 'typescript'],
+        },
         plugins: [
           ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
         ],

@@ -3,15 +3,23 @@ import type { MessageLabel } from '@unbolt/data/chats/schema';
 import { newId } from '@unbolt/data/records/record';
 import { type Role, roles } from '@unbolt/data/rights';
 
+import { attachPhotos } from './attachments';
 import type { DemoYard } from './DemoYard';
+import { car } from './pictures/bodyParts';
+import { picture } from './pictures/pen';
 
 /** `{part}` and `{deal}` become a part in stock and the latest deal. */
-type Line = [Role, string, { label?: MessageLabel; isReply?: true }?];
+type Line = [
+  Role,
+  string,
+  { label?: MessageLabel; isReply?: true; photos?: string[] }?,
+];
 
 const earlierInYard: Line[] = [
   [
     'owner',
     'The transporter comes on Friday with two cars. Keep the gate clear from 9.',
+    { photos: ['Silver', 'Red'].map(color => picture(car, color)) },
   ],
   ['warehouse', 'Will do. The forklift needs diesel before then.'],
   [
@@ -103,12 +111,13 @@ export function planChats(yard: DemoYard): void {
     lines: Line[],
   ) {
     let lastId: string | undefined;
-    lines.forEach(([author, text, { label, isReply } = {}], index) =>
+    lines.forEach(([author, text, { label, isReply, photos } = {}], index) =>
       yard.plan(daysAgo, from + index * LINE_GAP, async () => {
         const { id } = await yard.run(author, 'sendMessage', {
           id: newId(),
           chatId: ids[chat],
           text: await fillIn(text),
+          attachmentIds: photos && (await attachPhotos(yard, author, photos)),
           replyToId: isReply && lastId,
         });
         lastId = id;

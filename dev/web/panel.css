@@ -1,7 +1,8 @@
 .stand-ins {
   position: fixed;
   right: 0;
-  bottom: 72px;
+  /* Clear of a chat's Send button. */
+  bottom: 136px;
   z-index: 10000;
   display: flex;
   align-items: flex-end;

@@ -37,7 +37,7 @@ export default function Composer({
   const { t } = useTranslation();
   const { card, hairline, accent } = usePalette();
   const { showMenu } = usePrompts();
-  const { text, files, change, send } = useDraft(chatId);
+  const { text, files, change, send, remove } = useDraft(chatId);
   const sources = useFileSources(files.length, change);
   const input = useRef<TextInput>(null);
   const replyToId = replyTo?.id;
@@ -87,11 +87,7 @@ export default function Composer({
         <ConfirmTray
           files={files}
           isOpening={sources.isOpening}
-          onRemove={removed =>
-            change(draft => ({
-              files: draft.files.filter(file => !removed.includes(file)),
-            }))
-          }
+          onRemove={remove}
         />
       )}
       <View style={styles.row}>

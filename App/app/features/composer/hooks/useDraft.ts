@@ -6,6 +6,7 @@ import type { Message } from '@unbolt/data/chats/schema';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useWorkspace } from '@app/data/hooks/useWorkspace';
 import type { Draft } from '@app/data/messages/Drafts';
+import type { OutgoingFile } from '@app/data/messages/Unsent';
 
 export type ChangeDraft = (change: (draft: Draft) => Partial<Draft>) => void;
 
@@ -32,11 +33,22 @@ export function useDraft(chatId: string) {
       }));
       return tellFailure(error);
     }
+    release(files);
+  }
+
+  function remove(removed: OutgoingFile[]): void {
+    change(({ files }) => ({
+      files: files.filter(file => !removed.includes(file)),
+    }));
+    release(removed);
+  }
+
+  function release(files: OutgoingFile[]): void {
     for (const { type, uri } of files) {
       // A shot may still be on its way to the album.
       if (type !== 'photo') visit.device.storage.files.release(uri);
     }
   }
 
-  return { ...draft, change, send };
+  return { ...draft, change, send, remove };
 }
