@@ -45,6 +45,7 @@ export const time = {
   shift: 'Shift',
   marks: 'Marks',
   day: 'Day',
+  weekdayPattern: 'ddd',
   member: 'Employee',
   status: 'Status',
   worked: 'Worked',

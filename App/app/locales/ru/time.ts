@@ -44,6 +44,7 @@ export const time: Translation<typeof english> = {
   shift: 'Смена',
   marks: 'Отметки',
   day: 'День',
+  weekdayPattern: 'dd',
   member: 'Сотрудник',
   status: 'Статус',
   worked: 'Отработано',
@@ -104,7 +105,7 @@ export const time: Translation<typeof english> = {
 
   position: {
     title: 'Местоположение',
-    here: 'Взять моё местоположение',
+    here: 'Использовать мою геопозицию',
     lat: 'Широта',
     lng: 'Долгота',
     radius: 'Радиус, м',

@@ -3,7 +3,7 @@ import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 
 import useLatestCallback from 'use-latest-callback';
 
-import { RADIUS } from '@app/theme';
+import { RADIUS, usePalette } from '@app/theme';
 
 interface Props {
   /** Each is told how far the card is to the right of its place. */
@@ -15,6 +15,7 @@ interface Props {
 const SLOP = 6;
 
 export default function Draggable({ children, ...props }: Props) {
+  const { accent } = usePalette();
   const [isLifted, setIsLifted] = useState(false);
   const onDrag = useLatestCallback(props.onDrag);
   const onDrop = useLatestCallback(props.onDrop);
@@ -45,7 +46,7 @@ export default function Draggable({ children, ...props }: Props) {
       {...panHandlers}
       style={[
         styles.card,
-        isLifted && styles.lifted,
+        isLifted && [styles.lifted, { outlineColor: accent }],
         { transform: offset.getTranslateTransform() },
       ]}
     >
@@ -56,7 +57,12 @@ export default function Draggable({ children, ...props }: Props) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, userSelect: 'none' },
-  lifted: { zIndex: 1, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.25)' },
+  lifted: {
+    zIndex: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.25)',
+  },
   // Or a browser would take the drop for a click on the card.
   untappable: { pointerEvents: 'none' },
 });

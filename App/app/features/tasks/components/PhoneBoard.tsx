@@ -1,12 +1,11 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TaskStatus } from '@unbolt/data/tasks/schema';
+import type { Task, TaskStatus } from '@unbolt/data/tasks/schema';
 
 import SegmentedField from '@app/components/form/SegmentedField';
 import Group from '@app/components/Group';
-import TapCover from '@app/components/TapCover';
+import { outlastDoubleTap } from '@app/hooks/doubleTap';
 
 import type { BoardColumn } from '../hooks/useBoard';
 import CardList from './CardList';
@@ -21,8 +20,18 @@ interface Props extends Omit<TaskCardProps, 'task'> {
 /** One column at a time. */
 export default function PhoneBoard({ columns, shown, onShow, ...card }: Props) {
   const { t } = useTranslation();
-  const [moves, setMoves] = useState(0);
+  const isHeld = useRef(false);
   const column = columns.find(({ status }) => status === shown);
+
+  // The next card's button slides under the thumb, and must not take a second tap.
+  async function moveOne(task: Task, status: TaskStatus) {
+    if (isHeld.current) return;
+    isHeld.current = true;
+    card.onMove(task, status);
+    await outlastDoubleTap(Promise.resolve());
+    isHeld.current = false;
+  }
+
   return (
     <>
       <Group>
@@ -37,24 +46,12 @@ export default function PhoneBoard({ columns, shown, onShow, ...card }: Props) {
         />
       </Group>
       {column && (
-        <View>
-          <CardList
-            column={column}
-            renderCard={task => (
-              <TaskCard
-                key={task.id}
-                task={task}
-                {...card}
-                onMove={(moved, status) => {
-                  setMoves(moves + 1);
-                  card.onMove(moved, status);
-                }}
-              />
-            )}
-          />
-          {/* The next card's button has just slid under the thumb. */}
-          <TapCover key={moves} />
-        </View>
+        <CardList
+          column={column}
+          renderCard={task => (
+            <TaskCard key={task.id} task={task} {...card} onMove={moveOne} />
+          )}
+        />
       )}
     </>
   );

@@ -22,8 +22,9 @@ export function useTimeWords() {
     return {
       clock,
       day: (day: string) =>
-        `${format.dayAs(day, 'ddd')}, ${format.day(day)}`.replace(/^./, first =>
-          first.toUpperCase(),
+        `${format.dayAs(day, t('time.weekdayPattern'))}, ${format.day(day)}`.replace(
+          /^./,
+          first => first.toUpperCase(),
         ),
       duration(total: number) {
         const [hours, minutes] = [Math.floor(total / 60), total % 60];
