@@ -31,7 +31,7 @@ export const setup = {
   steps: {
     stock: {
       title: 'Bring your stock in',
-      hint: 'From a spreadsheet, or part by part',
+      hint: 'Import a CSV or Excel file',
     },
     shelves: {
       title: 'Set up your shelves',

@@ -32,7 +32,7 @@ export const setup: Translation<typeof english> = {
   done: 'Готово',
   hide: 'Скрыть',
   steps: {
-    stock: { title: 'Перенести товары', hint: 'Из таблицы или по одному' },
+    stock: { title: 'Перенести товары', hint: 'Из файла CSV или Excel' },
     shelves: {
       title: 'Завести полки',
       hint: 'Чтобы у каждой детали было место',

@@ -21,7 +21,7 @@ import type { Routes } from '@app/routes';
 import { firstStepsHidden, selectHiddenFirstSteps } from '../slice';
 
 const places = {
-  stock: { screen: 'Stock', right: 'stock.manage' },
+  stock: { screen: 'Imports', right: 'stock.manage' },
   shelves: { screen: 'Warehouses', right: 'stock.edit' },
   team: { screen: 'Members', right: 'company.manage' },
   phone: { screen: 'ConnectPhone', right: 'member' },
