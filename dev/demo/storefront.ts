@@ -25,7 +25,6 @@ const requests = [
   [undefined, 'Roman', '8 908 555-02-77', ''],
 ] as const;
 
-const OFFERS = 10;
 const ROUND_PRICE = 50_000;
 
 async function makeOffers(yard: DemoYard): Promise<Offer[]> {
@@ -33,7 +32,6 @@ async function makeOffers(yard: DemoYard): Promise<Offer[]> {
     .from('donors')
     .select('id')
     .orderBy('createdAt', 'desc')
-    .limit(OFFERS)
     .execute();
   const offers = [];
   for (const [index, { id: donorId }] of donors.entries()) {
@@ -114,7 +112,7 @@ export function planStorefront(yard: DemoYard): void {
       }),
     );
     yard.plan(0, 0.73, () =>
-      buyerWrites(yard, 'A 2011 Prius. Can I see it today?'),
+      buyerWrites(yard, 'A 2009 Forester. Can I see it today?'),
     );
   });
 }

@@ -82,6 +82,7 @@ export const en = {
     required: 'Fill this in.',
     not_contact: 'Enter a phone number or an email.',
     bad_character: 'This has a character that cannot be sent.',
+    too_long: 'This text is too long.',
     not_found: 'This page has been closed.',
     too_many_attempts: 'Too many attempts. Try again in {{minutes}} min.',
     kit_changed: 'This kit has just changed. Check it and send again.',

@@ -10,6 +10,14 @@ export interface Allowance {
   windowMs: number;
 }
 
+/** Or the table would keep a row for every address that ever visited. */
+const forgetExpired = (database: Sql, now: Date) =>
+  sql`
+    delete from "rateLimits" where key = any(array(
+      select key from "rateLimits" where "resetsAt" <= ${now.toISOString()}
+      limit 100 for update skip locked
+    ))`.execute(database);
+
 /** Counts one use, and refuses it past the limit. The count is in PostgreSQL, so all servers share it. */
 export async function spend(
   database: Sql,
@@ -29,6 +37,7 @@ export async function spend(
     )
     .returning(['count', 'resetsAt'])
     .executeTakeFirstOrThrow();
+  if (count === 1) await forgetExpired(database, now);
   if (count > limit) {
     const minutes = Math.ceil((Date.parse(resetsAt) - now.getTime()) / 60_000);
     refuse('too_many_attempts', { minutes });

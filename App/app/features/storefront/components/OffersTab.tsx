@@ -17,7 +17,6 @@ import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
 import Text from '@app/components/Text';
 import { useList } from '@app/data/hooks/useList';
-import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -27,6 +26,7 @@ import type { Routes } from '@app/routes';
 
 import { useLinkActions } from '../hooks/useLinkActions';
 import { useOfferMenu } from '../hooks/useOfferMenu';
+import { useSite } from '../hooks/useSite';
 import OfferScreen from '../screens/OfferScreen';
 import OfferCover from './OfferCover';
 import OfferSummary from './OfferSummary';
@@ -41,7 +41,7 @@ export default function OffersTab(params: NonNullable<Routes['Storefront']>) {
   const pane = useDetailPane('KitOffer', params.open);
   const [q, searchField] = useLinkedSearch(params.q);
   const archived = params.only === 'archived';
-  const site = useRead('getSite', {}).data;
+  const site = useSite().data;
   const linkActions = useLinkActions();
   const canManage = useCan('company.manage');
   const newOffer = {

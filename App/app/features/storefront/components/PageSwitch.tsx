@@ -9,6 +9,7 @@ import ButtonRow from '@app/components/ButtonRow';
 import FailureBanner from '@app/components/FailureBanner';
 import SwitchField from '@app/components/form/SwitchField';
 import Group from '@app/components/Group';
+import QrCode from '@app/components/QrCode';
 import Row from '@app/components/Row';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useMember } from '@app/data/session/member';
@@ -45,6 +46,9 @@ export default function PageSwitch({ site, page }: Props) {
       </Group>
       <FailureBanner failure={failure} />
       {isLive && <ButtonRow actions={linkActions(url)} />}
+      {isLive && (
+        <QrCode text={url} label={t('storefront.link.qr', { page: label })} />
+      )}
       {site[page] && !isLive && (
         <Banner
           tone="waiting"

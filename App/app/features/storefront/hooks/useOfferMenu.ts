@@ -14,14 +14,14 @@ import type { Actions } from '@app/components/Action';
 import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
-import { useRead } from '@app/data/hooks/useRead';
 
 import { useLinkActions } from './useLinkActions';
+import { useSite } from './useSite';
 
 export function useOfferMenu() {
   const { t } = useTranslation();
   const save = useCommand('saveKitOffer');
-  const site = useRead('getSite', {}).data;
+  const site = useSite().data;
   const linkActions = useLinkActions();
   const { tellFailure } = useNotices();
   const isOnline = useIsOnline();

@@ -6,14 +6,15 @@ import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
 import PendingPage from '@app/components/page/PendingPage';
 import Row from '@app/components/Row';
-import { useRead } from '@app/data/hooks/useRead';
+import LoopbackBanner from '@app/features/auth/components/LoopbackBanner';
 
 import PageSwitch from '../components/PageSwitch';
+import { useSite } from '../hooks/useSite';
 
 export default function PublicPagesScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const read = useRead('getSite', {});
+  const read = useSite();
   const site = read.data;
   if (!site) return <PendingPage read={read} />;
 
@@ -31,6 +32,7 @@ export default function PublicPagesScreen() {
           onPress={() => navigate('CompanyDetails')}
         />
       </Group>
+      <LoopbackBanner serverUrl={site.origin} />
       <Columns>
         <PageSwitch site={site} page="hasCatalogue" />
         <PageSwitch site={site} page="hasChat" />

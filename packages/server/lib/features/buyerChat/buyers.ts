@@ -23,7 +23,8 @@ export function remember({ reply, publicUrl }: Exchange, secret: string): void {
     path: '/api/shops',
     httpOnly: true,
     sameSite: 'lax',
-    secure: publicUrl().startsWith('https:'),
+    secure:
+      publicUrl().startsWith('https:') || reply.request.protocol === 'https',
     maxAge: YEAR_S,
   });
   void reply.header('set-cookie', cookie);
