@@ -70,7 +70,7 @@ function planConversation(yard: DemoYard, story: Conversation, index: number) {
     const fill = (text: string) =>
       text
         .replace('{article}', part.article ?? '')
-        .replace('{price}', formatMoney(part.price));
+        .replace('{price}', `${formatMoney(part.price)}\u00a0₽`);
     return {
       article: part.article,
       sender: story.sender ?? { name, phone },

@@ -20,7 +20,7 @@ export const conversations: Conversation[] = [
     sender: { name: 'Vadim', phone: '+7 924 555-63-08' },
     lines: [
       'What is the mileage on this engine? Does it come with the alternator and starter?',
-      'Just under 120 000 km. The price is for the bare engine, {price} ₽. The rest is sold separately.',
+      'Just under 120 000 km. The price is for the bare engine, {price}. The rest is sold separately.',
       'Thanks, I will talk to my mechanic.',
       'Of course. He is welcome to come and look at it.',
     ],
@@ -33,8 +33,8 @@ export const conversations: Conversation[] = [
     sender: { name: 'Sakura Service', email: 'sakura@example.com' },
     lines: [
       'Good morning,\n\nIs article {article} still available? We would pay by transfer.\n\nMarina',
-      'Good morning, Marina. It is, at {price} ₽, with 14 days to fit and check it.',
-      'Our customer decides on Monday.\n\n> It is, at {price} ₽, with 14 days to fit and check it.',
+      'Good morning, Marina. It is, at {price}, with 14 days to fit and check it.',
+      'Our customer decides on Monday.\n\n> It is, at {price}, with 14 days to fit and check it.',
     ],
   },
   {
@@ -78,7 +78,7 @@ export const conversations: Conversation[] = [
     part: 'Headlight',
     lines: [
       'Hi, is the headlight still for sale?',
-      'Hello! Yes, {price} ₽. Could you send a photo of yours, so that I can compare them?',
+      'Hello! Yes, {price}. Could you send a photo of yours, so that I can compare them?',
       'Here it is. If it matches I can come today.',
     ],
     photoAt: 2,

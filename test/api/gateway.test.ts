@@ -9,6 +9,7 @@ import { MAX_EVENT_BYTES } from '@unbolt/integration-gateway/events';
 import { newSecret, signedRequest } from '@unbolt/integration-gateway/signing';
 import { checkSending } from '@unbolt/server/features/channels/checks';
 import { MAX_EVENTS_A_MINUTE } from '@unbolt/server/features/channels/serveGateway';
+import { seal, unseal } from '@unbolt/server/features/channels/vault';
 import { Outbound } from '@unbolt/server/Outbound';
 
 import { StandInProvider } from '../../dev/provider/StandInProvider';
@@ -347,6 +348,13 @@ describe('settings', () => {
     expect(stateOf(await owner.call('checkChannel', { id }))).toBe('connected');
     await settled(sent, { delivery: 'sent' });
     expect(await tablesHolding(server, 'whsec_')).toEqual([]);
+  });
+
+  test("a secret opens only under the server's key, and only for its channel", () => {
+    const sealed = seal('key', 'channel', 'пароль');
+    expect(unseal('key', 'channel', sealed)).toBe('пароль');
+    expect(unseal('new key', 'channel', sealed)).toBeNull();
+    expect(unseal('key', 'another', sealed)).toBeNull();
   });
 
   test('a channel that is turned off takes and sends nothing', async () => {

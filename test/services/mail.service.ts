@@ -288,6 +288,7 @@ describe('settings', () => {
       [{}, undefined, undefined],
       [{ imap: closed.at }, 'unreachable', undefined],
       [{ smtp: closed.at }, undefined, 'unreachable'],
+      [{ smtp: dovecot.tls }, undefined, 'wrong_address'],
       [{ password: 'not-this-one' }, 'wrong_password', 'wrong_password'],
       [both({ host: '127.0.0.1' }), 'bad_certificate', 'bad_certificate'],
       [both({ host: 'mail.invalid' }), 'unknown_host', 'unknown_host'],

@@ -16,7 +16,7 @@ const lineFaults = [
 ] as const;
 
 /** These hold up one chat, and pass with time. */
-const passingFaults = ['server_error', 'deferred'] as const;
+const passingFaults = ['server_error', 'deferred', 'files_unreadable'] as const;
 
 /** With these a message is given up. */
 const finalFaults = ['refused', 'too_large', 'turned_off'] as const;

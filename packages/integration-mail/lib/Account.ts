@@ -25,6 +25,7 @@ export class MailError extends Error {
   constructor(
     readonly fault:
       | 'wrong_password'
+      | 'wrong_address'
       | 'no_encryption'
       | 'sender_refused'
       | 'server_error'

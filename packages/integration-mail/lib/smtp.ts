@@ -28,6 +28,8 @@ function explained(error: NodemailerError): Error {
   const { code, command, permanent, response, responseCode } = error;
   const words = response ?? error.message;
   if (code === 'ETLS' && response) return new MailError('no_encryption', words);
+  if (code === 'EPROTOCOL' && !responseCode)
+    return new MailError('wrong_address');
   if (code === 'EAUTH' && permanent !== false) {
     return new MailError('wrong_password', words);
   }

@@ -55,6 +55,7 @@ export const channels = {
     securities: { tls: 'SSL/TLS', starttls: 'STARTTLS', none: 'No encryption' },
     unencrypted:
       'Without encryption, anyone on the way can read the password and the mail.',
+    connection: 'Connection',
     test: 'Test the connection',
     footer:
       'New mail is collected every minute. Nothing in the mailbox is changed or marked as read.',
@@ -84,7 +85,7 @@ export const channels = {
     replaceAction: 'Replace',
   },
   faults: {
-    unreachable: 'The server does not answer.',
+    unreachable: 'The channel’s server does not answer.',
     unknown_host: 'There is no server of this name.',
     private_address:
       'The address is on a private network, which this server may not reach.',
@@ -99,6 +100,7 @@ export const channels = {
     sender_refused: 'The server does not send from this address.',
     server_error: 'The server answered with an error.',
     deferred: 'The server asked to try again later.',
+    files_unreadable: 'The attached files cannot be read right now.',
     refused: 'The message was refused.',
     too_large: 'The files are too large for this channel.',
     turned_off: 'The channel was turned off.',

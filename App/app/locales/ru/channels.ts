@@ -62,6 +62,7 @@ export const channels: Translation<typeof english> = {
       none: 'Без шифрования',
     },
     unencrypted: 'Без шифрования пароль и письма можно перехватить по пути.',
+    connection: 'Подключение',
     test: 'Проверить подключение',
     footer:
       'Новые письма забираются раз в минуту. В самом ящике ничего не меняется и не помечается прочитанным.',
@@ -90,7 +91,7 @@ export const channels: Translation<typeof english> = {
     replaceAction: 'Заменить',
   },
   faults: {
-    unreachable: 'Сервер не отвечает.',
+    unreachable: 'Сервер канала не отвечает.',
     unknown_host: 'Сервера с таким именем нет.',
     private_address:
       'Адрес находится в частной сети, куда нашему серверу нельзя.',
@@ -105,6 +106,7 @@ export const channels: Translation<typeof english> = {
     sender_refused: 'Сервер не отправляет письма с этого адреса.',
     server_error: 'Сервер ответил ошибкой.',
     deferred: 'Сервер попросил повторить позже.',
+    files_unreadable: 'Вложенные файлы сейчас недоступны.',
     refused: 'Сообщение отклонено.',
     too_large: 'Файлы слишком велики для этого канала.',
     turned_off: 'Канал отключили.',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ChannelFault } from '@unbolt/data/channels/fault';
 import {
   type mailSides,
   securities,
@@ -14,13 +15,16 @@ import Group from '@app/components/Group';
 import { optionsOf } from '@app/components/prompts/useChoiceMenu';
 
 import type { useMailboxForm } from '../hooks/useMailboxForm';
+import FaultRow from './FaultRow';
 
 interface Props {
   form: ReturnType<typeof useMailboxForm>['form'];
   side: (typeof mailSides)[number];
+  /** Absent until these settings have been tested. */
+  fault?: ChannelFault | null;
 }
 
-export default function MailServerFields({ form, side }: Props) {
+export default function MailServerFields({ form, side, fault }: Props) {
   const { t } = useTranslation();
   const server = form.values[side];
   const named = { side: side.toUpperCase() };
@@ -41,6 +45,9 @@ export default function MailServerFields({ form, side }: Props) {
           : undefined
       }
     >
+      {fault !== undefined && (
+        <FaultRow label={t('channels.mailbox.connection')} fault={fault} />
+      )}
       <TextField
         label={t('channels.mailbox.host', named)}
         placeholder={`${side}.example.com`}

@@ -8,7 +8,6 @@ import Group from '@app/components/Group';
 import { useIsOnline } from '@app/data/connectivity';
 
 import { type MailboxEdit, useMailboxForm } from '../hooks/useMailboxForm';
-import MailboxFaults from './MailboxFaults';
 import MailServerFields from './MailServerFields';
 
 const asTyped = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -44,10 +43,17 @@ export default function MailboxForm(edit: MailboxEdit) {
           {...form.field('password')}
         />
       </Group>
-      <MailServerFields form={form} side="imap" />
-      <MailServerFields form={form} side="smtp" />
+      <MailServerFields
+        form={form}
+        side="imap"
+        fault={test.faults?.receiveFault}
+      />
+      <MailServerFields
+        form={form}
+        side="smtp"
+        fault={test.faults?.sendFault}
+      />
       <FailureBanner failure={test.failure} />
-      {test.faults && <MailboxFaults faults={test.faults} />}
       <ButtonRow
         actions={[
           {

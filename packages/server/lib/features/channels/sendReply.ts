@@ -1,6 +1,6 @@
 import { domainToASCII } from 'node:url';
 
-import type { ChannelFault } from '@unbolt/data/channels/fault';
+import { type ChannelFault, faultOf } from '@unbolt/data/channels/fault';
 import type { Message } from '@unbolt/data/chats/schema';
 
 import type { CompanyData } from '../../records/CompanyData';
@@ -30,7 +30,7 @@ async function referencesOf(data: CompanyData, reply: Message) {
 
 /** Every try of one reply has the same id, so that the other side can drop a repeat. */
 export async function sendReply(
-  { media, outbound }: Services,
+  { log, media, outbound }: Services,
   data: CompanyData,
   line: Line,
   reply: Message,
@@ -39,7 +39,10 @@ export async function sendReply(
   const { id, text } = reply;
   const { mailbox, secret } = line;
   const { title, contact, externalId } = await data.get('chat', reply.chatId);
-  const files = await readFiles(media, data.companyId, reply.attachments);
+  const files = await readFiles(media, data.companyId, reply.attachments).catch(
+    err => log.error({ err }, "a reply's files cannot be read"),
+  );
+  if (!files) return { fault: faultOf('files_unreadable') };
 
   if (!mailbox) {
     const event = {
