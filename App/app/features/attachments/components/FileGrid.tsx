@@ -22,7 +22,9 @@ interface Props<File> {
 }
 
 const GAP = 4;
-const WIDEST = 280;
+export const GRID_WIDTH = 300;
+/** What a narrow screen gives to a bubble's margins and padding. */
+const AROUND = 92;
 
 export const isPictured = ({ type }: FileFacts) =>
   type === 'photo' || type === 'video';
@@ -36,10 +38,8 @@ export default function FileGrid<File extends FileFacts>({
   onMenu,
 }: Props<File>) {
   const { t } = useTranslation();
-  const half = Math.min(
-    (WIDEST - GAP) / 2,
-    Math.floor(useWindowDimensions().width * 0.3),
-  );
+  const room = Math.min(GRID_WIDTH, useWindowDimensions().width - AROUND);
+  const half = Math.floor((room - GAP) / 2);
   const width = 2 * half + GAP;
   const pictured = files.filter(isPictured);
 

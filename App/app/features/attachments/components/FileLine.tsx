@@ -30,7 +30,7 @@ export default function FileLine({ file, isBusy }: Props) {
         )}
       </View>
       <View style={styles.words}>
-        <Text weight="medium" numberOfLines={2}>
+        <Text weight="medium" numberOfLines={2} style={styles.name}>
           {file.name}
         </Text>
         <Text size="detail" ink="secondary">
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  name: { fontSize: 14, lineHeight: 19 },
   words: { flex: 1 },
 });

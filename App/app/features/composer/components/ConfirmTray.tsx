@@ -20,7 +20,7 @@ interface Props {
   onRemove(files: OutgoingFile[]): void;
 }
 
-const frame = { width: 104, height: 104 };
+const frame = { width: 88, height: 88 };
 const { scrim, text } = themes.dark.palette;
 
 /** Shows each file before it goes. None is sent until its author presses Send. */

@@ -1,18 +1,27 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GRID_WIDTH } from '@app/features/attachments/components/FileGrid';
 import { TARGET, type Tone, usePalette } from '@app/theme';
 
 interface Props {
   /** It stands on the right. */
   isOurs: boolean;
   tone?: Tone;
+  /** Its text is then no wider than its pictures. */
+  hasFiles?: boolean;
   /** Stands in the margin beside it. */
   aside?: ReactNode;
   children: ReactNode;
 }
 
-export default function Bubble({ isOurs, tone, aside, children }: Props) {
+export default function Bubble({
+  isOurs,
+  tone,
+  hasFiles,
+  aside,
+  children,
+}: Props) {
   const palette = usePalette();
   const plain = isOurs ? palette.wash.accent : palette.card;
   const colors = tone
@@ -21,7 +30,12 @@ export default function Bubble({ isOurs, tone, aside, children }: Props) {
   return (
     <View style={[styles.line, isOurs && styles.ourLine]}>
       <View
-        style={[styles.bubble, isOurs ? styles.ours : styles.theirs, colors]}
+        style={[
+          styles.bubble,
+          isOurs ? styles.ours : styles.theirs,
+          hasFiles && styles.withFiles,
+          colors,
+        ]}
       >
         {children}
       </View>
@@ -43,6 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     borderWidth: 1,
   },
+  withFiles: { maxWidth: GRID_WIDTH + 24 },
   ours: { borderBottomRightRadius: 4 },
   theirs: { borderBottomLeftRadius: 4 },
   margin: { width: TARGET, justifyContent: 'center' },

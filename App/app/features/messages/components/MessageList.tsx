@@ -97,7 +97,7 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
   function renderLine({ item, index }: { item: Line; index: number }) {
     if ('unsent' in item) {
       return (
-        <Bubble isOurs>
+        <Bubble isOurs hasFiles={item.unsent.files.length > 0}>
           <UnsentBody key={item.id} unsent={item.unsent} />
         </Bubble>
       );

@@ -68,6 +68,7 @@ function MessageRow({ message, thread, kind, circle, ...props }: Props) {
         // In a customer's chat the whole team is on one side.
         isOurs={kind === 'team' ? isMine : authorId !== null}
         tone={label ? labelLooks[label].tone : undefined}
+        hasFiles={message.attachments.length > 0}
         aside={
           // Unseen until hovered, but always there for keyboards and screen readers.
           <IconButton
