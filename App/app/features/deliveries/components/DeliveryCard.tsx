@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Delivery } from '@unbolt/data/deliveries/schema';
+import { whatDealLacks } from '@unbolt/data/deliveries/steps';
 
+import Banner from '@app/components/Banner';
 import ButtonRow from '@app/components/ButtonRow';
 import Group from '@app/components/Group';
 import IconButton from '@app/components/IconButton';
@@ -11,6 +13,8 @@ import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
 import Row from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
+import { useRead } from '@app/data/hooks/useRead';
+import { useCan } from '@app/data/session/member';
 import { useIsNew } from '@app/hooks/doubleTap';
 import { useFormat } from '@app/hooks/useFormat';
 
@@ -24,6 +28,9 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
   const { moment } = useFormat();
   const { advance, changeStatus, copy } = useDeliveryActions()(delivery);
   const { id, dealId } = delivery;
+  const hasDeals = useCan('deals.work');
+  const deal = useRead('getDeal', hasDeals ? { id: dealId } : null).data;
+  const lack = deal && whatDealLacks(delivery, deal);
   const isHeld = useIsNew(delivery.version);
   const edit = {
     label: t('common.edit'),
@@ -33,6 +40,13 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
 
   return (
     <Page title={t('deliveries.one')} actions={[edit]}>
+      {lack && (
+        <Banner
+          tone="waiting"
+          text={t(`deliveries.${lack}`, { number: delivery.dealNumber })}
+          onPress={() => navigate('Deal', { id: dealId })}
+        />
+      )}
       <Columns>
         <>
           <Group>
@@ -60,7 +74,7 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
               {delivery[field] ? <Row label={delivery[field]} /> : null}
             </Group>
           ))}
-          <DeliveryDeal delivery={delivery} />
+          <DeliveryDeal delivery={delivery} deal={deal} />
         </>
         <Group caption={t('deliveries.timeline')}>
           {delivery.history.map(({ status, at, byName, note }, position) => (
