@@ -6,6 +6,7 @@ import {
   mdiStorefrontOutline,
 } from '@mdi/js';
 
+import { dialledAs } from '@unbolt/data/customers/dialling';
 import { cataloguePath, chatPath } from '@unbolt/data/storefront/paths';
 import type { Shop } from '@unbolt/data/storefront/shopRoutes';
 
@@ -18,9 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The field may go on with a second number or an extension. */
-const dialLink = (phone: string) =>
-  `tel:${/\+?\d[\d ().-]*/.exec(phone)?.[0].replace(/[^+\d]/g, '') ?? ''}`;
+const dialLink = (phone: string) => `tel:${dialledAs(phone)}`;
 
 const link = (href: string, icon: string, label: string, look = '') => (
   <a className={`button ${look}`} href={href} aria-label={label}>

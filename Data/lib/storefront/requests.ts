@@ -50,6 +50,13 @@ export async function takeBuyersRequest(
   const offer = await work.load('kitOffer', seen.id);
   if (await work.exists('kitRequest', { id })) return;
   if (offer.version !== seen.version) refuse('kit_changed');
+  // A buyer who reloads the page and fills it in again has a new key.
+  const alike = await work.findAll(
+    'kitRequest',
+    { ...fields, offerId: offer.id, status: 'new' },
+    'none',
+  );
+  if (alike.some(request => request.createdAt > offer.updatedAt)) return;
   await createRequest(work, offer, { id, ...fields, takenByName: null });
 }
 

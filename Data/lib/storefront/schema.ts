@@ -44,6 +44,7 @@ export const offerRowSchema = offerSchema.extend({
   cover: photoSchema.nullable(),
   parts: z.array(partSchema.extend({ price: money })),
   partsTotal: z.int().describe("The sum of the parts' own prices."),
+  isOrdered: z.boolean().describe('One deal holds all its parts.'),
   missing: z
     .array(partSchema)
     .describe('Out of stock, which keeps the offer out of the catalogue.'),
@@ -52,10 +53,11 @@ export type OfferRow = z.infer<typeof offerRowSchema>;
 
 export type PricedPart = OfferRow['parts'][number];
 
-export function offerState({ archived, missing, published }: OfferRow) {
-  if (archived) return 'archived';
-  if (missing.length > 0) return 'incomplete';
-  return published ? 'published' : 'hidden';
+export function offerState(offer: OfferRow) {
+  if (offer.archived) return 'archived';
+  if (offer.isOrdered) return 'ordered';
+  if (offer.missing.length > 0) return 'incomplete';
+  return offer.published ? 'published' : 'hidden';
 }
 
 export const isEmail = (contact: string) =>

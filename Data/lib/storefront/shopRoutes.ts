@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { donorSchema } from '../donors/schema';
-import { id, requiredText, text, version } from '../fields';
+import { id, text, version } from '../fields';
 import { itemSchema } from '../items/schema';
 import { pageOf, route } from '../route';
 import { MAX_SEARCH_LENGTH } from './limits';
@@ -65,9 +65,10 @@ export const kitSchema = kitCardSchema.extend({
 });
 export type Kit = z.infer<typeof kitSchema>;
 
-export const attemptKey = requiredText(64).describe(
-  'Random, and the same in every retry.',
-);
+export const attemptKey = z
+  .string()
+  .regex(/^[\w-]{1,64}$/)
+  .describe('Random, and the same in every retry.');
 
 export const publicPaging = (usualLimit: number) => ({
   limit: z.coerce.number<number>().int().min(1).max(100).default(usualLimit),

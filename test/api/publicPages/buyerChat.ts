@@ -13,7 +13,7 @@ import { outcome } from './shop';
 
 const photo = await redAndBlue().png().toBuffer();
 
-export function buyerChat(server) {
+export function buyerChatTests(server) {
   async function newBuyer(slug) {
     const { headers } = await send(server.url, 'listBuyerMessages', { slug });
     const [cookie] = headers.get('set-cookie').split(';');

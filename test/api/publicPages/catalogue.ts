@@ -8,7 +8,7 @@ import { privateFacts } from '../../support/kits';
 import { addPhoto } from '../../support/photos';
 import { newShop, outcome } from './shop';
 
-export function catalogue(server) {
+export function catalogueTests(server) {
   const fetchPhoto = url => server.app.inject({ url });
 
   test('pages that are off answer exactly as an unknown address does', async () => {

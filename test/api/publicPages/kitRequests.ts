@@ -6,13 +6,14 @@ import { newShop, outcome } from './shop';
 const atOnce = (times, call) =>
   Promise.all(Array.from({ length: times }, call));
 
-export function kitRequests(server) {
+export function kitRequestTests(server) {
   test('a request is taken once, and becomes one order at the price that was seen', async () => {
     const { request, edit, ...shop } = await newShop(server);
     const clerk = await shop.add('sales');
     const socket = await listenAs(server.url, clerk);
     const sent = await atOnce(4, () => request({ key: 'same' }));
     expect(sent.map(outcome)).toEqual(Array(4).fill('200 ok'));
+    expect(outcome(await request({ key: 'after a reload' }))).toBe('200 ok');
     expect(await clerk.call('countNewKitRequests')).toEqual({ count: 1 });
     await socket.catchUp();
     expect(JSON.stringify(socket.frames)).toContain('Denis');
@@ -52,6 +53,9 @@ export function kitRequests(server) {
       'acceptKitRequest',
       await requested(),
     );
+    expect(await owner.all('listKitOffers')).toMatchObject([
+      { isOrdered: true },
+    ]);
     const statuses = [];
     for (const step of [
       'pay',

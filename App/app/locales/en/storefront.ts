@@ -14,6 +14,7 @@ export const storefront = {
   states: {
     published: 'On sale',
     hidden: 'Hidden',
+    ordered: 'Ordered',
     incomplete: 'Parts missing',
     archived: 'Archived',
     new: 'New',

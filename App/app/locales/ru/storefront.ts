@@ -19,6 +19,7 @@ export const storefront: Translation<typeof english> = {
   states: {
     published: 'В продаже',
     hidden: 'Скрыт',
+    ordered: 'Заказан',
     incomplete: 'Неполный',
     archived: 'В архиве',
     new: 'Новая',
@@ -56,7 +57,7 @@ export const storefront: Translation<typeof english> = {
     hide: 'Скрыть из каталога',
     showsCar: 'Показывать фото автомобиля',
     showsCarHint: 'Проверьте, что на них нет госномера, VIN и документов.',
-    offSale: 'Снят с каталога.',
+    offSale: 'Не показан в каталоге.',
     missing: 'Нет в наличии: {{parts}}',
     searchParts: 'Деталь, артикул или номер',
     noParts: 'Деталей этого автомобиля нет в наличии',
@@ -68,7 +69,7 @@ export const storefront: Translation<typeof english> = {
     empty: 'Заявок нет',
     emptyHint:
       'Заявки из каталога появляются здесь сразу. Заявку по телефону можно внести вручную.',
-    filters: { new: 'Новые', accepted: 'Принятые', declined: 'Отклонённые' },
+    filters: { new: 'Новые', accepted: 'Принятые', declined: 'Отказы' },
     fields: {
       name: 'Имя покупателя',
       contact: 'Телефон или почта',

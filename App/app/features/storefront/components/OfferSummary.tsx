@@ -17,7 +17,7 @@ export default function OfferSummary({ row: offer }: { row: OfferRow }) {
     <Summary
       picture={<OfferCover offer={offer} />}
       title={offer.title}
-      detail={`${carTitle(offer.car)} · ${t('storefront.partCount', { count })}`}
+      detail={`${carTitle(offer.car)}\n${t('storefront.partCount', { count })}`}
       amount={money(offer.price)}
       badges={<StateBadge state={offerState(offer)} />}
       isGreyed={offer.archived}

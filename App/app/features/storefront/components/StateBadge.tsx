@@ -5,6 +5,7 @@ import Badge from '@app/components/Badge';
 const tones = {
   published: 'good',
   hidden: 'secondary',
+  ordered: 'accent',
   incomplete: 'danger',
   archived: 'secondary',
 

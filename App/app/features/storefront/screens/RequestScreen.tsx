@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiEmailOutline, mdiPhoneOutline } from '@mdi/js';
 
+import { dialledAs } from '@unbolt/data/customers/dialling';
 import { carTitle } from '@unbolt/data/donors/car';
 import { isEmail } from '@unbolt/data/storefront/schema';
 
@@ -29,7 +30,7 @@ import StateBadge from '../components/StateBadge';
 const linkTo = (contact: string) =>
   isEmail(contact)
     ? `mailto:${contact.split('@').map(encodeURIComponent).join('@')}`
-    : `tel:${contact.replace(/[^+\d]/g, '')}`;
+    : `tel:${dialledAs(contact)}`;
 
 export default function RequestScreen({ id }: { id: string }) {
   const { t } = useTranslation();

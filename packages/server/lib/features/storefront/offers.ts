@@ -40,7 +40,7 @@ export async function assembleKits(data: CompanyData, offers: Offer[]) {
     data
       .from('items')
       .select(['id', 'donorId', 'article', 'name', 'price', 'photos'])
-      .select(['side', 'frontRear', 'condition', 'oemNumber'])
+      .select(['side', 'frontRear', 'condition', 'oemNumber', 'dealId'])
       .select(isOnHand.as('isOnHand'))
       .where(isAnyOf('id', itemIds))
       .execute(),

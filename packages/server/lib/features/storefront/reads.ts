@@ -17,6 +17,9 @@ const offerRowOf = (kit: AssembledKit): OfferRow => ({
   cover: kit.photos[0] ?? null,
   parts: kit.parts.map(pricedPartOf),
   partsTotal: kit.partsTotal,
+  isOrdered: kit.parts.every(
+    ({ dealId }) => dealId !== null && dealId === kit.parts[0]?.dealId,
+  ),
   missing: kit.missing.map(kitPartOf),
 });
 
