@@ -5,12 +5,12 @@ import { sellTo } from './customers';
 import type { DemoYard } from './DemoYard';
 
 const parcels = [
-  [12, 'Primorye Cargo', 'Khabarovsk', '14 Sovetskaya St'],
+  [12, 'Taiga Freight', 'Khabarovsk', '14 Sovetskaya St'],
   [9, 'Vostok Express', 'Nakhodka', '3 Portovaya St'],
-  [6, 'Primorye Cargo', 'Blagoveshchensk', '120 Amurskaya St'],
-  [3, 'Primorye Cargo', 'Ussuriysk', '58 Nekrasova St'],
+  [6, 'Taiga Freight', 'Blagoveshchensk', '120 Amurskaya St'],
+  [3, 'Taiga Freight', 'Ussuriysk', '58 Nekrasova St'],
   [2, 'Vostok Express', 'Yuzhno-Sakhalinsk', '9 Mira Ave'],
-  [1, 'Primorye Cargo', 'Chita', '41 Lenina St'],
+  [1, 'Taiga Freight', 'Chita', '41 Lenina St'],
   [0, 'Own driver', 'Artem', '7 Kirova St'],
 ] as const;
 

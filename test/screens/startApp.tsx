@@ -42,6 +42,9 @@ export function newYard() {
     newItems: 34,
   });
   server.reply('getFirstSteps', { done: {}, isTrading: true });
+  server.reply('countOpenDeliveries', { count: 0 });
+  server.reply('listDeliveries', { data: [], nextCursor: null });
+  server.reply('listCalls', { data: [], nextCursor: null });
   const company = seedCompany(server);
   const network = { isOffline: false };
   const sockets = fakeSockets(server, () => network.isOffline);

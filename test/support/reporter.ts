@@ -1,12 +1,10 @@
-import { newId } from '@unbolt/data/records/record';
-import { signedRequest } from '@unbolt/integration-gateway/signing';
+import { StandInProvider } from '../../dev/provider/StandInProvider';
 
-/** A new telephony or carrier channel. Gives a way to post its signed events, which gives the status. */
+/** A phone system or a carrier, which takes no replies. Gives a way to post its events, which gives the status. */
 export async function connectReporter(server, owner, kind, name = kind) {
   const { id } = await owner.create('saveGateway', { kind, name });
   const { secret } = await owner.call('getChannelSecret', { channelId: id });
-  return async (type, data) => {
-    const request = signedRequest(secret, newId(), { type, data });
-    return (await fetch(`${server.url}/api/gateway/${id}`, request)).status;
-  };
+  const provider = new StandInProvider();
+  provider.link(id, `${server.url}/api/gateway/${id}`, secret);
+  return async (type, data) => (await provider.post(id, { type, data })).status;
 }
