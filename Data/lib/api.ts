@@ -22,6 +22,7 @@ import { intakeRoutes } from './intakes/routes';
 import { itemRoutes } from './items/routes';
 import { labelRoutes } from './labels/routes';
 import { memberRoutes } from './members/routes';
+import { notificationRoutes } from './notifications/routes';
 import { photoRoutes } from './photos/routes';
 import type { Right } from './rights';
 import { searchRoutes } from './search/routes';
@@ -70,6 +71,7 @@ export const api = {
   ...syncRoutes,
   ...taskRoutes,
   ...timeRoutes,
+  ...notificationRoutes,
   ...warehouseRoutes,
 };
 

@@ -15,6 +15,7 @@ import { intakeCommands } from './intakes/commands';
 import { itemCommands } from './items/commands';
 import { labelCommands } from './labels/commands';
 import { memberCommands } from './members/commands';
+import { notificationCommands } from './notifications/commands';
 import { photoCommands } from './photos/commands';
 import { Problem } from './Problem';
 import type { Work } from './records/Work';
@@ -51,6 +52,7 @@ const commands: {
   ...storefrontCommands,
   ...taskCommands,
   ...timeCommands,
+  ...notificationCommands,
   ...warehouseCommands,
 };
 

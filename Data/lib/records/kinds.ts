@@ -22,6 +22,7 @@ import { intakeSchema } from '../intakes/schema';
 import { itemSchema } from '../items/schema';
 import { labelBatchSchema } from '../labels/schema';
 import { invitationSchema, memberSchema } from '../members/schema';
+import { notificationSettingSchema } from '../notifications/schema';
 import type { Right } from '../rights';
 import { scanSchema, stocktakeSchema } from '../stocktakes/schema';
 import { offerSchema, orderSchema, requestSchema } from '../storefront/schema';
@@ -97,6 +98,7 @@ export const kinds = {
   attachment: { schema: attachmentSchema, right: 'member', isLedger: true },
   task: { schema: taskSchema, right: 'tasks.work' },
   timeMark: { schema: timeMarkSchema, right: 'time.own' },
+  notificationSetting: { schema: notificationSettingSchema, right: 'member' },
   site: { schema: siteSchema, right: 'member' },
   kitOffer: { schema: offerSchema, right: 'storefront.work' },
   kitRequest: { schema: requestSchema, right: 'storefront.work' },

@@ -23,6 +23,7 @@ const privateKinds: {
   attachment: isOwn,
   chatMember: isOwn,
   folder: isOwn,
+  notificationSetting: isOwn,
   timeMark: maySeeMark,
   chat: (chat, member) => mayOpenChat(member, chat),
   message({ chatId }, member, findChat) {

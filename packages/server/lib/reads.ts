@@ -23,6 +23,7 @@ import { itemReads } from './features/items/reads';
 import { labelFiles } from './features/labels/files';
 import { labelReads } from './features/labels/reads';
 import { memberReads } from './features/members/reads';
+import { notificationReads } from './features/notifications/reads';
 import { photoReads } from './features/photos/reads';
 import { searchReads } from './features/search/reads';
 import { setupReads } from './features/setup/reads';
@@ -67,6 +68,7 @@ export const reads: ReadsFor<Api> = {
   ...syncReads,
   ...taskReads,
   ...timeReads,
+  ...notificationReads,
   ...warehouseReads,
 };
 

@@ -23,6 +23,7 @@ const table = [
   ['GET /(company|today|photo-grant|changes|desks|warehouses(/:)?)', everyone],
   ['PUT /company', managers],
   ['GET /members(/:)?', everyone],
+  ['\\w+ /notifications(/switches)?', everyone],
   ['\\w+ /(members/.+|invitations(/.+)?|first-steps)', managers],
 
   ['GET /(items|shelves|search)(/count|/:|/:/history)?', everyone, 'stock'],

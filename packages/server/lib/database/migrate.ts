@@ -18,6 +18,7 @@ import calls from './migrations/012-calls';
 import storefront from './migrations/013-storefront';
 import invitations from './migrations/015-invitations';
 import imports from './migrations/016-imports';
+import notifications from './migrations/017-notifications';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -36,6 +37,7 @@ const scripts = {
   '013-storefront': storefront,
   '015-invitations': invitations,
   '016-imports': imports,
+  '017-notifications': notifications,
 };
 
 const migrationOf = (script: string): Migration => ({

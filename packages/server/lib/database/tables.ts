@@ -106,6 +106,7 @@ export interface CompanyTables {
   chats: RecordOf<'chat'> & { searchText: string };
   chatMembers: RecordOf<'chatMember'>;
   folders: RecordOf<'folder'>;
+  notificationSettings: RecordOf<'notificationSetting'>;
   messages: RecordOf<'message'> & { searchText: string | null };
   attachments: RecordOf<'attachment'>;
   tasks: RecordOf<'task'> & { dueOrder: string };

@@ -40,6 +40,7 @@ export const stores: { [K in Kind]: Store<K> } = {
   chat: chatStore,
   chatMember: { table: 'chatMembers' },
   folder: { table: 'folders' },
+  notificationSetting: { table: 'notificationSettings' },
   message: messageStore,
   attachment: { table: 'attachments' },
   task: taskStore,
