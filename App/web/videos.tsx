@@ -10,13 +10,17 @@ const POSTER_AT_S = 0.1;
 const tools = () => import('./videoFiles');
 
 export const videos: Videos = {
-  Player: ({ uri, onError }) => (
+  Player: ({ uri, hasPicture, onError }) => (
     <video
       src={uri}
       controls
       autoPlay
       playsInline
       onError={onError}
+      // Without the picture's codec a browser would play just the sound.
+      onLoadedMetadata={({ currentTarget }) =>
+        hasPicture && currentTarget.videoWidth === 0 && onError()
+      }
       style={wholeParent}
     />
   ),

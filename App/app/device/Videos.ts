@@ -21,6 +21,8 @@ export interface RecorderProps {
 
 export interface PlayerProps {
   uri: string;
+  /** False for a sound file. */
+  hasPicture: boolean;
   onError(): void;
 }
 

@@ -6,7 +6,7 @@ export default function GalleryControls() {
     <fieldset>
       <legend>Chats</legend>
       <label>
-        The gallery gives
+        Gallery
         <select
           value={useSetting(galleryVideoSeconds)}
           onChange={({ target }) =>

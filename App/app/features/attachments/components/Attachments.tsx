@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent, Platform, View } from 'react-native';
 
 import type { AttachedFile } from '@unbolt/data/attachments/schema';
 import type { Message } from '@unbolt/data/chats/schema';
@@ -20,6 +20,16 @@ interface Props {
   /** The message's own menu, since a file takes the long press. */
   onMenu?(event: GestureResponderEvent): void;
 }
+
+/** Touches in a full-screen view would bubble up to the message's own menu. */
+const fence = {
+  onStartShouldSetResponder: () => true,
+  ...Platform.select({
+    web: {
+      onContextMenu: (event: GestureResponderEvent) => event.stopPropagation(),
+    },
+  }),
+};
 
 const photosIn = (thread: readonly Message[]) =>
   [...thread]
@@ -63,7 +73,7 @@ export default function Attachments({ message, thread, onMenu }: Props) {
   }
 
   return (
-    <>
+    <View>
       <FileGrid
         files={message.attachments}
         pictureOf={file =>
@@ -73,29 +83,31 @@ export default function Attachments({ message, thread, onMenu }: Props) {
         onOpen={open}
         onMenu={onMenu}
       />
-      {viewed && (
-        <PhotoViewer
-          {...viewed}
-          renderPhoto={(photo, frame) => (
-            <FramedPicture
-              uri={urlOf(photo.message, photo.file.id)}
-              cacheKey={`${photo.file.id}-content`}
-              frame={frame}
-              fit="contain"
-            />
-          )}
-          actionFor={photo => shareOf(photo.message, [photo.file])}
-          onClose={() => setViewed(undefined)}
-        />
-      )}
-      {played && (
-        <PlayerOverlay
-          name={played[1].name}
-          uri={urlOf(played[0], played[1].id)}
-          share={shareOf(played[0], [played[1]])}
-          onClose={() => setPlayed(undefined)}
-        />
-      )}
-    </>
+      <View {...fence}>
+        {viewed && (
+          <PhotoViewer
+            {...viewed}
+            renderPhoto={(photo, frame) => (
+              <FramedPicture
+                uri={urlOf(photo.message, photo.file.id)}
+                cacheKey={`${photo.file.id}-content`}
+                frame={frame}
+                fit="contain"
+              />
+            )}
+            actionFor={photo => shareOf(photo.message, [photo.file])}
+            onClose={() => setViewed(undefined)}
+          />
+        )}
+        {played && (
+          <PlayerOverlay
+            file={played[1]}
+            uri={urlOf(played[0], played[1].id)}
+            share={shareOf(played[0], [played[1]])}
+            onClose={() => setPlayed(undefined)}
+          />
+        )}
+      </View>
+    </View>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiClose, mdiMovieOffOutline } from '@mdi/js';
 
+import type { AttachedFile } from '@unbolt/data/attachments/schema';
+
 import type { Action } from '@app/components/Action';
 import EmptyState from '@app/components/EmptyState';
 import IconButton from '@app/components/IconButton';
@@ -15,13 +17,18 @@ import { useDevice } from '@app/device/Device';
 import Darkroom from '@app/features/photos/components/Darkroom';
 
 interface Props {
-  name: string;
+  file: AttachedFile;
   uri?: string;
   share: Action & { icon: string };
   onClose(): void;
 }
 
-export default function PlayerOverlay({ name, uri, share, onClose }: Props) {
+export default function PlayerOverlay({
+  file: { name, type },
+  uri,
+  share,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const { Player } = useDevice().videos;
   const isOnline = useIsOnline();
@@ -36,7 +43,11 @@ export default function PlayerOverlay({ name, uri, share, onClose }: Props) {
   }
 
   const player = playing ? (
-    <Player uri={playing} onError={() => setHasFailed(true)} />
+    <Player
+      uri={playing}
+      hasPicture={type === 'video'}
+      onError={() => setHasFailed(true)}
+    />
   ) : (
     <Spinner />
   );
