@@ -1,8 +1,9 @@
+import { dayOf, firstMomentOf } from '@unbolt/data/days';
 import { newId } from '@unbolt/data/records/record';
 import type { Role } from '@unbolt/data/rights';
 import type { MarkType } from '@unbolt/data/time/schema';
 
-import type { DemoYard } from './DemoYard';
+import { type DemoYard, TIME_ZONE } from './DemoYard';
 import { TWO_KM_AWAY, YARD_POSITION } from './position';
 
 const DAYS_MARKED = 16;
@@ -14,6 +15,13 @@ const mishaps: Record<string, 'forgot' | 'mended' | 'offsite' | 'rejected'> = {
   'sales 1': 'offsite',
   'sales 8': 'mended',
 };
+
+/** Today's story covers the last nine hours. Staff arrive at nine, or just now if it is earlier. */
+function shareOfNineToday() {
+  const midnight = firstMomentOf(dayOf(new Date(), TIME_ZONE), TIME_ZONE);
+  const hour = (Date.now() - Date.parse(midnight)) / 3_600_000;
+  return Math.min(Math.max((18 - hour) / 9, 0), 0.95);
+}
 
 function planShift(yard: DemoYard, role: Role, daysAgo: number) {
   // Not from `yard.random`, whose sequence the rest of the story depends on.
@@ -29,7 +37,8 @@ function planShift(yard: DemoYard, role: Role, daysAgo: number) {
       accuracyM: 12,
     });
 
-  yard.plan(daysAgo, wobble / 40, () => mark(arrival.id, 'in'));
+  const opening = daysAgo === 0 ? shareOfNineToday() : 0;
+  yard.plan(daysAgo, opening + wobble / 40, () => mark(arrival.id, 'in'));
   if (daysAgo === 0 || mishap === 'forgot') return;
   yard.plan(daysAgo, 0.97 + wobble / 8, () => {
     if (mishap === 'mended') {

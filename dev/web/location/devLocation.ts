@@ -21,10 +21,14 @@ export const receivers = {
 
 export const receiver = new Setting<keyof typeof receivers>('Good fix');
 
-// A browser that has been given a position of its own, as by an override, is believed.
-void navigator.permissions
-  ?.query({ name: 'geolocation' })
-  .then(({ state }) => state === 'granted' && receiver.set('Real position'));
+// A browser that has been told to give or refuse its position, as for an override, answers itself.
+void navigator.permissions?.query({ name: 'geolocation' }).then(permission => {
+  const follow = () => {
+    if (permission.state !== 'prompt') receiver.set('Real position');
+  };
+  permission.addEventListener('change', follow);
+  follow();
+});
 
 export const devLocation: Location = {
   read: () => receivers[receiver.get()](),

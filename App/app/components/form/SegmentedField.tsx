@@ -12,6 +12,8 @@ interface Props<Value> extends Binding<Value> {
   /** For screen readers: the options speak for themselves. */
   label: string;
   options: readonly Option<NoInfer<Value>>[];
+  /** Each is as wide as its label needs, where equal shares would wrap one. */
+  isFitted?: boolean;
 }
 
 /** Two or three choices side by side, each one tap away. */
@@ -21,6 +23,7 @@ export default function SegmentedField<Value>({
   value,
   onChange,
   error,
+  isFitted,
 }: Props<Value>) {
   const { accent } = usePalette();
   return (
@@ -34,7 +37,11 @@ export default function SegmentedField<Value>({
               role="radio"
               aria-checked={isChecked}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isChecked && { backgroundColor: accent }]}
+              style={[
+                styles.segment,
+                isFitted ? styles.fitted : styles.equal,
+                isChecked && { backgroundColor: accent },
+              ]}
             >
               <Text
                 ink={isChecked ? 'onAccent' : 'text'}
@@ -54,8 +61,9 @@ export default function SegmentedField<Value>({
 
 const styles = StyleSheet.create({
   segments: { flexDirection: 'row', gap: 4, padding: 4 },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     minHeight: TARGET,
     paddingHorizontal: 4,

@@ -37,6 +37,7 @@ export default function PhoneBoard({ columns, shown, onShow, ...card }: Props) {
       <Group>
         <SegmentedField
           label={t('tasks.column')}
+          isFitted
           value={shown}
           onChange={onShow}
           options={columns.map(({ status, count }) => ({
