@@ -34,7 +34,7 @@ const todayInYard: Line[] = [
     'manager',
     'Snow tonight. Please get the doors and bonnets under the roof before you leave.',
   ],
-  ['warehouse', 'Half of them are in already 👍'],
+  ['warehouse', 'Half of them are in already.'],
 ];
 
 const earlierPicking: Line[] = [

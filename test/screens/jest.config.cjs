@@ -21,6 +21,8 @@ module.exports = {
   rootDir,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
+  // As Metro does: worklets cannot be made from its CommonJS build.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   roots: ['test/screens'],
   testMatch: ['**/*.test.tsx'],
   transform: {
