@@ -312,6 +312,12 @@ describe('settings', () => {
     });
   });
 
+  test('a mailbox is added once', async () => {
+    const settings = newSettings();
+    await connect(settings);
+    await expect(connect(settings)).rejects.toThrow('already in use');
+  });
+
   test('the password travels unencrypted only if that is chosen', async () => {
     const plain = await startSmtp({
       disabledCommands: ['STARTTLS'],

@@ -31,3 +31,16 @@ export const putChannel = (
         sendFault: null,
         ...fields,
       });
+
+/** A mailbox that was added twice would bring each mail twice. */
+export async function putMailbox(work: Work, id: string, address: string) {
+  const before = await loadChannelOf(work, id, 'mail');
+  const mailboxes = await work.findAll('channel', { kind: 'mail' }, 'none');
+  const isTaken = mailboxes.some(
+    other =>
+      other.id !== id && other.name.toLowerCase() === address.toLowerCase(),
+  );
+  if (isTaken)
+    refuseFields({ field: 'address', code: 'taken', value: address });
+  return putChannel(work, before, { id, kind: 'mail', name: address });
+}

@@ -47,6 +47,7 @@ test('HTML becomes plain text, with its quote apart', async () => {
       '',
       '<style>p{color:red}</style><script>steal()</script>',
       '<p onclick="steal()">I <b>take</b> it &amp; pay</p>',
+      '<img src="data:image/png;base64,AAAA"><img src="cid:logo">',
       '<div>On 5 Jan, Yard &lt;yard@example.com&gt; wrote:</div>',
       '<blockquote>It is 5000</blockquote>',
     ),

@@ -30,6 +30,8 @@ const MAX_FILES = 30;
 const MAX_REFERENCES = 50;
 const MAX_HEAD_BYTES = 64 * 1024;
 const MESSAGE_ID = /<[!-;=?-~]{1,250}>/g;
+/** What becomes of an embedded picture when HTML is turned into text. */
+const PICTURE = / ?\[(data|cid):[^[\]\s]*]/g;
 
 const parse = (source: Buffer) =>
   simpleParser(source, {
@@ -96,7 +98,7 @@ export async function parseMail({ source, isWhole }: RawMail): Promise<Mail> {
     references,
     sender,
     subject,
-    ...splitQuote(text),
+    ...splitQuote(text.replace(PICTURE, '')),
     bounce: bounceIn(attachments),
   };
   if (!isWhole) return { ...read, files: [], omission: 'too_large' };

@@ -6,7 +6,11 @@ import {
   type Mailbox,
   whyPasswordIsNeeded,
 } from '@unbolt/data/channels/schema';
-import { loadChannelOf, putChannel } from '@unbolt/data/channels/setUp';
+import {
+  loadChannelOf,
+  putChannel,
+  putMailbox,
+} from '@unbolt/data/channels/setUp';
 import { refuse, refuseFields } from '@unbolt/data/Problem';
 
 import { spend } from '../../http/rateLimit';
@@ -64,11 +68,7 @@ export const channelServerCommands: ServerCommandsFor<typeof channelRoutes> = {
     await spendCheck(context);
     const faults = await checkMailbox(services.outbound, { mailbox, secret });
     return async (work, transaction) => {
-      const channel = putChannel(work, await loadChannelOf(work, id, 'mail'), {
-        id,
-        kind: 'mail',
-        name: mailbox.address,
-      });
+      const channel = await putMailbox(work, id, mailbox.address);
       saveLine(transaction, secretKey, channel, { mailbox, secret });
       return catchUp(work, noteFaults(work, channel, faults));
     };
