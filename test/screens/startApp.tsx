@@ -45,6 +45,8 @@ export function newYard() {
   server.reply('countOpenDeliveries', { count: 0 });
   server.reply('listDeliveries', { data: [], nextCursor: null });
   server.reply('listCalls', { data: [], nextCursor: null });
+  server.reply('countNewKitRequests', { count: 0 });
+  server.reply('listKitOffers', { data: [], nextCursor: null });
   const company = seedCompany(server);
   const network = { isOffline: false };
   const sockets = fakeSockets(server, () => network.isOffline);

@@ -64,7 +64,8 @@ test.for(routeNames)('%s refuses a wrong value in any field', async name => {
   for (const { path, schema } of fieldsOf(name)) {
     // In a URL every value is text.
     const mistyped = (isRead(name) ? ['text'] : ofEachType).filter(
-      value => !schema.safeParse(value).success,
+      value =>
+        !schema.safeParse(isUpload(name) ? String(value) : value).success,
     );
     // Cursors have a test of their own, and signing out succeeds with any token.
     const isLookedAt = path !== 'cursor' && name !== 'signOut';
