@@ -22,6 +22,7 @@ const everyone = [...warehouse, 'sales'];
 const table = [
   ['GET /(company|today|photo-grant|changes|desks|warehouses(/:)?)', everyone],
   ['PUT /company', managers],
+  ['(PUT /attachments/:(/thumbnail)?|GET /chats/:/file-grant)', everyone],
   ['GET /members(/:)?', everyone],
   ['\\w+ /notifications(/switches)?', everyone],
   ['\\w+ /(members/.+|invitations(/.+)?|first-steps)', managers],
