@@ -3,7 +3,7 @@ import { NIL, v5 } from 'uuid';
 import { MAX_PHOTOS, type Photo } from '../photos/schema';
 import type { Work } from '../records/Work';
 import type { Report } from './Report';
-import type { TableRow } from './table';
+import { detached, type TableRow } from './table';
 
 export interface Line<Values = object> {
   row: TableRow;
@@ -51,12 +51,11 @@ export class FirstRows {
   private readonly rows = new Map<string, number>();
 
   get(key: string): number | undefined {
-    return this.rows.get(JSON.stringify(key));
+    return this.rows.get(key);
   }
 
-  /** Quoting copies the key. A slice would keep its whole chunk of the file in memory. */
   add(key: string, { number }: TableRow): void {
-    this.rows.set(JSON.stringify(key), number);
+    this.rows.set(detached(key), number);
   }
 
   /** Refuses a row whose key an earlier one had. */

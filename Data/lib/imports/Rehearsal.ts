@@ -1,6 +1,7 @@
 import type { Kind, RecordOf } from '../records/kinds';
 import type { Match, Storage } from '../records/Storage';
 import { codeKey } from '../search/folding';
+import { detached } from './table';
 
 /** What later batches look for, and by which field. */
 const lookUps: { [K in Kind]?: keyof RecordOf<K> & string } = {
@@ -46,8 +47,7 @@ export class Rehearsal {
   private keep<K extends Kind>(kind: K, records: RecordOf<K>[]): void {
     const field = lookUps[kind];
     if (!field) return;
-    // Copied, because a slice of the file would keep its whole chunk in memory.
-    for (const record of JSON.parse(JSON.stringify(records)) as RecordOf<K>[]) {
+    for (const record of detached(records)) {
       const key = `${kind} ${String(record[field])}`;
       if (!this.made.get(key)?.push(record)) this.made.set(key, [record]);
       if (kind === 'shelf') {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { asCode, asMoney, asWhole } from './cells';
+import { asCode, asMoney, asWhole, asYears } from './cells';
 import { columnsOf } from './columns';
 import { matchHeader } from './headers';
 import { shield, unshield } from './table';
@@ -44,6 +44,15 @@ test('whole numbers and codes', () => {
     'became_date',
     'became_date',
   ]);
+});
+
+test('what a spreadsheet wrote as a number is a year again, but never a code', () => {
+  for (const text of ['2009.0', '2,009', '2\u00a0009']) {
+    expect([read(asYears, text), read(asCode, text)]).toEqual([
+      '2009',
+      'mangled_number',
+    ]);
+  }
 });
 
 test('each header names one field, and one that may mean something else names none', () => {

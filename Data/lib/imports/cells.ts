@@ -31,7 +31,9 @@ export const asText: CellReader<string> = text => text;
 export const asLine: CellReader<string> = text =>
   text.replace(/\s*\n\s*|[\t\u00a0]/g, ' ');
 
-const SCIENTIFIC = /^\d([.,]\d+)?E\+\d+$/i;
+/** "4,36E+15", "50011.0" and "50,011". */
+const WRITTEN_AS_NUMBER =
+  /^(\d([.,]\d+)?E\+\d+|\d+[.,]0|[1-9]\d{0,2}([,\u00a0\u202f]\d{3})+)$/i;
 const MONTH =
   '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|янв|фев|мар|апр|май|июн|июл|авг|сен|окт|ноя|дек)';
 const DATE = new RegExp(
@@ -48,7 +50,7 @@ export const asCode: CellReader<string> = (text, { typed }) => {
   const hasLostDigits =
     typed?.type === 'number' &&
     (typed.value >= 1e15 || (typed.value % 1 !== 0 && !typed.hasFormat));
-  return hasLostDigits || SCIENTIFIC.test(text)
+  return hasLostDigits || WRITTEN_AS_NUMBER.test(text)
     ? new Unreadable('mangled_number')
     : text;
 };
@@ -139,6 +141,13 @@ export const asWhole: CellReader<number> = (text, { typed }) => {
   return digits
     ? Number(digits.replace(/\D/g, ''))
     : new Unreadable('not_whole_number');
+};
+
+/** One year, however it is spelled, or the span of a part that fits many cars. */
+export const asYears: CellReader<string> = (text, context) => {
+  const year = asWhole(text, context);
+  if (typeof year === 'number') return String(year);
+  return year?.cause === 'not_whole_number' ? asLine(text, context) : year;
 };
 
 /** The English name, the Russian name, and then other spellings. */

@@ -17,6 +17,7 @@ import {
   asOneOf,
   asText,
   asWhole,
+  asYears,
   type Names,
 } from './cells';
 import * as words from './choices';
@@ -86,7 +87,7 @@ export const itemColumns = {
     asLine,
     item.maker,
   ),
-  marking: column('Marking|Маркировка', asCode, item.marking),
+  marking: column('Marking|Маркировка', asLine, item.marking),
   condition: column(
     'Condition|Состояние|new/used|новый/б.у.',
     asOneOf(words.conditionWords),
@@ -110,8 +111,7 @@ export const itemColumns = {
     donor.number,
   ),
   ...carColumns,
-  // A part that fits many cars has a span of years.
-  year: column(YEAR, asLine, text(60)),
+  year: column(YEAR, asYears, text(60)),
   warehouse: column('Warehouse|Склад', asLine, warehouseFields.name),
   shelf: column(
     'Shelf|Полка|shelf code|bin|location|секция|ячейка|стеллаж|место хранения|место',

@@ -25,6 +25,7 @@ export type ImportCause =
   | 'card_sold'
   | 'card_written_off'
   | 'card_deleted'
+  | 'only_name'
   | 'was_reserved'
   | 'some_expected'
   | 'balance_kept'

@@ -1,7 +1,6 @@
 import { carSchema } from '../donors/schema';
 import { check } from '../faults';
 import { code } from '../fields';
-import { blankItemFields } from '../items/blank';
 import {
   type Item,
   type ItemFields,
@@ -11,7 +10,7 @@ import {
 import { sum } from '../money';
 import { codeKey } from '../search/folding';
 import type { ValuesOf } from './Column';
-import { type itemColumns, MAX_QUANTITY } from './columns';
+import { itemColumns, MAX_QUANTITY } from './columns';
 import { FirstRows, idsByDescription, type Line } from './Importer';
 import type { Remark } from './notes';
 import type { Report } from './Report';
@@ -20,6 +19,8 @@ import type { TableRow } from './table';
 
 export type PartValues = ValuesOf<typeof itemColumns> & {
   stock?: StockCount[];
+  /** The file counts by `stock`, and not by `quantity`. */
+  hasFreeCount?: true;
 };
 
 /** One physical part of a row. It is known by its article, or else by its id. */
@@ -40,10 +41,11 @@ const counted = ({ stock = [] }: PartValues, field: StockCount['field']) =>
 function heapsOf({
   stock = [],
   quantity = 1,
+  hasFreeCount,
   status,
 }: PartValues): Omit<StockCount, 'field'>[] {
   if (status && status !== 'in_stock' && status !== 'reserved') return [];
-  return stock.some(({ field }) => field === 'free')
+  return hasFreeCount
     ? stock.filter(({ field }) => field !== 'expected')
     : [{ count: quantity }];
 }
@@ -80,23 +82,24 @@ function applicabilityOf(values: PartValues, before: readonly string[] = []) {
     : values.applicability;
 }
 
-const plainFields = Object.keys(blankItemFields);
+const plainFields = Object.keys(itemFields).filter(
+  (field): field is keyof typeof itemColumns => field in itemColumns,
+);
+const priceFields = marketplaces.map(each => [each, `${each}Price`] as const);
 
 /** What a row says of a card's own fields. An empty cell says nothing. */
 export function fieldsOf(values: PartValues, card?: Item): Partial<ItemFields> {
-  const given: Record<string, unknown> = {
-    ...values,
-    applicability: applicabilityOf(values, card?.applicability),
-  };
-  const marketplacePrices = { ...card?.marketplacePrices };
-  for (const marketplace of marketplaces) {
-    const price = values[`${marketplace}Price`];
-    if (price !== undefined) marketplacePrices[marketplace] = price;
-  }
-  const fields: Record<string, unknown> = { marketplacePrices };
+  const fields: Record<string, unknown> = {};
   for (const field of plainFields) {
-    if (given[field] !== undefined) fields[field] = given[field];
+    if (values[field] !== undefined) fields[field] = values[field];
   }
+  const fits = applicabilityOf(values, card?.applicability);
+  if (fits) fields.applicability = fits;
+  const prices = { ...card?.marketplacePrices };
+  for (const [marketplace, field] of priceFields) {
+    if (values[field] !== undefined) prices[marketplace] = values[field];
+  }
+  fields.marketplacePrices = prices;
   return fields;
 }
 
@@ -146,6 +149,9 @@ export class PartLines {
       if (article) this.articles.add(codeKey(article), row);
     }
     if (values.shelf) this.shelves.add(codeKey(values.shelf), row);
+    if (values.name && Object.keys(values).length === 1) {
+      report.note(row, { cause: 'only_name', field });
+    }
     if (counted(values, 'reserved') > 0 || values.status === 'reserved') {
       report.note(row, { cause: 'was_reserved', field });
     }

@@ -37,6 +37,10 @@ export function requireImportBytes(count: number): void {
 export const textOf = (cell: Cell = '') =>
   (typeof cell === 'string' ? cell : cell.text).trim();
 
+/** A copy to keep. A cell is a slice, which would keep its whole chunk of the file in memory. */
+export const detached = <Value>(value: Value) =>
+  JSON.parse(JSON.stringify(value)) as Value;
+
 /** Short and storable, for showing a cell back to its author. */
 export const excerptOf = (cell?: Cell) =>
   textOf(cell)

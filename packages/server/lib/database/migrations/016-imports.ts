@@ -51,5 +51,9 @@ create table "importedRows" (
   failures jsonb not null,
   "triedInRound" integer not null
 );
+-- Analysing lists of links takes seconds, and no plan depends on them.
+alter table "importedRows"
+  alter digest set statistics 0, alter "cardIds" set statistics 0,
+  alter fetched set statistics 0, alter waiting set statistics 0;
 create index on "importedRows" ("importId", "triedInRound", "rowNumber") where waiting <> '[]';
 `;

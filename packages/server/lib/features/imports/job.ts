@@ -27,12 +27,15 @@ export interface ThreadTask {
   path: string;
 }
 
+/** V8 collects sooner in a small heap, and a file that overfills it ends only the thread. */
+const resourceLimits = { maxOldGenerationSizeMb: 700 };
+
 async function inThread(
   script: URL,
   workerData: ThreadTask,
   stopping: AbortSignal,
 ) {
-  const thread = new Worker(script, { workerData });
+  const thread = new Worker(script, { workerData, resourceLimits });
   try {
     await once(thread, 'exit', { signal: stopping });
   } finally {

@@ -104,6 +104,10 @@ const causes: Record<ImportCause, Names> = {
     '{{detail}} is deleted, and stays so.',
     'Карточка {{detail}} удалена и останется удалённой.',
   ],
+  only_name: [
+    'The row has only a name, and becomes a part. If it is a heading, take it out.',
+    'В строке только название, и она станет запчастью. Если это заголовок раздела, удалите её.',
+  ],
   was_reserved: [
     'Reserved in the old system. It comes in as stock: reserve it again if the buyer is waiting.',
     'Была в резерве в прежней программе. Здесь она в наличии: зарезервируйте заново, если покупатель ждёт.',
