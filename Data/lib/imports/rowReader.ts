@@ -69,7 +69,7 @@ export function rowReader(
       }
       if (value instanceof Unreadable)
         return report.refuse(row, { ...value, field, index });
-      if (stock?.field === 'free') values.hasFreeCount = true;
+      if (field === 'free') values.hasFreeCount = true;
       if (value === undefined || (stock && value === 0)) continue;
       if (stock) (values.stock ??= []).push({ count: Number(value), ...stock });
       else values[field] = value;

@@ -88,7 +88,7 @@ export const imports = {
   mendHint:
     'Mend the refused rows and import the file again. The others are not doubled.',
   file: 'File',
-  subject: 'Holds',
+  subject: 'Contents',
   encoding: 'Encoding',
   encodings: {
     'utf-8': 'Unicode (UTF-8)',

@@ -78,7 +78,7 @@ export const imports: Translation<typeof english> = {
   stopPhotos: 'Остановить фото',
   checkAgain: 'Проверить снова',
   open: {
-    items: 'Открыть склад',
+    items: 'К товарам',
     donors: 'К донорам',
     customers: 'К клиентам',
   },

@@ -14,6 +14,7 @@ import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
+import { useImportAction } from '@app/features/imports/hooks/useImportAction';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useFormat } from '@app/hooks/useFormat';
@@ -32,6 +33,7 @@ export default function CustomersScreen(
   const { money } = useFormat();
   const { dispatch, navigate } = useNavigation();
   const ask = useAsk();
+  const importing = useImportAction();
   const pane = useDetailPane('Customer', params.open);
   const [q, searchField] = useLinkedSearch(params.q);
   const flag = flags.find(each => each === params.only);
@@ -94,6 +96,7 @@ export default function CustomersScreen(
               icon: mdiPhoneOutline,
               onPress: () => navigate('Calls'),
             },
+            importing,
             newCustomer,
           ],
         }}

@@ -5,6 +5,7 @@ import ButtonRow from '@app/components/ButtonRow';
 import FailureBanner from '@app/components/FailureBanner';
 import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
+import { useIsNew } from '@app/hooks/doubleTap';
 
 import { useImportSteps } from '../hooks/useImportSteps';
 import ImportChoices from './ImportChoices';
@@ -15,6 +16,8 @@ import ImportState from './ImportState';
 export default function ImportCard({ record }: { record: Import }) {
   const { failure, actions, check } = useImportSteps(record);
   const { layout, tally, status, startedAt } = record;
+  // Stop takes the place of Start, under the same finger.
+  const isHeld = useIsNew(record.round);
   const isReading = status === 'checking' || status === 'running';
   const notes = !isReading && <ImportNotes record={record} />;
 
@@ -31,7 +34,7 @@ export default function ImportCard({ record }: { record: Import }) {
               isPreview={!startedAt}
             />
           )}
-          <ButtonRow actions={actions} />
+          <ButtonRow actions={actions} isHeld={isHeld} />
           {!startedAt && notes}
         </>
         <>

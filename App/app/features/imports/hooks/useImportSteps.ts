@@ -64,7 +64,7 @@ export function useImportSteps(record: Import) {
         isDisabled,
         onPress: () => check(record.choices),
       },
-    !step &&
+    (!step || isIdle) &&
       !isAtWork(record) && {
         label: t('imports.another'),
         onPress: () => navigate('Imports', undefined, { pop: true }),

@@ -20,6 +20,7 @@ import ProgressRow from '@app/components/ProgressRow';
 import Row from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 
 import ImportRow from '../components/ImportRow';
 import { useUpload } from '../hooks/useUpload';
@@ -33,6 +34,7 @@ const icons = {
 export default function ImportsScreen() {
   const { t, i18n } = useTranslation();
   const isOnline = useIsOnline();
+  const isDesk = useIsDesk();
   const imports = useList('listImports', { limit: 10 });
   const { failure, sending, canDrop, choose, cancel } = useUpload();
   const limits = {
@@ -59,7 +61,9 @@ export default function ImportsScreen() {
             <Group footer={t('imports.limits', limits)}>
               <EmptyState
                 icon={mdiFileTableOutline}
-                title={t(canDrop ? 'imports.dropHere' : 'imports.bringIn')}
+                title={t(
+                  canDrop && isDesk ? 'imports.dropHere' : 'imports.bringIn',
+                )}
                 hint={t(
                   isOnline ? 'imports.previewFirst' : 'imports.needsConnection',
                 )}

@@ -14,6 +14,7 @@ import { selectSession } from '@app/data/session/slice';
 import { useDevice } from '@app/device/Device';
 import SignOutRow from '@app/features/auth/components/SignOutRow';
 import { useCompanyMenu } from '@app/features/auth/hooks/useCompanyMenu';
+import { useImportAction } from '@app/features/imports/hooks/useImportAction';
 import { useFormat } from '@app/hooks/useFormat';
 import { type Language, languageNames } from '@app/locales/createI18n';
 
@@ -32,6 +33,7 @@ export default function SettingsScreen() {
   const openCompanyMenu = useCompanyMenu();
   const canManage = useCan('company.manage');
   const canConnect = useCan('channels.manage');
+  const importing = useImportAction();
   const isServerChosen = !useDevice().connection.serverUrl;
 
   return (
@@ -89,6 +91,13 @@ export default function SettingsScreen() {
               <Row
                 label={t('settings.sections')}
                 onPress={() => navigation.navigate('Sections')}
+              />
+            )}
+            {importing && (
+              <Row
+                label={importing.label}
+                detail={t('imports.hint')}
+                onPress={importing.onPress}
               />
             )}
             {canConnect && (
