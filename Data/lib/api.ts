@@ -18,6 +18,7 @@ import { donorRoutes } from './donors/routes';
 import { historyRoutes } from './history/routes';
 import { homeRoutes } from './home/routes';
 import { importRoutes } from './imports/routes';
+import { inboxRoutes } from './inbox/routes';
 import { intakeRoutes } from './intakes/routes';
 import { itemRoutes } from './items/routes';
 import { labelRoutes } from './labels/routes';
@@ -57,6 +58,7 @@ export const api = {
   ...historyRoutes,
   ...homeRoutes,
   ...importRoutes,
+  ...inboxRoutes,
   ...intakeRoutes,
   ...itemRoutes,
   ...labelRoutes,

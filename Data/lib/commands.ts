@@ -11,6 +11,7 @@ import { deliveryCommands } from './deliveries/commands';
 import { documentCommands } from './documents/commands';
 import { donorCommands } from './donors/commands';
 import { importCommands } from './imports/commands';
+import { inboxCommands } from './inbox/commands';
 import { intakeCommands } from './intakes/commands';
 import { itemCommands } from './items/commands';
 import { labelCommands } from './labels/commands';
@@ -43,6 +44,7 @@ const commands: {
   ...documentCommands,
   ...donorCommands,
   ...importCommands,
+  ...inboxCommands,
   ...intakeCommands,
   ...itemCommands,
   ...labelCommands,

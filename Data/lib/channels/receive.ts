@@ -2,6 +2,7 @@ import { findCallerId } from '../calls/callers';
 import { blankMessage } from '../chats/post';
 import { blankChat, type Chat, type Message } from '../chats/schema';
 import { findItemId } from '../codes';
+import { customerLink, partLink } from '../inbox/links';
 import { newId } from '../records/record';
 import type { Work } from '../records/Work';
 
@@ -41,7 +42,7 @@ export async function findCustomerId(
 async function learn(
   work: Work,
   known: Pick<Chat, 'title' | 'contact' | 'customerId' | 'itemId'>,
-  { title = '', contact: sender, article }: Conversation,
+  { kind, title = '', contact: sender, article }: Conversation,
   text: string,
 ) {
   const before = known.contact ?? { name: '', phone: '', email: '' };
@@ -54,12 +55,16 @@ async function learn(
   const isNews =
     contact.phone !== before.phone || contact.email !== before.email;
   const named = article || NAMED_ARTICLE.exec(`${title}\n${text}`)?.[1];
+  const customerId =
+    !known.customerId && isNews && (await findCustomerId(work, contact));
+  const itemId = !known.itemId && (await findItemId(work, named));
+  // On the company's own page a visitor can type anybody's phone.
+  const isUnproven = kind === 'customer';
   return {
     contact,
     title: known.title || title,
-    customerId:
-      known.customerId ?? (isNews ? await findCustomerId(work, contact) : null),
-    itemId: known.itemId ?? (await findItemId(work, named)) ?? null,
+    ...(customerId && (await customerLink(work, customerId, { isUnproven }))),
+    ...(itemId && (await partLink(work, itemId))),
     activeAt: work.now,
   };
 }

@@ -6,7 +6,7 @@ import type { CommandsFor } from '../route';
 import { folderCommands } from './folders';
 import { groupCommands } from './groups';
 import { changeOwnState } from './ownState';
-import { loadChat, postMessage } from './post';
+import { loadChat, loadRepeat, postMessage } from './post';
 import { quoting } from './quote';
 import type { chatRoutes } from './routes';
 
@@ -32,12 +32,8 @@ export const chatCommands: CommandsFor<typeof chatRoutes> = {
     const chat = await loadChat(work, chatId);
     const quoted = replyToId && (await loadMessageIn(work, chatId, replyToId));
     const attachments = await loadOwnFiles(work, attachmentIds);
-    const sent = await work.loadForEdit('message', id);
-    if (sent) {
-      const isRepeat =
-        sent.chatId === chatId && sent.authorId === work.actor.userId;
-      return isRepeat ? sent : refuse('not_found');
-    }
+    const sent = await loadRepeat(work, { id, chatId });
+    if (sent) return sent;
     if (!text && attachmentIds.length === 0) {
       refuseFields({ field: 'text', code: 'required' });
     }

@@ -1,4 +1,5 @@
 import { queueReply } from '../channels/delivery';
+import { refuse } from '../Problem';
 import type { Draft } from '../records/kinds';
 import type { Lock } from '../records/Storage';
 import type { Work } from '../records/Work';
@@ -25,6 +26,18 @@ export const blankMessage = {
 
 export const loadChat = async (work: Work, id: string, lock?: Lock) =>
   requireChat(work.actor, await work.load('chat', id, lock));
+
+/** The message, if the actor has sent it to this chat already. */
+export async function loadRepeat(
+  work: Work,
+  { id, chatId }: Pick<Message, 'id' | 'chatId'>,
+) {
+  const sent = await work.loadForEdit('message', id);
+  if (!sent) return undefined;
+  const isRepeat =
+    sent.chatId === chatId && sent.authorId === work.actor.userId;
+  return isRepeat ? sent : refuse('not_found');
+}
 
 /** Adds the actor's message to a chat that was loaded for change. */
 export async function postMessage(

@@ -46,16 +46,6 @@ export const chatRoutes = {
     },
     reply: pageOf(chatRowSchema),
   }),
-  listCustomerChats: route({
-    method: 'GET',
-    path: '/customer-chats',
-    summary: "Customers' chats, the latest written to first",
-    access: 'customers.work',
-    kind: 'chat',
-    follows: ['chatMember', 'message'],
-    input: { q: text(MAX_QUERY).optional(), ...paging },
-    reply: pageOf(chatRowSchema),
-  }),
   countUnreadChats: route({
     ...inTeam,
     method: 'GET',

@@ -39,6 +39,12 @@ export const chatSchema = recordOf({
   userIds: z.array(id).describe('Who is in a group or a direct chat.'),
   creatorId: id.nullable(),
   customerId: id.nullable(),
+  customerName: z.string().nullable().describe('Null while unproven.'),
+  isUnproven: z
+    .boolean()
+    .describe(
+      'Its customer was matched by a phone or email that a visitor typed.',
+    ),
   channelId: id.nullable(),
   externalId: z
     .string()
@@ -49,6 +55,7 @@ export const chatSchema = recordOf({
     .nullable()
     .describe('The sender, as their channel names them.'),
   itemId: id.nullable().describe('The part that the customer asks about.'),
+  part: z.object({ article: z.string(), name: z.string() }).nullable(),
 });
 export type Chat = z.infer<typeof chatSchema>;
 
@@ -59,10 +66,13 @@ export const blankChat = {
   userIds: [],
   creatorId: null,
   customerId: null,
+  customerName: null,
+  isUnproven: false,
   channelId: null,
   externalId: null,
   contact: null,
   itemId: null,
+  part: null,
 } satisfies Partial<Chat>;
 
 /** What one user keeps of one chat. */

@@ -1,6 +1,7 @@
 import { followCustomer } from '../calls/callers';
 import { bookCash } from '../cash/bookCash';
 import { readdress } from '../deliveries/parcels';
+import { renameInChats } from '../inbox/links';
 import { refuse, refuseFields } from '../Problem';
 import { requireNewIds } from '../records/requireNewIds';
 import type { CommandsFor } from '../route';
@@ -58,6 +59,7 @@ export const customerCommands: Commands = {
       const deals = await work.findAll('deal', { customerId: id });
       work.updateMany('deal', deals, () => ({ customerName }), 'derived');
       await readdress(work, { customerId: id }, { customerName });
+      await renameInChats(work, id, customerName);
     }
     const customer = work.update('customer', before, fields);
     if (customerName !== name || customer.phone !== before.phone) {

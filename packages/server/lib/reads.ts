@@ -18,6 +18,7 @@ import { donorReads } from './features/donors/reads';
 import { historyReads } from './features/history/reads';
 import { homeReads } from './features/home/reads';
 import { importFiles, importReads } from './features/imports/reads';
+import { inboxReads } from './features/inbox/reads';
 import { intakeReads } from './features/intakes/reads';
 import { itemReads } from './features/items/reads';
 import { labelFiles } from './features/labels/files';
@@ -55,6 +56,7 @@ export const reads: ReadsFor<Api> = {
   ...historyReads,
   ...homeReads,
   ...importReads,
+  ...inboxReads,
   ...intakeReads,
   ...itemReads,
   ...labelReads,

@@ -19,6 +19,7 @@ import storefront from './migrations/013-storefront';
 import invitations from './migrations/015-invitations';
 import imports from './migrations/016-imports';
 import notifications from './migrations/017-notifications';
+import inbox from './migrations/018-inbox';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -38,6 +39,7 @@ const scripts = {
   '015-invitations': invitations,
   '016-imports': imports,
   '017-notifications': notifications,
+  '018-inbox': inbox,
 };
 
 const migrationOf = (script: string): Migration => ({

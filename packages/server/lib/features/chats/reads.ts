@@ -44,15 +44,6 @@ export const chatReads: ReadsFor<typeof chatRoutes> = {
     return pageOfChats(context, chats, paging);
   },
 
-  async listCustomerChats(context, { q = '', ...paging }) {
-    const words = searchWords(q).map(word => containing(word));
-    const chats = context.data
-      .records('chat')
-      .where('circle', 'is', null)
-      .where(where => where.and(words));
-    return pageOfChats(context, chats, paging);
-  },
-
   async countUnreadChats(context) {
     const rows = await chatRowsOf(context, await teamChats(context).execute());
     return { count: rows.filter(row => row.unread && !row.muted).length };

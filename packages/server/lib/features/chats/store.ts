@@ -1,17 +1,20 @@
 import { messageSearchText } from '@unbolt/data/chats/search';
+import { digitsOf } from '@unbolt/data/customers/dialling';
 import { foldWords } from '@unbolt/data/search/folding';
 
 import type { Store } from '../../records/Store';
-import { digitsOf } from '@unbolt/data/customers/dialling';
 
 export const chatStore: Store<'chat'> = {
   table: 'chats',
   columns: {
     searchText: {
-      from: ['title', 'contact'],
-      value({ title, contact }) {
+      from: ['title', 'contact', 'customerName', 'part'],
+      value({ title, contact, customerName, part }) {
         const { name, email, phone = '' } = contact ?? {};
-        return foldWords([title, name, email, digitsOf(phone)].join(' '));
+        const person = [customerName, name, email, digitsOf(phone)];
+        return foldWords(
+          [...person, title, part?.name, part?.article].join(' '),
+        );
       },
     },
   },

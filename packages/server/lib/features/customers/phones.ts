@@ -13,9 +13,9 @@ function phoneSpellings(typed: string): string[] {
 }
 
 /** The test for rows whose phone holds what was typed, if that can be a phone. */
-export function hasPhone(typed: string) {
+export function hasPhone(typed: string, column = 'phoneDigits') {
   const spellings = phoneSpellings(typed);
   return spellings.length > 0
-    ? containing(spellings, sql.ref('phoneDigits'))
+    ? containing(spellings, sql.ref(column))
     : undefined;
 }

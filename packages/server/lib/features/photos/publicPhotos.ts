@@ -27,7 +27,11 @@ const pathSchema = z.object({
 const fileName = (photo: Photo) => `${photo.id}-${photo.rotation}.jpg`;
 
 /** Outsiders apply no rotation, so they get a turned copy, made once. */
-async function uprightKey(media: MediaStore, key: string, { rotation }: Photo) {
+export async function uprightKey(
+  media: MediaStore,
+  key: string,
+  { rotation }: Photo,
+) {
   if (rotation === 0) return key;
   const turnedKey = key.replace(/\.jpg$/, `-${rotation}.jpg`);
   if ((await media.sizeOf(turnedKey)) === undefined) {

@@ -1,0 +1,34 @@
+import { buffer } from 'node:stream/consumers';
+
+import { postPart, requireCustomerChat } from '@unbolt/data/inbox/commands';
+import type { inboxRoutes } from '@unbolt/data/inbox/routes';
+import { requireUndeleted } from '@unbolt/data/items/state';
+import { refuse } from '@unbolt/data/Problem';
+import { requireRight } from '@unbolt/data/requireRight';
+
+import type { ServerCommandsFor } from '../../write/ServerCommands';
+import { storeFiles } from '../channels/files';
+import { uprightKey } from '../photos/publicPhotos';
+import { photoKey } from '../photos/storePhoto';
+
+export const inboxServerCommands: ServerCommandsFor<typeof inboxRoutes> = {
+  async sendPart({ data, media, member }, { itemId, photoIds, ...message }) {
+    requireCustomerChat(await data.get('chat', message.chatId));
+    requireRight(member, 'stock.read');
+    const item = await data.get('item', itemId);
+    requireUndeleted(item);
+
+    // Copies, so that what was sent stays as it was when the card's photos change.
+    const copies = [];
+    for (const id of photoIds) {
+      const photo =
+        item.photos.find(each => each.id === id) ?? refuse('not_found');
+      const key = photoKey(item.companyId, id, 'display');
+      const upright = await media.read(await uprightKey(media, key, photo));
+      const name: string = `${item.article}-${copies.length + 1}.jpg`;
+      copies.push({ name, content: await buffer(upright) });
+    }
+    const attachments = await storeFiles(media, item, copies);
+    return work => postPart(work, itemId, { ...message, attachments });
+  },
+};
