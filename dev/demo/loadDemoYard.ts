@@ -1,5 +1,6 @@
 import type { Database } from '@unbolt/server/database/connect';
 import { findUser } from '@unbolt/server/features/auth/users';
+import { importLocalFile } from '@unbolt/server/features/imports/importLocalFile';
 import type { MediaStore } from '@unbolt/server/media/MediaStore';
 
 import { testLogin } from '../logins';
@@ -63,6 +64,8 @@ async function loadDemoYard(
   for (const plan of features) plan(yard);
   planShop(yard, await foundCompany(database, 'Harbour Parts', founded));
   await yard.play();
+  const oldCustomers = `${import.meta.dirname}/customers-from-old-system.csv`;
+  await importLocalFile(database, owner.companyId, oldCustomers, {});
 }
 
 /** All its commands share one transaction, so a load that is cut short leaves nothing. */
