@@ -98,7 +98,8 @@ export function buyerChatTests(server) {
       file: photo,
     });
     const [{ url }] = sent.files;
-    const [{ externalId }] = await chats();
+    const [{ externalId, contact }] = await chats();
+    expect(contact).toEqual({ name: 'Denis', phone: same.contact, email: '' });
 
     const other = await newBuyer(slug);
     expect([await other.read(), await other.open(url)]).toEqual([[], 404]);

@@ -90,7 +90,8 @@ export function registerApiRoutes(
   const forAccount =
     <Name extends AccountRouteName>(name: Name) =>
     (request: FastifyRequest, reply: FastifyReply) => {
-      const input = parseOrRefuse<unknown>(api[name].input, inputOf(request));
+      const sent = inputOf(request, request.method === 'GET' || isUpload(name));
+      const input = parseOrRefuse<unknown>(api[name].input, sent);
       return handlers[name](
         { ...services, request, reply },
         input as ParsedInput<Name>,
