@@ -7,6 +7,7 @@ export const messages = {
   yesterday: 'Yesterday',
   unread: 'New messages',
   toLatest: 'Go to the latest message',
+  loadMore: 'Load more messages',
   actions: 'Message actions',
   reply: 'Reply',
   copy: 'Copy text',

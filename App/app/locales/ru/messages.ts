@@ -10,6 +10,7 @@ export const messages: Translation<typeof english> = {
   yesterday: 'Вчера',
   unread: 'Новые сообщения',
   toLatest: 'К последнему сообщению',
+  loadMore: 'Загрузить ещё сообщения',
   actions: 'Действия с сообщением',
   reply: 'Ответить',
   copy: 'Скопировать текст',

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiMessageOutline } from '@mdi/js';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import useLatestCallback from 'use-latest-callback';
 
 import type { ChatRow, Message } from '@unbolt/data/chats/schema';
@@ -11,7 +11,6 @@ import { dayOf } from '@unbolt/data/days';
 
 import EmptyState from '@app/components/EmptyState';
 import Pending from '@app/components/Pending';
-import type { List } from '@app/data/hooks/useList';
 import { useMember } from '@app/data/session/member';
 import UnsentBody from '@app/features/composer/components/UnsentBody';
 import { useUnsent } from '@app/features/composer/hooks/useUnsent';
@@ -19,8 +18,10 @@ import { useUnsent } from '@app/features/composer/hooks/useUnsent';
 import { useMarkRead } from '../hooks/useMarkRead';
 import { useMessageMenu } from '../hooks/useMessageMenu';
 import { useMessages } from '../hooks/useMessages';
+import { useThreadScroll } from '../hooks/useThreadScroll';
 import Bubble from './Bubble';
 import MessageRow from './MessageRow';
+import MoreMessages from './MoreMessages';
 import Separator from './Separator';
 import ToLatestButton from './ToLatestButton';
 
@@ -36,16 +37,6 @@ interface Props {
 type Unsent = ReturnType<typeof useUnsent>[number];
 type Line = Message | { id: string; unsent: Unsent };
 
-/** Within this share of a screen from its end, the thread follows new messages. */
-const NEAR_END = 0.2;
-
-const isNearEnd = (scroll: NativeScrollEvent) =>
-  scroll.contentSize.height - scroll.contentOffset.y <=
-  scroll.layoutMeasurement.height * (1 + NEAR_END);
-
-const moreOf = (side: List<Message>) =>
-  side.hasMore ? <Pending read={{ ...side, retry: side.loadMore }} /> : null;
-
 export default function MessageList({ chat, aroundId, ...props }: Props) {
   const { t } = useTranslation();
   const { userId, timeZone } = useMember();
@@ -53,22 +44,25 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
   const { data, older, newer } = messages;
   const unsent = useUnsent(chat.id);
   const openMenu = useMessageMenu(props.onReply);
-  const list = useRef<FlashListRef<Line>>(null);
   const [soughtId, setSoughtId] = useState(aroundId);
-  const [isScrolledAway, setIsScrolledAway] = useState(false);
   const [unseen] = useState(() => ({
     from: chat.readAt,
     to: new Date().toISOString(),
   }));
 
   const hasLatest = !aroundId || (data !== undefined && !newer.hasMore);
-  const isAtEnd = hasLatest && !isScrolledAway;
   const lines = useMemo((): Line[] => {
     const waiting = unsent
       .filter(({ id }) => hasLatest && !data?.some(sent => sent.id === id))
       .map(each => ({ id: each.id, unsent: each }));
     return [...(data ?? []), ...waiting];
   }, [data, unsent, hasLatest]);
+
+  const indexOf = (id: string) => lines.findIndex(line => line.id === id);
+  const { isAtEnd, ...scroll } = useThreadScroll<Line>({
+    hasLatest,
+    firstIndex: aroundId ? indexOf(aroundId) : undefined,
+  });
 
   const received = data?.filter(message => message.authorId !== userId);
   const firstUnread = received?.find(
@@ -77,15 +71,13 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
   useMarkRead(chat, isAtEnd ? received?.at(-1) : undefined);
 
   const seek = useLatestCallback((id: string) => {
-    const index = lines.findIndex(line => line.id === id);
+    const index = indexOf(id);
     if (index < 0) return props.onReopen(id);
     setSoughtId(id);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    void scroll.toLine(index);
   });
   const goToEnd = useLatestCallback(() =>
-    hasLatest
-      ? list.current?.scrollToEnd({ animated: false })
-      : props.onReopen(),
+    hasLatest ? scroll.toEnd() : props.onReopen(),
   );
 
   const unsentBefore = useRef(unsent.length);
@@ -132,24 +124,19 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
     <View role="region" aria-label={t('messages.thread')} style={styles.frame}>
       {lines.length > 0 && !isLoading ? (
         <FlashList
-          ref={list}
+          {...scroll.listProps}
           data={lines}
           keyExtractor={line => line.id}
           renderItem={renderLine}
-          maintainVisibleContentPosition={{
-            startRenderingFromBottom: true,
-            autoscrollToBottomThreshold: hasLatest ? NEAR_END : undefined,
-            animateAutoScrollToBottom: false,
-          }}
-          onLoad={() => aroundId && seek(aroundId)}
-          onScroll={event => setIsScrolledAway(!isNearEnd(event.nativeEvent))}
           onStartReached={older.loadMore}
           onStartReachedThreshold={1}
           onEndReached={newer.loadMore}
           ListHeaderComponent={
-            data ? moreOf(older) : <Pending read={messages} />
+            data ? <MoreMessages side={older} /> : <Pending read={messages} />
           }
-          ListFooterComponent={moreOf(newer)}
+          ListFooterComponent={
+            newer.hasMore ? <MoreMessages side={newer} /> : null
+          }
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
