@@ -1,6 +1,7 @@
 import { api } from '@unbolt/data/api';
 import { newId } from '@unbolt/data/records/record';
 
+import { settled } from '../../support/imports';
 import { newYard } from '../../support/newYard';
 import {
   isRead,
@@ -118,6 +119,11 @@ export async function tradingYard(server) {
     for (const input of variedInputsFor(name, { idsOf })) {
       await attempt(yard.owner, name, input);
     }
+  }
+
+  // A file is checked in the background, and must not change under a test.
+  for (const record of await yard.owner.all('listImports')) {
+    await settled(yard.owner, record);
   }
 
   const allIds = () => [...records.values()].map(({ record }) => record.id);
