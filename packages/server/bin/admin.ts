@@ -7,6 +7,8 @@ import { oneTimeLink } from '@unbolt/data/auth/links';
 import { Problem } from '@unbolt/data/Problem';
 import { type Role, roles } from '@unbolt/data/rights';
 
+import { backUp } from '../lib/backup/backUp';
+import { restore } from '../lib/backup/restore';
 import { connectDatabase, type Database } from '../lib/database/connect';
 import { migrate } from '../lib/database/migrate';
 import { secretFor } from '../lib/features/auth/links';
@@ -19,13 +21,16 @@ import { exitOnSetupError, SetupError } from '../lib/SetupError';
 import { importCommand, type ImportOptions, runImport } from './importCommand';
 
 const withDatabase =
-  <Options>(run: (database: Database, options: Options) => Promise<void>) =>
+  <Options>(
+    run: (database: Database, options: Options) => Promise<void>,
+    { migrates = true } = {},
+  ) =>
   async (options: Options) => {
     const database = await connectDatabase(
       readSettings(process.env).DATABASE_URL,
     );
     try {
-      await migrate(database);
+      if (migrates) await migrate(database);
       await run(database, options);
     } catch (error) {
       throw error instanceof Problem ? new SetupError(error.message) : error;
@@ -144,5 +149,46 @@ program.addCommand(
     })(options),
   ),
 );
+
+program
+  .command('backup')
+  .description(
+    'copy the database, the files and the made secret key to a new folder',
+  )
+  .argument('<folder>')
+  .action(
+    withDatabase<string>(
+      async (database, folder) => {
+        const { files, lost } = await backUp(
+          database,
+          readSettings(process.env),
+          folder,
+        );
+        for (const name of lost) console.error(`The store has lost ${name}.`);
+        console.log(`Backed up the database to ${folder}. Files: ${files}.`);
+      },
+      { migrates: false },
+    ),
+  );
+
+program
+  .command('restore')
+  .description('put a backup into an empty database and the media store')
+  .argument('<folder>')
+  .option('--new-secret-key', "go on without the backup's secret key")
+  .action((folder: string, options: { newSecretKey?: boolean }) =>
+    withDatabase(
+      async database => {
+        const { files, madeAt } = await restore(
+          database,
+          readSettings(process.env),
+          folder,
+          options,
+        );
+        console.log(`Restored the backup of ${madeAt}. Files: ${files}.`);
+      },
+      { migrates: false },
+    )(options),
+  );
 
 await program.parseAsync().catch(exitOnSetupError);

@@ -2,7 +2,6 @@ import fastifyCookie from '@fastify/cookie';
 import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, type LogLevel } from 'fastify';
 import helmet from 'helmet';
-import { sql } from 'kysely';
 
 import { refuse } from '@unbolt/data/Problem';
 import { SOCKET_PATH } from '@unbolt/data/sync/schema';
@@ -15,11 +14,16 @@ import { Sessions } from './features/auth/Sessions';
 import { TokenSigner } from './features/auth/TokenSigner';
 import { SocketHub } from './features/sync/SocketHub';
 import { endpoints } from './handlers';
+import { housekeeping } from './housekeeping/job';
+import { sparingUploads } from './housekeeping/strayFiles';
 import { registerApiRoutes } from './http/apiRoutes';
+import { drainOnClose } from './http/drain';
+import { serveHealth } from './http/health';
 import { answerUnparsed, sendProblem } from './http/problems';
 import { serveWebApp } from './http/webApp';
 import { jobs } from './jobs';
 import { JobRunner } from './jobs/JobRunner';
+import { logging, logRequests } from './logging';
 import { MediaGrants } from './media/MediaGrants';
 import type { MediaStore } from './media/MediaStore';
 import { type Lookup, Outbound } from './Outbound';
@@ -55,7 +59,7 @@ export async function createServer({
 }: ServerOptions): Promise<FastifyInstance> {
   const isHttps = options.publicUrl?.startsWith('https:') ?? false;
   const app = Fastify({
-    logger: { level: options.logLevel ?? 'warn' },
+    ...logging(options.logLevel ?? 'warn'),
     bodyLimit: MAX_BODY_BYTES,
     // Long enough for a video over a weak signal.
     requestTimeout: 30 * 60_000,
@@ -65,6 +69,8 @@ export async function createServer({
   });
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendProblem);
+  logRequests(app);
+  drainOnClose(app);
 
   // Made once: Fastify's own plugin builds it again for each request.
   const setSafeHeaders = helmet({
@@ -99,7 +105,7 @@ export async function createServer({
     database,
     notifications,
     clock,
-    media,
+    media: sparingUploads(media, database.sql),
     gatekeeper,
     secretKey: options.secretKey,
     sessions: new Sessions(database.sql, signer, clock),
@@ -111,20 +117,20 @@ export async function createServer({
     importThread: options.importThread,
     log: app.log,
   };
-  const jobRunner = new JobRunner(services, jobs);
+  const jobRunner = new JobRunner(services, { ...jobs, housekeeping });
   app.addHook('onReady', async () => {
-    await Promise.all([notifications.start(), jobRunner.start()]);
+    await notifications.start();
+    jobRunner.start();
   });
+  // Jobs are handed back while the last requests finish.
+  app.addHook('preClose', async () => void jobRunner.stop());
   app.addHook('onClose', async () => {
     hub.stop();
     await Promise.all([notifications.stop(), jobRunner.stop()]);
     await services.outbound.close();
   });
 
-  app.get('/api/health', async () => {
-    await sql`select`.execute(database.sql);
-    return { status: 'ok' };
-  });
+  serveHealth(app, services);
   app.get('/api/openapi.json', async () => {
     const { openApiDocument } = await import('./http/openApi');
     return openApiDocument;

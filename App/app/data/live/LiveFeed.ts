@@ -9,6 +9,7 @@ import type { Socket } from '@app/device/Connection';
 
 import type { ApiClient } from '../ApiClient';
 import { backoffMs } from '../Chore';
+import { failureOf, isUnknownCursor } from '../Failure';
 import type { Visit } from '../Visit';
 
 const SILENCE_MS = HEARTBEAT_MS * 1.5;
@@ -100,10 +101,15 @@ export class LiveFeed {
 
     while (this.cursor < from) {
       const cursor: string = String(this.cursor);
-      const missed = await request('listChanges', { cursor });
+      const missed = await request('listChanges', { cursor }).catch(
+        (error: unknown) => {
+          if (!isUnknownCursor(failureOf(error))) throw error;
+        },
+      );
       if (this.socket !== socket) return;
-      changes.publish(missed.data);
-      this.cursor = Number(missed.nextCursor);
+      if (missed) changes.publish(missed.data);
+      else changes.startOver();
+      this.cursor = missed ? Number(missed.nextCursor) : from;
     }
     if (message.type === 'changes' && this.cursor < Number(message.cursor)) {
       changes.publish(message.data);

@@ -1,8 +1,9 @@
 import { Logger, runMigrations } from 'graphile-worker';
-import { type Migration, Migrator, sql } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator, sql } from 'kysely';
 
 import { SetupError } from '../SetupError';
 import type { Database } from './connect';
+import { withLock } from './locks';
 import accounts from './migrations/001-accounts';
 import writePath from './migrations/002-write-path';
 import stock from './migrations/003-stock';
@@ -20,6 +21,7 @@ import invitations from './migrations/015-invitations';
 import imports from './migrations/016-imports';
 import notifications from './migrations/017-notifications';
 import inbox from './migrations/018-inbox';
+import housekeeping from './migrations/020-housekeeping';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -40,7 +42,10 @@ const scripts = {
   '016-imports': imports,
   '017-notifications': notifications,
   '018-inbox': inbox,
+  '020-housekeeping': housekeeping,
 };
+
+export const migrationNames = Object.keys(scripts);
 
 const migrationOf = (script: string): Migration => ({
   async up(database) {
@@ -48,21 +53,38 @@ const migrationOf = (script: string): Migration => ({
   },
 });
 
-/** Safe to run from several processes at once. */
-export async function migrate(
-  database: Database,
-  upTo?: keyof typeof scripts,
-): Promise<void> {
+function migratorOf(database: Database) {
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]) => [
       name,
       migrationOf(script),
     ]),
   );
-  const migrator = new Migrator({
+  return new Migrator({
     db: database.sql,
     provider: { getMigrations: async () => migrations },
   });
+}
+
+export async function appliedMigrations(database: Database): Promise<string[]> {
+  const tables = await database.sql.introspection.getTables({
+    withInternalKyselyTables: true,
+  });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return [];
+  // Not through the migrator, which would leave out a newer release's.
+  const { rows } = await sql<{ name: string }>`
+    select name from ${sql.id(DEFAULT_MIGRATION_TABLE)} order by name`.execute(
+    database.sql,
+  );
+  return rows.map(row => row.name);
+}
+
+/** Processes that start together take turns. */
+export const migrate = (database: Database, upTo?: keyof typeof scripts) =>
+  withLock(database.sql, 'migration', () => runScripts(database, upTo));
+
+async function runScripts(database: Database, upTo?: string): Promise<void> {
+  const migrator = migratorOf(database);
   const { error } = await (upTo
     ? migrator.migrateTo(upTo)
     : migrator.migrateToLatest());

@@ -142,5 +142,7 @@ export interface Tables extends CompanyTables {
     deviceName: string;
     isPhone: boolean;
   };
+  housekeeping: { companyId: string; beganAt: string };
+  strayFiles: { key: string; companyId: string; since: string };
   rateLimits: { key: string; count: number; resetsAt: string };
 }

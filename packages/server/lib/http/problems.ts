@@ -28,7 +28,9 @@ export function sendProblem(
   reply: FastifyReply,
 ): void {
   const { document } = asProblem(error);
-  if (document.status >= 500) request.log.error({ err: error }, document.title);
+  if (document.status >= 500) {
+    request.log.error({ req: request, err: error }, document.title);
+  }
   if (document.status === 429) {
     void reply.header('retry-after', Number(document.params?.minutes) * 60);
   }

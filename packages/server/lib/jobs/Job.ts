@@ -6,10 +6,15 @@ export interface Subject {
   id: string;
 }
 
+/** An outside service is away. That is no fault of ours, so it is logged without a stack. */
+export class TryLater extends Error {}
+
 export interface Job {
+  /** How many subjects one process works on at a time. */
+  atOnce?: number;
   /**
    * No two servers run it for one subject at once. If it throws, it is tried
-   * again later. `stopping` fires when the server shuts down.
+   * again later. `stopping` fires when the server shuts down or loses the database.
    */
   run(
     services: Services,

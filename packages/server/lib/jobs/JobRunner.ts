@@ -1,60 +1,111 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { type JobHelpers, Logger, run, type Runner } from 'graphile-worker';
 
 import type { Services } from '../Services';
 import { addJob, jobKey } from './addJob';
-import type { Job, Subject } from './Job';
+import { type Job, type Subject, TryLater } from './Job';
+import { JobLocks } from './JobLocks';
 
-const CONCURRENCY = 6;
+const AT_ONCE = 6;
+const QUEUE_CONNECTIONS = 3;
 const SWEEP_MS = 60_000;
 const BUSY_WAIT_MS = 500;
+const RESTART_MS = 2000;
+
+/** Each kind of job has workers of its own, so that a slow kind starves no other. */
+interface Lane {
+  name: string;
+  job: Job;
+  room: number;
+}
 
 /** Runs background jobs from a queue in PostgreSQL that all server processes share. */
 export class JobRunner {
   private readonly stopping = new AbortController();
+  private readonly lanes: Lane[];
+  private readonly workers: number;
+  private readonly locks: JobLocks;
   private runner?: Runner;
   private timer?: NodeJS.Timeout;
+  private working?: Promise<void>;
   private sweeping?: Promise<unknown>;
 
   constructor(
     private readonly services: Services,
-    private readonly jobs: Record<string, Job>,
-  ) {}
+    jobs: Record<string, Job>,
+  ) {
+    this.lanes = Object.entries(jobs).map(([name, job]) => ({
+      name,
+      job,
+      room: job.atOnce ?? AT_ONCE,
+    }));
+    this.workers = this.lanes.reduce((sum, { room }) => sum + room, 0);
+    this.locks = new JobLocks(services.database.url);
+  }
 
-  async start(): Promise<void> {
-    const { database, log } = this.services;
-    this.runner = await run({
-      connectionString: database.url,
-      concurrency: CONCURRENCY,
-      maxPoolSize: CONCURRENCY + 2,
-      noHandleSignals: true,
-      parsedCronItems: [],
-      logger: new Logger(() => (level, message) => {
-        if (level === 'error') log.warn(message);
-      }),
-      taskList: Object.fromEntries(
-        Object.entries(this.jobs).map(([name, job]) => [
-          name,
-          (subject: unknown, helpers: JobHelpers) =>
-            this.runAlone(name, job, subject as Subject, helpers),
-        ]),
-      ),
-    });
-    this.runner.promise.catch(err => log.error({ err }, 'jobs stopped'));
+  start(): void {
+    this.working = this.work();
     this.timer = setInterval(() => this.sweep(), SWEEP_MS);
-    this.sweep();
   }
 
   async stop(): Promise<void> {
     clearInterval(this.timer);
     this.stopping.abort();
-    await Promise.allSettled([this.sweeping, this.runner?.stop()]);
+    this.locks.interrupt();
+    await Promise.allSettled([
+      this.runner?.stop(),
+      this.working,
+      this.sweeping,
+    ]);
+  }
+
+  /** The queue's runner gives up when it cannot note a job's end, so it is started again. */
+  private async work(): Promise<void> {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      try {
+        this.runner = await this.startRunner();
+        if (signal.aborted) await this.runner.stop();
+        else this.sweep();
+        await this.runner.promise;
+      } catch (err) {
+        this.services.log.warn({ err }, 'jobs are waiting for the database');
+      }
+      await setTimeout(RESTART_MS, undefined, { signal }).catch(() => {});
+    }
+    await this.locks.close();
+  }
+
+  private startRunner(): Promise<Runner> {
+    const { database, log } = this.services;
+    return run({
+      connectionString: database.url,
+      concurrency: this.workers,
+      maxPoolSize: QUEUE_CONNECTIONS,
+      noHandleSignals: true,
+      parsedCronItems: [],
+      forbiddenFlags: () =>
+        this.lanes.flatMap(({ name, room }) => (room > 0 ? [] : name)),
+      logger: new Logger(() => (level, message, meta) => {
+        // A job's own failure has been logged, without what its message may quote.
+        if (level === 'error' && !meta?.job) log.warn(message.split('\n')[0]);
+      }),
+      taskList: Object.fromEntries(
+        this.lanes.map(lane => [
+          lane.name,
+          (subject: unknown, helpers: JobHelpers) =>
+            this.take(lane, subject as Subject, helpers),
+        ]),
+      ),
+    });
   }
 
   /** The queue keeps a crashed server's jobs locked for hours, so what is due is added afresh. */
   private sweep(): void {
     const { database, log } = this.services;
     this.sweeping = Promise.all(
-      Object.entries(this.jobs).map(async ([name, job]) => {
+      this.lanes.map(async ({ name, job }) => {
         for (const { companyId, id } of await job.findDue(this.services)) {
           await addJob(name, companyId, id).execute(database.sql);
         }
@@ -62,30 +113,32 @@ export class JobRunner {
     ).catch(err => log.error({ err }, 'looking for due jobs failed'));
   }
 
-  /** Unlike the queue's own locks, an advisory lock ends with the process that holds it. */
-  private async runAlone(
-    name: string,
-    job: Job,
-    subject: Subject,
-    helpers: JobHelpers,
-  ): Promise<void> {
+  /** A job that cannot run now, or is cut short, goes back to the queue for any server. */
+  private async take(lane: Lane, subject: Subject, helpers: JobHelpers) {
+    const { name, job } = lane;
     const key = jobKey(name, subject.id);
-    const hasRun = await helpers.withPgClient(async client => {
-      const lock = (action: string) =>
-        client.query<{ done: boolean }>(
-          `select ${action}(hashtextextended($1, 0)) as done`,
-          [key],
-        );
-      if (!(await lock('pg_try_advisory_lock')).rows[0]?.done) return false;
-      try {
-        await job.run(this.services, subject, this.stopping.signal);
-      } finally {
-        await lock('pg_advisory_unlock');
+    let isDone = false;
+    try {
+      // Workers that asked at the same moment may have taken more than there is room for.
+      if (--lane.room >= 0 && !this.stopping.signal.aborted) {
+        await this.locks.runAlone(key, async stopping => {
+          await job.run(this.services, subject, stopping).catch(error => {
+            if (!stopping.aborted) throw error;
+          });
+          isDone = !stopping.aborted;
+        });
       }
-      return true;
-    });
-    if (hasRun) return;
+    } catch (err) {
+      const { log } = this.services;
+      const about = { job: name, ...subject };
+      if (err instanceof TryLater) log.info(about, err.message);
+      else log.error({ ...about, err }, 'a job failed');
+      throw err;
+    } finally {
+      lane.room++;
+    }
+    if (isDone) return;
     const runAt = new Date(Date.now() + BUSY_WAIT_MS);
-    await helpers.addJob(name, subject, { jobKey: key, runAt });
+    await helpers.addJob(name, subject, { jobKey: key, runAt, flags: [name] });
   }
 }

@@ -6,7 +6,7 @@ export interface ByteRange {
   end: number;
 }
 
-/** Where uploaded files are kept. A key is a relative path that the server makes of ids. */
+/** Where uploaded files are kept. A key is a path that the server makes of ids, its company's first. */
 export interface MediaStore {
   /** Whole or not at all. A key's first content stays for good: false if it has one. */
   add(key: string, content: Buffer | Readable): Promise<boolean>;
@@ -15,4 +15,10 @@ export interface MediaStore {
   read(key: string, range?: ByteRange): Promise<Readable>;
   /** For good. A key that has no file is no fault. */
   remove(key: string): Promise<void>;
+  /** The keys of the whole files in a folder, at any depth. */
+  list(folder: string): AsyncIterable<string>;
+  /** Clears what a crash left of the uploads to a folder that began before a moment. */
+  dropUnfinished(folder: string, before: Date): Promise<void>;
+  /** Throws if the store is out of reach. */
+  check(): Promise<void>;
 }

@@ -9,7 +9,7 @@ import {
 } from '@unbolt/data/channels/fault';
 import type { Message } from '@unbolt/data/chats/schema';
 
-import type { Job } from '../../jobs/Job';
+import { type Job, TryLater } from '../../jobs/Job';
 import { CompanyData } from '../../records/CompanyData';
 import { checkSending } from './checks';
 import { dueChannels } from './dueChannels';
@@ -65,7 +65,7 @@ export const deliverReplies: Job = {
 
     // The queue tries a failed job again within seconds. Other faults wait to be found due.
     const passing = [...held.values()].find(mayPassSoon);
-    if (passing) throw new Error(`Replies are waiting: ${passing.code}.`);
+    if (passing) throw new TryLater(`Replies are waiting: ${passing.code}.`);
   },
 
   findDue: services =>

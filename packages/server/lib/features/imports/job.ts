@@ -11,6 +11,7 @@ import { hasAllRows } from '@unbolt/data/imports/state';
 import { Problem } from '@unbolt/data/Problem';
 
 import { isUnavailable } from '../../database/errors';
+import { mayRemoveFiles } from '../../database/locks';
 import type { Job } from '../../jobs/Job';
 import { CompanyData } from '../../records/CompanyData';
 import type { Services } from '../../Services';
@@ -73,16 +74,14 @@ async function processStored(
   }
 }
 
+/** During a backup the file stays, and the import is found due again. */
 async function dropFile({ media, writePath }: Services, record: Import) {
-  await media.remove(importFileKey(record));
-  await writePath.transactFor(record.companyId, async work =>
-    work.update(
-      'import',
-      await work.load('import', record.id),
-      { hasFile: false },
-      'derived',
-    ),
-  );
+  await writePath.transactFor(record.companyId, async (work, transaction) => {
+    if (!(await mayRemoveFiles(transaction))) return;
+    await media.remove(importFileKey(record));
+    const current = await work.load('import', record.id);
+    work.update('import', current, { hasFile: false }, 'derived');
+  });
 }
 
 async function takeStep(
@@ -108,6 +107,8 @@ async function takeStep(
 }
 
 export const importJob: Job = {
+  atOnce: 3,
+
   async run(services, { companyId, id }, stopping) {
     const record = await new CompanyData(services.database.sql, companyId).get(
       'import',

@@ -5,15 +5,21 @@ import { type ChatFinder, chatIdsIn } from '@unbolt/data/sync/visibility';
 
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
 
-/** The position of the company's latest committed change. */
-export async function feedHead(data: CompanyData): Promise<number> {
-  const counter = await data
+/** A restore moves the start past every cursor that was given out before it. */
+async function feedSpan(data: CompanyData) {
+  const counters = await data
     .from('counters')
-    .select('value')
-    .where('name', '=', 'changes')
-    .executeTakeFirst();
-  return counter?.value ?? 0;
+    .select(['name', 'value'])
+    .where('name', 'in', ['changes', 'changesStart'])
+    .execute();
+  const valueOf = (name: string) =>
+    counters.find(counter => counter.name === name)?.value ?? 0;
+  return { start: valueOf('changesStart'), head: valueOf('changes') };
 }
+
+/** The position of the company's latest committed change. */
+export const feedHead = async (data: CompanyData) =>
+  (await feedSpan(data)).head;
 
 export interface FeedPage {
   /** Not yet cut to what any one member may see. */
@@ -33,8 +39,8 @@ export async function readFeed(
   wanted: readonly Kind[],
   limit: number,
 ): Promise<FeedPage> {
-  const head = await feedHead(data);
-  requireKnownPosition(after, head);
+  const { start, head } = await feedSpan(data);
+  requireKnownPosition(after, head, start);
   const entries = await data
     .from('changes')
     .select(['kind', 'id', 'position'])
