@@ -21,6 +21,8 @@ export interface Entrance {
   activeIcon?: string;
   /** Its place in the phone's tab bar. Without one, it is listed under More. */
   tabPosition?: number;
+  /** The parameters that the screen opens with. */
+  params?: object;
   /** How many things wait there, such as unread messages. */
   useBadge?(): number | undefined;
   /** It has no place in the sidebar. */
@@ -39,6 +41,7 @@ export interface ScreenRules<Params = never> {
   isModal?: boolean;
   /** The screen with an entrance that a link to this one opens on top of. Home by default. */
   parent?: keyof Routes;
+  parentParams?: object;
   entrance?: Entrance;
 }
 

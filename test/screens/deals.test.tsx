@@ -110,7 +110,10 @@ test('a withdrawal is reversed, and a customer with a balance is not archived', 
   const { owner, members, signIn } = newYard();
   await addCustomer(owner);
   await signIn(members.sales);
-  await open('Customers', /Harbour Garage/);
+  await openTab('More');
+  await tap('Customers');
+  await openTab('Customers');
+  await tap(/Harbour Garage/);
 
   await tap('Withdraw');
   await type('Amount', '1000');

@@ -45,6 +45,9 @@ export function newYard() {
   server.reply('countOpenDeliveries', { count: 0 });
   server.reply('listDeliveries', { data: [], nextCursor: null });
   server.reply('listCalls', { data: [], nextCursor: null });
+  server.reply('countCallsToReturn', { count: 0 });
+  server.reply('listCustomerChats', { data: [], nextCursor: null });
+  server.reply('countUnreadCustomerChats', { count: 0 });
   server.reply('countNewKitRequests', { count: 0 });
   server.reply('listKitOffers', { data: [], nextCursor: null });
   const company = seedCompany(server);

@@ -44,10 +44,11 @@ export default function Navigation({
         const { entrance, right = 'member' } = screens[screen];
         if (!entrance || !can(member, right)) return [];
         const section = sectionOf(right);
+        const { params } = entrance;
         const open = () =>
           isDesk || entrance.tabPosition !== undefined
-            ? container.navigate(tabOf(screen), { screen, pop: true })
-            : container.navigate<string>(screen);
+            ? container.navigate(tabOf(screen), { screen, params, pop: true })
+            : container.navigate<string>(screen, params);
         return [
           {
             ...entrance,

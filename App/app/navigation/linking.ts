@@ -34,9 +34,14 @@ function linkedRoute({ routes, index }: InitialState): Route | undefined {
 }
 
 export function stateFor({ name, params }: Route) {
-  const { entrance, isModal, parent = 'Home' } = screens[name as keyof Routes];
+  const {
+    entrance,
+    isModal,
+    parent = 'Home',
+    parentParams,
+  } = screens[name as keyof Routes];
   const route = { name, params };
-  const root = entrance ? route : { name: parent };
+  const root = entrance ? route : { name: parent, params: parentParams };
   const stack = entrance || isModal ? [root] : [root, route];
   const tabs = {
     name: TABS,

@@ -16,6 +16,7 @@ import { documentScreens } from '@app/features/documents/routes';
 import { donorScreens } from '@app/features/donors/routes';
 import { homeScreens } from '@app/features/home/routes';
 import { importScreens } from '@app/features/imports/routes';
+import { inboxScreens } from '@app/features/inbox/routes';
 import { intakeScreens } from '@app/features/intakes/routes';
 import { itemScreens } from '@app/features/items/routes';
 import { labelScreens } from '@app/features/labels/routes';
@@ -52,6 +53,7 @@ export const screens: Screens = {
   ...stocktakeScreens,
   ...dealScreens,
   ...customerScreens,
+  ...inboxScreens,
   ...callScreens,
   ...deliveryScreens,
   ...storefrontScreens,

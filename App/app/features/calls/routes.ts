@@ -1,11 +1,9 @@
-import type { CallFilter } from '@unbolt/data/calls/routes';
 import type { Call } from '@unbolt/data/calls/schema';
 
 import type { Screens } from '@app/routes';
 
 declare module '@app/routes' {
   interface Routes {
-    Calls: (Pick<CallFilter, 'q' | 'only'> & { open?: string }) | undefined;
     Call: { id: string };
     /** `returning` is a missed call, whose callback is being logged. */
     CallEditor: { id?: string; returning?: string };
@@ -15,14 +13,13 @@ declare module '@app/routes' {
   }
 }
 
-const rules = { right: 'customers.work', parent: 'Customers' } as const;
+const rules = {
+  right: 'customers.work',
+  parent: 'Customers',
+  parentParams: { tab: 'calls' },
+} as const;
 
 export const callScreens = {
-  Calls: {
-    ...rules,
-    path: 'customers/calls',
-    load: () => import('./screens/CallsScreen'),
-  },
   Call: {
     ...rules,
     path: 'customers/calls/:id',

@@ -2,18 +2,28 @@ import { mdiAccountGroup, mdiAccountGroupOutline } from '@mdi/js';
 
 import type { Customer } from '@unbolt/data/customers/schema';
 
-import { useRead } from '@app/data/hooks/useRead';
+import { useUnreadCount } from '@app/features/inbox/hooks/useUnreadCount';
 import type { Screens } from '@app/routes';
 import { tints } from '@app/theme';
 
 declare module '@app/routes' {
   interface Routes {
+    /** With no `tab` it lists the customers. `only` is one of the tab's own filters. */
     Customers:
-      | { open?: string; q?: string; only?: 'hasBalance' | 'archived' }
+      | {
+          tab?: 'inbox' | 'calls';
+          open?: string;
+          q?: string;
+          only?: string;
+          channel?: string;
+          deal?: string;
+        }
       | undefined;
     Customer: { id: string };
     /** `typed` is a search that found nobody: a new customer's name or phone. */
-    CustomerEditor: { id?: string; typed?: string };
+    CustomerEditor: { id?: string; typed?: string } & Partial<
+      Pick<Customer, 'name' | 'phone' | 'email'>
+    >;
     /** `nobody` words the row that answers with null. */
     CustomerPicker: { chosenId?: string | null; nobody?: string };
     BalanceMove: { id: string; command: 'topUpBalance' | 'withdrawBalance' };
@@ -25,20 +35,20 @@ declare module '@app/routes' {
   }
 }
 
-const useCount = () => useRead('countCustomers', {}).data?.count;
-
 const sheet = { right: 'customers.work', isModal: true } as const;
 
 export const customerScreens = {
   Customers: {
-    path: 'customers',
+    path: 'customers/:tab(inbox|calls)?',
     right: 'customers.work',
-    load: () => import('./screens/CustomersScreen'),
+    load: () => import('./screens/CustomerWorkScreen'),
     entrance: {
       title: 'customers.title',
       icon: mdiAccountGroupOutline,
       activeIcon: mdiAccountGroup,
-      tile: { tint: tints.purple, useCount },
+      params: { tab: 'inbox' },
+      useBadge: useUnreadCount,
+      tile: { tint: tints.purple, useCount: useUnreadCount },
     },
   },
   Customer: {

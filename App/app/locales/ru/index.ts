@@ -18,6 +18,7 @@ import { failures } from './failures';
 import { history } from './history';
 import { home } from './home';
 import { imports } from './imports';
+import { inbox } from './inbox';
 import { intakes } from './intakes';
 import { items } from './items';
 import { labels } from './labels';
@@ -54,6 +55,7 @@ export const ru = {
   documents,
   donors,
   imports,
+  inbox,
   intakes,
   history,
   home,

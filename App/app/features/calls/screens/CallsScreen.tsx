@@ -11,10 +11,10 @@ import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
+import type { TabProps } from '@app/features/customers/TabProps';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
-import type { Routes } from '@app/routes';
 
 import CallSummary from '../components/CallSummary';
 import { useCallBack } from '../hooks/useCallBack';
@@ -26,7 +26,7 @@ function emptyTitle(q?: string, only?: CallView) {
   return q || only ? 'search.nothing' : 'calls.empty';
 }
 
-export default function CallsScreen(params: NonNullable<Routes['Calls']>) {
+export default function CallsScreen(params: TabProps) {
   const { t } = useTranslation();
   const { dispatch } = useNavigation();
   const ask = useAsk();
@@ -67,6 +67,7 @@ export default function CallsScreen(params: NonNullable<Routes['Calls']>) {
           actions: [!isNarrowed && logCall],
         }}
       >
+        {params.tabs}
         <SearchField placeholder={t('calls.search')} {...searchField} />
         <Chips
           chips={[undefined, ...callViews].map(view => ({

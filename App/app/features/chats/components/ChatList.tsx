@@ -16,6 +16,8 @@ import { usePrompts } from '@app/components/prompts/prompts';
 import SearchField from '@app/components/SearchField';
 import Touchable from '@app/components/Touchable';
 import { useList } from '@app/data/hooks/useList';
+import { useCan } from '@app/data/session/member';
+import InboxRow from '@app/features/inbox/components/InboxRow';
 import { useAsk } from '@app/hooks/useAsk';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useSearchText } from '@app/hooks/useSearchText';
@@ -40,6 +42,7 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
   const { page, wash } = usePalette();
   const { showMenu } = usePrompts();
   const isDesk = useIsDesk();
+  const hasInbox = useCan('customers.work');
   const ask = useAsk();
   const [q, searchField] = useSearchText();
   const folders = useList('listFolders', {}).data ?? [];
@@ -105,6 +108,7 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
           <>
             <PageHead title={title} />
             <SearchField placeholder={t('chats.search')} {...searchField} />
+            {hasInbox && !isDesk && !q && <InboxRow />}
             {!q && (
               <FolderChips
                 folders={folders}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -21,9 +22,11 @@ interface Props {
   chat: ChatRow;
   /** A message that a search found, to show in place of the last one. */
   found?: Message;
+  /** A line under the title. */
+  children?: ReactNode;
 }
 
-export default function ChatSummary({ chat, found }: Props) {
+export default function ChatSummary({ chat, found, children }: Props) {
   const { t } = useTranslation();
   const { userId, timeZone } = useMember();
   const { placeholder } = usePalette();
@@ -65,11 +68,12 @@ export default function ChatSummary({ chat, found }: Props) {
             {message && whenOf(message)}
           </Text>
         </View>
+        {children && <View style={styles.line}>{children}</View>}
         <View style={styles.line}>
           <Text
             size="detail"
             ink={chat.unread && !found ? 'text' : 'secondary'}
-            numberOfLines={2}
+            numberOfLines={children ? 1 : 2}
             style={styles.words}
           >
             {message

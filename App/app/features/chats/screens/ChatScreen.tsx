@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
-import OfflineBanner from '@app/components/OfflineBanner';
 import PageBar from '@app/components/page/PageBar';
 import { useRead } from '@app/data/hooks/useRead';
 import Thread from '@app/features/messages/components/Thread';
@@ -10,12 +11,19 @@ import ChatBar from '../components/ChatBar';
 
 export default function ChatScreen({ id, messageId }: Routes['Chat']) {
   const chat = useRead('getChat', { id }).data;
+  const navigation = useNavigation();
+  const isCustomers = chat && chat.kind !== 'team';
+  useEffect(() => {
+    if (!isCustomers) return;
+    navigation.dispatch(
+      StackActions.replace('Conversation', { id, messageId }),
+    );
+  }, [navigation, isCustomers, id, messageId]);
+
+  if (isCustomers) return null;
   return (
     <View style={styles.screen}>
       {chat ? <ChatBar chat={chat} /> : <PageBar title="" />}
-      <View style={styles.banner}>
-        <OfflineBanner />
-      </View>
       <Thread key={messageId} chatId={id} messageId={messageId} />
     </View>
   );
@@ -23,5 +31,4 @@ export default function ChatScreen({ id, messageId }: Routes['Chat']) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  banner: { top: 8, zIndex: 1, paddingHorizontal: 12 },
 });

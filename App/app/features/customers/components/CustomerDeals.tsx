@@ -15,17 +15,27 @@ import { useNewDeal } from '@app/features/deals/hooks/useNewDeal';
 
 const SHOWN = 5;
 
-export default function CustomerDeals({ customer }: { customer: Customer }) {
+interface Props {
+  customer: Customer;
+  /** Without the row that starts a deal. */
+  isListOnly?: boolean;
+  /** In place of opening the deal's own screen. */
+  onOpen?(id: string): void;
+}
+
+export default function CustomerDeals({ customer, isListOnly, onOpen }: Props) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const customerId = customer.id;
   const latest = useRead('listDeals', { customerId, limit: SHOWN });
-  const open = (id: string) => navigate('Deal', { id });
-  const { label, isDisabled, onPress } = useNewDeal(open, customerId);
+  const open = onOpen ?? ((id: string) => navigate('Deal', { id }));
+  const { label, isDisabled, onPress } = useNewDeal(open, () => ({
+    customerId,
+  }));
 
   return (
     <Group caption={t('deals.title')}>
-      {!customer.archived && (
+      {!customer.archived && !isListOnly && (
         <Row
           label={label}
           icon={mdiPlusCircleOutline}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   blankCustomer,
   type Customer,
+  type CustomerFields,
   customerFields,
 } from '@unbolt/data/customers/schema';
 
@@ -14,16 +15,14 @@ import { useEditor } from '@app/hooks/useEditor';
 interface Props {
   title: string;
   customer: Customer | undefined;
-  typed?: string;
+  preset: Partial<CustomerFields>;
   onSaved(customer: Customer): void;
 }
-
-const PHONE_LIKE = /^[\d\s()+-]+$/;
 
 export default function CustomerForm({
   title,
   customer,
-  typed,
+  preset,
   onSaved,
 }: Props) {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export default function CustomerForm({
     fields: customerFields,
     record: customer,
     blank: blankCustomer,
-    preset: typed ? { [PHONE_LIKE.test(typed) ? 'phone' : 'name']: typed } : {},
+    preset,
     onSaved,
   });
   const field = (name: keyof typeof customerFields) => ({

@@ -7,9 +7,14 @@ import type { Routes } from '@app/routes';
 
 import CustomerForm from '../components/CustomerForm';
 
+const PHONE_LIKE = /^[\d\s()+-]+$/;
+
 export default function CustomerEditorScreen({
   id,
-  typed,
+  typed = '',
+  name,
+  phone,
+  email,
 }: Routes['CustomerEditor']) {
   const { t } = useTranslation();
   const answer = useAnswer('CustomerEditor');
@@ -20,7 +25,12 @@ export default function CustomerEditorScreen({
       <CustomerForm
         title={title}
         customer={read.data}
-        typed={typed}
+        preset={{
+          name,
+          phone,
+          email,
+          ...(typed && { [PHONE_LIKE.test(typed) ? 'phone' : 'name']: typed }),
+        }}
         onSaved={answer}
       />
     </EditorGate>

@@ -23,6 +23,7 @@ import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import CustomerCalls from '@app/features/calls/components/CustomerCalls';
 import CustomerDeliveries from '@app/features/deliveries/components/CustomerDeliveries';
+import CustomerConversations from '@app/features/inbox/components/CustomerConversations';
 import { useFormat } from '@app/hooks/useFormat';
 import { useRefusal } from '@app/hooks/useRefusal';
 import type { Routes } from '@app/routes';
@@ -107,6 +108,7 @@ export default function CustomerScreen({ id }: { id: string }) {
           {hasDeals && <CustomerDeals customer={customer} />}
         </>
         <>
+          <CustomerConversations customerId={id} />
           <CustomerDeliveries customerId={id} />
           <CustomerCalls customerId={id} />
           <Ledger customerId={id} />

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiAccountGroupOutline, mdiPhoneOutline, mdiPlus } from '@mdi/js';
+import { mdiAccountGroupOutline, mdiPlus } from '@mdi/js';
 
 import type { Customer } from '@unbolt/data/customers/schema';
 
@@ -19,19 +19,17 @@ import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useFormat } from '@app/hooks/useFormat';
 import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
-import type { Routes } from '@app/routes';
 
 import CustomerSummary from '../components/CustomerSummary';
+import type { TabProps } from '../TabProps';
 import CustomerScreen from './CustomerScreen';
 
 const flags = ['hasBalance', 'archived'] as const;
 
-export default function CustomersScreen(
-  params: NonNullable<Routes['Customers']>,
-) {
+export default function CustomersScreen(params: TabProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { dispatch, navigate } = useNavigation();
+  const { dispatch } = useNavigation();
   const ask = useAsk();
   const importing = useImportAction();
   const pane = useDetailPane('Customer', params.open);
@@ -90,15 +88,7 @@ export default function CustomersScreen(
           subtitle: totals?.balance
             ? t('customers.held', { amount: money(totals.balance) })
             : undefined,
-          actions: [
-            {
-              label: t('calls.title'),
-              icon: mdiPhoneOutline,
-              onPress: () => navigate('Calls'),
-            },
-            importing,
-            newCustomer,
-          ],
+          actions: [importing, newCustomer],
         }}
         list={customers}
         keyOf={customer => customer.id}
@@ -113,6 +103,7 @@ export default function CustomersScreen(
           actions: [!flag && newCustomer],
         }}
       >
+        {params.tabs}
         <SearchField placeholder={t('customers.search')} {...searchField} />
         <Chips
           chips={[undefined, ...flags].map(each => ({

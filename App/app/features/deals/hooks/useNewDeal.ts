@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiPlus } from '@mdi/js';
 
+import type { Input } from '@unbolt/data/api';
 import { newId } from '@unbolt/data/records/record';
 
 import type { Action } from '@app/components/Action';
@@ -11,9 +12,12 @@ import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { outlastDoubleTap } from '@app/hooks/doubleTap';
 
+type Terms = Pick<Input<'saveDeal'>, 'customerId' | 'lines'>;
+
+/** `settle` gives what the draft starts with, or nothing if the clerk gave up. */
 export function useNewDeal(
   open: (id: string) => void,
-  customerId?: string,
+  settle: () => Terms | Promise<Terms | undefined>,
 ): Action {
   const { t } = useTranslation();
   const { tellFailure } = useNotices();
@@ -22,7 +26,9 @@ export function useNewDeal(
   const [id, setId] = useState(() => newId());
 
   async function start() {
-    await outlastDoubleTap(save.run({ id, customerId }).then(() => open(id)));
+    const terms = await settle();
+    if (!terms) return;
+    await outlastDoubleTap(save.run({ id, ...terms }).then(() => open(id)));
     setId(newId());
   }
 

@@ -1,0 +1,123 @@
+import { StyleSheet, View } from 'react-native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { mdiInboxOutline } from '@mdi/js';
+
+import { customerChatKinds } from '@unbolt/data/chats/schema';
+
+import Chips from '@app/components/Chips';
+import RowList from '@app/components/list/RowList';
+import { useWindowTitle } from '@app/components/page/exit';
+import PageBar from '@app/components/page/PageBar';
+import PageHead from '@app/components/page/PageHead';
+import { usePrompts } from '@app/components/prompts/prompts';
+import {
+  optionsOf,
+  useChoiceMenu,
+} from '@app/components/prompts/useChoiceMenu';
+import SearchField from '@app/components/SearchField';
+import Touchable from '@app/components/Touchable';
+import { useList } from '@app/data/hooks/useList';
+import { useCan } from '@app/data/session/member';
+import type { TabProps } from '@app/features/customers/TabProps';
+import ThreadSplit from '@app/features/messages/components/ThreadSplit';
+import { useIsDesk } from '@app/hooks/useIsDesk';
+import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
+import { usePalette } from '@app/theme';
+
+import ConversationSummary from '../components/ConversationSummary';
+import { useChatChange } from '../hooks/useChatChange';
+import ConversationScreen from './ConversationScreen';
+
+export default function InboxScreen({ tabs, open, deal, ...params }: TabProps) {
+  const { t } = useTranslation();
+  const { dispatch, navigate } = useNavigation();
+  const { page, wash } = usePalette();
+  const { showMenu } = usePrompts();
+  const { filterChip } = useChoiceMenu();
+  const { pinOf } = useChatChange();
+  const isDesk = useIsDesk();
+  const canConnect = useCan('channels.manage');
+  const [q, searchField] = useLinkedSearch(params.q);
+  const kind = customerChatKinds.find(each => each === params.channel);
+  const unread = params.only === 'unread' || undefined;
+  const list = useList('listCustomerChats', { q, kind, unread });
+  const title = t('inbox.title');
+  useWindowTitle(title);
+
+  const show = (shown: TabProps) => dispatch(CommonActions.setParams(shown));
+  const openChat = (id: string) =>
+    isDesk
+      ? show({ open: id, deal: undefined })
+      : navigate('Conversation', { id });
+
+  const chips = [
+    {
+      label: t('inbox.unread'),
+      isChecked: unread,
+      onPress: () => show({ only: unread ? undefined : 'unread' }),
+    },
+    filterChip(t('inbox.channel'), {
+      options: optionsOf(customerChatKinds, each => t(`inbox.kinds.${each}`)),
+      value: kind,
+      onChange: channel => show({ channel }),
+    }),
+  ];
+
+  function whyEmpty() {
+    if (q || kind)
+      return { title: t('search.nothing'), hint: t('inbox.nothingHint') };
+    if (unread) return { title: t('inbox.allRead') };
+    const connect = {
+      label: t('inbox.connect'),
+      onPress: () => navigate('Channels'),
+    };
+    return {
+      title: t('inbox.empty'),
+      hint: t('inbox.emptyHint'),
+      actions: [canConnect && connect],
+    };
+  }
+
+  return (
+    <ThreadSplit
+      thread={open && <ConversationScreen key={open} id={open} deal={deal} />}
+      empty={{ icon: mdiInboxOutline, title: t('inbox.choose') }}
+      onClose={() => show({ open: deal && open, deal: undefined })}
+    >
+      <View style={[styles.page, { backgroundColor: page }]}>
+        {!isDesk && <PageBar title={title} />}
+        <RowList
+          list={list}
+          keyOf={chat => chat.id}
+          style={isDesk && styles.onDesk}
+          empty={{ icon: mdiInboxOutline, ...whyEmpty() }}
+          header={
+            <>
+              <PageHead title={title} />
+              {tabs}
+              <SearchField placeholder={t('inbox.search')} {...searchField} />
+              <Chips chips={chips} />
+            </>
+          }
+          renderRow={chat => (
+            <Touchable
+              aria-current={chat.id === open}
+              onPress={() => openChat(chat.id)}
+              onMenu={event => showMenu(event, [pinOf(chat)])}
+              style={chat.id === open && { backgroundColor: wash.accent }}
+            >
+              <ConversationSummary chat={chat} />
+            </Touchable>
+          )}
+        />
+      </View>
+    </ThreadSplit>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  onDesk: { paddingTop: 12 },
+});
