@@ -1,13 +1,17 @@
+import { Platform } from 'react-native';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { trigger } from 'react-native-haptic-feedback';
 
 import type { Device } from '@app/device/Device';
 
+import { androidWidget } from './androidWidget';
 import { camera } from './camera';
 import { connection } from './connection';
 import { files } from './files';
+import { iosWidget } from './iosWidget';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
+import { notifier } from './notifier';
 import { passOn } from './passOn';
 import { picker } from './picker';
 import { pictures } from './pictures';
@@ -32,6 +36,8 @@ export const phone: Device = {
   recognizer,
   sound,
   location,
+  notifier,
+  widget: Platform.OS === 'ios' ? iosWidget : androidWidget,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
   buzz: outcome =>
     trigger(outcome === 'good' ? 'notificationSuccess' : 'notificationError', {

@@ -8,6 +8,7 @@ import { desk } from './desk';
 import { files, passOn } from './files';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
+import { notifier } from './notifier';
 import { picker } from './picker';
 import { pictures } from './pictures';
 import { recognizer } from './recognizer';
@@ -32,6 +33,7 @@ export const browser: Device = {
   recognizer,
   sound,
   location,
+  notifier,
   desk,
   language: navigator.language,
   buzz(outcome) {

@@ -39,6 +39,7 @@ export default defineConfig({
         })),
       },
       workbox: {
+        importScripts: ['notificationTaps.js'],
         globPatterns: ['**/*.{html,js,css,svg,woff2,wasm}'],
         // Text recognition weighs megabytes, so it is kept only once it is used.
         globIgnores: ['assets/tesseract/**'],

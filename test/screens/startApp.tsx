@@ -89,6 +89,14 @@ export function newYard() {
       openSettings: jest.fn(async () => {}),
     },
     sound: { play: jest.fn(), SeekBar: () => null },
+    notifier: {
+      worksWhenClosed: true,
+      permission: jest.fn(async () => 'unasked'),
+      ask: jest.fn(async () => 'granted'),
+      show: jest.fn(async () => {}),
+      dismiss: jest.fn(async () => {}),
+      onTap: () => () => {},
+    },
     language: 'en-US',
     buzz: jest.fn(),
   };

@@ -38,14 +38,18 @@ export class ApiClient {
     input: Input<Name>,
     {
       key,
+      companyId = this.session.companyId ?? undefined,
       ...options
-    }: Pick<Envelope, 'isFile' | 'transfer'> & { key?: string } = {},
+    }: Pick<Envelope, 'isFile' | 'transfer'> & {
+      key?: string;
+      companyId?: string;
+    } = {},
   ): Promise<Reply<Name>> {
-    const { serverUrl, companyId, deviceId, account } = this.session;
+    const { serverUrl, deviceId, account } = this.session;
     const send = async (token: Promise<string>) => {
       const headers = {
         Authorization: `Bearer ${await token}`,
-        'X-Company-Id': companyId ?? undefined,
+        'X-Company-Id': companyId,
         'X-Device-Id': deviceId,
         'Idempotency-Key': key,
       };

@@ -7,6 +7,12 @@ import { RequestError } from './Failure';
 /** Of the session and preferences. A new one needs a redux-persist migration. */
 export const STATE_FORMAT = 1;
 
+export const stateOnDisk = (storage: DeviceStorage) => ({
+  key: 'state',
+  version: STATE_FORMAT,
+  storage: storage.open('unbolt'),
+});
+
 /** Starts each outbox key. A release that raises it must carry the older entries over. */
 export const OUTBOX_FORMAT = 1;
 

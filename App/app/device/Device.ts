@@ -8,11 +8,13 @@ import type { DeviceStorage } from './DeviceStorage';
 import type { FilePicker } from './FilePicker';
 import type { Files, RemoteFile } from './Files';
 import type { Location } from './Location';
+import type { Notifier } from './Notifier';
 import type { Pictures } from './Pictures';
 import type { Recognizer } from './Recognizer';
 import type { Scanner } from './Scanner';
 import type { Sound } from './Sound';
 import type { Videos } from './Videos';
+import type { Widget } from './Widget';
 
 /** All that the app asks of what it runs on. Each entry hands in its own. */
 export interface Device {
@@ -28,6 +30,8 @@ export interface Device {
   recognizer: Recognizer;
   sound: Sound;
   location: Location;
+  notifier: Notifier;
+  widget?: Widget;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */
   language: string;

@@ -3,7 +3,7 @@ import 'dayjs/locale/ru';
 import { useTranslation } from 'react-i18next';
 
 import dayjs from 'dayjs';
-import type { TFunction } from 'i18next';
+import type { i18n as I18n, TFunction } from 'i18next';
 
 import type { Period } from '@unbolt/data/cash/period';
 import type { Membership } from '@unbolt/data/companies/schema';
@@ -79,9 +79,7 @@ export type Format = ReturnType<typeof createFormat>;
 const formats = new Map<string, Format>();
 
 /** Money and times as the company has them, in the user's language. */
-export function useFormat(): Format {
-  const member = useMember();
-  const { i18n } = useTranslation();
+export function formatFor(member: Membership, i18n: I18n): Format {
   const { language } = i18n;
   const key = `${member.timeZone} ${member.currency} ${language}`;
   const format =
@@ -90,3 +88,5 @@ export function useFormat(): Format {
   formats.set(key, format);
   return format;
 }
+
+export const useFormat = () => formatFor(useMember(), useTranslation().i18n);

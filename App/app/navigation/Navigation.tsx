@@ -24,6 +24,7 @@ import { linking, stateFor } from './linking';
 import { screenNames, screens, sectionTitles, tabOf, TABS } from './screens';
 import { loadScreensAhead, modalScreens, Stack } from './stack';
 import Tabs from './Tabs';
+import { useFollowTap } from './useFollowTap';
 
 const LOAD_AHEAD_DELAY_MS = 500;
 
@@ -37,6 +38,7 @@ export default function Navigation({
   const isDesk = useIsDesk();
   const palette = usePalette();
   const { dark } = useTheme();
+  useFollowTap(container);
 
   const entrances = useMemo(
     () =>

@@ -15,7 +15,9 @@ import type { SignIn } from '@app/features/auth/Door';
 import { useArrival } from '@app/features/auth/hooks/useArrival';
 import CompanyPickerScreen from '@app/features/auth/screens/CompanyPickerScreen';
 import SignInScreen from '@app/features/auth/screens/SignInScreen';
+import { useNotifications } from '@app/features/notifications/hooks/useNotifications';
 import ClaimGate from '@app/features/setup/components/ClaimGate';
+import { useWidget } from '@app/features/widget/hooks/useWidget';
 
 const Navigation = lazy(() => import('./Navigation'));
 const doors = {
@@ -37,6 +39,8 @@ export default function SessionGate({
   const { arrival, arrive, leave } = useArrival(Boolean(account));
   const member = useSelector(selectMember);
   const isReady = useSelector(selectReadyFor) === useSelector(selectAuthor);
+  useNotifications();
+  useWidget();
   // The URL belongs to the first visit; whoever comes next in this window starts at Home.
   const [visit, setVisit] = useState({ memberId: member?.id, isLater: false });
   if (visit.memberId !== member?.id) {

@@ -22,6 +22,7 @@ import { itemScreens } from '@app/features/items/routes';
 import { labelScreens } from '@app/features/labels/routes';
 import { memberScreens } from '@app/features/members/routes';
 import { messageScreens } from '@app/features/messages/routes';
+import { notificationScreens } from '@app/features/notifications/routes';
 import { photoScreens } from '@app/features/photos/routes';
 import { scanScreens } from '@app/features/scan/routes';
 import { searchScreens } from '@app/features/search/routes';
@@ -68,6 +69,7 @@ export const screens: Screens = {
   ...taskScreens,
   ...timeScreens,
   ...channelScreens,
+  ...notificationScreens,
   ...syncScreens,
   ...settingsScreens,
 };

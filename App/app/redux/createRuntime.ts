@@ -11,11 +11,12 @@ import { ChangeBus } from '@app/data/live/ChangeBus';
 import { noticesSlice } from '@app/data/notices';
 import type { Runtime } from '@app/data/Runtime';
 import { sessionSlice } from '@app/data/session/slice';
-import { STATE_FORMAT } from '@app/data/stored';
+import { stateOnDisk } from '@app/data/stored';
 import { syncSlice } from '@app/data/syncStatus';
 import { Workspaces } from '@app/data/Workspaces';
 import { recentItemsSlice } from '@app/features/home/slice';
 import { printerSlice } from '@app/features/labels/slice';
+import { notificationsSlice } from '@app/features/notifications/slice';
 import { preferencesSlice } from '@app/features/settings/slice';
 import { firstStepsSlice } from '@app/features/setup/slice';
 
@@ -26,6 +27,7 @@ const reducer = combineSlices(
   connectivitySlice,
   firstStepsSlice,
   noticesSlice,
+  notificationsSlice,
   preferencesSlice,
   printerSlice,
   recentItemsSlice,
@@ -51,9 +53,7 @@ export function createRuntime(device: Runtime['device']) {
   const store = configureStore({
     reducer: persistReducer(
       {
-        key: 'state',
-        version: STATE_FORMAT,
-        storage: device.storage.open('unbolt'),
+        ...stateOnDisk(device.storage),
         whitelist: persisted.map(slice => slice.name),
         // A slow disk must not be taken for an empty one.
         timeout: 0,

@@ -3,10 +3,17 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@app/locales/createI18n';
 
 /** `null` follows the device. */
-interface Preferences {
+export interface Preferences {
   language: Language | null;
   appearance: 'light' | 'dark' | null;
+  isNotificationsOfferClosed?: true;
 }
+
+export const languageOf = (
+  chosen: Preferences | undefined,
+  device: { language: string },
+): Language =>
+  chosen?.language ?? (device.language.startsWith('ru') ? 'ru' : 'en');
 
 const initialState: Preferences = { language: null, appearance: null };
 

@@ -24,6 +24,7 @@ import { items } from './items';
 import { labels } from './labels';
 import { members } from './members';
 import { messages } from './messages';
+import { notifications } from './notifications';
 import { photos } from './photos';
 import { faults, problems } from './problems';
 import { scan } from './scan';
@@ -36,6 +37,7 @@ import { sync } from './sync';
 import { tasks } from './tasks';
 import { time } from './time';
 import { warehouses } from './warehouses';
+import { widget } from './widget';
 
 export const ru = {
   analytics,
@@ -63,6 +65,7 @@ export const ru = {
   labels,
   members,
   messages,
+  notifications,
   photos,
   scan,
   search,
@@ -74,6 +77,7 @@ export const ru = {
   tasks,
   time,
   warehouses,
+  widget,
   faults,
   problems: { ...problems, ...failures },
 };

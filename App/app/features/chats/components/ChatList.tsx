@@ -18,6 +18,7 @@ import Touchable from '@app/components/Touchable';
 import { useList } from '@app/data/hooks/useList';
 import { useCan } from '@app/data/session/member';
 import InboxRow from '@app/features/inbox/components/InboxRow';
+import NotificationsOffer from '@app/features/notifications/components/NotificationsOffer';
 import { useAsk } from '@app/hooks/useAsk';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useSearchText } from '@app/hooks/useSearchText';
@@ -107,6 +108,7 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
         header={
           <>
             <PageHead title={title} />
+            <NotificationsOffer />
             <SearchField placeholder={t('chats.search')} {...searchField} />
             {hasInbox && !isDesk && !q && <InboxRow />}
             {!q && (

@@ -14,6 +14,7 @@ import Pending from '@app/components/Pending';
 import { useMember } from '@app/data/session/member';
 import UnsentBody from '@app/features/composer/components/UnsentBody';
 import { useUnsent } from '@app/features/composer/hooks/useUnsent';
+import { useQuietChat } from '@app/features/notifications/hooks/useQuietChat';
 
 import { useMarkRead } from '../hooks/useMarkRead';
 import { useMessageMenu } from '../hooks/useMessageMenu';
@@ -68,6 +69,7 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
   const firstUnread = received?.find(
     ({ createdAt }) => createdAt > unseen.from && createdAt < unseen.to,
   );
+  useQuietChat(chat.id);
   useMarkRead(chat, isAtEnd ? received?.at(-1) : undefined);
 
   const seek = useLatestCallback((id: string) => {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import type { TFunction } from 'i18next';
+
 import type { Message } from '@unbolt/data/chats/schema';
 
 type Quote = NonNullable<Message['quote']>;
 
-export function useMessageWords() {
-  const { t } = useTranslation();
-
+export function messageWords(t: TFunction) {
   /** A deal's own line is stored with the bare number first, so that each reader gets it in their language. */
   function textOf({ text, dealStep, deals: [deal] }: Message): string {
     if (!dealStep || !deal) return text;
@@ -32,3 +32,5 @@ export function useMessageWords() {
 
   return { textOf, inOneLine, previewOf };
 }
+
+export const useMessageWords = () => messageWords(useTranslation().t);

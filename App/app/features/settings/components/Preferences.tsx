@@ -8,15 +8,14 @@ import { useDevice } from '@app/device/Device';
 import { createI18n } from '@app/locales/createI18n';
 import { themes } from '@app/theme';
 
-import { selectPreferences } from '../slice';
+import { languageOf, selectPreferences } from '../slice';
 
 /** Gives the app its language and theme. */
 export default function Preferences({ children }: { children: ReactNode }) {
   const device = useDevice();
   const deviceAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   const chosen = useSelector(selectPreferences);
-  const language =
-    chosen.language ?? (device.language.startsWith('ru') ? 'ru' : 'en');
+  const language = languageOf(chosen, device);
   const theme = themes[chosen.appearance ?? deviceAppearance];
   const [i18n] = useState(() => createI18n(language));
 

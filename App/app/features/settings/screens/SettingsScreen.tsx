@@ -15,6 +15,7 @@ import { useDevice } from '@app/device/Device';
 import SignOutRow from '@app/features/auth/components/SignOutRow';
 import { useCompanyMenu } from '@app/features/auth/hooks/useCompanyMenu';
 import { useImportAction } from '@app/features/imports/hooks/useImportAction';
+import NotificationsRow from '@app/features/notifications/components/NotificationsRow';
 import { useFormat } from '@app/hooks/useFormat';
 import { type Language, languageNames } from '@app/locales/createI18n';
 
@@ -118,6 +119,7 @@ export default function SettingsScreen() {
         </>
         <>
           <Group caption={t('settings.device')}>
+            <NotificationsRow />
             <ChoiceField
               label={t('settings.language')}
               none={t('settings.automatic')}
