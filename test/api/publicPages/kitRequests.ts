@@ -13,7 +13,7 @@ export function kitRequestTests(server) {
     const socket = await listenAs(server.url, clerk);
     const sent = await atOnce(4, () => request({ key: 'same' }));
     expect(sent.map(outcome)).toEqual(Array(4).fill('200 ok'));
-    expect(outcome(await request({ key: 'after a reload' }))).toBe('200 ok');
+    expect(outcome(await request({ key: 'after-a-reload' }))).toBe('200 ok');
     expect(await clerk.call('countNewKitRequests')).toEqual({ count: 1 });
     await socket.catchUp();
     expect(JSON.stringify(socket.frames)).toContain('Denis');
