@@ -15,6 +15,8 @@ import { dealRoutes } from './deals/routes';
 import { deliveryRoutes } from './deliveries/routes';
 import { documentRoutes } from './documents/routes';
 import { donorRoutes } from './donors/routes';
+import { exportRoutes } from './exports/routes';
+import { feedRoutes } from './feeds/routes';
 import { historyRoutes } from './history/routes';
 import { homeRoutes } from './home/routes';
 import { importRoutes } from './imports/routes';
@@ -56,6 +58,8 @@ export const api = {
   ...documentRoutes,
   ...donorRoutes,
   ...historyRoutes,
+  ...exportRoutes,
+  ...feedRoutes,
   ...homeRoutes,
   ...importRoutes,
   ...inboxRoutes,
@@ -95,7 +99,7 @@ export type ReadName = Exclude<
 export type UploadName = NamesOf<{ maxBytes: number; access: Right }>;
 export type CommandName = Exclude<
   NamesOf<{ method: 'PUT' | 'POST'; access: Right }>,
-  UploadName
+  UploadName | FileRouteName
 >;
 /** Writes whose commands are the server's own. */
 export type ServerCommandName = UploadName | NamesOf<{ isServerOnly: true }>;

@@ -10,6 +10,7 @@ import { dealCommands } from './deals/commands';
 import { deliveryCommands } from './deliveries/commands';
 import { documentCommands } from './documents/commands';
 import { donorCommands } from './donors/commands';
+import { feedCommands } from './feeds/commands';
 import { importCommands } from './imports/commands';
 import { inboxCommands } from './inbox/commands';
 import { intakeCommands } from './intakes/commands';
@@ -43,6 +44,7 @@ const commands: {
   ...deliveryCommands,
   ...documentCommands,
   ...donorCommands,
+  ...feedCommands,
   ...importCommands,
   ...inboxCommands,
   ...intakeCommands,

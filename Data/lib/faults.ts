@@ -39,6 +39,8 @@ export const faultMessages = {
   needs_https: 'Outside your own network the address must use https.',
   not_contact: 'Enter a phone number or an email.',
   not_slug: 'Use Latin letters, digits and hyphens, as in north-yard.',
+  not_tag_name: 'Use Latin letters and digits, as in ContactPhone.',
+  own_tag: 'The feed fills this tag in by itself.',
   no_parts: 'Choose at least one part.',
   not_time_zone: 'Enter an IANA time zone, such as Europe/Berlin.',
   not_currency: 'Enter a three-letter currency code, such as EUR.',

@@ -264,6 +264,7 @@ export const problemTypes = {
 
   kit_other_donor: [422, '{{article}} {{name}} is not a part of this donor.'],
   kit_changed: [422, 'This kit has just changed. Check it and try again.'],
+  feed_paused: [403, 'This feed is paused.'],
   kit_gone: [422, 'This kit is no longer on sale.'],
   kit_request_accepted: [422, 'This request is already in deal #{{deal}}.'],
   kit_request_declined: [422, 'This request has been declined.'],

@@ -50,6 +50,7 @@ export const serverOnly = <Write extends Route>(write: Write) => ({
 });
 
 export const mediaTypes = {
+  csv: 'text/csv',
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
@@ -103,7 +104,10 @@ export const pageOf = <Row extends z.ZodType>(row: Row) =>
 export type CommandsFor<Routes extends Record<string, Route>> = {
   [
     Name in keyof Routes as Routes[Name] extends
-      { method: 'GET' } | { maxBytes: number } | { isServerOnly: true }
+      | { method: 'GET' }
+      | { mediaType: string }
+      | { maxBytes: number }
+      | { isServerOnly: true }
       ? never
       : Routes[Name]['access'] extends Right
         ? Name

@@ -16,6 +16,7 @@ import { planDeliveries } from './deliveries';
 import { DAY_MS, DAYS_OF_TRADE, DemoYard } from './DemoYard';
 import { planDocuments } from './documents';
 import { planDonors } from './donors';
+import { planFeeds } from './feeds';
 import { planInvitations } from './invitations';
 import { planItemEdits } from './items';
 import { planRefunds } from './refunds';
@@ -44,6 +45,7 @@ const features = [
   planCalls,
   planDeliveries,
   planStorefront,
+  planFeeds,
 ];
 
 async function loadDemoYard(

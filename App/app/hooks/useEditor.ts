@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import * as z from 'zod';
 
 import type { CommandName, Input, Reply } from '@unbolt/data/api';
+import type { FieldFault } from '@unbolt/data/faults';
 import { changedFields, newId } from '@unbolt/data/records/record';
 
 import { useCommand } from '@app/data/hooks/useCommand';
@@ -20,13 +21,15 @@ interface Options<Name extends CommandName, Fields> {
   blank: Fields;
   /** Filled in ahead, such as the shelf that the user is looking at. */
   preset?: Partial<NoInfer<Fields>>;
+  /** Rules across fields. */
+  moreFaults?(values: NoInfer<Fields>): FieldFault[];
   onSaved(saved: Reply<Name>): void;
 }
 
 /** The form of a PUT. It sends only the changed fields, with the version that it began from. */
 export function useEditor<Name extends CommandName, Fields extends object>(
   name: Name,
-  { fields, record, blank, preset, onSaved }: Options<Name, Fields>,
+  { fields, record, blank, preset, moreFaults, onSaved }: Options<Name, Fields>,
 ) {
   const save = useCommand(name);
   const refusal = useSelector(selectUnsent).find(
@@ -42,6 +45,7 @@ export function useEditor<Name extends CommandName, Fields extends object>(
     schema: start.schema,
     refusal: start.refusal,
     initial: { ...start.values, ...changedFields(start.values, preset ?? {}) },
+    moreFaults,
     onSubmit: values =>
       save
         .run({

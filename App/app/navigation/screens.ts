@@ -14,6 +14,7 @@ import { dealScreens } from '@app/features/deals/routes';
 import { deliveryScreens } from '@app/features/deliveries/routes';
 import { documentScreens } from '@app/features/documents/routes';
 import { donorScreens } from '@app/features/donors/routes';
+import { feedScreens } from '@app/features/feeds/routes';
 import { homeScreens } from '@app/features/home/routes';
 import { importScreens } from '@app/features/imports/routes';
 import { inboxScreens } from '@app/features/inbox/routes';
@@ -47,6 +48,7 @@ export const screens: Screens = {
   ...scanScreens,
   ...donorScreens,
   ...importScreens,
+  ...feedScreens,
   ...intakeScreens,
   ...warehouseScreens,
   ...labelScreens,

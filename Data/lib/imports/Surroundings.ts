@@ -31,6 +31,10 @@ export const namesIn = ({ values: { shelf, donor }, copies }: PartLine) =>
 /** The warehouses, shelves and donors of some lines, held against change. Missing ones are made. */
 export class Surroundings {
   private readonly warehouses = new Map<string, Draft<'warehouse'>>();
+  private readonly namesakes = new Map<
+    string | undefined,
+    Draft<'warehouse'>
+  >();
   /** Null for a code that a card or a blank tag has. */
   private readonly shelves = new Map<string, Draft<'shelf'> | null>();
   private readonly donors = new Map<string, Draft<'donor'>>();
@@ -58,6 +62,7 @@ export class Surroundings {
       const key = codeKey(warehouse.name);
       if (found.warehouses.get(key)?.archived ?? true)
         found.warehouses.set(key, warehouse);
+      else found.namesakes.set(warehouse.id, warehouse);
     }
 
     const codes = unique(lines.map(({ values }) => values.shelf));
@@ -103,17 +108,27 @@ export class Surroundings {
   }
 
   /** Nothing when the row names no place. A shelf holds only the copies of its own warehouse. */
-  placeOf(line: PartLine, copy: Copy): Place | undefined {
+  placeOf(line: PartLine, copy: Copy, current?: Place): Place | undefined {
     const shelf = this.shelfOf(line);
-    const warehouseId = this.warehouseOf(copy)?.id ?? shelf?.warehouseId;
+    const warehouseId =
+      this.warehouseOf(copy, shelf ?? current)?.id ?? shelf?.warehouseId;
     if (!warehouseId) return undefined;
     return shelf?.warehouseId === warehouseId
       ? { warehouseId, shelfId: shelf.id, shelfCode: shelf.code }
       : { warehouseId, shelfId: null, shelfCode: null };
   }
 
-  private warehouseOf({ warehouse }: Copy) {
-    return warehouse ? this.warehouses.get(codeKey(warehouse)) : undefined;
+  /** Of two warehouses with one name, the one that has the shelf or the card already. */
+  private warehouseOf(
+    { warehouse }: Copy,
+    held?: { warehouseId: string } | null,
+  ) {
+    if (!warehouse) return undefined;
+    const key = codeKey(warehouse);
+    const namesake = this.namesakes.get(held?.warehouseId);
+    return namesake && codeKey(namesake.name) === key
+      ? namesake
+      : this.warehouses.get(key);
   }
 
   private shelfOf({ values: { shelf } }: PartLine) {
@@ -137,7 +152,8 @@ export class Surroundings {
     if (shelf === null) return { ...onShelf, cause: 'taken' };
     if (shelf?.archived) return { ...onShelf, cause: 'archived' };
     const canLieThere = (copy: Copy) =>
-      !copy.warehouse || this.warehouseOf(copy)?.id === shelf?.warehouseId;
+      !copy.warehouse ||
+      this.warehouseOf(copy, shelf)?.id === shelf?.warehouseId;
     if (shelf && !copies.some(canLieThere))
       return { ...onShelf, cause: 'shelf_elsewhere' };
 

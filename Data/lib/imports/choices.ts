@@ -53,7 +53,7 @@ export const frontRearWords: Words<Item['frontRear']> = {
   ],
 };
 
-export const statusWords: Words<ItemStatus | 'expected'> = {
+export const statusWords: Words<ItemStatus | 'expected' | 'deleted'> = {
   in_stock: [
     'In stock',
     'В наличии',
@@ -75,6 +75,7 @@ export const statusWords: Words<ItemStatus | 'expected'> = {
     'нет в наличии',
   ],
   written_off: ['Written off', 'Списана', 'списано', 'списан'],
+  deleted: ['Deleted', 'Удалена', 'удалено', 'удалён'],
   expected: ['Expected', 'Ожидается', 'on order', 'под заказ', 'в пути'],
 };
 

@@ -1,5 +1,6 @@
 import { check } from '../faults';
 import type { Column } from './Column';
+import { exactValue } from './exact';
 import { Unreadable } from './notes';
 import { type Cell, detached, textOf, unshield } from './table';
 
@@ -40,6 +41,8 @@ export function columnReader(
     ) {
       return new Unreadable('wrong_encoding');
     }
+    const exact = column.schema && exactValue(text);
+    if (exact) return checked(column, exact);
     const typed = typeof cell === 'string' ? undefined : cell;
     return typed?.type === 'error' || FORMULA_ERROR.test(text)
       ? new Unreadable('formula_error')

@@ -68,7 +68,7 @@ function patchOf({ line, copy, card, first }: Part, around: Surroundings) {
   const patch: Partial<Item> = fieldsOf(line.values, card);
   const donor = around.donorOf(line);
   if (donor) Object.assign(patch, { donorId: donor.id, car: carOf(donor) });
-  const place = around.placeOf(line, copy);
+  const place = around.placeOf(line, copy, card);
   // With no shelf named, a part that is in the warehouse already keeps its own.
   if (place?.shelfId || place?.warehouseId !== card?.warehouseId)
     Object.assign(patch, place);

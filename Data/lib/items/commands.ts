@@ -77,6 +77,11 @@ export const itemCommands: CommandsFor<typeof itemRoutes> = {
     return { data };
   },
 
+  async groupItems(work, { ids, exportGroup }) {
+    const items = await loadInYard(work, ids);
+    return { data: work.updateMany('item', items, () => ({ exportGroup })) };
+  },
+
   async moveItems(work, { ids, ...target }) {
     const place = await resolvePlace(work, target);
     const items = await loadInYard(work, ids);

@@ -89,6 +89,15 @@ export const itemRoutes = {
     input: { ids, price: money.optional(), percent: pricePercent.optional() },
     reply: someItems,
   }),
+  groupItems: route({
+    method: 'POST',
+    path: '/items/group',
+    summary: 'Put items in an export group, or in none',
+    access: 'stock.edit',
+    kind: 'item',
+    input: { ids, exportGroup: itemFields.exportGroup },
+    reply: someItems,
+  }),
   moveItems: route({
     method: 'POST',
     path: '/items/move',

@@ -17,6 +17,7 @@ import { dealSchema, revenueEntrySchema } from '../deals/schema';
 import { deliverySchema } from '../deliveries/schema';
 import { documentSchema } from '../documents/schema';
 import { donorSchema } from '../donors/schema';
+import { feedSchema } from '../feeds/schema';
 import { importSchema } from '../imports/schema';
 import { intakeSchema } from '../intakes/schema';
 import { itemSchema } from '../items/schema';
@@ -57,6 +58,7 @@ export const kinds = {
   },
   comment: { schema: commentSchema, right: 'stock.read', isLedger: true },
   document: { schema: documentSchema, right: 'documents.work' },
+  feed: { schema: feedSchema, right: 'stock.manage' },
   import: { schema: importSchema, right: 'stock.manage', isLedger: true },
   intake: { schema: intakeSchema, right: 'intake.work' },
   labelBatch: { schema: labelBatchSchema, right: 'stock.edit', isLedger: true },

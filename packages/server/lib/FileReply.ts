@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { FileRouteName, ParsedInput } from '@unbolt/data/api';
 
 import type { ReadContext } from './records/Reads';
@@ -5,7 +7,8 @@ import type { ReadContext } from './records/Reads';
 export interface FileReply {
   /** It goes into a header as it is, so it never holds users' text. */
   name: string;
-  content: Buffer;
+  /** A stream that fails cuts the connection, so no client keeps half a file. */
+  content: Buffer | Readable;
 }
 
 /** A handler for each file route among these. Rights and input are checked before it. */

@@ -9,6 +9,7 @@ import { buyerChatHandlers } from './features/buyerChat/handlers';
 import { serveBuyerChat } from './features/buyerChat/serveBuyerChat';
 import { serveRecordings } from './features/calls/serveRecordings';
 import { serveGateway } from './features/channels/serveGateway';
+import { serveFeeds } from './features/feeds/serveFeeds';
 import { memberHandlers } from './features/members/handlers';
 import { servePhotos } from './features/photos/servePhotos';
 import { setupHandlers } from './features/setup/handlers';
@@ -31,6 +32,7 @@ export const handlers: HandlersFor<Api> = {
 export const endpoints: ((app: FastifyInstance, services: Services) => void)[] =
   [
     serveAttachments,
+    serveFeeds,
     serveGateway,
     serveBuyerChat,
     serveShopPages,

@@ -15,6 +15,8 @@ import { dealReads } from './features/deals/reads';
 import { deliveryReads } from './features/deliveries/reads';
 import { documentReads } from './features/documents/reads';
 import { donorReads } from './features/donors/reads';
+import { exportFiles } from './features/exports/files';
+import { feedReads } from './features/feeds/reads';
 import { historyReads } from './features/history/reads';
 import { homeReads } from './features/home/reads';
 import { importFiles, importReads } from './features/imports/reads';
@@ -54,6 +56,7 @@ export const reads: ReadsFor<Api> = {
   ...documentReads,
   ...donorReads,
   ...historyReads,
+  ...feedReads,
   ...homeReads,
   ...importReads,
   ...inboxReads,
@@ -77,6 +80,7 @@ export const reads: ReadsFor<Api> = {
 export const files: FilesFor<Api> = {
   ...cashFiles,
   ...dealFiles,
+  ...exportFiles,
   ...importFiles,
   ...labelFiles,
   ...timeFiles,

@@ -14,7 +14,9 @@ import { deals } from './deals';
 import { deliveries } from './deliveries';
 import { documents } from './documents';
 import { donors } from './donors';
+import { stockExports } from './exports';
 import { failures } from './failures';
+import { feeds } from './feeds';
 import { history } from './history';
 import { home } from './home';
 import { imports } from './imports';
@@ -59,6 +61,8 @@ export const en = {
   imports,
   inbox,
   intakes,
+  exports: stockExports,
+  feeds,
   history,
   home,
   items,

@@ -175,6 +175,7 @@ export const problems: Record<ProblemCode, string> = {
 
   kit_other_donor: 'Деталь {{article}} «{{name}}» снята не с этого донора.',
   kit_changed: 'Комплект только что изменился. Проверьте его и повторите.',
+  feed_paused: 'Эта выгрузка приостановлена.',
   kit_gone: 'Этого комплекта уже нет в продаже.',
   kit_request_accepted: 'По этой заявке уже создана сделка №{{deal}}.',
   kit_request_declined: 'Эта заявка отклонена.',
@@ -218,6 +219,8 @@ export const faults: Record<FaultCode, string> = {
   needs_https: 'Вне вашей локальной сети нужен адрес с https.',
   not_contact: 'Введите номер телефона или адрес почты.',
   not_slug: 'Только латинские буквы, цифры и дефисы, например north-yard.',
+  not_tag_name: 'Только латинские буквы и цифры, например ContactPhone.',
+  own_tag: 'Этот тег выгрузка заполняет сама.',
   no_parts: 'Выберите хотя бы одну деталь.',
   not_time_zone: 'Введите часовой пояс IANA, например Europe/Moscow.',
   not_currency: 'Введите трёхбуквенный код валюты, например RUB.',

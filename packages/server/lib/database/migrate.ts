@@ -21,6 +21,7 @@ import invitations from './migrations/015-invitations';
 import imports from './migrations/016-imports';
 import notifications from './migrations/017-notifications';
 import inbox from './migrations/018-inbox';
+import feeds from './migrations/019-feeds';
 import housekeeping from './migrations/020-housekeeping';
 
 /** A released script never changes: add another. */
@@ -42,6 +43,7 @@ const scripts = {
   '016-imports': imports,
   '017-notifications': notifications,
   '018-inbox': inbox,
+  '019-feeds': feeds,
   '020-housekeeping': housekeeping,
 };
 

@@ -51,6 +51,7 @@ export interface CompanyTables {
   itemNumbers: { companyId: string; key: string; itemId: string };
   comments: RecordOf<'comment'>;
 
+  feeds: RecordOf<'feed'>;
   imports: RecordOf<'import'>;
   importBatches: ImportBatchRow;
   importedRows: ImportedRow;

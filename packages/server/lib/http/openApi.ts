@@ -66,7 +66,9 @@ function describe(route: Route): ZodOpenApiOperationObject {
     requestParams: {
       path: fields(true),
       ...((isRead || isUpload) && { query: fields(false) }),
-      ...(isForMembers && { header: isRead ? readHeaders : writeHeaders }),
+      ...(isForMembers && {
+        header: isRead || mediaType ? readHeaders : writeHeaders,
+      }),
     },
     ...(!isRead && {
       requestBody: {

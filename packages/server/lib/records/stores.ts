@@ -23,6 +23,7 @@ export const stores: { [K in Kind]: Store<K> } = {
   item: itemStore,
   comment: { table: 'comments' },
   document: { table: 'documents' },
+  feed: { table: 'feeds' },
   import: { table: 'imports' },
   intake: { table: 'intakes' },
   labelBatch: labelBatchStore,

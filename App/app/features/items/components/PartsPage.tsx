@@ -15,6 +15,7 @@ import type { PageBarProps } from '@app/components/page/PageBar';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
+import { useExportAction } from '@app/features/exports/hooks/useExportAction';
 import HitsPage from '@app/features/search/components/HitsPage';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useSelection } from '@app/hooks/useSelection';
@@ -50,10 +51,17 @@ export default function PartsPage({
   const navigation = useNavigation();
   const { open, ...order } = viewSchema.parse(useRoute().params);
   const mode = isByNumber ? 'number' : 'advanced';
-  const list = useList('search', { mode, ...filter, ...order });
+  const question = { mode, ...filter, ...order } as const;
+  const list = useList('search', question);
   const counted = useRead('countItems', isByNumber ? null : filter).data?.count;
   const count = counted ?? (list.hasMore ? undefined : list.data?.length);
   const selection = useSelection(list.key);
+  const exporting = useExportAction(
+    question,
+    (list.data ?? []).flatMap(hit =>
+      hit.kind === 'item' && selection.keys.has(hit.item.id) ? hit.item.id : [],
+    ),
+  );
   const canEdit = useCan('stock.edit');
   const { donorId, warehouseId, shelfId } = filter;
   const newItem = useNewItem(
@@ -66,7 +74,7 @@ export default function PartsPage({
       bar={{
         title,
         subtitle: count ? t('items.count', { count }) : undefined,
-        actions: [...actions, newItem],
+        actions: [...actions, count !== 0 && exporting, newItem],
         menu,
       }}
       list={list}

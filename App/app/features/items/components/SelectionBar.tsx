@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiDolly, mdiPrinterOutline, mdiTagEditOutline } from '@mdi/js';
+import {
+  mdiDolly,
+  mdiPrinterOutline,
+  mdiRss,
+  mdiTagEditOutline,
+} from '@mdi/js';
 
 import { MAX_BULK_ITEMS } from '@unbolt/data/items/schema';
 
@@ -22,7 +27,7 @@ export default function SelectionBar({ selection }: { selection: Selection }) {
   const isTooMany = count > MAX_BULK_ITEMS;
   const isDisabled = !useIsOnline() || isTooMany;
 
-  async function change(screen: 'Reprice' | 'Move') {
+  async function change(screen: 'Reprice' | 'Move' | 'SetExportGroup') {
     if (!(await ask(screen, { ids: [...selection.keys] }))) return;
     tell(t('items.changed', { count }));
     selection.clear();
@@ -54,6 +59,13 @@ export default function SelectionBar({ selection }: { selection: Selection }) {
         label={t('items.move')}
         isDisabled={isDisabled}
         onPress={() => change('Move')}
+      />
+      <Button
+        {...button}
+        icon={mdiRss}
+        label={t('feeds.setGroup')}
+        isDisabled={isDisabled}
+        onPress={() => change('SetExportGroup')}
       />
       <Button
         {...button}

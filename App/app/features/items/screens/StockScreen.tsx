@@ -7,6 +7,7 @@ import { mdiMagnify, mdiViewGridOutline } from '@mdi/js';
 import Chips from '@app/components/Chips';
 import type { EmptyStateProps } from '@app/components/EmptyState';
 import SearchField from '@app/components/SearchField';
+import { useFeedsAction } from '@app/features/feeds/hooks/useFeedsAction';
 import { useImportAction } from '@app/features/imports/hooks/useImportAction';
 import { noFilter, stockFilterSchema } from '@app/features/search/stockFilter';
 import { useAsk } from '@app/hooks/useAsk';
@@ -23,6 +24,7 @@ export default function StockScreen(params: Params) {
   const navigation = useNavigation();
   const ask = useAsk();
   const importing = useImportAction();
+  const feeds = useFeedsAction();
   const [q, searchField] = useSearchText(params.q);
   const change = (patch: Params) =>
     navigation.dispatch(CommonActions.setParams(patch));
@@ -62,6 +64,7 @@ export default function StockScreen(params: Params) {
     <PartsPage
       title={t('items.stock')}
       actions={[importing]}
+      menu={[feeds]}
       filter={{
         ...filter,
         q,

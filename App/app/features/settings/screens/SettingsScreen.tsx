@@ -14,6 +14,7 @@ import { selectSession } from '@app/data/session/slice';
 import { useDevice } from '@app/device/Device';
 import SignOutRow from '@app/features/auth/components/SignOutRow';
 import { useCompanyMenu } from '@app/features/auth/hooks/useCompanyMenu';
+import { useFeedsAction } from '@app/features/feeds/hooks/useFeedsAction';
 import { useImportAction } from '@app/features/imports/hooks/useImportAction';
 import NotificationsRow from '@app/features/notifications/components/NotificationsRow';
 import { useFormat } from '@app/hooks/useFormat';
@@ -33,6 +34,7 @@ export default function SettingsScreen() {
   const { currencySign } = useFormat();
   const openCompanyMenu = useCompanyMenu();
   const canManage = useCan('company.manage');
+  const feeds = useFeedsAction();
   const canConnect = useCan('channels.manage');
   const importing = useImportAction();
   const isServerChosen = !useDevice().connection.serverUrl;
@@ -99,6 +101,13 @@ export default function SettingsScreen() {
                 label={importing.label}
                 detail={t('imports.hint')}
                 onPress={importing.onPress}
+              />
+            )}
+            {feeds && (
+              <Row
+                label={feeds.label}
+                detail={t('feeds.hint')}
+                onPress={feeds.onPress}
               />
             )}
             {canConnect && (

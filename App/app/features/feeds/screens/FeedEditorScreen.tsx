@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import EditorGate from '@app/components/form/EditorGate';
+import { useRead } from '@app/data/hooks/useRead';
+import { useAnswer } from '@app/hooks/useAsk';
+import type { Routes } from '@app/routes';
+
+import FeedForm from '../components/FeedForm';
+import { feedTitle } from '../feedWords';
+
+export default function FeedEditorScreen({
+  id,
+  marketplace,
+}: Routes['FeedEditor']) {
+  const { t } = useTranslation();
+  const answer = useAnswer('FeedEditor');
+  const needsAddress = !id && marketplace === 'avito';
+  const feed = useRead('getFeed', id ? { id } : null);
+  const company = useRead('getCompany', needsAddress ? {} : null);
+  return (
+    <EditorGate
+      title={feedTitle({ marketplace }, t)}
+      awaits={id ? feed : needsAddress ? company : undefined}
+    >
+      <FeedForm
+        feed={feed.data}
+        preset={{ marketplace, address: company.data?.address }}
+        onSaved={answer}
+      />
+    </EditorGate>
+  );
+}

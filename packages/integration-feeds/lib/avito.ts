@@ -1,0 +1,46 @@
+import type { Format } from './Format';
+import { brandOf, descriptionOf, titleOf, wholePrice } from './wording';
+import { escaped, PROLOG, tag, tagIfAny } from './xml';
+
+/** A feed's own tag of the same name takes the place of one of these. */
+const usualTags = {
+  Category: 'Запчасти и аксессуары',
+  GoodsType: 'Запчасти',
+  AdType: 'Товар приобретен на продажу',
+  ProductType: 'Для автомобилей',
+};
+
+const oneNumber = (numbers: string) =>
+  numbers.split(/[,;|\n]|\s\//, 1)[0]?.replace(/\s/g, '');
+
+const images = (urls: string[]) =>
+  urls.length > 0
+    ? `<Images>${urls.map(url => `<Image url="${escaped(url)}"/>`).join('')}</Images>`
+    : '';
+
+export const avito: Format = ({ address, sparePartType, tags }) => {
+  const fixedTags = Object.entries({
+    Address: address,
+    ...usualTags,
+    SparePartType: sparePartType,
+    ...Object.fromEntries(tags.map(({ name, value }) => [name, value])),
+  })
+    .map(([name, value]) => tag(name, value))
+    .join('');
+  return {
+    head: `${PROLOG}<Ads formatVersion="3" target="Avito.ru">\n`,
+    part: (part, photoUrls) =>
+      '<Ad>' +
+      tag('Id', part.article) +
+      fixedTags +
+      tag('Title', titleOf(part)) +
+      tag('Description', descriptionOf(part)) +
+      tag('Price', wholePrice(part)) +
+      tag('Condition', part.condition === 'new' ? 'Новое' : 'Б/у') +
+      tagIfAny('Brand', brandOf(part)) +
+      tagIfAny('OEM', oneNumber(part.oemNumber)) +
+      images(photoUrls) +
+      '</Ad>\n',
+    foot: '</Ads>\n',
+  };
+};

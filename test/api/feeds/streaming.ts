@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+
+import { publish, pull } from '../../support/feeds';
+import { csv, importingYard } from '../imports/yard';
+
+export async function streamingTests(server) {
+  const { owner, bring, id: companyId } = await importingYard(server);
+  const articles = Array.from({ length: 600 }, (_, index) => `P${index}`);
+  await bring(
+    csv('Article,Name,Price', ...articles.map(code => `${code},Door,5`)),
+  );
+  const { url } = await publish(owner);
+
+  test('has every part once', async () => {
+    expect((await pull(url))('part/id')).toEqual(articles);
+    const file = await owner.call('exportCsv', { sort: 'article' });
+    expect(String(file).match(/P\d+/g)).toEqual(articles);
+  });
+
+  test('that fails midway is cut off, never finished', async () => {
+    // No card is like this, so writing it throws.
+    await sql`update items set applicability = 'null', "marketplacePrices" = 'null'
+      where "companyId" = ${companyId} and article = 'P500'`.execute(
+      server.database.sql,
+    );
+    const response = await fetch(url);
+    expect(response.status).toBe(200);
+    await expect(response.text()).rejects.toThrow('terminated');
+    for (const route of ['exportCsv', 'exportXlsx']) {
+      await expect(owner.attempt(route, { sort: 'article' })).rejects.toThrow();
+    }
+  });
+}
