@@ -156,6 +156,12 @@ test('a long thread holds its place, opens at a quote or a search hit, and reads
   await say(owner, group, 'Still right?', { replyToId });
   await signIn(page, owner, `/chats/${group.id}`);
   await expect(message(page, 'Still right?')).toBeInViewport();
+  // A keyboard opens.
+  const whole = page.viewportSize();
+  await page.setViewportSize({ ...whole, height: 480 });
+  await expect(message(page, 'Still right?')).toBeInViewport();
+  await page.setViewportSize(whole);
+  await expect(message(page, 'Note 113.')).toBeInViewport();
 
   await message(page, 'Still right?').hover();
   await page.mouse.wheel(0, -100_000);

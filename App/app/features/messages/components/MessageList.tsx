@@ -123,7 +123,13 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
 
   const isLoading = !data && !messages.failure;
   return (
-    <View role="region" aria-label={t('messages.thread')} style={styles.frame}>
+    <View
+      role="region"
+      // The keyboard and the composer take their room from the foot of the list.
+      onLayout={scroll.keepEnd}
+      aria-label={t('messages.thread')}
+      style={styles.frame}
+    >
       {lines.length > 0 && !isLoading ? (
         <FlashList
           {...scroll.listProps}

@@ -45,8 +45,11 @@ export function useThreadScroll<Line>({ hasLatest, firstIndex }: Options) {
     list.current?.scrollToEnd({ animated: false });
   }
 
+  const keepEnd = () => latest.current.isAtEnd && toEnd();
+
   return {
     isAtEnd,
+    keepEnd,
     toEnd,
     async toLine(index: number) {
       note(false);
@@ -56,7 +59,7 @@ export function useThreadScroll<Line>({ hasLatest, firstIndex }: Options) {
     listProps: {
       ref: list,
       onScroll,
-      onContentSizeChange: () => latest.current.isAtEnd && toEnd(),
+      onContentSizeChange: keepEnd,
       maintainVisibleContentPosition: {
         startRenderingFromBottom: true,
         autoscrollToBottomThreshold: hasLatest ? NEAR_END : undefined,
