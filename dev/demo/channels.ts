@@ -116,7 +116,9 @@ function planConversation(yard: DemoYard, story: Conversation, index: number) {
       chatId,
       text: players?.fill(text) ?? text,
     });
-    await yard.run('sales', 'markChatRead', { chatId, messageId: id });
+    for (const role of ['sales', 'manager', 'owner'] as const) {
+      await yard.run(role, 'markChatRead', { chatId, messageId: id });
+    }
     await writePath.transactFor(data.companyId, work =>
       noteTry(work, channelId, id, { fault: null }),
     );

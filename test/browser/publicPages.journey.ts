@@ -14,6 +14,7 @@ import {
   tap,
   test,
 } from './fixtures';
+import { pastePhoto } from './photoActs';
 
 test('a kit is offered, asked for on the public page, and becomes an order', async ({
   page,
@@ -94,11 +95,15 @@ test('a kit is offered, asked for on the public page, and becomes an order', asy
 test.describe('in Russian', () => {
   test.use({ locale: 'ru-RU' });
 
-  test("a buyer's chat is answered live, and is theirs alone", async ({
+  test("a buyer's chat is theirs alone, and ends in a delivered deal", async ({
     page,
-    company: { owner },
+    server,
     anotherDevice,
   }) => {
+    const { owner, parts, reread } = await yardWithDonor(server);
+    const clerk = await anotherDevice({ ...desk, locale: 'en-US' });
+    await signIn(clerk, owner, '/customers/inbox');
+    await expect(shown(clerk, 'No conversations yet')).toBeVisible();
     const { slug } = await owner.call('saveSite', {
       hasCatalogue: true,
       hasChat: true,
@@ -108,48 +113,56 @@ test.describe('in Russian', () => {
     await page.getByRole('link', { name: 'Написать нам' }).click();
 
     await field(page, 'Ваше имя').fill('Тимур');
+    await field(page, /^Телефон или почта/).fill('+7 924 555-03-41');
     await field(page, 'Сообщение').fill('Есть <b>капот</b>?');
     await page
       .locator('input[type=file]')
       .setInputFiles({ name: 'hood.png', mimeType: 'image/png', buffer: file });
-    await field(page, 'Сообщение').evaluate(
-      (input, bytes) => {
-        const clipboardData = new DataTransfer();
-        clipboardData.items.add(
-          new File([new Uint8Array(bytes)], 'image.png', { type: 'image/png' }),
-        );
-        input.dispatchEvent(
-          new ClipboardEvent('paste', { clipboardData, bubbles: true }),
-        );
-      },
-      [...file],
-    );
+    await pastePhoto(page, 'Сообщение', file);
     await expect(button(page, 'Убрать фото')).toHaveCount(2);
     await tap(page, 'Отправить');
     const own = page.getByRole('article', { name: 'Вы' });
     await expect(own).toHaveCount(3);
     await expect(own.first()).toContainText('Есть <b>капот</b>?');
 
-    const { changes } = await owner.changesAfter();
-    const chatId = changes.find(
-      ({ record }) => record?.contact?.name === 'Тимур',
-    ).id;
-    const { id } = await owner.create('uploadAttachment', {
-      name: 'a.png',
-      file,
-    });
-    await owner.create('sendMessage', {
-      chatId,
-      text: 'Есть',
-      attachmentIds: [id],
-    });
+    await expect(clerk.getByRole('navigation')).toContainText('Customers1');
+    await tap(clerk, /^Тимур/);
+    await expect(shown(clerk, 'Есть <b>капот</b>?')).toBeVisible();
+    await tap(clerk, 'Send a part');
+    await tap(clerk, /^Hood/);
+    await expect(field(clerk, 'Text')).toHaveValue(
+      /^Hood\nToyota Camry 2008\nArticle: A100\nPrice: 15000\s₽$/,
+    );
+    await tap(clerk, 'Send');
     const replies = page.getByRole('article', { name: 'North Yard' });
     await expect(replies.getByRole('img')).toHaveJSProperty('naturalWidth', 80);
 
     await page.reload();
     await expect(own).toHaveCount(3);
-    await owner.create('sendMessage', { chatId, text: 'Отложить?' });
-    await expect(replies).toHaveText([/Есть/, /Отложить\?/]);
+    await field(clerk, 'Message').fill('Отложить?');
+    await tap(clerk, 'Send');
+    await expect(replies).toHaveText([/Price: 15000/, /Отложить\?/]);
+
+    await tap(clerk, 'New deal');
+    await expect(field(clerk, 'Phone')).toHaveValue('+7 924 555-03-41');
+    for (const name of ['Save', 'Reserve', 'Pay 15000 ₽', 'Pay', 'Issue'])
+      await tap(clerk, name);
+    await tap(clerk, 'Arrange delivery');
+    await field(clerk, 'Carrier').fill('Cargo');
+    await tap(clerk, 'Save');
+    for (const name of [
+      /^Cargo/,
+      'Mark as shipped',
+      'Mark as delivered',
+      'Back',
+      'Close',
+    ])
+      await tap(clerk, name);
+    const details = clerk.getByRole('complementary');
+    await expect(button(details, /^#1 · Тимур.*Issued/)).toBeVisible();
+    await expect(button(details, /Cargo.*Delivered/)).toBeVisible();
+    await expect(heading(clerk, 'Тимур')).toBeVisible();
+    expect((await reread(parts[0])).status).toBe('sold');
 
     const stranger = await anotherDevice({ locale: 'en-US' });
     await stranger.goto(page.url());

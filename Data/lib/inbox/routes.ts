@@ -42,7 +42,7 @@ export const inboxRoutes = {
     path: '/customer-chats/unread',
     summary: `How many customers' chats you have yet to read, up to ${MAX_UNREAD}`,
     access,
-    follows: ['chatMember', 'message'],
+    follows: ['chat', 'chatMember'],
     input: {},
     reply: z.object({ count: z.int() }),
   }),

@@ -12,9 +12,9 @@ import {
 
 import Banner from '@app/components/Banner';
 import ButtonRow from '@app/components/ButtonRow';
-import Facts from '@app/components/Facts';
+import Group from '@app/components/Group';
 import { useChoiceMenu } from '@app/components/prompts/useChoiceMenu';
-import type { RowProps } from '@app/components/Row';
+import Row, { type RowProps } from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
 import { useFormat } from '@app/hooks/useFormat';
 
@@ -33,45 +33,46 @@ export default function SenderGroup({ chat, customer }: Selling) {
   const action = (label: string, onPress: () => unknown, icon?: string) =>
     ({ label, onPress, icon, isDisabled, ink: 'accent' }) satisfies RowProps;
 
-  const identity =
-    id && customerName
-      ? {
-          label: customerName,
-          onPress: oneOf([
-            {
-              label: t('deals.openCustomer'),
-              icon: mdiAccountOutline,
-              onPress: () => navigate('Customer', { id }),
-            },
-            action(
-              t('deals.changeCustomer'),
-              links.pick,
-              mdiAccountSwitchOutline,
-            ),
-            action(t('inbox.unlink'), links.unlink, mdiLinkVariantOff),
-          ]),
-        }
-      : { label: t('customers.fields.name'), value: contact?.name };
+  const menuOf = (customerId: string) =>
+    oneOf([
+      {
+        label: t('deals.openCustomer'),
+        icon: mdiAccountOutline,
+        onPress: () => navigate('Customer', { id: customerId }),
+      },
+      action(t('deals.changeCustomer'), links.pick, mdiAccountSwitchOutline),
+      action(t('inbox.unlink'), links.unlink, mdiLinkVariantOff),
+    ]);
+
+  const facts = [
+    {
+      label: t('customers.fields.name'),
+      value: contact?.name === customerName ? '' : contact?.name,
+    },
+    ...(['phone', 'email'] as const).map(field => ({
+      label: t(`customers.fields.${field}`),
+      value: contact?.[field] || known?.[field],
+    })),
+    { label: t('customers.fields.car'), value: known?.car },
+    { label: t('customers.balance'), value: known && money(known.balance) },
+  ];
 
   return (
     <>
-      <Facts
-        caption={t(customerName ? 'chats.customer' : 'inbox.sender')}
-        facts={[
-          identity,
-          ...(['phone', 'email'] as const).map(field => ({
-            label: t(`customers.fields.${field}`),
-            value: contact?.[field] || known?.[field],
-          })),
-          { label: t('customers.fields.car'), value: known?.car },
-          known && {
-            label: t('customers.balance'),
-            value: money(known.balance),
-          },
-          !id && action(t('customers.new'), links.add, mdiAccountPlusOutline),
-          !id && action(t('calls.link'), links.pick, mdiLinkVariant),
-        ]}
-      />
+      <Group caption={t(customerName ? 'chats.customer' : 'inbox.sender')}>
+        {id && customerName && (
+          <Row label={customerName} onPress={menuOf(id)} />
+        )}
+        {facts.map(fact => fact.value && <Row key={fact.label} {...fact} />)}
+        {!id && (
+          <Row
+            {...action(t('customers.new'), links.add, mdiAccountPlusOutline)}
+          />
+        )}
+        {!id && (
+          <Row {...action(t('calls.link'), links.pick, mdiLinkVariant)} />
+        )}
+      </Group>
       {chat.isUnproven && customer && (
         <>
           <Banner

@@ -45,7 +45,12 @@ export default function SendPartScreen({
       )}
       <Group>
         <Row label={t('inbox.recipient')} value={recipient} />
-        <TextField multiline label={t('inbox.text')} {...form.field('text')} />
+        <TextField
+          multiline
+          numberOfLines={7}
+          label={t('inbox.text')}
+          {...form.field('text')}
+        />
       </Group>
       {photos.length > 0 && (
         <PhotoChoice photos={photos} {...form.field('photoIds')} />
