@@ -58,6 +58,10 @@ async function serve() {
     server.log.fatal({ err }, 'the server crashed');
     process.exit(1);
   });
+  // The job queue does not wait for its note that a job has ended, which fails with the database away.
+  process.on('unhandledRejection', err => {
+    server.log.error({ err }, 'background work failed');
+  });
 
   const url = settings.PUBLIC_URL ?? address;
   console.log(`Unbolt is running at ${url}`);

@@ -29,7 +29,7 @@ import { requireTools, startTool } from './postgresTools';
  * cursor given out before, which the server then refuses, so they start afresh.
  * The new start comes from the time, as one backup may be restored twice.
  */
-const restartFeeds = `
+export const restartFeeds = `
   reset search_path;
   create temporary table moves on commit drop as
     select id, coalesce(start.value, 0) as was,

@@ -4,7 +4,7 @@ import { DAY_MS } from '@unbolt/data/days';
 
 import { mayRemoveFiles } from '../database/locks';
 import { plannedEachTime, type Sql } from '../database/statements';
-import type { MediaStore } from '../media/MediaStore';
+import { holdFailure, type MediaStore } from '../media/MediaStore';
 import type { Services } from '../Services';
 import { fileIdOf, mentionedAnywhere, namedFiles } from './namedFiles';
 
@@ -22,8 +22,7 @@ export const sparingUploads = (
   database: Sql,
 ): MediaStore => ({
   async add(key, content) {
-    // A stream that failed unheard meanwhile would end the process. Reading it throws again.
-    if (!Buffer.isBuffer(content)) content.on('error', () => {});
+    holdFailure(content);
     await database.deleteFrom('strayFiles').where('key', '=', key).execute();
     return store.add(key, content);
   },

@@ -60,7 +60,7 @@ export class JobRunner {
     ]);
   }
 
-  /** The queue's runner gives up when it cannot note a job's end, so it is started again. */
+  /** If the queue's runner cannot start, or gives up, it is started again. */
   private async work(): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {

@@ -13,7 +13,7 @@ import {
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
-import type { ByteRange, MediaStore } from './MediaStore';
+import { type ByteRange, holdFailure, type MediaStore } from './MediaStore';
 
 const DRAFT = '.part';
 
@@ -28,6 +28,7 @@ export class FolderStore implements MediaStore {
   constructor(private readonly root: string) {}
 
   async add(key: string, content: Buffer | Readable): Promise<boolean> {
+    holdFailure(content);
     const file = join(this.root, key);
     const draft = `${file}.${randomUUID()}${DRAFT}`;
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });

@@ -6,6 +6,11 @@ export interface ByteRange {
   end: number;
 }
 
+/** Call before any wait: a stream that fails unheard ends the process. Reading it still throws. */
+export function holdFailure(content: Buffer | Readable): void {
+  if (!Buffer.isBuffer(content)) content.on('error', () => {});
+}
+
 /** Where uploaded files are kept. A key is a path that the server makes of ids, its company's first. */
 export interface MediaStore {
   /** Whole or not at all. A key's first content stays for good: false if it has one. */

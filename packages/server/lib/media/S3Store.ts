@@ -8,6 +8,7 @@ import {
   HeadBucketCommand,
   HeadObjectCommand,
   ListMultipartUploadsCommand,
+  ListPartsCommand,
   paginateListObjectsV2,
   S3Client,
   type S3ServiceException,
@@ -15,7 +16,7 @@ import {
 import { Upload } from '@aws-sdk/lib-storage';
 
 import type { Settings } from '../settings';
-import type { ByteRange, MediaStore } from './MediaStore';
+import { type ByteRange, holdFailure, type MediaStore } from './MediaStore';
 
 const when =
   <Value>(status: number, value: Value) =>
@@ -55,13 +56,10 @@ export class S3Store implements MediaStore {
   }
 
   async add(key: string, content: Buffer | Readable): Promise<boolean> {
-    // Heard from the start: a stream that failed unheard would end the process.
-    const isRead = content instanceof Readable ? finished(content) : undefined;
-    isRead?.catch(() => {});
+    holdFailure(content);
     // The condition below settles a race, but some stores pass over it.
     if ((await this.sizeOf(key)) !== undefined) {
-      if (content instanceof Readable) content.resume();
-      await isRead;
+      if (content instanceof Readable) await finished(content.resume());
       return false;
     }
     const params = { ...this.at(key), Body: content, IfNoneMatch: '*' };
@@ -106,10 +104,15 @@ export class S3Store implements MediaStore {
       new ListMultipartUploadsCommand(this.under(folder)),
     );
     for (const { Key, UploadId, Initiated } of Uploads) {
-      if (!Key || !Initiated || Initiated >= before) continue;
-      await this.client.send(
-        new AbortMultipartUploadCommand({ ...this.at(Key), UploadId }),
-      );
+      const upload = { Bucket: this.bucket, Key, UploadId };
+      // SeaweedFS dates only an upload's parts.
+      const began =
+        Initiated ??
+        (await this.client.send(new ListPartsCommand(upload))).Parts?.[0]
+          ?.LastModified;
+      if (began && began < before) {
+        await this.client.send(new AbortMultipartUploadCommand(upload));
+      }
     }
   }
 
