@@ -4,6 +4,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { parse } from '@bacons/xcode/json';
+import { XMLParser } from 'fast-xml-parser';
+import plist from 'plist';
 
 import { inRoot, read } from './tools';
 
@@ -11,7 +13,7 @@ const matches = (file, pattern) =>
   [...read(file).matchAll(pattern)].map(match => match[1]).sort();
 
 test('Gradle’s paths reach the hoisted node_modules', () => {
-  for (const file of ['settings.gradle', 'app/build.gradle']) {
+  for (const file of ['settings.gradle', 'build.gradle', 'app/build.gradle']) {
     const script = inRoot('App/android', file);
     const paths = matches(script, /["']([./]+node_modules[^"']*)/g);
     assert.notEqual(paths.length, 0);
@@ -22,22 +24,138 @@ test('Gradle’s paths reach the hoisted node_modules', () => {
   }
 });
 
-test('the Xcode project’s files exist, and it compiles every source file', () => {
-  const { objects } = parse(read('App/ios/Unbolt.xcodeproj/project.pbxproj'));
-  const all = Object.values(objects);
-  const missing = all
-    .filter(object => object.path?.startsWith('Unbolt/'))
+const { objects, rootObject } = parse(
+  read('App/ios/Unbolt.xcodeproj/project.pbxproj'),
+);
+const [app, widget] = objects[rootObject].targets.map(id => objects[id]);
+const phasesOf = target => target.buildPhases.map(id => objects[id]);
+const pathsIn = phase =>
+  phase.files.map(id => objects[objects[id].fileRef].path);
+const settingsOf = target =>
+  objects[target.buildConfigurationList].buildConfigurations.map(
+    id => objects[id].buildSettings,
+  );
+const readPlist = file => plist.parse(read(`App/ios/${file}`));
+const SNAPSHOT = 'UnboltWidget/WidgetSnapshot.swift';
+
+test('the Xcode project’s files exist, and each target compiles its sources', () => {
+  const missing = Object.values(objects)
+    .filter(object => /^Unbolt\w*\//.test(object.path))
     .filter(file => !existsSync(inRoot('App/ios', file.path)));
   assert.deepEqual(missing, []);
-
-  const compiled = all
-    .filter(object => object.isa === 'PBXSourcesBuildPhase')
-    .flatMap(phase => phase.files)
-    .map(id => path.basename(objects[objects[id].fileRef].path));
-  const written = readdirSync(inRoot('App/ios/Unbolt')).filter(file =>
-    /\.(swift|mm?)$/.test(file),
+  const named = JSON.stringify(objects).match(/\b[\dA-F]{24}\b/g);
+  assert.deepEqual(
+    named.filter(id => !objects[id]),
+    [],
   );
-  assert.deepEqual(compiled.sort(), written.sort());
+
+  for (const target of [app, widget]) {
+    const compiled = phasesOf(target)
+      .filter(phase => phase.isa === 'PBXSourcesBuildPhase')
+      .flatMap(pathsIn);
+    const written = readdirSync(inRoot('App/ios', target.name))
+      .filter(file => /\.(swift|mm?)$/.test(file))
+      .map(file => `${target.name}/${file}`);
+    assert.deepEqual(new Set(compiled), new Set([...written, SNAPSHOT]));
+  }
+});
+
+test('the iOS app builds and embeds its widget, and they share a version and a group', () => {
+  assert.deepEqual(
+    app.dependencies.map(id => objects[objects[id].target]),
+    [widget],
+  );
+  const PLUG_INS = 13;
+  const phases = phasesOf(app);
+  const embedding = phases.findIndex(
+    each => each.dstSubfolderSpec === PLUG_INS,
+  );
+  assert.deepEqual(pathsIn(phases[embedding]), [
+    objects[widget.productReference].path,
+  ]);
+  // After the script phases, Xcode would find a cycle.
+  assert.equal(phases[embedding - 1].isa, 'PBXResourcesBuildPhase');
+
+  const groups = matches(`App/ios/${SNAPSHOT}`, /"(group\.[\w.]+)"/g);
+  for (const [index, own] of settingsOf(widget).entries()) {
+    const host = settingsOf(app)[index];
+    assert.equal(
+      own.PRODUCT_BUNDLE_IDENTIFIER,
+      `${host.PRODUCT_BUNDLE_IDENTIFIER}.widget`,
+    );
+    assert.equal(own.MARKETING_VERSION, host.MARKETING_VERSION);
+    assert.equal(own.CURRENT_PROJECT_VERSION, host.CURRENT_PROJECT_VERSION);
+    assert.deepEqual(readPlist(own.INFOPLIST_FILE).NSExtension, {
+      NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
+    });
+    for (const { CODE_SIGN_ENTITLEMENTS: file } of [own, host]) {
+      assert.deepEqual(
+        readPlist(file)['com.apple.security.application-groups'],
+        groups,
+      );
+    }
+  }
+});
+
+test('Swift reads the fields that the app writes into a snapshot', () => {
+  assert.deepEqual(
+    matches(`App/ios/${SNAPSHOT}`, /(?:let|var) (\w+):/g),
+    matches('App/app/device/Widget.ts', /^ +(\w+)\??:/gm),
+  );
+});
+
+test('iOS may wake the app for background fetch', () => {
+  const info = readPlist('Unbolt/Info.plist');
+  assert(info.UIBackgroundModes.includes('fetch'));
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    'com.transistorsoft.fetch',
+  ]);
+});
+
+const ANDROID = 'App/android/app/src/main';
+const readXml = file =>
+  new XMLParser({
+    ignoreAttributes: false,
+    attributeNamePrefix: '',
+    removeNSPrefix: true,
+  }).parse(read(`${ANDROID}/${file}.xml`), true);
+
+test('Android has the widget’s receiver under the name that the app draws to', () => {
+  const [name] = matches(
+    'App/native/androidWidget.tsx',
+    /widgetName = '(\w+)'/g,
+  );
+  const { receiver } = readXml('AndroidManifest').manifest.application;
+  assert.equal(receiver.name, `.${name}`);
+  assert.match(
+    read(`${ANDROID}/java/app/unbolt/${name}.kt`),
+    new RegExp(`class ${name} : RNWidgetProvider`),
+  );
+  assert.equal(
+    receiver['intent-filter'].action[0].name,
+    'android.appwidget.action.APPWIDGET_UPDATE',
+  );
+
+  const provider = readXml(receiver['meta-data'].resource.replace('@', 'res/'));
+  for (const folder of ['values', 'values-ru']) {
+    const { string: texts } = readXml(`res/${folder}/strings`).resources;
+    for (const used of [
+      receiver.label,
+      provider['appwidget-provider'].description,
+    ]) {
+      assert(
+        texts.some(text => used === `@string/${text.name}`),
+        `${folder} lacks ${used}`,
+      );
+    }
+  }
+});
+
+test('Android has the permission and the small icon for notifications', () => {
+  const permissions = readXml('AndroidManifest').manifest['uses-permission'];
+  assert(permissions.some(({ name }) => name.endsWith('.POST_NOTIFICATIONS')));
+  const [icon] = matches('App/native/notifier.ts', /smallIcon: '(\w+)'/g);
+  assert.equal(readXml(`res/drawable/${icon}`).vector.width, '24dp');
 });
 
 test('each iOS permission has its usage text in English and Russian', () => {

@@ -20,7 +20,7 @@ import { screens, tabOf, TABS } from './screens';
 const screenOf: Record<Topic, keyof Routes> = {
   chats: 'Chat',
   deals: 'Chat',
-  customers: 'Chat',
+  customers: 'Conversation',
   tasks: 'Task',
   marks: 'Shift',
   reviews: 'Shift',

@@ -7,6 +7,7 @@
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <uses-permission android:name="android.permission.VIBRATE" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <!-- For the Unbolt album, which needs no permission from Android 10 on. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:replace="android:maxSdkVersion" />
     <!-- The thumbnail library declares it, but is given only the app's own files. -->
@@ -47,5 +48,15 @@
             <data android:scheme="unbolt" />
         </intent-filter>
       </activity>
+      <receiver
+        android:name=".TodayWidget"
+        android:label="@string/widget_name"
+        android:exported="false">
+        <intent-filter>
+            <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            <action android:name="${applicationId}.WIDGET_CLICK" />
+        </intent-filter>
+        <meta-data android:name="android.appwidget.provider" android:resource="@xml/today_widget" />
+      </receiver>
     </application>
 </manifest>

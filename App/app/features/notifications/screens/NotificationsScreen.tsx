@@ -27,6 +27,10 @@ export default function NotificationsScreen() {
   const flip = (topic: Topic, isOn?: boolean) =>
     setFlipped(others => ({ ...others, [topic]: isOn }));
   const topics = read.data?.topics;
+  const open = topicsOpenTo(member);
+  const saved =
+    topics && open.find(each => flipped[each] === topics.includes(each));
+  if (saved) flip(saved);
 
   const change = (topic: Topic) => (isOn: boolean) =>
     attempt(() => {
@@ -47,7 +51,7 @@ export default function NotificationsScreen() {
             caption={t('notifications.tellMe')}
             footer={t('notifications.switchesHint')}
           >
-            {topicsOpenTo(member).map(topic => (
+            {open.map(topic => (
               <SwitchField
                 key={topic}
                 label={t(`notifications.topics.${topic}.title`)}
