@@ -93,7 +93,7 @@ test('two tabs tell of a message once, a muted or open chat stays quiet, and a t
   await page.getByRole('switch', { name: 'Tasks' }).click();
   await expect
     .poll(() => anna.call('getNotificationSwitches'))
-    .toEqual({ topics: ['chats', 'customers', 'marks'] });
+    .toEqual({ topics: ['chats', 'customers', 'marks', 'reviews'] });
   await say(owner, packing, 'Not for the next person');
   await expect.poll(standing).toHaveLength(1);
   await tap(page, 'Close');
