@@ -1,9 +1,10 @@
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import sharp from 'sharp';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { MAX_FILE_BYTES } from '@unbolt/data/attachments/limits';
 import { attachmentUrl } from '@unbolt/data/attachments/url';
@@ -11,7 +12,11 @@ import { dealsGroupId } from '@unbolt/data/chats/dealsGroup';
 import { GRANT_PERIOD_MS } from '@unbolt/data/photos/url';
 import { newId } from '@unbolt/data/records/record';
 import { storeAttachment } from '@unbolt/server/features/attachments/storeAttachment';
+import { BODY_MS } from '@unbolt/server/http/slowBodies';
 
+import { replies } from '@app/data/cache/replies';
+
+import { newGroup, say } from '../support/chats';
 import { redAndBlue } from '../support/photos';
 import { eventually } from './handset';
 import { yardsOnRealServer } from './yard';
@@ -189,6 +194,64 @@ describe('the server', () => {
     server.clock.advance(2 * GRANT_PERIOD_MS);
     expect((await open(theirs, copy)).status).toBe(403);
   });
+
+  test('closes a file at once to whoever leaves its chat or the company', async () => {
+    const { owner, add, post, grantOf, open } = await inDealsGroup();
+    const clerk = await add('sales');
+    const { id, userId } = (await owner.all('listMembers')).find(
+      ({ role }) => role === 'sales',
+    );
+    const userIds = [userId];
+    const group = await owner.create('saveGroup', { title: 'Us', userIds });
+    const file = await upload(owner, 'wages.txt', 'secret');
+    const links = [];
+    for (const message of [await post(file, group.id), await post(file)]) {
+      links.push([await grantOf(clerk, message), message]);
+    }
+    const statuses = () =>
+      Promise.all(links.map(async link => (await open(...link)).status));
+
+    expect(await statuses()).toEqual([200, 200]);
+    await owner.call('saveGroup', { id: group.id, userIds: [] });
+    expect(await statuses()).toEqual([404, 200]);
+    await owner.call('removeMember', { id });
+    expect(await statuses()).toEqual([404, 404]);
+  });
+
+  test("waits for a member's slow upload, and for no other slow body", async () => {
+    const { owner, server } = await inDealsGroup();
+    vi.useFakeTimers({
+      toFake: ['setTimeout', 'clearTimeout'],
+      shouldClearNativeTimers: true,
+    });
+    onTestFinished(() => void vi.useRealTimers());
+    async function begin(method, path, headers) {
+      const request = httpRequest(`${server.url}/api${path}`, {
+        method,
+        agent: false,
+        headers: { ...headers, 'content-length': 2, expect: '100-continue' },
+      });
+      const outcome = once(request, 'response').then(
+        ([reply]) => reply.resume().statusCode,
+        error => error.code,
+      );
+      await once(request, 'continue');
+      request.write('{');
+      return { request, outcome };
+    }
+    const file = await begin('PUT', `/attachments/${newId()}?name=a`, {
+      authorization: `Bearer ${owner.token}`,
+    });
+    const login = await begin('POST', '/auth/login', {
+      'content-type': 'application/json',
+    });
+    await owner.call('listChats');
+
+    vi.advanceTimersByTime(BODY_MS);
+    expect(await login.outcome).toBe('ECONNRESET');
+    file.request.end('}');
+    expect(await file.outcome).toBe(200);
+  });
 });
 
 describe('a phone', () => {
@@ -298,6 +361,32 @@ describe('a phone', () => {
       'b.txt',
     ]);
     expect(phone.requests.filter(isUpload)).toHaveLength(3);
+  });
+
+  test('forgets the messages of a chat that its user has lost', async () => {
+    const { phone, owner, chatId } = await chatOnPhone();
+    const group = await newGroup(owner, 'Us');
+    await say(owner, group, 'Wages rise');
+    await say(owner, { id: chatId }, 'Gate is open');
+    const list = (name, input = {}) =>
+      phone.runtime.store.dispatch(
+        replies.endpoints.list.initiate(
+          { name, input },
+          { subscribe: false, forceRefetch: true },
+        ),
+      );
+    const cached = () => JSON.stringify(phone.state.replies.queries);
+    await list('listChats');
+    await list('listMessages', { chatId });
+    await list('listMessages', { chatId: group.id });
+    await list('searchMessages', { q: 'rise' });
+    expect(cached()).toMatch('Wages');
+
+    const removeUserIds = group.userIds;
+    await owner.call('changeGroupMembers', { id: group.id, removeUserIds });
+    await list('listChats');
+    expect(cached()).not.toMatch('Wages');
+    expect(cached()).toMatch(/listMessages.+Gate is open/);
   });
 
   test("never sends one user's message as the next user's", async () => {

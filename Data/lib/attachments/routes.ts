@@ -41,7 +41,7 @@ export const attachmentRoutes = {
     method: 'GET',
     path: '/chats/:chatId/file-grant',
     summary:
-      "Opens this chat's files, at /files/{chatId}/{messageId}/{id}/content?grant= and …/thumbnail?grant=, for at least an hour",
+      "Opens this chat's files, at /files/{chatId}/{messageId}/{id}/content?grant= and …/thumbnail?grant=, for at least an hour while you are in the chat",
     access: 'member',
     input: { chatId: id },
     reply: z.object({ grant: z.string(), expiresAt: moment }),

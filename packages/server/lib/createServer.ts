@@ -20,6 +20,7 @@ import { registerApiRoutes } from './http/apiRoutes';
 import { drainOnClose } from './http/drain';
 import { serveHealth } from './http/health';
 import { answerUnparsed, sendProblem } from './http/problems';
+import { cutSlowBodies, UPLOAD_MS } from './http/slowBodies';
 import { serveWebApp } from './http/webApp';
 import { jobs } from './jobs';
 import { JobRunner } from './jobs/JobRunner';
@@ -61,8 +62,7 @@ export async function createServer({
   const app = Fastify({
     ...logging(options.logLevel ?? 'warn'),
     bodyLimit: MAX_BODY_BYTES,
-    // Long enough for a video over a weak signal.
-    requestTimeout: 30 * 60_000,
+    requestTimeout: UPLOAD_MS,
     trustProxy: options.trustedProxies,
     frameworkErrors: sendProblem,
     clientErrorHandler: answerUnparsed,
@@ -71,6 +71,7 @@ export async function createServer({
   app.setErrorHandler(sendProblem);
   logRequests(app);
   drainOnClose(app);
+  cutSlowBodies(app);
 
   // Made once: Fastify's own plugin builds it again for each request.
   const setSafeHeaders = helmet({

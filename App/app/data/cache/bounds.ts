@@ -2,6 +2,7 @@ import { isAnyOf, type Reducer } from '@reduxjs/toolkit';
 
 import { type Failure, isRefusal } from '../Failure';
 import { isStockRead } from '../stock/stockReads';
+import { lostChats, mayQuote } from './lostChats';
 import type { Question } from './Question';
 import { replies, repliesOutdated } from './replies';
 
@@ -47,8 +48,13 @@ export const boundedReplies: Reducer<RepliesState> = (before, action) => {
   const hasGrown = isSettled(action) && state.queries !== before?.queries;
   if (!isOutdated && !hasGrown) return state;
 
-  const worthy = isOutdated ? [] : worthKeeping(state.queries);
-  const kept = new Set(worthy.map(({ key }) => key));
+  const asked = isSettled(action) ? action.meta.arg.queryCacheKey : '';
+  const lost = lostChats(before?.queries[asked], state.queries[asked]);
+  const kept = new Set(
+    (isOutdated ? [] : worthKeeping(state.queries))
+      .filter(({ key, entry }) => key === asked || !mayQuote(entry, lost))
+      .map(({ key }) => key),
+  );
   const queries: Queries = {};
   for (const [key, entry] of Object.entries(state.queries)) {
     const isShown = Object.keys(state.subscriptions[key] ?? {}).length > 0;

@@ -4,7 +4,10 @@ import type { FastifyInstance } from 'fastify';
 
 import { Problem, refuse } from '@unbolt/data/Problem';
 
+import { liftDeadline } from './slowBodies';
+
 async function* upTo(body: Readable, maxBytes: number) {
+  liftDeadline(body);
   let received = 0;
   try {
     // A destroyed request could not be told why it was refused.

@@ -24,21 +24,24 @@ export class MediaGrants {
     this.signer = new Signer(secretKey);
   }
 
-  /** The same throughout a period, so that URLs stay the same and caches keep working. */
-  issue(folder: Folder, companyId: string) {
+  /**
+   * The same throughout a period, so that URLs stay the same and caches keep
+   * working. It names its holder where their access is checked on each use.
+   */
+  issue(folder: Folder, companyId: string, userId = '') {
     const period = Math.floor(this.clock.now().getTime() / GRANT_PERIOD_MS);
     const expiry = (period + 2) * GRANT_PERIOD_MS;
     return {
-      grant: this.signer.sign([folder, companyId, expiry].join('.')),
+      grant: this.signer.sign([folder, companyId, expiry, userId].join('.')),
       expiresAt: new Date(expiry).toISOString(),
     };
   }
 
   check(folder: Folder, grant: string) {
-    const [signedFor, companyId = '', expiry] =
+    const [signedFor, companyId = '', expiry, userId = ''] =
       this.signer.unsign(grant).value?.split('.') ?? [];
     const msLeft = Number(expiry) - this.clock.now().getTime();
     if (signedFor !== folder || msLeft <= 0) refuse('link_expired');
-    return { companyId, secondsLeft: Math.floor(msLeft / 1000) };
+    return { companyId, userId, secondsLeft: Math.floor(msLeft / 1000) };
   }
 }

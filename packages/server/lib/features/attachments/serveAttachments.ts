@@ -2,12 +2,14 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
 import { ATTACHMENT_PATH, fileVariants } from '@unbolt/data/attachments/url';
+import { mayOpenChat } from '@unbolt/data/chats/access';
 import { id } from '@unbolt/data/fields';
 import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
 
 import { grantIn } from '../../media/MediaGrants';
 import { CompanyData } from '../../records/CompanyData';
 import type { Services } from '../../Services';
+import { loadAccount } from '../auth/users';
 import { sendAttachment } from './sendAttachment';
 
 const pathSchema = z.object({
@@ -17,7 +19,7 @@ const pathSchema = z.object({
   variant: z.enum(fileVariants),
 });
 
-/** A chat's grant opens the files that its messages hold, forwarded ones too, and no others. */
+/** A chat's grant opens the files in its messages, forwarded ones too, while its holder may open the chat. */
 export function serveAttachments(
   app: FastifyInstance,
   { database, media, grants }: Services,
@@ -26,7 +28,13 @@ export function serveAttachments(
     const asked = parseOrRefuse(pathSchema, params);
     const grant = grants.check(`chat:${asked.chatId}`, grantIn(query));
     const data = new CompanyData(database.sql, grant.companyId);
-    const message = await data.get('message', asked.messageId);
+    const [{ memberships }, chat, message] = await Promise.all([
+      loadAccount(database.sql, grant.userId),
+      data.get('chat', asked.chatId),
+      data.get('message', asked.messageId),
+    ]);
+    const holder = memberships.find(each => each.companyId === grant.companyId);
+    if (!holder || !mayOpenChat(holder, chat)) refuse('not_found');
     const file = message.attachments.find(each => each.id === asked.id);
     return file && message.chatId === asked.chatId
       ? sendAttachment(reply, media, grant, file, asked.variant)
