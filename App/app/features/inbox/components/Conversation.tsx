@@ -43,10 +43,14 @@ export default function Conversation({ chat, messageId, deal }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const source = useSource(chat);
   const pane = useDetailPane('Deal', deal, 'deal');
-  const selling = useSelling(chat, id => {
-    setIsSheetOpen(false);
-    if (hasColumn) pane.open(id);
-    else navigate('Deal', { id });
+  const showThread = () => setIsSheetOpen(false);
+  const selling = useSelling(chat, {
+    showThread,
+    openDeal(id) {
+      showThread();
+      if (hasColumn) pane.open(id);
+      else navigate('Deal', { id });
+    },
   });
   const item = selling.part.data;
   const openSheet = () => setIsSheetOpen(true);
@@ -98,7 +102,7 @@ export default function Conversation({ chat, messageId, deal }: Props) {
         </View>
       )}
       {isSheetOpen && !hasColumn && (
-        <DetailsSheet onClose={() => setIsSheetOpen(false)}>
+        <DetailsSheet onClose={showThread}>
           <Details {...selling} />
         </DetailsSheet>
       )}

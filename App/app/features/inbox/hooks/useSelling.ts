@@ -19,8 +19,14 @@ import { useAsk } from '@app/hooks/useAsk';
 
 import { useSenderLinks } from './useSenderLinks';
 
+interface Ways {
+  openDeal(id: string): void;
+  /** Uncovers the thread. */
+  showThread(): void;
+}
+
 /** Who asks, about which part, and the ways to sell it to them. */
-export function useSelling(chat: ChatRow, openDeal: (id: string) => void) {
+export function useSelling(chat: ChatRow, { openDeal, showThread }: Ways) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { confirm } = usePrompts();
@@ -53,8 +59,10 @@ export function useSelling(chat: ChatRow, openDeal: (id: string) => void) {
     return known && { customerId: known.customerId, lines };
   });
 
-  const sendPart = (item: Item) =>
+  function sendPart(item: Item) {
+    showThread();
     navigate('SendPart', { chatId: chat.id, recipient, item });
+  }
 
   const actions: Actions = [
     hasDeals && { ...newDeal, icon: mdiHandshakeOutline },

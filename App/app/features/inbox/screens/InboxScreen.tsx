@@ -30,7 +30,7 @@ import ConversationSummary from '../components/ConversationSummary';
 import { useChatChange } from '../hooks/useChatChange';
 import ConversationScreen from './ConversationScreen';
 
-export default function InboxScreen({ tabs, open, deal, ...params }: TabProps) {
+export default function InboxScreen({ tabs, deal, ...params }: TabProps) {
   const { t } = useTranslation();
   const { dispatch, navigate } = useNavigation();
   const { page, wash } = usePalette();
@@ -40,6 +40,7 @@ export default function InboxScreen({ tabs, open, deal, ...params }: TabProps) {
   const isDesk = useIsDesk();
   const canConnect = useCan('channels.manage');
   const [q, searchField] = useLinkedSearch(params.q);
+  const open = isDesk ? params.open : undefined;
   const kind = customerChatKinds.find(each => each === params.channel);
   const unread = params.only === 'unread' || undefined;
   const list = useList('listCustomerChats', { q, kind, unread });
