@@ -1,4 +1,3 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -12,6 +11,7 @@ import { SetupError } from '@unbolt/server/SetupError';
 
 import { send, signIn } from '../support/apiClient';
 import { eventually } from '../support/liveSocket';
+import { startProgram } from '../support/programs';
 import { PASSWORD, startRealServer } from '../support/realServer';
 
 const server = await startRealServer();
@@ -23,27 +23,14 @@ const DATABASE_URL = server.database.url;
 // An empty folder holds no PostgreSQL socket.
 const NOWHERE = `postgres://user:secret@/unbolt?host=${folder}`;
 
-/** Starts one of the server's programs. `ended` gives its exit code and output. */
-function start(program, words, { input = '', ...settings } = {}) {
-  let child;
-  const ended = new Promise(resolve => {
-    const script = `packages/server/bin/${program}.ts`;
-    const env = {
-      ...process.env,
-      DATABASE_URL,
-      MEDIA_DIR: folder,
-      ...settings,
-    };
-    child = execFile(
-      process.execPath,
-      ['--no-warnings', '--import', 'tsx', script, ...words],
-      { env },
-      (_, stdout, stderr) => resolve({ code: child.exitCode, stdout, stderr }),
-    );
-    child.stdin.end(input);
+function start(program, words, settings) {
+  const started = startProgram(program, words, {
+    DATABASE_URL,
+    MEDIA_DIR: folder,
+    ...settings,
   });
-  onTestFinished(() => void child.kill());
-  return { child, ended };
+  onTestFinished(() => void started.child.kill());
+  return started;
 }
 
 const admin = (line, input) => start('admin', line.split(' '), { input }).ended;
@@ -133,14 +120,12 @@ describe('starting the server', () => {
   const serve = settings => start('serve', [], settings);
 
   test('it says where it runs, and stops cleanly when told to', async () => {
-    const { child, ended } = serve({
+    const { child, ended, said } = serve({
       HOST: '127.0.0.1',
       PORT: '0',
       PUBLIC_URL: '',
     });
-    let said = '';
-    child.stdout.on('data', text => (said += text));
-    const url = await eventually(() => /is running at (\S+)\n/.exec(said)[1]);
+    const url = await eventually(() => /is running at (\S+)\n/.exec(said())[1]);
     const health = await fetch(`${url}/api/health`);
     expect(await health.json()).toEqual({ status: 'ok' });
     child.kill('SIGTERM');
@@ -176,6 +161,7 @@ describe('starting the server', () => {
 
   test.for([
     ['DATABASE_URL', 'mysql://localhost/unbolt'],
+    ['LOG_LEVEL', 'loud'],
     ['PORT', 'eighty'],
     ['PUBLIC_URL', 'yard.example.com'],
     ['SECRET_KEY', 'short'],

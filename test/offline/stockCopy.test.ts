@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { newId } from '@unbolt/data/records/record';
+import { restartFeeds } from '@unbolt/server/backup/restore';
 
 import { MAX_STOCK_REPLIES } from '@app/data/cache/bounds';
 
@@ -173,6 +174,28 @@ test.each([
   for (let count = 0; count < laterItems; count++) await addItem();
 
   phone.setOffline(false);
+  await catchesUp(phone, owner);
+  await addItem();
+  await catchesUp(phone, owner);
+});
+
+test('after a restore the copy starts afresh, whatever has changed since, and the outbox is sent', async () => {
+  const { owner, phoneOf, addItem, server } = await newYard();
+  const [{ id, updatedAt }, last] = [await addItem(), await addItem()];
+  await owner.call('saveItem', { id, name: 'Lost with the disk' });
+  await owner.call('saveItem', { id: last.id, name: 'Seen last' });
+  const phone = await phoneOf(owner);
+  phone.setOffline(true);
+  const queued = await phone.save('saveItem', { id: newId(), name: 'Queued' });
+
+  await sql`update items set name = 'Door', version = 1, "updatedAt" = ${updatedAt} where id = ${id}`.execute(
+    server.database.sql,
+  );
+  await sql.raw(restartFeeds).execute(server.database.sql);
+  await owner.call('saveItem', { id: last.id, name: 'Changed since' });
+
+  phone.setOffline(false);
+  await eventually(() => owner.call('getItem', { id: queued.id }));
   await catchesUp(phone, owner);
   await addItem();
   await catchesUp(phone, owner);

@@ -15,6 +15,8 @@ import type { ImportedRow } from './rows';
 /** Resizing shares Node's four helper threads with sign-ins and files. */
 const LANES = 3;
 const ROWS_AT_A_TURN = 60;
+/** No row is begun after this, or a silent host would hold a worker for many minutes. */
+const TURN_MS = 20_000;
 
 export const rowsWithLinks = (data: CompanyData, importId: string) =>
   data
@@ -86,8 +88,11 @@ export async function fetchPhotos(
     .execute();
 
   const queue = rows.values();
+  const turnEnd = performance.now() + TURN_MS;
+  const isTurnOver = () => performance.now() > turnEnd;
   async function lane() {
     for (const row of queue) {
+      if (isTurnOver()) return;
       const results = new Map<string, Photo | Unreadable>();
       for (const link of row.waiting) {
         results.set(link, await fetchPhoto(services, row, link, stopping));
@@ -100,7 +105,7 @@ export async function fetchPhotos(
   await Promise.all(lanes);
 
   await writePath.transact(actor, async work => {
-    if (rows.length === ROWS_AT_A_TURN)
+    if (rows.length === ROWS_AT_A_TURN || isTurnOver())
       return work.schedule('import', record.id);
     // A later import of the same cards may have taken some links over.
     await advance(work, record, ({ tally, photosFetched, photosFailed }) => ({
