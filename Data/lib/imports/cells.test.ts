@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { asCode, asMoney, asWhole, asYears } from './cells';
+import { asCode, asLine, asMoney, asWhole, asYears } from './cells';
 import { columnsOf } from './columns';
 import { matchHeader } from './headers';
 import { shield, unshield } from './table';
@@ -53,6 +53,11 @@ test('what a spreadsheet wrote as a number is a year again, but never a code', (
       'mangled_number',
     ]);
   }
+});
+
+test('a line loses its breaks and keeps its spaces, however many', () => {
+  const wide = `a${' '.repeat(900_000)}b`;
+  expect(read(asLine, `${wide} \n c\u00a0d`)).toBe(`${wide} c d`);
 });
 
 test('each header names one field, and one that may mean something else names none', () => {

@@ -29,7 +29,7 @@ export const asText: CellReader<string> = text => text;
 
 /** For a field that a form shows on one line. */
 export const asLine: CellReader<string> = text =>
-  text.replace(/\s*\n\s*|[\t\u00a0]/g, ' ');
+  text.replace(/\s+/g, gap => (/[^ ]/.test(gap) ? ' ' : gap));
 
 /** "4,36E+15", "50011.0" and "50,011". */
 const WRITTEN_AS_NUMBER =

@@ -42,7 +42,7 @@ async function encodingOf(path: string): Promise<Encoding> {
   return 'utf-8';
 }
 
-const oneKindOfBreak = (text: string) => text.replace(/\r+\n|\r/g, '\n');
+const oneKindOfBreak = (text: string) => text.replace(/\r\r?\n|\r/g, '\n');
 
 const rowsFrom = (records: string[][], before: number): TableRow[] =>
   records.flatMap((cells, index) =>

@@ -29,7 +29,11 @@ export interface ThreadTask {
 }
 
 /** V8 collects sooner in a small heap, and a file that overfills it ends only the thread. */
-const resourceLimits = { maxOldGenerationSizeMb: 700 };
+const resourceLimits = {
+  maxOldGenerationSizeMb: 700,
+  // Room for the batches under way, which would otherwise be copied at each collection.
+  maxYoungGenerationSizeMb: 96,
+};
 
 async function inThread(
   script: URL,
