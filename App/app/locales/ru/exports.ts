@@ -9,5 +9,5 @@ export const stockExports: Translation<typeof english> = {
   selection_few: '{{count}} выбранных товара в {{format}}',
   selection_many: '{{count}} выбранных товаров в {{format}}',
   selection_other: '{{count}} выбранного товара в {{format}}',
-  fileName: 'Склад',
+  fileName: 'Товары',
 };

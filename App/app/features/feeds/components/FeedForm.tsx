@@ -14,7 +14,6 @@ import FormSheet from '@app/components/form/FormSheet';
 import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
 import { optionsOf } from '@app/components/prompts/useChoiceMenu';
-import { useRead } from '@app/data/hooks/useRead';
 import { useEditor } from '@app/hooks/useEditor';
 
 import { feedTitle, groupTitle } from '../feedWords';
@@ -23,12 +22,12 @@ import TagFields from './TagFields';
 interface Props {
   feed: Feed | undefined;
   preset: Partial<FeedFields>;
+  groups: string[];
   onSaved(feed: Feed): void;
 }
 
-export default function FeedForm({ feed, preset, onSaved }: Props) {
+export default function FeedForm({ feed, preset, groups, onSaved }: Props) {
   const { t } = useTranslation();
-  const { groups = [] } = useRead('listExportGroups', {}).data ?? {};
   const form = useEditor('saveFeed', {
     fields: feedFields,
     record: feed,
@@ -38,7 +37,7 @@ export default function FeedForm({ feed, preset, onSaved }: Props) {
     onSaved,
   });
   const { marketplace, exportGroup } = form.values;
-  const names = [null, '', ...groups.map(({ name }) => name), exportGroup];
+  const names = [null, '', ...groups, exportGroup];
   const field = (name: 'address' | 'sparePartType' | 'partUrl') => ({
     label: t(`feeds.fields.${name}`),
     ...form.field(name),

@@ -22,7 +22,7 @@ export default function FeedLink({ feedId }: { feedId: string }) {
   if (!read.data) return <Pending read={read} />;
 
   const { url } = read.data;
-  const [copy, open] = actionsFor(url);
+  const [copy] = actionsFor(url);
   return (
     <>
       <Group caption={t('feeds.link')} footer={t('feeds.linkHint')}>
@@ -37,7 +37,7 @@ export default function FeedLink({ feedId }: { feedId: string }) {
           text={t('feeds.unreachable')}
         />
       )}
-      <ButtonRow actions={[copy && { ...copy, isPrimary: true }, open]} />
+      <ButtonRow actions={[copy && { ...copy, isPrimary: true }]} />
     </>
   );
 }

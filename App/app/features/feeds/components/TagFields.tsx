@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiMinusCircleOutline, mdiPlusCircleOutline } from '@mdi/js';
@@ -24,13 +25,15 @@ export default function TagFields({ form }: { form: Form<FeedFields> }) {
             autoCapitalize="none"
             autoCorrect={false}
             trailing={
-              <IconButton
-                icon={mdiMinusCircleOutline}
-                label={t('feeds.removeTag')}
-                onPress={() =>
-                  form.change({ tags: tags.filter(other => other !== tag) })
-                }
-              />
+              <View style={styles.remove}>
+                <IconButton
+                  icon={mdiMinusCircleOutline}
+                  label={t('feeds.removeTag')}
+                  onPress={() =>
+                    form.change({ tags: tags.filter(other => other !== tag) })
+                  }
+                />
+              </View>
             }
             {...form.fieldAt<string>(`tags.${index}.name`)}
           />
@@ -54,3 +57,8 @@ export default function TagFields({ form }: { form: Form<FeedFields> }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Beside the label and the text together, so that the row stays as high as the others.
+  remove: { marginTop: -20 },
+});

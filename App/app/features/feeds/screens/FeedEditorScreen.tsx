@@ -17,14 +17,17 @@ export default function FeedEditorScreen({
   const needsAddress = !id && marketplace === 'avito';
   const feed = useRead('getFeed', id ? { id } : null);
   const company = useRead('getCompany', needsAddress ? {} : null);
+  const known = useRead('listExportGroups', {});
+  const needed = [known, ...(id ? [feed] : needsAddress ? [company] : [])];
   return (
     <EditorGate
       title={feedTitle({ marketplace }, t)}
-      awaits={id ? feed : needsAddress ? company : undefined}
+      awaits={needed.find(read => !read.data)}
     >
       <FeedForm
         feed={feed.data}
         preset={{ marketplace, address: company.data?.address }}
+        groups={known.data?.groups.map(({ name }) => name) ?? []}
         onSaved={answer}
       />
     </EditorGate>

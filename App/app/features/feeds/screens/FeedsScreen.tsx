@@ -20,6 +20,7 @@ import { useDetailPane } from '@app/hooks/useDetailPane';
 
 import FeedBadge from '../components/FeedBadge';
 import FeedSummary from '../components/FeedSummary';
+import PublishedCount from '../components/PublishedCount';
 import { feedTitle, groupTitle } from '../feedWords';
 import FeedScreen from './FeedScreen';
 
@@ -60,6 +61,11 @@ export default function FeedsScreen({ open }: { open?: string }) {
             detail={groupTitle(feed.exportGroup, t)}
           />
         ),
+      },
+      {
+        title: t('feeds.published'),
+        width: 140,
+        render: feed => <PublishedCount feedId={feed.id} />,
       },
       {
         title: t('feeds.state'),

@@ -95,7 +95,7 @@ export const exportFiles: FilesFor<typeof exportRoutes> = {
     const { name, columns, rows } = await tableFor(context, question);
     const { xlsxStream } =
       await import('@unbolt/integration-spreadsheets/writeXlsx');
-    const sheet = nameIn(question.language, ['Stock', 'Склад']);
+    const sheet = nameIn(question.language, ['Stock', 'Товары']);
     return { name: `${name}.xlsx`, content: xlsxStream(sheet, columns, rows) };
   },
 };
