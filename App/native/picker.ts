@@ -6,9 +6,16 @@ import {
   pick,
 } from '@react-native-documents/picker';
 
+import { requireNativeModule } from 'expo';
+
 import type { FilePicker } from '@app/device/FilePicker';
 
 import { askGallery, chosen } from './gallery';
+
+/** In App/modules: the clipboard library reads only text and pictures. */
+interface CopiedFiles {
+  read(): Promise<{ uri: string; name: string; type: string }[]>;
+}
 
 /** Another app's file can be read only for a moment. */
 async function copyOf({ uri, name, type }: DocumentPickerResponse) {
@@ -35,4 +42,8 @@ export const picker: FilePicker = {
       unlessCancelled,
     ),
   pickFromGallery: limit => askGallery('mixed', limit),
+  async readClipboard() {
+    const files = await requireNativeModule<CopiedFiles>('CopiedFiles').read();
+    return files.map(({ uri, name, type }) => chosen(uri, name, type));
+  },
 };

@@ -16,6 +16,8 @@ export interface FilePicker {
   pickFiles(limit: number): Promise<ChosenFile[]>;
   /** Photos and videos. */
   pickFromGallery(limit: number): Promise<ChosenFile[]>;
+  /** On a phone, whose fields paste only text. */
+  readClipboard?(): Promise<ChosenFile[]>;
   /** In a browser. It listens until its result is called. */
   onDropOrPaste?(listener: (files: ChosenFile[]) => void): () => void;
 }

@@ -12,11 +12,15 @@ export const TYPE_BYTES = 32;
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp.*?(hei[cxms]|hev[cx])/s;
 
+const startOf = (file: Uint8Array) =>
+  String.fromCharCode(...file.subarray(0, TYPE_BYTES));
+
+export const isHeic = (file: Uint8Array) => HEIC.test(startOf(file));
+
 /** By its first bytes, so that no other decoder, such as SVG's, ever sees the file. */
 export function requirePhotoType(file: Uint8Array): void {
-  const start = String.fromCharCode(...file.subarray(0, TYPE_BYTES));
-  if (HEIC.test(start)) refuse('photo_heic');
-  if (!JPEG_PNG_OR_WEBP.test(start)) refuse('photo_wrong_type');
+  if (isHeic(file)) refuse('photo_heic');
+  if (!JPEG_PNG_OR_WEBP.test(startOf(file))) refuse('photo_wrong_type');
 }
 
 export function requirePhotoBytes(count: number): void {

@@ -59,7 +59,8 @@ export async function outgoingVideo(
 
 /** Throws a `Problem` that names the limit which the file is past. */
 export async function outgoingFile(videos: Videos, file: ChosenFile) {
-  if (/^image\/(jpe?g|png|webp)$/.test(file.mediaType)) {
+  // As a plain file, HEIC would carry the place where it was taken.
+  if (/^image\/(jpe?g|png|webp|hei[cf])$/.test(file.mediaType)) {
     return outgoingPhoto(await file.open(), file.name);
   }
   return file.mediaType.startsWith('video/')

@@ -6,7 +6,9 @@ export const composer = {
   gallery: 'Photo or video',
   record: 'Record a video, up to {{limit}} min',
   file: 'File, up to {{limit}} MB',
-  paste: 'Paste a copied picture',
+  paste: 'Paste a copied picture or file',
+  nothingCopied:
+    'There is no picture or file on the clipboard. Copy one first.',
   replyTo: 'Reply to {{name}}',
   cancelReply: 'Cancel the reply',
   opening: 'Opening…',

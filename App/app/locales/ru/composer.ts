@@ -9,7 +9,9 @@ export const composer: Translation<typeof english> = {
   gallery: 'Фото или видео',
   record: 'Снять видео, до {{limit}} мин',
   file: 'Файл, до {{limit}} МБ',
-  paste: 'Вставить картинку из буфера',
+  paste: 'Вставить картинку или файл',
+  nothingCopied:
+    'В буфере обмена нет ни картинки, ни файла. Сначала скопируйте их.',
   replyTo: 'Ответ: {{name}}',
   cancelReply: 'Отменить ответ',
   opening: 'Открываем…',

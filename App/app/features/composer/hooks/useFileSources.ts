@@ -31,7 +31,7 @@ import type { ChangeDraft } from './useDraft';
  */
 export function useFileSources(count: number, changeDraft: ChangeDraft) {
   const { t } = useTranslation();
-  const { picker, pictures, videos } = useDevice();
+  const { picker, videos } = useDevice();
   const ask = useAsk();
   const word = useFailureText();
   const isFocused = useIsFocused();
@@ -75,9 +75,9 @@ export function useFileSources(count: number, changeDraft: ChangeDraft) {
   );
 
   async function paste() {
-    const copied = (await pictures.readClipboard?.()) ?? [];
-    await take(copied, async file => outgoingPhoto(await file.open()));
-    if (copied.length === 0) refuse(t('photos.nothingCopied'));
+    const copied = (await picker.readClipboard?.()) ?? [];
+    await takeChosen(copied);
+    if (copied.length === 0) refuse(t('composer.nothingCopied'));
   }
 
   const actions = offered([
@@ -107,7 +107,7 @@ export function useFileSources(count: number, changeDraft: ChangeDraft) {
       icon: mdiFileDocumentOutline,
       onPress: () => picker.pickFiles(room).then(takeChosen, explain),
     },
-    pictures.readClipboard && {
+    picker.readClipboard && {
       label: t('composer.paste'),
       icon: mdiContentPaste,
       onPress: () => paste().catch(explain),
