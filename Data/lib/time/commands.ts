@@ -1,10 +1,11 @@
 import { dayOf } from '../days';
 import { refuse, refuseFields } from '../Problem';
 import { newId } from '../records/record';
+import { requireNewIds } from '../records/requireNewIds';
 import type { Work } from '../records/Work';
 import type { CommandsFor } from '../route';
 import { addMark, lockMarks, plainMark, settled } from './marking';
-import { missingEnd } from './missingEnd';
+import { enteredEnds, missingEnd } from './missingEnd';
 import type { timeRoutes } from './routes';
 import { fixSchema, type TimeMark } from './schema';
 import { beganShift, endsOf, shiftsOf } from './shifts';
@@ -40,7 +41,8 @@ function requireFreeTime(work: Work, others: TimeMark[], a: string, b: string) {
   for (const { status, marks } of shiftsOf(others, work.now)) {
     const { arrival, leave = arrival } = endsOf(marks);
     if (status === 'rejected' || !arrival || !leave) continue;
-    if (arrival.at < to && leave.at > from) refuse('shifts_overlap');
+    const until = status === 'open' ? work.now : leave.at;
+    if (arrival.at < to && until > from) refuse('shifts_overlap');
   }
 }
 
@@ -120,5 +122,43 @@ export const timeCommands: CommandsFor<typeof timeRoutes> = {
       day,
       manual: true,
     });
+  },
+
+  async enterShift(work, { id, userId, ...times }) {
+    const others = await lockMarks(work, userId, times.day);
+    const [member] = await work.findAll('member', { userId });
+    if (!member) return refuse('not_found');
+    await requireNewIds(work, 'timeMark', 'id', [id]);
+    const ends = enteredEnds(times, work.actor.timeZone);
+    if (times.leave === times.arrival) {
+      refuseFields({ field: 'leave', code: 'invalid' });
+    }
+    if (ends.out > work.now) {
+      refuseFields({ field: 'leave', code: 'in_the_future' });
+    }
+    requireFreeTime(work, others, ends.in, ends.out);
+
+    const mark = {
+      ...plainMark,
+      ...signature(work),
+      userId,
+      userName: member.name,
+      shiftId: id,
+      day: times.day,
+      manual: true,
+    };
+    const arrival = work.create('timeMark', {
+      ...mark,
+      id,
+      type: 'in',
+      at: ends.in,
+    });
+    work.create('timeMark', {
+      ...mark,
+      id: newId(),
+      type: 'out',
+      at: ends.out,
+    });
+    return arrival;
   },
 };

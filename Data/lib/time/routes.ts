@@ -9,6 +9,7 @@ import {
   markType,
   rejectReason,
   shiftSchema,
+  shiftTimesSchema,
   timeMarkSchema,
   timesheetSchema,
 } from './schema';
@@ -74,6 +75,16 @@ export const timeRoutes = {
     'Enter the leave that an arrival lacks, or the reverse. Gives the new mark',
     { time: clockTime.describe("HH:mm on the company's clock.") },
   ),
+  enterShift: route({
+    method: 'POST',
+    path: '/time-marks/:id/enter',
+    summary:
+      'Enter a whole shift that somebody did not mark. Gives its arrival, under this new id',
+    access: 'time.manage',
+    kind: 'timeMark',
+    input: { id, userId: id, ...shiftTimesSchema.shape },
+    reply: timeMarkSchema,
+  }),
   listShifts: route({
     method: 'GET',
     path: '/shifts',

@@ -19,6 +19,13 @@ export type MarkType = z.infer<typeof markType>;
 export const rejectReason = requiredText(500);
 export const clockTime = z.iso.time({ precision: -1, error: 'not_clock_time' });
 
+export const shiftTimesSchema = z.object({
+  day,
+  arrival: clockTime.describe("HH:mm on the company's clock."),
+  leave: clockTime.describe('The next morning, if it is before the arrival.'),
+});
+export type ShiftTimes = z.infer<typeof shiftTimesSchema>;
+
 export const timeMarkSchema = recordOf({
   userId: id,
   userName: z.string(),

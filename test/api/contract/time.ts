@@ -160,6 +160,32 @@ export function timeTests(server) {
     expect(await shifts()).toEqual(['01 closed 7', '01 closed 8']);
   });
 
+  test('a manager enters a shift that was never marked, in free time only', async () => {
+    const { owner, at, mark, shifts } = await shiftYard(server);
+    const { userId } = await mark('03T09:00', 'in');
+    at('03T15:00');
+    const enter = async (date, arrival, leave) => {
+      const day = `2027-03-${date}`;
+      const shift = { id: newId(), userId, day, arrival, leave };
+      const { body } = await owner.attempt('enterShift', shift);
+      return body.errors?.[0].code ?? body.code ?? body.state;
+    };
+    expect([
+      await enter('01', '22:00', '06:30'),
+      await enter('02', '06:00', '12:00'),
+      await enter('02', '07:00', '07:00'),
+      await enter('03', '10:00', '11:00'),
+      await enter('03', '08:00', '16:00'),
+    ]).toEqual([
+      'accepted',
+      'shifts_overlap',
+      'invalid',
+      'shifts_overlap',
+      'in_the_future',
+    ]);
+    expect(await shifts()).toEqual(['03 open 0', '01 closed 8.5']);
+  });
+
   test('a mark reaches only its owner and managers', async () => {
     const { owner, worker, add, mark } = await shiftYard(server);
     const clerk = await add('sales');

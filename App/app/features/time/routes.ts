@@ -18,6 +18,7 @@ declare module '@app/routes' {
     Shift: { id: string };
     RejectMark: { mark: TimeMark };
     CompleteShift: { mark: TimeMark };
+    EnterShift: { userId?: string };
   }
 }
 
@@ -69,5 +70,10 @@ export const timeScreens = {
     ...ofManager,
     isModal: true,
     load: () => import('./screens/CompleteShiftScreen'),
+  },
+  EnterShift: {
+    ...ofManager,
+    isModal: true,
+    load: () => import('./screens/EnterShiftScreen'),
   },
 } satisfies Partial<Screens>;

@@ -14,7 +14,7 @@ export const time = {
     offsite: 'Leave saved and flagged as off-site',
   },
   needsConnection:
-    'A mark needs a connection, because the server notes its time.',
+    'A mark needs a connection, because the server notes its time. A manager can enter one that you could not make.',
   checkDistance: 'Check the distance',
   locating: 'Finding your position…',
   metresFrom: '{{amount}} m from {{name}}',
@@ -75,6 +75,7 @@ export const time = {
   accept: 'Accept',
   enter: { in: 'Enter the arrival time', out: 'Enter the leave time' },
   timeOf: { in: 'Arrival time', out: 'Leave time' },
+  addShift: 'Add a shift',
   clockPattern: 'hh:mm',
   reject: {
     action: 'Reject',

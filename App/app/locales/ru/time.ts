@@ -13,7 +13,8 @@ export const time: Translation<typeof english> = {
     out: 'Уход отмечен',
     offsite: 'Уход сохранён с пометкой «вне территории»',
   },
-  needsConnection: 'Для отметки нужна связь: её время записывает сервер.',
+  needsConnection:
+    'Для отметки нужна связь: её время записывает сервер. Пропущенную отметку может внести руководитель.',
   checkDistance: 'Проверить расстояние',
   locating: 'Определяем, где вы…',
   metresFrom: '{{amount}} м от склада «{{name}}»',
@@ -77,6 +78,7 @@ export const time: Translation<typeof english> = {
   accept: 'Принять',
   enter: { in: 'Указать время прихода', out: 'Указать время ухода' },
   timeOf: { in: 'Время прихода', out: 'Время ухода' },
+  addShift: 'Добавить смену',
   clockPattern: 'чч:мм',
   reject: {
     action: 'Отклонить',

@@ -6,22 +6,15 @@ import { minutesBetween } from '@unbolt/data/time/shifts';
 
 import Facts from '@app/components/Facts';
 import FormSheet from '@app/components/form/FormSheet';
-import ParsedField from '@app/components/form/ParsedField';
 import Group from '@app/components/Group';
 import { useMember } from '@app/data/session/member';
 import { useCommandForm } from '@app/hooks/useCommandForm';
 import { useFormat } from '@app/hooks/useFormat';
 import type { Routes } from '@app/routes';
 
+import ClockField from '../components/ClockField';
 import MarkOwnerRow from '../components/MarkOwnerRow';
 import { useTimeWords } from '../hooks/useTimeWords';
-
-/** A phone's number pad has no colon, so 1830 and 18 will do. */
-function parseClockTime(text: string) {
-  const [, hours, minutes = '00'] =
-    /^(\d\d?)\D?(\d\d)?$/.exec(text.trim()) ?? [];
-  return hours ? `${hours.padStart(2, '0')}:${minutes}` : text;
-}
 
 export default function CompleteShiftScreen({ mark }: Routes['CompleteShift']) {
   const { t } = useTranslation();
@@ -38,15 +31,7 @@ export default function CompleteShiftScreen({ mark }: Routes['CompleteShift']) {
     <FormSheet form={form} title={t(`time.timeOf.${missing}`)} needsConnection>
       <Group>
         <MarkOwnerRow mark={mark} />
-        <ParsedField
-          label={t(`time.timeOf.${missing}`)}
-          placeholder={t('time.clockPattern')}
-          inputMode="numeric"
-          autoFocus
-          parse={parseClockTime}
-          format={String}
-          {...form.field('time')}
-        />
+        <ClockField type={missing} autoFocus {...form.field('time')} />
       </Group>
       {at ? (
         <Facts

@@ -8,6 +8,7 @@ import { useFormat } from '@app/hooks/useFormat';
 import type { Routes } from '@app/routes';
 
 import ShiftsPage from '../components/ShiftsPage';
+import { useAddShift } from '../hooks/useAddShift';
 
 export default function MemberShiftsScreen({
   userId,
@@ -18,9 +19,14 @@ export default function MemberShiftsScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useMemberNames();
+  const addShift = useAddShift(userId);
   return (
     <ShiftsPage
-      bar={{ title: nameOf(userId), subtitle: format.period({ from, to }) }}
+      bar={{
+        title: nameOf(userId),
+        subtitle: format.period({ from, to }),
+        actions: [addShift],
+      }}
       list={useList('listShifts', { userId, from, to })}
       open={open}
       empty={{ icon: mdiClockOutline, title: t('time.noShiftsThen') }}

@@ -22,6 +22,7 @@ import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useServerFile } from '@app/hooks/useServerFile';
 
 import TimesheetGrid from '../components/TimesheetGrid';
+import { useAddShift } from '../hooks/useAddShift';
 import { useTimeWords } from '../hooks/useTimeWords';
 
 export default function TimesheetScreen({ month }: { month?: string }) {
@@ -31,6 +32,7 @@ export default function TimesheetScreen({ month }: { month?: string }) {
   const today = useToday();
   const isDesk = useIsDesk();
   const isOnline = useIsOnline();
+  const addShift = useAddShift();
   const file = useServerFile('exportTimesheet');
   const from = day.safeParse(`${month}-01`).data ?? `${today.slice(0, 7)}-01`;
   const period = { from, to: dayjs(from).endOf('month').format('YYYY-MM-DD') };
@@ -48,6 +50,7 @@ export default function TimesheetScreen({ month }: { month?: string }) {
     <Page
       title={t('time.timesheet')}
       actions={[
+        addShift,
         {
           label: t('time.export'),
           icon: mdiTrayArrowUp,
