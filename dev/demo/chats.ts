@@ -121,6 +121,10 @@ export function planChats(yard: DemoYard): void {
           replyToId: isReply && lastId,
         });
         lastId = id;
+        await yard.run(author, 'markChatRead', {
+          chatId: ids[chat],
+          messageId: id,
+        });
         if (label) await yard.run('warehouse', 'labelMessage', { id, label });
       }),
     );

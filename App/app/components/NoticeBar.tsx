@@ -21,6 +21,7 @@ import { useFailureText } from './useFailureText';
 const NEWS_MS = 3000;
 const FAILURE_MS = 8000;
 const UNDER_BAR = 58;
+const OVER_MESSAGE_FIELD = 72;
 
 /** The app has one and so does each sheet. Only the one in front speaks. */
 export default function NoticeBar() {
@@ -30,7 +31,7 @@ export default function NoticeBar() {
   const { top, bottom } = useSafeAreaInsets();
   // The foot of a phone holds the buttons that are needed next.
   const place = useIsDesk()
-    ? { bottom: bottom + GUTTER }
+    ? { bottom: bottom + OVER_MESSAGE_FIELD }
     : { top: top + UNDER_BAR };
   const id = useId();
   useEffect(() => {

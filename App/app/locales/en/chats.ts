@@ -17,6 +17,7 @@ export const chats = {
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
   you: 'You',
+  own: { draft: 'Draft', unsent: 'Waiting to send', failed: 'Not sent' },
   mute: 'Mute',
   unmute: 'Unmute',
   muted: 'Muted',

@@ -22,6 +22,7 @@ export const chats: Translation<typeof english> = {
   memberCount_many: '{{count}} участников',
   memberCount_other: '{{count}} участника',
   you: 'Вы',
+  own: { draft: 'Черновик', unsent: 'Ждёт отправки', failed: 'Не отправлено' },
   mute: 'Выключить уведомления',
   unmute: 'Включить уведомления',
   muted: 'Без уведомлений',

@@ -15,7 +15,9 @@ import PageTitle from '@app/components/page/PageTitle';
 import { usePrompts } from '@app/components/prompts/prompts';
 import SearchField from '@app/components/SearchField';
 import Touchable from '@app/components/Touchable';
+import { replies } from '@app/data/cache/replies';
 import { useList } from '@app/data/hooks/useList';
+import { useRuntime } from '@app/data/Runtime';
 import { useCan } from '@app/data/session/member';
 import InboxRow from '@app/features/inbox/components/InboxRow';
 import NotificationsOffer from '@app/features/notifications/components/NotificationsOffer';
@@ -44,6 +46,7 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
   const { showMenu } = usePrompts();
   const isDesk = useIsDesk();
   const hasInbox = useCan('customers.work');
+  const { store } = useRuntime();
   const ask = useAsk();
   const [q, searchField] = useSearchText();
   const folders = useList('listFolders', {}).data ?? [];
@@ -54,6 +57,13 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
   const newChat = useNewChat(onOpen);
   const title = t('chats.title');
   useWindowTitle(title);
+
+  /** The row knows how far the chat was read on other devices, where its cached card may not. */
+  function openChat(row: ChatRow) {
+    const card = { name: 'getChat', input: { id: row.id } } as const;
+    store.dispatch(replies.util.updateQueryData('read', card, () => row));
+    onOpen(row.id);
+  }
 
   const firstHit = list.data?.find(row => 'chat' in row);
   const renderRow = (row: ChatRow | MessageHit) =>
@@ -67,7 +77,7 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
     ) : (
       <Touchable
         aria-current={row.id === openId}
-        onPress={() => onOpen(row.id)}
+        onPress={() => openChat(row)}
         onMenu={event => showMenu(event, [bellOf(row), ...menuOf(row)])}
         style={row.id === openId && { backgroundColor: wash.accent }}
       >

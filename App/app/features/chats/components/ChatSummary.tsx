@@ -16,6 +16,7 @@ import { useFormat } from '@app/hooks/useFormat';
 import { usePalette } from '@app/theme';
 
 import { useChatTitle } from '../hooks/useChatTitle';
+import { useOwnPreview } from '../hooks/useOwnPreview';
 import ChatAvatar from './ChatAvatar';
 
 interface Props {
@@ -34,6 +35,7 @@ export default function ChatSummary({ chat, found, children }: Props) {
   const format = useFormat();
   const title = useChatTitle()(chat);
   const message = found ?? chat.lastMessage;
+  const own = useOwnPreview(chat.id);
 
   function speakerOf({ authorId, authorName, dealStep }: Message): string {
     if (dealStep || !authorId) return '';
@@ -44,6 +46,10 @@ export default function ChatSummary({ chat, found, children }: Props) {
     dayOf(createdAt, timeZone) === format.today()
       ? format.time(createdAt)
       : format.dayOf(createdAt);
+
+  const latestWords = message
+    ? speakerOf(message) + previewOf(message)
+    : t('messages.empty');
 
   const mark = chat.muted ? (
     <View
@@ -76,9 +82,14 @@ export default function ChatSummary({ chat, found, children }: Props) {
             numberOfLines={children ? 1 : 2}
             style={styles.words}
           >
-            {message
-              ? speakerOf(message) + previewOf(message)
-              : t('messages.empty')}
+            {own && !found ? (
+              <>
+                <Text size="detail" ink={own.ink}>{`${own.state}: `}</Text>
+                {own.words}
+              </>
+            ) : (
+              latestWords
+            )}
           </Text>
           {!found && mark}
         </View>

@@ -23,6 +23,7 @@ import { useThreadScroll } from '../hooks/useThreadScroll';
 import Bubble from './Bubble';
 import MessageRow from './MessageRow';
 import MoreMessages from './MoreMessages';
+import Quote from './Quote';
 import Separator from './Separator';
 import ToLatestButton from './ToLatestButton';
 
@@ -34,6 +35,8 @@ interface Props {
   onReopen(aroundId?: string): void;
   onReply(message: Message): void;
 }
+
+const FEW_UNREAD = 3;
 
 type Unsent = ReturnType<typeof useUnsent>[number];
 type Line = Message | { id: string; unsent: Unsent };
@@ -59,16 +62,24 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
     return [...(data ?? []), ...waiting];
   }, [data, unsent, hasLatest]);
 
+  const received = data?.filter(message => message.authorId !== userId);
+  const unread = received?.filter(
+    ({ createdAt }) => createdAt > unseen.from && createdAt < unseen.to,
+  );
+  const firstUnread = unread?.[0];
+  // A few show from the end, and more than a page is too many to read through.
+  const startsEarlier =
+    firstUnread &&
+    unread.length > FEW_UNREAD &&
+    (firstUnread !== received?.[0] || !older.hasMore);
+
   const indexOf = (id: string) => lines.findIndex(line => line.id === id);
   const { isAtEnd, ...scroll } = useThreadScroll<Line>({
     hasLatest,
     firstIndex: aroundId ? indexOf(aroundId) : undefined,
+    unreadIndex: startsEarlier ? indexOf(firstUnread.id) : undefined,
   });
 
-  const received = data?.filter(message => message.authorId !== userId);
-  const firstUnread = received?.find(
-    ({ createdAt }) => createdAt > unseen.from && createdAt < unseen.to,
-  );
   useQuietChat(chat.id);
   useMarkRead(chat, isAtEnd ? received?.at(-1) : undefined);
 
@@ -90,8 +101,12 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
 
   function renderLine({ item, index }: { item: Line; index: number }) {
     if ('unsent' in item) {
+      const { files, quote, replyToId } = item.unsent;
       return (
-        <Bubble isOurs hasFiles={item.unsent.files.length > 0}>
+        <Bubble isOurs hasFiles={files.length > 0}>
+          {quote && replyToId && (
+            <Quote quote={quote} onPress={() => seek(replyToId)} />
+          )}
           <UnsentBody key={item.id} unsent={item.unsent} />
         </Bubble>
       );

@@ -12,7 +12,7 @@ import { useMessageWords } from '../hooks/useMessageWords';
 interface Props {
   quote: NonNullable<Message['quote']>;
   onPress(): void;
-  onMenu: Action['onPress'];
+  onMenu?: Action['onPress'];
 }
 
 export default function Quote({ quote, ...handlers }: Props) {

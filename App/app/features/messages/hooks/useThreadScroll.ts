@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 
 import type { FlashListRef } from '@shopify/flash-list';
@@ -11,10 +11,16 @@ interface Options {
   hasLatest: boolean;
   /** The line to open at, if not the last. */
   firstIndex: number | undefined;
+  /** The line to go back to once. It may be known only after a cached page has shown. */
+  unreadIndex: number | undefined;
 }
 
 /** Keeps a thread at its end until the user scrolls back, and where it is after that. */
-export function useThreadScroll<Line>({ hasLatest, firstIndex }: Options) {
+export function useThreadScroll<Line>({
+  hasLatest,
+  firstIndex,
+  unreadIndex,
+}: Options) {
   const list = useRef<FlashListRef<Line>>(null);
   const opensAtEnd = firstIndex === undefined;
   const [isAtEnd, setIsAtEnd] = useState(opensAtEnd);
@@ -47,18 +53,30 @@ export function useThreadScroll<Line>({ hasLatest, firstIndex }: Options) {
 
   const keepEnd = () => latest.current.isAtEnd && toEnd();
 
+  async function toLine(index: number, viewPosition = 0.4) {
+    note(false);
+    await list.current?.scrollToIndex({ index, viewPosition });
+    noteWhatShows();
+  }
+
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const hasGoneBack = useRef(!opensAtEnd);
+  const goBack = useEffectEvent((index: number) => toLine(index, 0));
+  useEffect(() => {
+    if (!isLaidOut || unreadIndex === undefined || hasGoneBack.current) return;
+    hasGoneBack.current = true;
+    void goBack(unreadIndex);
+  }, [isLaidOut, unreadIndex]);
+
   return {
     isAtEnd,
     keepEnd,
     toEnd,
-    async toLine(index: number) {
-      note(false);
-      await list.current?.scrollToIndex({ index, viewPosition: 0.4 });
-      noteWhatShows();
-    },
+    toLine,
     listProps: {
       ref: list,
       onScroll,
+      onLoad: () => setIsLaidOut(true),
       onContentSizeChange: keepEnd,
       maintainVisibleContentPosition: {
         startRenderingFromBottom: true,
