@@ -1,14 +1,15 @@
+import { Modal } from 'react-native';
 import { requestWidgetUpdate } from 'react-native-android-widget';
 import BackgroundFetch from 'react-native-background-fetch';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { newId } from '@unbolt/data/records/record';
 
 import { runInBackground } from '@app/runInBackground';
 
 import { androidWidget, redraw } from '../../App/native/androidWidget';
-import { findHeading, newYard, openTab, tap } from './startApp';
+import { findButton, findHeading, newYard, openTab, tap } from './startApp';
 
 jest.mock('react-native-android-widget', () => ({
   requestWidgetUpdate: jest.fn(),
@@ -50,8 +51,10 @@ test('the widget has the day’s figures until the company’s midnight, and non
 
   await openTab('More');
   await tap('Settings');
+  fireEvent.press(await findButton('Sign out'));
+  await findButton('Cancel');
   await tap('Sign out');
-  await tap('Sign out');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
   await waitFor(() => expect(snapshot()).toEqual(SIGNED_OUT));
 
   const drawnDay = () =>
