@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 
 import { api } from '@unbolt/data/api';
 import { kindNames } from '@unbolt/data/records/kinds';
@@ -47,7 +47,10 @@ const questions = reads
   .flatMap(name =>
     variedInputsFor(name, { idsOf }).map(input => [name, input]),
   );
+const askedAt = server.clock.now();
 const askAll = async () => {
+  // Some replies hold the time, so each round is asked at the same moment.
+  const clock = vi.spyOn(server.clock, 'now').mockReturnValue(askedAt);
   const answers = [];
   for (const question of questions) {
     answers.push([
@@ -55,6 +58,7 @@ const askAll = async () => {
       await contentsOf(await owner.attempt(...question)),
     ]);
   }
+  clock.mockRestore();
   return answers;
 };
 const answersWhenAlone = await askAll();
