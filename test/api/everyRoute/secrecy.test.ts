@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 
-import { api } from '@unbolt/data/api';
+import { api, isFileRoute } from '@unbolt/data/api';
 import { kindNames } from '@unbolt/data/records/kinds';
 import { newId } from '@unbolt/data/records/record';
 import { mediaTypes } from '@unbolt/data/route';
@@ -12,7 +12,7 @@ import { contentsOf } from './fileContents';
 import {
   fieldsOf,
   inputsFor,
-  isRead,
+  isRead as isGet,
   kindAt,
   memberRoutes,
   variedInputsFor,
@@ -22,6 +22,8 @@ import { COST, tradingYard } from './tradingYard';
 const server = await startRealServer();
 afterAll(server.stop);
 
+// An export is a read that is sent as a POST.
+const isRead = name => isGet(name) || isFileRoute(name);
 const reads = memberRoutes.filter(isRead);
 const writes = memberRoutes.filter(name => !isRead(name));
 
