@@ -57,6 +57,8 @@ export const linking: LinkingOptions<ParamListBase> = {
     stateFor(getStateFromPath(path, paths)?.routes[0] ?? { name: 'Home' }),
   getPathFromState(state) {
     const { name, params } = linkedRoute(state) ?? { name: 'Home' };
-    return getPathFromState({ routes: [{ name, params }] }, paths);
+    const path = getPathFromState({ routes: [{ name, params }] }, paths);
+    // An optional last segment leaves its slash behind, before a query.
+    return path.replace(/(.)\/\?/, '$1?');
   },
 };

@@ -29,9 +29,7 @@ export default function CustomerDeals({ customer, isListOnly, onOpen }: Props) {
   const customerId = customer.id;
   const latest = useRead('listDeals', { customerId, limit: SHOWN });
   const open = onOpen ?? ((id: string) => navigate('Deal', { id }));
-  const { label, isDisabled, onPress } = useNewDeal(open, () => ({
-    customerId,
-  }));
+  const [{ label, isDisabled, onPress }] = useNewDeal(open, customerId);
 
   return (
     <Group caption={t('deals.title')}>

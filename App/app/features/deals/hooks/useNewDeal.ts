@@ -14,30 +14,27 @@ import { outlastDoubleTap } from '@app/hooks/doubleTap';
 
 type Terms = Pick<Input<'saveDeal'>, 'customerId' | 'lines'>;
 
-/** `settle` gives what the draft starts with, or nothing if the clerk gave up. */
-export function useNewDeal(
-  open: (id: string) => void,
-  settle: () => Terms | Promise<Terms | undefined>,
-): Action {
+/** Gives the button, and `start` for a caller that first settles the draft's terms. */
+export function useNewDeal(open: (id: string) => void, customerId?: string) {
   const { t } = useTranslation();
   const { tellFailure } = useNotices();
   const save = useCommand('saveDeal');
   // Kept until the draft is open, so that a double tap or a retry makes one.
   const [id, setId] = useState(() => newId());
 
-  async function start() {
-    const terms = await settle();
-    if (!terms) return;
+  async function create(terms: Terms) {
     await outlastDoubleTap(save.run({ id, ...terms }).then(() => open(id)));
     setId(newId());
   }
 
-  return {
+  const start = (terms: Terms) => create(terms).catch(tellFailure);
+  const action: Action = {
     label: t('deals.new'),
     icon: mdiPlus,
     isPrimary: true,
     isBusy: save.isRunning,
     isDisabled: !useIsOnline(),
-    onPress: () => start().catch(tellFailure),
+    onPress: () => start({ customerId }),
   };
+  return [action, start] as const;
 }

@@ -31,9 +31,7 @@ export default function DealsScreen(params: NonNullable<Routes['Deals']>) {
   const filter = filterSchema.safeParse(params).data ?? {};
   const deals = useList('listDeals', { ...filter, q });
   const columns = useDealColumns();
-  const newDeal = useNewDeal(pane.open, () => ({
-    customerId: filter.customerId,
-  }));
+  const [newDeal] = useNewDeal(pane.open, filter.customerId);
   const chips = useDealChips(
     filter,
     patch => navigation.dispatch(CommonActions.setParams(patch)),

@@ -32,6 +32,7 @@ export function useSelling(chat: ChatRow, { openDeal, showThread }: Ways) {
   const { confirm } = usePrompts();
   const ask = useAsk();
   const links = useSenderLinks(chat);
+  const [newDeal, startDeal] = useNewDeal(openDeal);
   const isOnline = useIsOnline();
   const hasStock = useCan('stock.read');
   const hasDeals = useCan('deals.work');
@@ -52,12 +53,12 @@ export function useSelling(chat: ChatRow, { openDeal, showThread }: Ways) {
     return isSure ? links.confirm() : undefined;
   }
 
-  const newDeal = useNewDeal(openDeal, async () => {
+  async function sell() {
     const isForSale = itemId && (!part.data || canReserve(part.data));
     const lines = isForSale ? [{ itemId }] : [];
     const known = await identify();
-    return known && { customerId: known.customerId, lines };
-  });
+    if (known) await startDeal({ customerId: known.customerId, lines });
+  }
 
   function sendPart(item: Item) {
     showThread();
@@ -65,7 +66,7 @@ export function useSelling(chat: ChatRow, { openDeal, showThread }: Ways) {
   }
 
   const actions: Actions = [
-    hasDeals && { ...newDeal, icon: mdiHandshakeOutline },
+    hasDeals && { ...newDeal, icon: mdiHandshakeOutline, onPress: sell },
     hasStock && {
       label: t('inbox.sendPart'),
       icon: mdiCubeSend,
