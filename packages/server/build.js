@@ -21,6 +21,8 @@ await build({
     'pdfkit',
     'exceljs',
     'sharp',
+    // Bundled, a CommonJS package has no named exports for `import()` to give.
+    'undici',
   ],
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
