@@ -125,8 +125,18 @@ test('two colleagues reply, label, forward, mute, file a chat and follow a deal 
     await expect(button(phone, 'Orders')).toBeHidden();
   });
 
-  await test.step('a removed member loses the open thread and its row', async () => {
+  await test.step('a thread opens at the first of many unread messages', async () => {
+    const [group] = await anna.all('listChats', { q: 'Packing' });
+    for (let count = 1; count <= 5; count++) {
+      await say(anna, group, `Box ${count}:${'\nbolt'.repeat(9)}`);
+    }
+    await expect(chatRow(phone, 'Packing')).toContainText(/bolt5$/);
     await chatRow(phone, 'Packing').click();
+    await expect(button(phone, 'Go to the latest message')).toBeVisible();
+    await expect(shown(phone, 'New messages')).toBeInViewport();
+  });
+
+  await test.step('a removed member loses the open thread and its row', async () => {
     await tap(counter, 'More actions');
     await pick(counter, 'Name and members');
     await tap(counter, 'Remove Viktor Kim');
@@ -138,6 +148,8 @@ test('two colleagues reply, label, forward, mute, file a chat and follow a deal 
     await tap(counter, 'Close');
   });
 
+  await message(counter, 'Box 5').hover();
+  await counter.mouse.wheel(0, -10_000);
   await expect(counter.getByRole('link')).toHaveText(['#1']);
   await counter.getByRole('link').click();
   await expect(heading(counter, 'Deal #1')).toBeVisible();

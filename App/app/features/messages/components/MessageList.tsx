@@ -36,7 +36,9 @@ interface Props {
   onReply(message: Message): void;
 }
 
+/** A few show from the end, and a page of them is too many to read through. */
 const FEW_UNREAD = 3;
+const MANY_UNREAD = 50;
 
 type Unsent = ReturnType<typeof useUnsent>[number];
 type Line = Message | { id: string; unsent: Unsent };
@@ -52,6 +54,7 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
   const [unseen] = useState(() => ({
     from: chat.readAt,
     to: new Date().toISOString(),
+    isStart: chat.unread > FEW_UNREAD && chat.unread < MANY_UNREAD,
   }));
 
   const hasLatest = !aroundId || (data !== undefined && !newer.hasMore);
@@ -63,21 +66,15 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
   }, [data, unsent, hasLatest]);
 
   const received = data?.filter(message => message.authorId !== userId);
-  const unread = received?.filter(
+  const firstUnread = received?.find(
     ({ createdAt }) => createdAt > unseen.from && createdAt < unseen.to,
   );
-  const firstUnread = unread?.[0];
-  // A few show from the end, and more than a page is too many to read through.
-  const startsEarlier =
-    firstUnread &&
-    unread.length > FEW_UNREAD &&
-    (firstUnread !== received?.[0] || !older.hasMore);
+  const firstId = aroundId ?? (unseen.isStart ? firstUnread?.id : undefined);
 
   const indexOf = (id: string) => lines.findIndex(line => line.id === id);
   const { isAtEnd, ...scroll } = useThreadScroll<Line>({
     hasLatest,
-    firstIndex: aroundId ? indexOf(aroundId) : undefined,
-    unreadIndex: startsEarlier ? indexOf(firstUnread.id) : undefined,
+    firstIndex: firstId ? indexOf(firstId) : undefined,
   });
 
   useQuietChat(chat.id);
@@ -147,6 +144,7 @@ export default function MessageList({ chat, aroundId, ...props }: Props) {
     >
       {lines.length > 0 && !isLoading ? (
         <FlashList
+          key={scroll.listKey}
           {...scroll.listProps}
           data={lines}
           keyExtractor={line => line.id}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 
 import type { FlashListRef } from '@shopify/flash-list';
@@ -9,22 +9,26 @@ const NEAR_END = 0.2;
 interface Options {
   /** The chat's latest message is among the lines. */
   hasLatest: boolean;
-  /** The line to open at, if not the last. */
+  /** The line to open at, if not the last. A cached page may not hold it yet. */
   firstIndex: number | undefined;
-  /** The line to go back to once. It may be known only after a cached page has shown. */
-  unreadIndex: number | undefined;
 }
 
 /** Keeps a thread at its end until the user scrolls back, and where it is after that. */
-export function useThreadScroll<Line>({
-  hasLatest,
-  firstIndex,
-  unreadIndex,
-}: Options) {
+export function useThreadScroll<Line>({ hasLatest, firstIndex }: Options) {
   const list = useRef<FlashListRef<Line>>(null);
   const opensAtEnd = firstIndex === undefined;
   const [isAtEnd, setIsAtEnd] = useState(opensAtEnd);
   const latest = useRef({ isAtEnd, offset: 0 });
+
+  const listKey = opensAtEnd ? 'end' : 'line';
+  const [openedKey, setOpenedKey] = useState(listKey);
+  if (openedKey !== listKey) {
+    setOpenedKey(listKey);
+    setIsAtEnd(opensAtEnd);
+  }
+  useLayoutEffect(() => {
+    latest.current = { isAtEnd: opensAtEnd, offset: 0 };
+  }, [opensAtEnd]);
 
   function note(isThere: boolean) {
     latest.current.isAtEnd = isThere && hasLatest;
@@ -53,30 +57,19 @@ export function useThreadScroll<Line>({
 
   const keepEnd = () => latest.current.isAtEnd && toEnd();
 
-  async function toLine(index: number, viewPosition = 0.4) {
-    note(false);
-    await list.current?.scrollToIndex({ index, viewPosition });
-    noteWhatShows();
-  }
-
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const hasGoneBack = useRef(!opensAtEnd);
-  const goBack = useEffectEvent((index: number) => toLine(index, 0));
-  useEffect(() => {
-    if (!isLaidOut || unreadIndex === undefined || hasGoneBack.current) return;
-    hasGoneBack.current = true;
-    void goBack(unreadIndex);
-  }, [isLaidOut, unreadIndex]);
-
   return {
     isAtEnd,
     keepEnd,
     toEnd,
-    toLine,
+    async toLine(index: number) {
+      note(false);
+      await list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+      noteWhatShows();
+    },
+    listKey,
     listProps: {
       ref: list,
       onScroll,
-      onLoad: () => setIsLaidOut(true),
       onContentSizeChange: keepEnd,
       maintainVisibleContentPosition: {
         startRenderingFromBottom: true,
