@@ -22,7 +22,6 @@ import {
 
 test.use({
   permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
-  serviceWorkers: 'block',
   launchOptions: {
     ...launchOptions,
     args: [...launchOptions.args, '--use-fake-device-for-media-stream'],

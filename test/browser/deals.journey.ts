@@ -18,9 +18,6 @@ import {
   test,
 } from './fixtures';
 
-// `page.route` can miss the requests of a page that a service worker controls.
-test.use({ serviceWorkers: 'block' });
-
 const expectStatus = (page, status) =>
   expect(page.getByRole('group', { name: `Status: ${status}` })).toBeVisible();
 

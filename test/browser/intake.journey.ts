@@ -21,6 +21,7 @@ import { handScan } from './handScanner';
 import { tapTwice } from './tapTwice';
 
 test.use({
+  serviceWorkers: 'allow',
   launchOptions: {
     ...launchOptions,
     args: [

@@ -1,7 +1,7 @@
 import { addColleague, newGroup, say } from '../support/chats';
 import { desk, expect, field, shown, signIn, tap, test } from './fixtures';
 
-test.use({ ...desk, permissions: ['notifications'] });
+test.use({ serviceWorkers: 'allow', ...desk, permissions: ['notifications'] });
 
 test('two tabs tell of a message once, a muted or open chat stays quiet, and a tap opens the thing in its company', async ({
   page,

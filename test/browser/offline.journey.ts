@@ -34,6 +34,8 @@ async function rename(page, name) {
   await tap(page, 'Save');
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('Acceptance 12: an offline edit is queued, outlasts a reload, and appears on the web', async ({
   page,
   anotherDevice,

@@ -5,6 +5,7 @@ import { addPhoto, redAndBlue } from '../support/photos';
 import { button, desk, expect, shown, signIn, tap, test } from './fixtures';
 
 test.use({
+  serviceWorkers: 'allow',
   permissions: ['camera'],
   launchOptions: {
     ...launchOptions,

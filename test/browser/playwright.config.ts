@@ -17,6 +17,9 @@ export default defineConfig({
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Installing it stores the whole app, which takes longer than most journeys.
+    // Those that open the app offline allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -16,6 +16,8 @@ import {
 } from './fixtures';
 import { pastePhoto } from './photoActs';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a kit is offered, asked for on the public page, and becomes an order', async ({
   page,
   context,
@@ -93,7 +95,7 @@ test('a kit is offered, asked for on the public page, and becomes an order', asy
 });
 
 test.describe('in Russian', () => {
-  test.use({ locale: 'ru-RU' });
+  test.use({ locale: 'ru-RU', serviceWorkers: 'block' });
 
   test("a buyer's chat is theirs alone, and ends in a delivered deal", async ({
     page,

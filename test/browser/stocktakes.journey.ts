@@ -29,6 +29,8 @@ async function closeWithShortage(page) {
   await tap(page, 'Close the shelf');
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('Acceptance 6: a shelf of 3 parts closed with 2 scanned reports 1 shortage', async ({
   page,
   anotherDevice,
