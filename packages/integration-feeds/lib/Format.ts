@@ -39,6 +39,7 @@ export type Format = (
   now: Date,
 ) => {
   head: string;
+  /** `photoUrls` are escaped already: they are most of a file, and hold no user's text. */
   part(part: FeedPart, photoUrls: string[]): string;
   foot: string;
 };

@@ -1,6 +1,6 @@
 import type { Format } from './Format';
 import { brandOf, descriptionOf, titleOf, wholePrice } from './wording';
-import { escaped, PROLOG, tag, tagIfAny } from './xml';
+import { PROLOG, tag, tagIfAny } from './xml';
 
 /** A feed's own tag of the same name takes the place of one of these. */
 const usualTags = {
@@ -15,7 +15,7 @@ const oneNumber = (numbers: string) =>
 
 const images = (urls: string[]) =>
   urls.length > 0
-    ? `<Images>${urls.map(url => `<Image url="${escaped(url)}"/>`).join('')}</Images>`
+    ? `<Images>${urls.map(url => `<Image url="${url}"/>`).join('')}</Images>`
     : '';
 
 export const avito: Format = ({ address, sparePartType, tags }) => {

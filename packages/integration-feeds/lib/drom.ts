@@ -27,7 +27,7 @@ export const drom: Format = () => ({
     tag('manufacturer', part.maker) +
     tag('manufactureNumber', part.oemNumber) +
     tag('analogsNumbers', part.crossNumbers.join(', ')) +
-    `<photoUrls>${photoUrls.map(url => tag('photoUrl', url)).join('')}</photoUrls>` +
+    `<photoUrls>${photoUrls.map(url => `<photoUrl>${url}</photoUrl>`).join('')}</photoUrls>` +
     tag('description', descriptionOf(part)) +
     '</part>\n',
   foot: '</parts>\n',

@@ -8,9 +8,17 @@ const references: Record<string, string> = {
   '\r': '&#13;',
 };
 
-/** XML 1.0 has no way to spell the other control characters, so each becomes a space. */
+const UNSAFE = /[^\t\n !#-%'-;=?-\ufffd]/;
+const EACH_UNSAFE = new RegExp(UNSAFE, 'g');
+
+/**
+ * XML 1.0 has no way to spell the other control characters, so each becomes a
+ * space. Most text is safe, and testing it is much cheaper than replacing nothing.
+ */
 export const escaped = (text: string) =>
-  text.replace(/[^\t\n !#-%'-;=?-\ufffd]/g, sign => references[sign] ?? ' ');
+  UNSAFE.test(text)
+    ? text.replace(EACH_UNSAFE, sign => references[sign] ?? ' ')
+    : text;
 
 export const tag = (name: string, text: string | null) =>
   text ? `<${name}>${escaped(text)}</${name}>` : `<${name}/>`;

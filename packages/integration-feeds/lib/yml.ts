@@ -25,7 +25,7 @@ export const yml: Format = ({ exportGroup, partUrl }, seller, now) => {
       tag('currencyId', seller.currency) +
       tag('categoryId', '1') +
       tagIfAny('url', pageOf(part.article)) +
-      photoUrls.map(url => tag('picture', url)).join('') +
+      photoUrls.map(url => `<picture>${url}</picture>`).join('') +
       tagIfAny('vendor', brandOf(part)) +
       tagIfAny('vendorCode', part.oemNumber) +
       tag('description', descriptionOf(part)) +

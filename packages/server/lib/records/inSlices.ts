@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Page, Paging } from '@unbolt/data/route';
 
 const PAGE_ROWS = 240;
-const SLICE_ROWS = 24;
+const SLICE_ROWS = 40;
 
 /**
  * A long list, a few rows at a time, with other requests served in between.

@@ -5,6 +5,7 @@ import type { Feed } from '@unbolt/data/feeds/schema';
 import { cataloguePath, chatPath } from '@unbolt/data/storefront/paths';
 import { publicFields } from '@unbolt/integration-feeds/Format';
 import { formats } from '@unbolt/integration-feeds/formats';
+import { escaped } from '@unbolt/integration-feeds/xml';
 
 import { plannedEachTime } from '../../database/statements';
 import type { CompanyData } from '../../records/CompanyData';
@@ -27,6 +28,7 @@ export async function* feedFile(
   feed: Feed,
 ) {
   const origin = publicUrl();
+  const photoOrigin = escaped(origin);
   const shop = await findShop(data);
   const url =
     shop && origin + (shop.hasCatalogue ? cataloguePath : chatPath)(shop.slug);
@@ -48,7 +50,7 @@ export async function* feedFile(
       .map(part => {
         const card = { id: part.id, companyId: data.companyId };
         const photoUrls = part.photos.map(
-          photo => origin + partPhotos.pathOf(card, photo, 'display'),
+          photo => photoOrigin + partPhotos.pathOf(card, photo, 'display'),
         );
         return format.part(part, photoUrls);
       })
