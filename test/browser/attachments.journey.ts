@@ -71,9 +71,9 @@ test('photos, files and videos reach a colleague, and a long video is refused (c
 }) => {
   const chatId = dealsGroupId(company.id);
   const thread = () => company.owner.all('listMessages', { chatId });
-  const [short, long] = await makeVideos(context, [2, 240]);
   const clerk = await anotherDevice(desk);
-  await Promise.all([
+  const [[short, long]] = await Promise.all([
+    makeVideos(context, [2, 240]),
     signIn(page, company.owner, `/chats/${chatId}`),
     signIn(clerk, await company.add('sales'), `/chats/${chatId}`),
   ]);
@@ -122,10 +122,15 @@ test('photos, files and videos reach a colleague, and a long video is refused (c
     await expect(field(clerk, 'Message')).toHaveValue('');
   });
 
-  await test.step('a four-minute video is refused', async () => {
-    await attach(page, 'Photo or video', long);
+  await test.step('a four-minute video and a HEIC picture are refused', async () => {
+    const buffer = Buffer.from('\0\0\0\x18ftypheic');
+    const heic = { name: 'a.heic', mimeType: 'image/heic', buffer };
+    await attach(page, 'Photo or video', [long, heic]);
     await expect(
-      shown(page, '240s.webm: A video can be at most 3 minutes long.'),
+      shown(
+        page,
+        /^240s.webm: A video can be at most 3 minutes long.\sa.heic: .*HEIC/,
+      ),
     ).toBeVisible();
     await expect(button(page, 'Send')).toBeDisabled();
   });

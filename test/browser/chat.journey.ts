@@ -14,6 +14,8 @@ import {
   test,
 } from './fixtures';
 
+test.use({ reducedMotion: 'reduce' });
+
 const message = (page, text) =>
   page.getByRole('article').filter({ hasText: text }).last();
 const chatRow = (page, title) => button(page, new RegExp(`^${title}`)).last();
@@ -43,7 +45,7 @@ test('two colleagues reply, label, forward, mute, file a chat and follow a deal 
   const anna = await addColleague(company, 'sales', 'Anna Belova');
   const viktor = await addColleague(company, 'warehouse', 'Viktor Kim');
   await reservedDeal(company.owner);
-  const counter = await anotherDevice(desk);
+  const counter = await anotherDevice({ ...desk, serviceWorkers: 'block' });
   await Promise.all([signIn(counter, anna, '/chats'), signIn(phone, viktor)]);
 
   await test.step('a new group reaches its member, unread', async () => {

@@ -34,6 +34,8 @@ async function drag(page, title, column) {
 
 test.use({
   ...desk,
+  reducedMotion: 'reduce',
+  serviceWorkers: 'block',
   permissions: ['geolocation'],
   geolocation: positionOf(AT_YARD),
 });
