@@ -41,7 +41,12 @@ function wordsOf(news: Notification, member: Membership, i18n: I18n) {
         title: t('notifications.markRejected'),
         body: `${mark} · ${rejectReason}`,
       }
-    : { title: t('notifications.markAccepted'), body: mark };
+    : {
+        title: t(
+          news.mark.manual ? 'time.manual' : 'notifications.markAccepted',
+        ),
+        body: mark,
+      };
 }
 
 /** Each by itself, or one summary of a backlog. */
