@@ -129,7 +129,9 @@ test.describe('in Russian', () => {
 
     await expect(clerk.getByRole('navigation')).toContainText('Customers1');
     await tap(clerk, /^Тимур/);
-    await expect(shown(clerk, 'Есть <b>капот</b>?')).toBeVisible();
+    await expect(
+      shown(clerk.getByRole('article'), 'Есть <b>капот</b>?'),
+    ).toBeVisible();
     await tap(clerk, 'Send a part');
     await tap(clerk, /^Hood/);
     await expect(field(clerk, 'Text')).toHaveValue(
