@@ -92,6 +92,7 @@ test('a mail, its answer and the answer to that make one chat, with files both w
   const settings = newSettings();
   const { channel, receive } = await connect(settings);
   expect(stateOf(channel)).toBe('connected');
+  await inMailbox(settings.address, client => client.mailboxCreate('Sent'));
   const attachments = [{ filename: 'список.txt', content: 'left, right' }];
   const question = await receive('Есть?', [mail('Есть?', { attachments })]);
   expect(question.attachments).toMatchObject([
@@ -119,6 +120,14 @@ test('a mail, its answer and the answer to that make one chat, with files both w
   ]);
 
   const inReplyTo = smtp.received[0].messageId;
+  const sent = client =>
+    client.status('Sent', { messages: true, unseen: true });
+  await eventually(async () =>
+    expect(await inMailbox(settings.address, sent)).toMatchObject({
+      messages: 1,
+      unseen: 0,
+    }),
+  );
   const html = '<p>Беру</p><blockquote>Да, 5000 ₽</blockquote>';
   expect(
     await receive('Беру', [mail(undefined, { html, inReplyTo })]),
@@ -127,8 +136,12 @@ test('a mail, its answer and the answer to that make one chat, with files both w
     earlierText: '> Да, 5000 ₽',
   });
   expect(await chatsOf(channel)).toMatchObject([
-    { kind: 'mail', title: 'Фара', customerId: customer.id },
+    { kind: 'mail', title: 'Фара', customerId: customer.id, isUnproven: false },
   ]);
+  const forged = await receive('Ship it to me', [
+    mail('Ship it to me', { from: 'eve@example.com', replyTo: customer.email }),
+  ]);
+  expect((await clerk.call('getChat', chatOf(forged))).isUnproven).toBe(true);
 
   const stranger = await receive('Me too', [
     mail('Me too', { from: 'eve@example.com', inReplyTo }),
@@ -136,7 +149,7 @@ test('a mail, its answer and the answer to that make one chat, with files both w
   expect(stranger.chatId).not.toBe(question.chatId);
   const unread = client => client.status('INBOX', { unseen: true });
   expect(await inMailbox(settings.address, unread)).toMatchObject({
-    unseen: 3,
+    unseen: 4,
   });
 });
 

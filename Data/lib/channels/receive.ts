@@ -16,6 +16,8 @@ export interface Conversation {
   /** A subject, a listing or an order. */
   title?: string;
   contact: Partial<Contact>;
+  /** Anybody could have given this contact, as is always so on the company's own page. */
+  isUnproven?: boolean;
   /** Of the part asked about. Without it, one that the text calls an article is taken. */
   article?: string;
 }
@@ -42,7 +44,13 @@ export async function findCustomerId(
 async function learn(
   work: Work,
   known: Pick<Chat, 'title' | 'contact' | 'customerId' | 'itemId'>,
-  { kind, title = '', contact: sender, article }: Conversation,
+  {
+    kind,
+    title = '',
+    contact: sender,
+    article,
+    isUnproven = kind === 'customer',
+  }: Conversation,
   text: string,
 ) {
   const before = known.contact ?? { name: '', phone: '', email: '' };
@@ -58,8 +66,6 @@ async function learn(
   const customerId =
     !known.customerId && isNews && (await findCustomerId(work, contact));
   const itemId = !known.itemId && (await findItemId(work, named));
-  // On the company's own page a visitor can type anybody's phone.
-  const isUnproven = kind === 'customer';
   return {
     contact,
     title: known.title || title,

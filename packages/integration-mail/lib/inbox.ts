@@ -48,7 +48,7 @@ function explained(error: ImapFlowError): Error {
   return words ? new MailError('server_error', words) : error;
 }
 
-async function withInbox(
+export async function withInbox(
   account: Account,
   talk?: (client: ImapFlow, inbox: MailboxObject) => Promise<void>,
 ): Promise<void> {

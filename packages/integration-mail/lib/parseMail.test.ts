@@ -39,6 +39,16 @@ test('reads Russian encodings, the thread and whom to answer', async () => {
   });
 });
 
+test.for([
+  ['Reply-To: oleg@example.com', false],
+  ['Reply-To: garage@example.com', true],
+  ['Authentication-Results: mx; spf=pass; dmarc=pass', false],
+  ['Authentication-Results: mx; spf=pass;\r\n dmarc=fail (p=NONE)', true],
+  ['Authentication-Results: mx; spf=softfail', true],
+])('with %j the sender is in doubt: %s', async ([header, isInDoubt]) => {
+  expect((await parse(header, FROM, '', 'Hi')).isSenderInDoubt).toBe(isInDoubt);
+});
+
 test('HTML becomes plain text, with its quote apart', async () => {
   expect(
     await parse(

@@ -16,6 +16,8 @@ export interface Mail {
   references: string[];
   /** Whom an answer goes to. Both are empty if the mail does not say. */
   sender: { name: string; address: string };
+  /** Nothing vouches for that address: it is not the one in From, or the mail host doubts From. */
+  isSenderInDoubt: boolean;
   subject: string;
   /** Plain text, also of an HTML mail. */
   text: string;
@@ -30,6 +32,7 @@ const MAX_FILES = 30;
 const MAX_REFERENCES = 50;
 const MAX_HEAD_BYTES = 64 * 1024;
 const MESSAGE_ID = /<[!-;=?-~]{1,250}>/g;
+const FAILED_CHECK = /\b(dmarc|spf)=(soft)?fail\b/i;
 /** What becomes of an embedded picture when HTML is turned into text. */
 const PICTURE = / ?\[(data|cid):[^[\]\s]*]/g;
 
@@ -62,6 +65,13 @@ function senderOf({ from, replyTo }: Partial<ParsedMail>) {
     address: address.toLowerCase(),
   };
 }
+
+/** A forger can add such headers but not remove the host's, so only failures are believed. */
+const failedHostsCheck = ({ headerLines = [] }: Partial<ParsedMail>) =>
+  headerLines.some(
+    ({ key, line }) =>
+      key === 'authentication-results' && FAILED_CHECK.test(line),
+  );
 
 /** A delivery report of RFC 3464, which holds the headers of the mail that it is about. */
 function bounceIn(parts: Attachment[]): Mail['bounce'] {
@@ -97,6 +107,9 @@ export async function parseMail({ source, isWhole }: RawMail): Promise<Mail> {
     messageId: idsIn(mail.messageId)[0] ?? `<${hash('sha256', source)}@unbolt>`,
     references,
     sender,
+    isSenderInDoubt:
+      sender.address !== firstOf(mail.from)?.address?.toLowerCase() ||
+      failedHostsCheck(mail),
     subject,
     ...splitQuote(text.replace(PICTURE, '')),
     bounce: bounceIn(attachments),

@@ -3,6 +3,7 @@ import {
   type NodemailerError,
   type Transporter,
 } from 'nodemailer';
+import MailComposer from 'nodemailer/lib/mail-composer';
 
 import { type Account, connectionTo, MailError } from './Account';
 
@@ -67,16 +68,20 @@ async function withTransport(
 export const checkSmtp = (account: Account) =>
   withTransport(account, transport => transport.verify());
 
-export const sendMail = (account: Account, { files, ...mail }: OutgoingMail) =>
+const draftOf = ({ files, ...mail }: OutgoingMail) => ({
+  ...mail,
+  inReplyTo: mail.references.at(-1),
+  attachments: files.map(({ name, mediaType, content }) => ({
+    filename: name,
+    contentType: mediaType,
+    content,
+  })),
+});
+
+export const sourceOf = (mail: OutgoingMail) =>
+  new MailComposer(draftOf(mail)).compile().build();
+
+export const sendMail = (account: Account, mail: OutgoingMail) =>
   withTransport(account, transport =>
-    transport.sendMail({
-      ...mail,
-      inReplyTo: mail.references.at(-1),
-      attachments: files.map(({ name, mediaType, content }) => ({
-        filename: name,
-        contentType: mediaType,
-        content,
-      })),
-      signal: account.signal,
-    }),
+    transport.sendMail({ ...draftOf(mail), signal: account.signal }),
   );

@@ -54,11 +54,14 @@ export const deliverReplies: Job = {
       const tried = await withDeadline(timeFor(reply), stopping, signal =>
         sendReply(services, data, line, reply, signal),
       );
-      const { fault } = tried;
+      const { fault, keepCopy } = tried;
       if (fault && stopping.aborted) return;
       await writePath.transactFor(companyId, work =>
         noteTry(work, id, reply.id, tried),
       );
+      if (!fault && keepCopy) {
+        await withDeadline(timeFor(reply), stopping, keepCopy);
+      }
       if (fault && !isFinal(fault)) held.set(reply.chatId, fault);
       if (fault && stopsChannel(fault)) break;
     }

@@ -28,6 +28,13 @@ async function referencesOf(data: CompanyData, reply: Message) {
   return earlier.flatMap(({ externalId }) => externalId ?? []).reverse();
 }
 
+interface Try {
+  fault: ChannelFault | null;
+  externalId?: string;
+  /** For once it is noted as sent, so that a failed copy cannot send it again. */
+  keepCopy?(signal: AbortSignal): Promise<void>;
+}
+
 /** Every try of one reply has the same id, so that the other side can drop a repeat. */
 export async function sendReply(
   { log, media, outbound }: Services,
@@ -35,7 +42,7 @@ export async function sendReply(
   line: Line,
   reply: Message,
   signal: AbortSignal,
-): Promise<{ fault: ChannelFault | null; externalId?: string }> {
+): Promise<Try> {
   const { id, text } = reply;
   const { mailbox, secret } = line;
   const { title, contact, externalId } = await data.get('chat', reply.chatId);
@@ -72,11 +79,22 @@ export async function sendReply(
     references: await referencesOf(data, reply),
   };
   const { sendMail } = await smtp();
-  const fault = await tryMailbox(
-    outbound,
-    { mailbox, secret },
-    signal,
-    account => sendMail(account, mail),
+  const login = { mailbox, secret };
+  const fault = await tryMailbox(outbound, login, signal, account =>
+    sendMail(account, mail),
   );
-  return { fault, externalId: mail.messageId };
+  return {
+    fault,
+    externalId: mail.messageId,
+    async keepCopy(copySignal) {
+      if (line.channel.receiveFault) return;
+      const { copyToSent } =
+        await import('@unbolt/integration-mail/copyToSent');
+      const failed = await tryMailbox(outbound, login, copySignal, account =>
+        copyToSent(account, mail),
+      );
+      if (failed)
+        log.warn({ code: failed.code }, 'a reply was not copied to Sent');
+    },
+  };
 }

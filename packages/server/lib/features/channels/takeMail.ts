@@ -63,6 +63,7 @@ export async function takeMail(
         externalId: await conversationOf(work, channelId, email, thread),
         title,
         contact: { name: storable(sender.name, MAX_HEADER), email },
+        isUnproven: mail.isSenderInDoubt,
       },
       {
         externalId: messageId,
