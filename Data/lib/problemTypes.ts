@@ -172,6 +172,14 @@ export const problemTypes = {
   group_full: [422, 'A group holds at most {{limit}} people.'],
   too_many_folders: [422, 'You can have at most {{limit}} folders.'],
 
+  site_chat_off: [
+    422,
+    'The site chat is turned off, so the buyer would not see this.',
+  ],
+  call_was_reported: [
+    422,
+    'A call that the phone system reported cannot be deleted.',
+  ],
   channel_off: [422, '{{name}} is turned off, so nothing can be sent there.'],
   channel_closed: [410, '{{name}} is turned off and takes no events.'],
   bad_signature: [401, 'The signature is refused: {{reason}}.'],

@@ -74,4 +74,13 @@ export const callRoutes = {
     input: editOf(callFields),
     reply: callSchema,
   }),
+  deleteCall: route({
+    method: 'POST',
+    path: '/calls/:id/delete',
+    summary: 'Delete a call that was logged by hand',
+    access: 'customers.work',
+    follows: ['call'],
+    input: { id },
+    reply: z.object({ id }),
+  }),
 };

@@ -86,6 +86,19 @@ export async function callTests(server) {
     },
   );
 
+  test('deleting a mistaken callback makes the missed call wait again', async () => {
+    const phone = '+79145559901';
+    const missed = await ring(phone, { at: minutesAgo(5) });
+    const { id } = await owner.create('saveCall', { direction: 'out', phone });
+    expect((await reread(missed)).followUp).toBe('called_back');
+
+    await owner.call('deleteCall', { id });
+    expect(await owner.refusal('deleteCall', { id: missed.id })).toMatchObject({
+      code: 'call_was_reported',
+    });
+    expect(await list({ q: phone })).toMatchObject([{ followUp: 'due' }]);
+  });
+
   test('only a number reaches the dialler', () => {
     expect(
       [

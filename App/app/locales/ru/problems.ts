@@ -120,6 +120,8 @@ export const problems: Record<ProblemCode, string> = {
   group_full: 'В группе может быть не больше {{limit}} человек.',
   too_many_folders: 'Можно создать не больше {{limit}} папок.',
 
+  site_chat_off: 'Чат на сайте отключён, покупатель этого не увидит.',
+  call_was_reported: 'Звонок, полученный от телефонии, удалить нельзя.',
   channel_off: 'Канал «{{name}}» отключён, отправить в него нельзя.',
   channel_closed: 'Канал «{{name}}» отключён и не принимает события.',
   bad_signature: 'Подпись не принята: {{reason}}.',

@@ -27,6 +27,7 @@ import CallCustomer from './CallCustomer';
 import CallIcon from './CallIcon';
 import CallRecording from './CallRecording';
 import CallSubject from './CallSubject';
+import DeleteCall from './DeleteCall';
 
 export default function CallCard({ call }: { call: Call }) {
   const { t } = useTranslation();
@@ -89,6 +90,7 @@ export default function CallCard({ call }: { call: Call }) {
         <>
           <CallCustomer call={call} customer={customer} links={links} />
           {customer && hasDeals && <CustomerDeals customer={customer} />}
+          {!call.channelId && <DeleteCall id={id} />}
         </>
       </Columns>
     </Page>

@@ -9,7 +9,6 @@ import {
   callFields,
   outcomeFor,
 } from '@unbolt/data/calls/schema';
-import { MAX_PAGE } from '@unbolt/data/route';
 
 import FormSheet from '@app/components/form/FormSheet';
 import PickerField from '@app/components/form/PickerField';
@@ -17,9 +16,9 @@ import SegmentedField from '@app/components/form/SegmentedField';
 import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
 import { optionsOf } from '@app/components/prompts/useChoiceMenu';
-import { useList } from '@app/data/hooks/useList';
 import { useMember } from '@app/data/session/member';
 import { useCustomer } from '@app/features/customers/hooks/useCustomer';
+import { useMemberNames } from '@app/features/members/hooks/useMemberNames';
 import { useEditor } from '@app/hooks/useEditor';
 
 import { useCallLinks } from '../hooks/useCallLinks';
@@ -48,10 +47,7 @@ export default function CallForm({ title, call, preset, onSaved }: Props) {
   const { direction, customerId, answeredBy } = values;
   const links = useCallLinks(values, form.change);
   const customer = useCustomer(customerId);
-  const employee = useList('listMembers', {
-    withRemoved: true,
-    limit: MAX_PAGE,
-  }).data?.find(member => member.userId === answeredBy);
+  const nameOf = useMemberNames();
   const outcome = outcomeFor(direction, values.outcome);
 
   return (
@@ -89,7 +85,7 @@ export default function CallForm({ title, call, preset, onSaved }: Props) {
         {outcome !== 'missed' && (
           <PickerField
             label={t(`calls.by.${direction}`)}
-            value={answeredBy && (employee?.name ?? '')}
+            value={answeredBy && nameOf(answeredBy)}
             onPress={links.pickEmployee}
           />
         )}
