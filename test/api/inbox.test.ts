@@ -64,6 +64,21 @@ test("pins are the company's, and unread conversations each member's own", async
   await hear(yard, { name: 'Oleg' }, { kind: 'mail' });
   expect(await unreadBy(clerk)).toEqual(['Oleg', 'Irina']);
 
+  const { nextCursor } = await clerk.call('listChanges', {});
+  await clerk.call('markInboxRead');
+  expect(await unreadBy(clerk)).toEqual([]);
+  expect(await unreadBy(owner)).toHaveLength(3);
+  expect(
+    (await clerk.call('listChanges', { cursor: nextCursor })).data,
+  ).toMatchObject([{ kind: 'chatMember' }]);
+
+  const { id, messageId } = await hear(yard, { name: 'Irina' });
+  await hear(yard, { name: 'Irina' });
+  expect((await clerk.call('getChat', { id })).unread).toBe(2);
+  await clerk.call('markChatRead', { chatId: id, messageId });
+  expect((await clerk.call('getChat', { id })).unread).toBe(1);
+  expect(await unreadBy(clerk)).toEqual(['Irina']);
+
   const teamPin = { id: dealsGroupId(yard.id), pinned: false };
   expect((await owner.attempt('changeCustomerChat', teamPin)).status).toBe(404);
 });
@@ -124,6 +139,11 @@ test("a part is sent once, with upright copies of its own photos and no other ca
   await owner.call('rotateItemPhoto', { id: hood.id, photoId, rotation: 90 });
   const { id: chatId } = await hear(yard, { name: 'Oleg' });
   const offer = { chatId, id: newId(), text: 'Hood', photoIds: [photoId] };
+
+  expect(
+    await owner.refusal('sendPart', { ...offer, itemId: hood.id }),
+  ).toMatchObject({ code: 'site_chat_off' });
+  await owner.call('saveSite', { hasChat: true });
 
   const stray = await owner.attempt('sendPart', {
     ...offer,

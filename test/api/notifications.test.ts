@@ -88,7 +88,7 @@ test('a customer is heard by those who may answer, and the answer by nobody', as
   ).transactFor(yard.id, work =>
     receiveMessage(
       work,
-      { kind: 'customer', channelId: null, externalId: 'a', contact: {} },
+      { kind: 'mail', channelId: null, externalId: 'a', contact: {} },
       { externalId: 'b', text: 'Any doors?' },
     ),
   );

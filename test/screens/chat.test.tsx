@@ -26,7 +26,7 @@ test("a message is copied from the phone's sheet, and forwarded to a customer on
     changeOf('chat', id, {
       ...group,
       id,
-      kind: 'customer',
+      kind: 'classifieds',
       circle: null,
       contact,
     }),

@@ -7,9 +7,12 @@ import { type Channel, type LineFaults, MAX_REPLY_MEGABYTES } from './schema';
 /** Has a reply sent through its chat's channel, if there is one. Gives its `delivery`. */
 export async function queueReply(
   work: Work,
-  { channelId }: Chat,
+  { kind, channelId }: Chat,
   { attachments = [] }: Partial<Pick<Message, 'attachments'>>,
 ): Promise<Message['delivery']> {
+  if (kind === 'customer' && !(await work.exists('site', { hasChat: true }))) {
+    refuse('site_chat_off');
+  }
   if (!channelId) return null;
   const { name, archived } = await work.load('channel', channelId, 'refer');
   if (archived) refuse('channel_off', { name });

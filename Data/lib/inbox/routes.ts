@@ -46,6 +46,16 @@ export const inboxRoutes = {
     input: {},
     reply: z.object({ count: z.int() }),
   }),
+  markInboxRead: serverOnly(
+    route({
+      method: 'POST',
+      path: '/customer-chats/read',
+      summary: "Mark all customers' chats as read, for yourself",
+      access,
+      input: {},
+      reply: z.object({}),
+    }),
+  ),
   changeCustomerChat: route({
     method: 'POST',
     path: '/customer-chats/:id',

@@ -73,10 +73,7 @@ const table = [
 
   ['\\w+ /chats(/unread|/direct|/:/members)?', everyone, 'chats'],
   ['(PUT /chats/:|GET /messages|\\w+ /chat-folders.*)', everyone, 'chats'],
-  ['GET /customer-chats', sales, 'customers'],
-  ['GET /customer-chats/unread', sales, 'customers'],
-  ['POST /customer-chats/:id', sales, 'customers'],
-  ['PUT /customer-chats/:chatId/parts/:id', sales, 'customers'],
+  ['\\w+ /customer-chats(/.+)?', sales, 'customers'],
   // The chat itself says which section these need.
   ['\\w+ /chats/:(/mute|/read|/messages(/:)?)?', everyone],
   ['POST /messages/:/(label|forward)', everyone],

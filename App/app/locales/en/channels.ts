@@ -36,6 +36,7 @@ export const channels = {
   works: 'Works',
   chat: {
     off: '{{name}} is turned off, so replies cannot be sent.',
+    siteOff: 'The site chat is turned off, so replies cannot be sent.',
     cannotSend: '{{name}} is not connected. Replies wait until it is back.',
     cannotReceive: '{{name}} cannot be read now, so new mail may be late.',
   },
@@ -58,7 +59,7 @@ export const channels = {
     connection: 'Connection',
     test: 'Test the connection',
     footer:
-      'New mail is collected every minute. Nothing in the mailbox is changed or marked as read.',
+      'New mail is collected every minute. It stays unread in the mailbox, and replies are copied to Sent.',
   },
   gateway: {
     name: 'Name',

@@ -15,6 +15,10 @@ export const inbox = {
   emptyHint:
     'Messages from your site chat, classifieds, marketplaces and mail arrive here.',
   connect: 'Connect a channel',
+  markAll: 'Mark all as read',
+  markAllTitle: 'Mark all conversations as read?',
+  markAllText: 'Only for you. Your colleagues’ counts stay as they are.',
+  markAllAction: 'Mark as read',
   allRead: 'Everything is read',
   nothingHint: 'Try other words or another channel.',
   choose: 'Choose a conversation',
@@ -30,7 +34,7 @@ export const inbox = {
   unproven: 'Unconfirmed',
   isThis: 'Is this {{name}}?',
   unprovenHint:
-    'The sender typed this customer’s phone or email, as anyone could. Check before you discuss their deals or balance.',
+    'The sender gave this customer’s phone or email, as anyone could. Check before you discuss their deals or balance.',
   confirm: 'It is them',
   deny: 'Someone else',
 

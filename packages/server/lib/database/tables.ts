@@ -106,6 +106,14 @@ export interface CompanyTables {
 
   chats: RecordOf<'chat'> & { searchText: string };
   chatMembers: RecordOf<'chatMember'>;
+  /** Kept by triggers on messages and on read marks. */
+  unreadChats: {
+    companyId: string;
+    memberId: string;
+    chatId: string;
+    readAt: string;
+    writtenAt: string;
+  };
   folders: RecordOf<'folder'>;
   notificationSettings: RecordOf<'notificationSetting'>;
   messages: RecordOf<'message'> & { searchText: string | null };

@@ -11,7 +11,7 @@ export function useChatSearch(
 ): List<ChatRow | MessageHit> {
   const chats = useList('listChats', q ? { q } : { folderId });
   const hits = useList('searchMessages', q ? { q } : null);
-  useRowUpkeep({ folderId });
+  useRowUpkeep('listChats', { folderId });
   if (!q || !chats.data || chats.hasMore) return chats;
   const rows = [...chats.data, ...(hits.data ?? [])];
   return { ...hits, data: rows.length > 0 ? rows : hits.data };

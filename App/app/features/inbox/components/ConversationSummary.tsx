@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,7 @@ interface Props {
   isOnCustomer?: boolean;
 }
 
-export default function ConversationSummary({ chat, isOnCustomer }: Props) {
+function ConversationSummary({ chat, isOnCustomer }: Props) {
   const { t } = useTranslation();
   const source = useSource(chat);
   return (
@@ -46,5 +47,7 @@ export default function ConversationSummary({ chat, isOnCustomer }: Props) {
     </ChatSummary>
   );
 }
+
+export default memo(ConversationSummary);
 
 const styles = StyleSheet.create({ source: { flex: 1 } });

@@ -20,6 +20,7 @@ import SearchField from '@app/components/SearchField';
 import Touchable from '@app/components/Touchable';
 import { useList } from '@app/data/hooks/useList';
 import { useCan } from '@app/data/session/member';
+import { useRowUpkeep } from '@app/features/chats/hooks/useRowUpkeep';
 import type { TabProps } from '@app/features/customers/TabProps';
 import ThreadSplit from '@app/features/messages/components/ThreadSplit';
 import { useIsDesk } from '@app/hooks/useIsDesk';
@@ -27,6 +28,7 @@ import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
 import { usePalette } from '@app/theme';
 
 import ConversationSummary from '../components/ConversationSummary';
+import MarkAllRead from '../components/MarkAllRead';
 import { useChatChange } from '../hooks/useChatChange';
 import ConversationScreen from './ConversationScreen';
 
@@ -44,6 +46,11 @@ export default function InboxScreen({ tabs, deal, ...params }: TabProps) {
   const kind = customerChatKinds.find(each => each === params.channel);
   const unread = params.only === 'unread' || undefined;
   const list = useList('listCustomerChats', { q, kind, unread });
+  useRowUpkeep(
+    'listCustomerChats',
+    { q, kind, unread },
+    chat => !q && (kind ? chat.kind === kind : chat.kind !== 'team'),
+  );
   const title = t('inbox.title');
   useWindowTitle(title);
 
@@ -100,6 +107,7 @@ export default function InboxScreen({ tabs, deal, ...params }: TabProps) {
               {tabs}
               <SearchField placeholder={t('inbox.search')} {...searchField} />
               <Chips chips={chips} />
+              {unread && !q && !kind && list.data?.[0] && <MarkAllRead />}
             </>
           }
           renderRow={chat => (

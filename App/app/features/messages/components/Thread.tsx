@@ -63,7 +63,7 @@ export default function Thread({ chatId, messageId, actions }: Props) {
           onReopen={setAroundId}
           onReply={setReplyTo}
         />
-        {chat.data.channelId && <ChannelBanner id={chat.data.channelId} />}
+        <ChannelBanner chat={chat.data} />
         <Composer
           chatId={chatId}
           replyTo={replyTo}

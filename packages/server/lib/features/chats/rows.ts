@@ -9,8 +9,16 @@ import type { ReadContext } from '../../records/Reads';
 
 type Reader = Pick<ReadContext, 'data' | 'member'>;
 
-/** What was written before someone joined the company is not unread for them. */
-const readAt = sql<string>`coalesce(own."readAt", reader."createdAt")`;
+/**
+ * What was written before someone joined the company is not unread for them.
+ * A customer's chat is read to its end unless `unreadChats` lists it.
+ */
+const readAt = sql<string>`case
+  when chats.circle is not null then coalesce(own."readAt", reader."createdAt")
+  else greatest(own."readAt", coalesce((
+    select "readAt" from "unreadChats" where "memberId" = reader.id and "chatId" = chats.id
+  ), chats."activeAt"))
+end`;
 
 const statesOf = ({ data, member: { userId } }: Reader, chatIds: string[]) =>
   data

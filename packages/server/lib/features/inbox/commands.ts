@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
+import { changeOwnState } from '@unbolt/data/chats/ownState';
 import { postPart, requireCustomerChat } from '@unbolt/data/inbox/commands';
 import type { inboxRoutes } from '@unbolt/data/inbox/routes';
 import { requireUndeleted } from '@unbolt/data/items/state';
@@ -12,6 +13,28 @@ import { uprightKey } from '../photos/publicPhotos';
 import { photoKey } from '../photos/storePhoto';
 
 export const inboxServerCommands: ServerCommandsFor<typeof inboxRoutes> = {
+  markInboxRead:
+    async ({ member }) =>
+    async (work, { sql }) => {
+      const latest = await sql
+        .with('cleared', query =>
+          query
+            .deleteFrom('unreadChats')
+            .where('memberId', '=', member.id)
+            .returning(['chatId', 'writtenAt']),
+        )
+        .selectFrom('cleared')
+        .selectAll()
+        .orderBy('writtenAt', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      if (!latest) return {};
+      // One mark is enough to make the member's other devices ask again.
+      const { chatId, writtenAt: readAt } = latest;
+      await changeOwnState(work, chatId, () => ({ readAt }));
+      return {};
+    },
+
   async sendPart({ data, media, member }, { itemId, photoIds, ...message }) {
     requireCustomerChat(await data.get('chat', message.chatId));
     requireRight(member, 'stock.read');
