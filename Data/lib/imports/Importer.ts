@@ -55,7 +55,7 @@ export class FirstRows {
   }
 
   add(key: string, { number }: TableRow): void {
-    this.rows.set(detached(key), number);
+    if (!this.rows.has(key)) this.rows.set(detached(key), number);
   }
 
   /** Refuses a row whose key an earlier one had. */

@@ -9,6 +9,7 @@ const FORMULA_ERROR =
 /** "Citroлn": what the accents of a Western file look like in Windows-1251. */
 const MISREAD_ACCENT = /[A-Za-z][бвгджзийклмнптфц-яЯ]|[БДЖЗЙЦЬЉЋ][a-z]/;
 const MAX_REMEMBERED = 1000;
+const MAX_REMEMBERED_LENGTH = 100;
 
 /** `="00731"` is how some programs keep a spreadsheet from dropping zeros. */
 const unwrapped = (text: string) =>
@@ -53,7 +54,8 @@ export function columnReader(
   const remembered = new Map<string, unknown>();
   return (cell?: Cell): unknown => {
     if (!cell) return undefined;
-    if (typeof cell !== 'string') return read(cell);
+    if (typeof cell !== 'string' || cell.length > MAX_REMEMBERED_LENGTH)
+      return read(cell);
     const known = remembered.get(cell);
     if (known !== undefined) return known;
     if (remembered.size >= MAX_REMEMBERED) return read(cell);

@@ -112,8 +112,9 @@ export class Work {
       createdAt: this.now,
       updatedAt: this.now,
     };
+    // In V8 this is several times faster than a spread that adds fields.
     const records = drafts.map(
-      draft => ({ ...draft, ...stamp }) as unknown as RecordOf<K>,
+      draft => Object.assign({}, draft, stamp) as unknown as RecordOf<K>,
     );
     if (records.length > 0) this.storage.insert(kind, records);
     for (const { id } of records) {

@@ -26,9 +26,12 @@ const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // Most codes and cars are, and a page of hits folds some hundreds of them.
 const isAscii = (text: string) => !/[^ -~]/.test(text);
 
+// Such text has no other normal form and nothing invisible.
+const isAsciiOrRussian = (text: string) => !/[^ -~А-яЁё]/.test(text);
+
 /** How articles and shelf codes are compared: trimmed and case-blind. */
 export const codeKey = (code: string) =>
-  (isAscii(code) ? code : code.normalize('NFKC').replace(INVISIBLE, ''))
+  (isAsciiOrRussian(code) ? code : code.normalize('NFKC').replace(INVISIBLE, ''))
     .trim()
     .toLowerCase();
 

@@ -1,9 +1,10 @@
 import pg from 'pg';
 
 import { SetupError } from '../SetupError';
+import { Catalog } from './Catalog';
 import { kyselyClient, kyselyOn, type Sql } from './statements';
-import { Statistics } from './Statistics';
 import { inTransaction, type Transaction } from './transaction';
+import { Upkeep } from './Upkeep';
 
 export interface Database {
   url: string;
@@ -11,6 +12,8 @@ export interface Database {
   transaction<Result>(
     run: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
+  /** To be called when tables have been altered. */
+  forgetCatalog(): void;
   close(): Promise<void>;
 }
 
@@ -62,7 +65,8 @@ export async function connectDatabase(url: string): Promise<Database> {
     );
   }
 
-  const statistics = new Statistics(pool);
+  const upkeep = new Upkeep(pool);
+  let catalog: Catalog | undefined;
   return {
     url,
     sql: kyselyOn({
@@ -73,10 +77,12 @@ export async function connectDatabase(url: string): Promise<Database> {
       end: () => pool.end(),
     }),
     async transaction(run) {
-      const result = await inTransaction(pool, run);
-      statistics.noteCommit();
+      catalog ??= await Catalog.read(pool);
+      const { result, writtenRows } = await inTransaction(pool, catalog, run);
+      upkeep.noteCommit(writtenRows);
       return result;
     },
+    forgetCatalog: () => (catalog = undefined),
     close: () => pool.end(),
   };
 }

@@ -23,6 +23,7 @@ import notifications from './migrations/017-notifications';
 import inbox from './migrations/018-inbox';
 import feeds from './migrations/019-feeds';
 import housekeeping from './migrations/020-housekeeping';
+import speed from './migrations/021-speed';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -45,6 +46,7 @@ const scripts = {
   '018-inbox': inbox,
   '019-feeds': feeds,
   '020-housekeeping': housekeeping,
+  '021-speed': speed,
 };
 
 export const migrationNames = Object.keys(scripts);
@@ -90,6 +92,7 @@ async function runScripts(database: Database, upTo?: string): Promise<void> {
   const { error } = await (upTo
     ? migrator.migrateTo(upTo)
     : migrator.migrateToLatest());
+  database.forgetCatalog();
   if (error) {
     throw new SetupError(
       `Cannot bring the database up to date (${(error as Error).message}): set DATABASE_URL to a database that this user owns and that no newer Unbolt has used.`,

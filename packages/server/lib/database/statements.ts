@@ -11,6 +11,11 @@ import type { Tables } from './tables';
 
 export type Sql = Kysely<Tables>;
 
+export interface Statement {
+  sql: string;
+  parameters: readonly unknown[];
+}
+
 const REPLAN = '/* replan */';
 
 /** Marks a statement whose best plan depends on its values, or whose shapes are endless. */
@@ -36,7 +41,7 @@ export function runStatement(
   values: readonly unknown[],
 ) {
   const name = values.length > 0 ? preparedName(text) : undefined;
-  return client.query({ name, text, values: [...values] });
+  return client.query({ name, text }, values as unknown[]);
 }
 
 export const kyselyClient = (client: pg.ClientBase, release: () => void) =>

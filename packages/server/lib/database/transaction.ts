@@ -1,12 +1,21 @@
 import type { Compilable } from 'kysely';
 import type pg from 'pg';
 
-import { kyselyClient, kyselyOn, runStatement, type Sql } from './statements';
+import type { Catalog } from './Catalog';
+import {
+  kyselyClient,
+  kyselyOn,
+  runStatement,
+  type Sql,
+  type Statement,
+} from './statements';
 
 export interface Transaction {
   sql: Sql;
+  catalog: Catalog;
   /** Sends a write without waiting for it. If it fails, so does the transaction. */
-  send(statement: Compilable): void;
+  send(statement: Compilable | Statement): void;
+  rowsOf(statement: Statement): Promise<unknown[]>;
 }
 
 const boundSql = new WeakMap<pg.PoolClient, Sql>();
@@ -33,15 +42,24 @@ function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
  */
 export async function inTransaction<Result>(
   pool: pg.Pool,
+  catalog: Catalog,
   run: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
+): Promise<{ result: Result; writtenRows: number }> {
   const client = await pool.connect();
   const failures: unknown[] = [];
+  let writtenRows = 0;
   function sendText(text: string, values: readonly unknown[] = []) {
     gatherWrites(client);
-    return runStatement(client, text, values).catch((error: unknown) => {
-      failures.push(error);
-    });
+    return runStatement(client, text, values).then(
+      ({ rowCount }) => {
+        writtenRows += rowCount ?? 0;
+        return true;
+      },
+      (error: unknown) => {
+        failures.push(error);
+        return false;
+      },
+    );
   }
 
   let isBroken = false;
@@ -49,14 +67,18 @@ export async function inTransaction<Result>(
     void sendText('begin');
     const result = await run({
       sql: sqlOn(client),
+      catalog,
       send(statement) {
-        const { sql, parameters } = statement.compile();
+        const { sql, parameters } =
+          'compile' in statement ? statement.compile() : statement;
         void sendText(sql, parameters);
       },
+      rowsOf: async ({ sql, parameters }) =>
+        (await runStatement(client, sql, parameters)).rows as unknown[],
     });
     // After a failed statement PostgreSQL turns this into a rollback.
     await sendText('commit');
-    if (failures.length === 0) return result;
+    if (failures.length === 0) return { result, writtenRows };
   } catch (error) {
     failures.push(error);
     isBroken = !(await sendText('rollback'));

@@ -29,15 +29,17 @@ export type RecordQuery<K extends Kind> = SelectQueryBuilder<
   RecordOf<K>
 >;
 
+/** A kind's columns, with the id last. */
+export const columnListOf = (kind: Kind) =>
+  Object.keys(kinds[kind].schema.shape)
+    .filter(field => field !== 'id')
+    .concat('id')
+    .map(field => `"${stores[kind].table}"."${field}"`)
+    .join(', ');
+
 // Built once: compiling forty column references for each query costs more than running it.
 const columnLists = Object.fromEntries(
-  kindNames.map(kind => {
-    const columns = Object.keys(kinds[kind].schema.shape)
-      .filter(field => field !== 'id')
-      .concat('id')
-      .map(field => `"${stores[kind].table}"."${field}"`);
-    return [kind, sql.raw(columns.join(', ')).as('id')];
-  }),
+  kindNames.map(kind => [kind, sql.raw(columnListOf(kind)).as('id')]),
 ) as Record<Kind, AliasedRawBuilder<unknown, 'id'>>;
 
 /**

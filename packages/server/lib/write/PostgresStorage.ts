@@ -15,6 +15,7 @@ import { CompanyData, isAnyOf } from '../records/CompanyData';
 import { containing } from '../records/containing';
 import { stores } from '../records/stores';
 import { RowWriter } from './RowWriter';
+import { selectMatching } from './selectMatching';
 
 export class PostgresStorage implements Storage {
   private readonly data: CompanyData;
@@ -31,23 +32,12 @@ export class PostgresStorage implements Storage {
   async select<K extends Kind>(
     kind: K,
     match: Match<K>,
-    { lock, limit }: { lock: Lock; limit?: number },
+    options: { lock: Lock; limit?: number },
   ): Promise<RecordOf<K>[]> {
-    let query = this.data.records(kind);
-    for (const [field, wanted] of Object.entries<unknown>(match)) {
-      const values: unknown[] = Array.isArray(wanted) ? wanted : [wanted];
-      if (values.length === 0) return [];
-      query =
-        wanted === null
-          ? query.where(sql.ref(field), 'is', null)
-          : query.where(isAnyOf(field, values));
-    }
-    // One order for all, so that two commands lock the same rows in turn.
-    query = limit ? query.limit(limit) : query.orderBy(sql`"createdAt", id`);
-    if (lock === 'change') query = query.forNoKeyUpdate();
-    if (lock === 'refer') query = query.forShare();
-    const records = (await query.execute()) as RecordOf<K>[];
-    if (lock === 'change') this.writer.noteStored(kind, records);
+    const statement = selectMatching(this.companyId, kind, match, options);
+    if (!statement) return [];
+    const records = (await this.transaction.rowsOf(statement)) as RecordOf<K>[];
+    if (options.lock === 'change') this.writer.noteStored(kind, records);
     return records;
   }
 
@@ -121,11 +111,10 @@ export class PostgresStorage implements Storage {
   }
 
   async isAnotherCompanys(kind: Kind, id: string): Promise<boolean> {
-    const { rows } = await sql`
-      select id from ${sql.table(stores[kind].table)}
-      where id = ${id} and "companyId" <> ${this.companyId}`.execute(
-      this.transaction.sql,
-    );
+    const rows = await this.transaction.rowsOf({
+      sql: `select from "${stores[kind].table}" where id = $1 and "companyId" <> $2`,
+      parameters: [id, this.companyId],
+    });
     return rows.length > 0;
   }
 
@@ -142,16 +131,13 @@ export class PostgresStorage implements Storage {
   }
 
   private async advance(name: Counter | 'article', by: number) {
-    const { value } = await this.transaction.sql
-      .insertInto('counters')
-      .values({ companyId: this.companyId, name, value: by })
-      .onConflict(conflict =>
-        conflict
-          .columns(['companyId', 'name'])
-          .doUpdateSet({ value: sql`counters.value + excluded.value` }),
-      )
-      .returning('value')
-      .executeTakeFirstOrThrow();
+    const [{ value }] = (await this.transaction.rowsOf({
+      sql: `
+        insert into counters values ($1, $2, $3)
+        on conflict ("companyId", name) do update set value = counters.value + excluded.value
+        returning value`,
+      parameters: [this.companyId, name, by],
+    })) as [{ value: number }];
     return value;
   }
 }

@@ -1,43 +1,63 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { CompiledQuery } from 'kysely';
+import { type Kind, kinds, type RecordOf } from '@unbolt/data/records/kinds';
 
-import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
-
+import { namesOf, type Table } from '../database/Catalog';
+import { RowStatement } from '../database/RowStatement';
 import type { Transaction } from '../database/transaction';
 import type { SideTable, Store } from '../records/Store';
 import { stores } from '../records/stores';
 
-type IsAffected = (derived: { from: readonly string[] }) => boolean;
-
-/** Rows travel as one JSON value, so one statement serves any number of them. */
-const rowsOf = (table: string) =>
-  `json_populate_recordset(null::"${table}", $1)`;
+type Row = Record<string, unknown>;
 
 /** The subquery hides how many ids there are, so that PostgreSQL keeps one plan. */
-const anyIdOf = (parameter: string) =>
-  `any((select ${parameter}::uuid[])::uuid[])`;
+const ANY_ID = 'any((select $1::uuid[])::uuid[])';
 
-function withColumns<K extends Kind>(
-  { columns = {} }: Store<K>,
-  records: RecordOf<K>[],
-  isAffected: IsAffected,
-): object[] {
-  const affected = Object.entries(columns).filter(([, column]) =>
-    isAffected(column),
+const insertInto = (table: Table) =>
+  table.statement(
+    'insert',
+    ({ name, columns }) =>
+      new RowStatement(
+        columns,
+        rows => `insert into "${name}" (${namesOf(columns)}) ${rows}`,
+      ),
   );
-  if (affected.length === 0) return records;
-  return records.map(record => ({
-    ...record,
-    ...Object.fromEntries(
-      affected.map(([name, column]) => [name, column.value(record)]),
+
+/** Setting every field keeps the number of distinct statements small. */
+const updateOf = (table: Table, kind: Kind, derived: string[]) =>
+  table.statement(`update ${derived.join()}`, ({ name, columns }) => {
+    const fields = [...Object.keys(kinds[kind].schema.shape), ...derived];
+    const sent = columns.filter(
+      column => fields.includes(column.name) && column.name !== 'companyId',
+    );
+    const assignments = sent.flatMap(column =>
+      column.name === 'id' ? [] : `"${column.name}" = fresh."${column.name}"`,
+    );
+    return new RowStatement(
+      sent,
+      rows => `
+        update "${name}" as stored set ${assignments.join()} from (${rows}) as fresh
+        where stored.id = fresh.id and stored.id = ${ANY_ID}`,
+      1,
+    );
+  });
+
+function valuesOf<K extends Kind>(
+  { columns }: RowStatement,
+  store: Store<K>,
+  records: RecordOf<K>[],
+): unknown[][] {
+  const derived = columns.map(({ name }) => store.columns?.[name]);
+  return records.map(record =>
+    columns.map(({ name }, index) =>
+      derived[index] ? derived[index].value(record) : (record as Row)[name],
     ),
-  }));
+  );
 }
 
 /** Writes records, with their derived columns and side tables, without waiting. */
 export class RowWriter {
-  /** Records as the database holds them now, by kind and id. */
+  /** Records with side tables as the database holds them now, by kind and id. */
   private readonly stored = new Map<string, object>();
 
   constructor(
@@ -46,13 +66,14 @@ export class RowWriter {
   ) {}
 
   noteStored<K extends Kind>(kind: K, records: RecordOf<K>[]): void {
+    if (!stores[kind].sideTables) return;
     for (const record of records) this.stored.set(kind + record.id, record);
   }
 
   insert<K extends Kind>(kind: K, records: RecordOf<K>[]): void {
     const store: Store<K> = stores[kind];
-    const rows = withColumns(store, records, () => true);
-    this.insertRows(store.table, rows);
+    const insert = insertInto(this.transaction.catalog.table(store.table));
+    this.transaction.send(insert.of(valuesOf(insert, store, records)));
     for (const side of store.sideTables ?? [])
       this.insertSideRows(side, records);
     this.noteStored(kind, records);
@@ -64,20 +85,15 @@ export class RowWriter {
     changedFields: ReadonlySet<string>,
   ): void {
     const store: Store<K> = stores[kind];
-    const isAffected: IsAffected = ({ from }) =>
+    const isAffected = ({ from }: { from: readonly string[] }) =>
       from.some(field => changedFields.has(field));
-    const rows = withColumns(store, records, isAffected);
-    // Setting every field keeps the number of distinct statements small.
-    const assignments = Object.keys(rows[0] ?? {})
-      .filter(column => column !== 'id' && column !== 'companyId')
-      .sort()
-      .map(column => `"${column}" = fresh."${column}"`);
-    this.send(
-      `update "${store.table}" as stored set ${assignments.join(', ')}
-       from ${rowsOf(store.table)} as fresh
-       where stored.id = fresh.id and stored.id = ${anyIdOf('$2')}`,
-      [JSON.stringify(rows), records.map(record => record.id)],
+    const derived = Object.entries(store.columns ?? {}).flatMap(
+      ([name, column]) => (isAffected(column) ? name : []),
     );
+    const table = this.transaction.catalog.table(store.table);
+    const update = updateOf(table, kind, derived);
+    const ids = records.map(record => record.id);
+    this.transaction.send(update.of(valuesOf(update, store, records), [ids]));
     for (const side of store.sideTables?.filter(isAffected) ?? []) {
       this.replaceSideRows(kind, side, records);
     }
@@ -115,30 +131,25 @@ export class RowWriter {
     side: SideTable<K>,
     records: RecordOf<K>[],
   ): void {
-    const rows = records.flatMap(record =>
-      side.rows(record).map(row => ({
-        ...row,
-        companyId: this.companyId,
-        [side.owner]: record.id,
-      })),
-    );
-    if (rows.length > 0) this.insertRows(side.table, rows);
-  }
-
-  private insertRows(table: string, rows: object[]): void {
-    this.send(`insert into "${table}" select * from ${rowsOf(table)}`, [
-      JSON.stringify(rows),
-    ]);
+    const insert = insertInto(this.transaction.catalog.table(side.table));
+    const rows: unknown[][] = [];
+    for (const record of records) {
+      for (const row of side.rows(record) as Row[]) {
+        rows.push(
+          insert.columns.map(({ name }) => {
+            if (name === side.owner) return record.id;
+            return name === 'companyId' ? this.companyId : row[name];
+          }),
+        );
+      }
+    }
+    if (rows.length > 0) this.transaction.send(insert.of(rows));
   }
 
   private deleteRows(table: string, column: string, ids: readonly string[]) {
-    this.send(
-      `delete from "${table}" where "${column}" = ${anyIdOf('$1')} and "companyId" = $2`,
-      [ids, this.companyId],
-    );
-  }
-
-  private send(text: string, values: unknown[]): void {
-    this.transaction.send({ compile: () => CompiledQuery.raw(text, values) });
+    this.transaction.send({
+      sql: `delete from "${table}" where "${column}" = ${ANY_ID} and "companyId" = $2`,
+      parameters: [ids, this.companyId],
+    });
   }
 }

@@ -16,7 +16,7 @@ import { type Actor, Work } from '@unbolt/data/records/Work';
 import type { Clock } from '../Clock';
 import type { Database } from '../database/connect';
 import { brokenUnique, isDeadlock } from '../database/errors';
-import type { Sql } from '../database/statements';
+import type { Statement } from '../database/statements';
 import type { Transaction } from '../database/transaction';
 import { CompanyData } from '../records/CompanyData';
 import { writeJournal } from './journal';
@@ -24,6 +24,11 @@ import { PostgresStorage } from './PostgresStorage';
 
 const MAX_ATTEMPTS = 8;
 const OUTCOME_KEY = 'outcome_key';
+
+const KEEP = `
+  insert into outcomes ("companyId", "userId", key, fingerprint, status, body, at)
+  values ($1, $2, $3, $4, $5, $6, $7)`;
+const KEEP_IF_FIRST = `${KEEP} on conflict do nothing`;
 
 /** It may run more than once, and only its last run is kept. */
 export type Write<Result> = (
@@ -81,7 +86,7 @@ export class WritePath {
     try {
       return await this.transact(actor, async (work, transaction) => {
         const outcome = outcomeOfWork(work, await write(work, transaction));
-        transaction.send(this.keep(transaction.sql, claim, outcome));
+        transaction.send(this.keep(KEEP, claim, outcome));
         return outcome;
       });
     } catch (error) {
@@ -127,18 +132,24 @@ export class WritePath {
     );
   }
 
-  private keep(sql: Sql, claim: Claim, { status, body }: Outcome) {
+  private keep(
+    sql: string,
+    { companyId, userId, key, fingerprint }: Claim,
+    { status, body }: Outcome,
+  ): Statement {
+    const json = JSON.stringify(body);
     const at = this.clock.now().toISOString();
-    return sql
-      .insertInto('outcomes')
-      .values({ ...claim, status, body: JSON.stringify(body), at });
+    return {
+      sql,
+      parameters: [companyId, userId, key, fingerprint, status, json, at],
+    };
   }
 
   /** A refusal is final for its key too: a late duplicate cannot succeed after it. */
   private async keepRefusal(claim: Claim, problem: Problem): Promise<Outcome> {
-    await this.keep(this.database.sql, claim, outcomeOf(problem))
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+    await this.database.transaction(async transaction =>
+      transaction.send(this.keep(KEEP_IF_FIRST, claim, outcomeOf(problem))),
+    );
     return this.replay(claim);
   }
 

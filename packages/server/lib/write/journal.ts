@@ -1,9 +1,37 @@
-import { sql } from 'kysely';
-
 import type { Work } from '@unbolt/data/records/Work';
 
+import { RowStatement } from '../database/RowStatement';
 import type { Transaction } from '../database/transaction';
 import { addJob } from '../jobs/addJob';
+
+const journalStatement = new RowStatement(
+  [
+    { name: 'kind', type: 'text' },
+    { name: 'id', type: 'uuid' },
+    { name: 'version', type: 'integer' },
+    { name: 'action', type: 'text' },
+    { name: 'changes', type: 'jsonb' },
+    { name: 'place', type: 'integer' },
+  ],
+  rows => `
+    with entries as (${rows}), counter as (
+      insert into counters values ($1::uuid, 'changes', $2::integer)
+      on conflict ("companyId", name)
+        do update set value = counters.value + excluded.value
+      returning value - $2 as before
+    ), announced as (
+      insert into changes
+      select $1, kind, id, (select before from counter) + place
+      from entries where place is not null
+      on conflict (id, kind) do update set position = excluded.position
+    ), remembered as (
+      insert into history
+      select $1, kind, id, version, action, changes, $3, $4, $5
+      from entries where action is not null
+    )
+    select pg_notify('changes', $1::text)`,
+  5,
+);
 
 /**
  * Writes jobs, history and the change feed, and tells every server. It must be the
@@ -11,34 +39,20 @@ import { addJob } from '../jobs/addJob';
  * is what makes positions follow commit order.
  */
 export function writeJournal(transaction: Transaction, work: Work): void {
-  const { journal, actor, now } = work;
+  const { journal, now } = work;
+  const { companyId, userId, deviceId } = work.actor;
   for (const { name, id } of work.jobs) {
-    const job = addJob(name, actor.companyId, id);
-    transaction.send({ compile: () => job.compile(transaction.sql) });
+    transaction.send(addJob(name, companyId, id).compile(transaction.sql));
   }
   if (journal.length === 0) return;
-  const statement = sql`
-    with entries as (
-      select * from rows from (
-        json_to_recordset(${JSON.stringify(journal)})
-          as (kind text, id uuid, version integer, action text, changes jsonb)
-      ) with ordinality
-    ), remembered as (
-      insert into history
-      select ${actor.companyId}, kind, id, version, action, changes,
-        ${actor.userId}, ${actor.deviceId ?? null}, ${now}
-      from entries where action is not null
-    ), counter as (
-      insert into counters values (${actor.companyId}, 'changes', ${journal.length})
-      on conflict ("companyId", name)
-        do update set value = counters.value + excluded.value
-      returning "companyId", value - ${journal.length} as before
-    ), announced as (
-      insert into changes
-      select "companyId", kind, id, before + max(ordinality)
-      from entries, counter group by "companyId", kind, id, before
-      on conflict (id, kind) do update set position = excluded.position
-    )
-    select pg_notify('changes', ${actor.companyId})`;
-  transaction.send({ compile: () => statement.compile(transaction.sql) });
+  // A record has one place in the feed, that of its last change.
+  const latest = new Map(journal.map(entry => [entry.kind + entry.id, entry]));
+  const rows = journal.map((entry, index) => {
+    const { kind, id, version, action, changes } = entry;
+    const place = latest.get(kind + id) === entry ? index + 1 : null;
+    return [kind, id, version, action, changes, place];
+  });
+  transaction.send(
+    journalStatement.of(rows, [companyId, rows.length, userId, deviceId, now]),
+  );
 }

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 
-import { sql } from 'kysely';
-
 import type { Trace } from '@unbolt/data/imports/Importer';
 
+import { namesOf } from '../../database/Catalog';
+import { RowStatement } from '../../database/RowStatement';
 import type { Transaction } from '../../database/transaction';
 import { CompanyData, isAnyOf } from '../../records/CompanyData';
 import type { ImportedRow } from './rows';
@@ -55,13 +55,23 @@ export function keepTraces(
   rows: Omit<ImportedRow, 'importId'>[],
 ): void {
   if (rows.length === 0) return;
-  const json = JSON.stringify(rows.map(row => ({ importId, ...row })));
-  const statement = sql`
-    insert into "importedRows"
-    select * from json_populate_recordset(null::"importedRows", ${json})
-    on conflict ("recordId") do update set
-      "importId" = excluded."importId", "rowNumber" = excluded."rowNumber",
-      digest = excluded.digest, "cardIds" = excluded."cardIds",
-      waiting = excluded.waiting, failures = '[]', "triedInRound" = 0`;
-  transaction.send({ compile: () => statement.compile(transaction.sql) });
+  const upsert = transaction.catalog.table('importedRows').statement(
+    'upsert',
+    ({ columns }) =>
+      new RowStatement(
+        columns,
+        values => `
+          insert into "importedRows" (${namesOf(columns)}) ${values}
+          on conflict ("recordId") do update set
+            "importId" = excluded."importId", "rowNumber" = excluded."rowNumber",
+            digest = excluded.digest, "cardIds" = excluded."cardIds",
+            waiting = excluded.waiting, failures = '[]', "triedInRound" = 0`,
+      ),
+  );
+  const values = rows.map(row =>
+    upsert.columns.map(({ name }) =>
+      name === 'importId' ? importId : row[name as keyof typeof row],
+    ),
+  );
+  transaction.send(upsert.of(values));
 }

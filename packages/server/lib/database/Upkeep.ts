@@ -1,0 +1,56 @@
+import { setTimeout } from 'node:timers/promises';
+
+import type pg from 'pg';
+
+const DELAY_MS = 500;
+/** About a hundred edits. */
+const ROWS_PER_MERGE = 300;
+
+const IS_OURS = 'relnamespace = quote_ident(current_schema)::regnamespace';
+
+const outgrownTables = `
+  select string_agg(oid::regclass::text, ', ') as names from pg_class
+  where relkind = 'r' and ${IS_OURS}
+    and pg_stat_get_live_tuples(oid) > 2 * reltuples + 100`;
+
+const mergePendingLists = `
+  select gin_clean_pending_list(pg_class.oid)
+  from pg_class join pg_am on pg_am.oid = relam
+  where amname = 'gin' and ${IS_OURS}`;
+
+/** What autovacuum would do too late, done shortly after writes and on no request's time. */
+export class Upkeep {
+  private pending?: Promise<void>;
+  private unmergedRows = 0;
+
+  constructor(private readonly pool: pg.Pool) {}
+
+  noteCommit(writtenRows: number): void {
+    this.unmergedRows += writtenRows;
+    this.pending ??= setTimeout(DELAY_MS, undefined, { ref: false })
+      .then(() => this.analyseOutgrown())
+      .then(() => this.mergeSearchIndexes())
+      // No answer depends on it, and the next commit tries again.
+      .catch(() => {})
+      .finally(() => (this.pending = undefined));
+  }
+
+  /**
+   * A plan made for a near-empty table may read all of a company's rows for each
+   * look-up, foreign key checks included, and it stays until the table is analysed.
+   */
+  private async analyseOutgrown(): Promise<void> {
+    const { rows } = await this.pool.query<{ names: string | null }>(
+      outgrownTables,
+    );
+    const names = rows[0]?.names;
+    if (names) await this.pool.query(`analyze (skip_locked) ${names}`);
+  }
+
+  /** A trigram index keeps new rows in a list, which every search reads whole. */
+  private async mergeSearchIndexes(): Promise<void> {
+    if (this.unmergedRows < ROWS_PER_MERGE) return;
+    this.unmergedRows = 0;
+    await this.pool.query(mergePendingLists);
+  }
+}
