@@ -2,6 +2,7 @@ module.exports = {
   // React Native's own preset, and what Expo's modules need on top of it.
   presets: ['babel-preset-expo'],
   plugins: [
+    './inlineIcons.cjs',
     [
       'module-resolver',
       // It would warn of every TypeScript file, which Node cannot resolve and Metro can.
