@@ -7,6 +7,7 @@ import type { Device } from '@app/device/Device';
 import { androidWidget } from './androidWidget';
 import { camera } from './camera';
 import { connection } from './connection';
+import { startCrashReports } from './crashReports';
 import { files } from './files';
 import { iosWidget } from './iosWidget';
 import { keepAwake } from './keepAwake';
@@ -22,6 +23,7 @@ import { storage } from './storage';
 import { videos } from './videos';
 
 export const phone: Device = {
+  crashReports: startCrashReports(),
   connection,
   storage,
   files,

@@ -3,6 +3,8 @@ import type { ProblemCode } from '@unbolt/data/problemTypes';
 
 import type { failures } from '@app/locales/en/failures';
 
+import { reportFault } from './faults';
+
 /** Why a request gave no reply: the server's refusal, or something on the way. */
 export interface Failure extends Partial<
   Pick<ProblemDocument, 'status' | 'params' | 'errors' | 'record'>
@@ -19,7 +21,7 @@ export class RequestError extends Error {
 export function failureOf(error: unknown): Failure {
   if (error instanceof RequestError) return error.failure;
   if (error instanceof Problem) return error.document;
-  console.error(error);
+  reportFault(error);
   return { code: 'unexpected' };
 }
 

@@ -3,6 +3,7 @@ import { createRequiredContext } from '@app/hooks/createRequiredContext';
 import type { Camera } from './Camera';
 import type { Clipboard } from './Clipboard';
 import type { Connection } from './Connection';
+import type { CrashReports } from './CrashReports';
 import type { Desk } from './Desk';
 import type { DeviceStorage } from './DeviceStorage';
 import type { FilePicker } from './FilePicker';
@@ -32,6 +33,7 @@ export interface Device {
   location: Location;
   notifier: Notifier;
   widget?: Widget;
+  crashReports?: CrashReports;
   desk?: Desk;
   /** A BCP 47 tag, such as ru-RU. */
   language: string;

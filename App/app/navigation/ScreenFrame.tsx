@@ -12,6 +12,7 @@ import Page from '@app/components/page/Page';
 import PromptHost from '@app/components/prompts/PromptHost';
 import SecondTapCover from '@app/components/SecondTapCover';
 import { useMember } from '@app/data/session/member';
+import { useDevice } from '@app/device/Device';
 import type { Routes } from '@app/routes';
 
 import { screens } from './screens';
@@ -22,6 +23,7 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const route = useRoute();
   const member = useMember();
+  const { crashReports } = useDevice();
   const { right = 'member', isModal } = screens[route.name as keyof Routes];
   const denial = whyDenied(member, right);
 
@@ -44,6 +46,7 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
         {/* New rights empty the cache, so the screen starts over and reads again. */}
         <PromptHost key={`${member.role} ${member.enabledSections.join()}`}>
           <ErrorBoundary
+            onError={error => crashReports?.record(error)}
             fallbackRender={({ resetErrorBoundary }) => (
               <Page title="">
                 <FailureView

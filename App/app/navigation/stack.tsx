@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import FailureView from '@app/components/FailureView';
 import Page from '@app/components/page/Page';
 import Spinner from '@app/components/Spinner';
+import { reportFault } from '@app/data/faults';
 import { useDevice } from '@app/device/Device';
 import type { Routes } from '@app/routes';
 
@@ -38,7 +39,7 @@ function RoutedScreen({ route }: { route: RouteProp<ParamListBase> }) {
   useEffect(() => {
     if (Loaded || hasFailed) return;
     load(route.name as keyof Routes).then(redraw, (error: unknown) => {
-      console.error(error);
+      reportFault(error);
       setHasFailed(true);
     });
   }, [Loaded, hasFailed, route.name]);

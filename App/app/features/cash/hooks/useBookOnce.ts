@@ -8,6 +8,7 @@ import {
   isRefusal,
   RequestError,
 } from '@app/data/Failure';
+import { reportFault } from '@app/data/faults';
 import { useRuntime } from '@app/data/Runtime';
 import { DRAFT_FORMAT, storageFailed } from '@app/data/stored';
 import { outlastDoubleTap } from '@app/hooks/doubleTap';
@@ -33,7 +34,7 @@ export function useBookOnce(subject: string) {
     async function forget() {
       unansweredId.current = undefined;
       // The money is booked, and an id left behind costs only a warning.
-      await disk.removeItem(key).catch(console.error);
+      await disk.removeItem(key).catch(reportFault);
     }
 
     const id = (unansweredId.current ??=

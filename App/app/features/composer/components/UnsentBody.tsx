@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import Text from '@app/components/Text';
+import { reportFault } from '@app/data/faults';
 import type { Unsent } from '@app/data/messages/Unsent';
 import { useDevice } from '@app/device/Device';
 import FileGrid from '@app/features/attachments/components/FileGrid';
@@ -18,7 +19,7 @@ export default function UnsentBody({ unsent }: { unsent: Unsent }) {
       if (!pictureKey) continue;
       storage.files
         .uriOf(pictureKey)
-        .then(uri => setUris(all => ({ ...all, [id]: uri })), console.error);
+        .then(uri => setUris(all => ({ ...all, [id]: uri })), reportFault);
     }
   }, [files, storage]);
 

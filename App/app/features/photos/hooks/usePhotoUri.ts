@@ -5,6 +5,7 @@ import type { PhotoSize } from '@unbolt/data/photos/schema';
 import { photoUrl } from '@unbolt/data/photos/url';
 
 import type { DataState } from '@app/data/DataStore';
+import { reportFault } from '@app/data/faults';
 import type { ShownPhoto } from '@app/data/photos/edits';
 import { useRuntime } from '@app/data/Runtime';
 
@@ -15,7 +16,7 @@ export function usePhotoUri({ id, upload }: ShownPhoto, size: PhotoSize) {
   const key = upload?.id;
   useEffect(() => {
     workspace().photoGrant.start();
-    if (key) device.storage.photos.uriOf(key).then(setKept, console.error);
+    if (key) device.storage.photos.uriOf(key).then(setKept, reportFault);
   }, [device, workspace, key]);
 
   const remote = useSelector(({ session, sync, connectivity }: DataState) =>
