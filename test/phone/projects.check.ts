@@ -7,6 +7,7 @@ import { parse } from '@bacons/xcode/json';
 import { XMLParser } from 'fast-xml-parser';
 import plist from 'plist';
 
+import { mayCarryPasswords } from '../../App/app/features/auth/serverAddress';
 import { inRoot, read } from './tools';
 
 const matches = (file, pattern) =>
@@ -60,7 +61,7 @@ test('the Xcode project’s files exist, and each target compiles its sources', 
   }
 });
 
-test('the iOS app builds and embeds its widget, and they share a version and a group', () => {
+test('the iOS app builds and embeds its widget, and they share a group', () => {
   assert.deepEqual(
     app.dependencies.map(id => objects[objects[id].target]),
     [widget],
@@ -83,8 +84,6 @@ test('the iOS app builds and embeds its widget, and they share a version and a g
       own.PRODUCT_BUNDLE_IDENTIFIER,
       `${host.PRODUCT_BUNDLE_IDENTIFIER}.widget`,
     );
-    assert.equal(own.MARKETING_VERSION, host.MARKETING_VERSION);
-    assert.equal(own.CURRENT_PROJECT_VERSION, host.CURRENT_PROJECT_VERSION);
     assert.deepEqual(readPlist(own.INFOPLIST_FILE).NSExtension, {
       NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
     });
@@ -175,4 +174,81 @@ test('each iOS permission has its usage text in English and Russian', () => {
       texts,
     );
   }
+});
+
+test('both apps and the widget take their version from one file', () => {
+  const keys = matches('App/version.xcconfig', /^(\w+) = [\d.]+$/gm);
+  assert.deepEqual(keys, ['CURRENT_PROJECT_VERSION', 'MARKETING_VERSION']);
+  assert.deepEqual(
+    matches('App/android/app/build.gradle', /appVersion.getProperty\("(\w+)/g),
+    keys,
+  );
+  const { buildConfigurations } =
+    objects[objects[rootObject].buildConfigurationList];
+  for (const id of buildConfigurations) {
+    const base = objects[objects[id].baseConfigurationReference];
+    assert.match(read(`App/ios/${base.path}`), /"\.\.\/version.xcconfig"/);
+  }
+  assert.doesNotMatch(JSON.stringify(objects), new RegExp(keys.join('|')));
+});
+
+test('iOS launches into a scene whose delegate exists', () => {
+  const [name] = matches(
+    'App/ios/Unbolt/Info.plist',
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+  );
+  assert.match(
+    read(`App/ios/Unbolt/${name}.swift`),
+    new RegExp(`class ${name}:`),
+  );
+});
+
+test('both systems allow http wherever sign-in does', () => {
+  const { application } = readXml('AndroidManifest').manifest;
+  assert.equal(application.usesCleartextTraffic, 'true');
+
+  const security = readPlist('Unbolt/Info.plist').NSAppTransportSecurity;
+  assert(security.NSAllowsLocalNetworking);
+  const domains = Object.keys(security.NSExceptionDomains);
+  assert.deepEqual(domains, ['home.arpa', 'internal', 'lan', 'localhost']);
+  assert(domains.every(domain => mayCarryPasswords(`http://yard.${domain}`)));
+});
+
+test('Android overrides the libraries that would expose the app’s data', () => {
+  const { application } = readXml('AndroidManifest').manifest;
+  assert.equal(application.allowBackup, 'false');
+  assert.match(application.replace, /android:allowBackup/);
+
+  const { name, authorities, exported, replace } = application.provider;
+  const library = 'node_modules/react-native-android-widget/android/src/main';
+  assert(
+    existsSync(inRoot(library, 'java', `${name.replaceAll('.', '/')}.java`)),
+  );
+  assert(read(`${library}/AndroidManifestNew.xml`).includes(authorities));
+  assert.deepEqual([exported, replace], ['false', 'android:exported']);
+});
+
+test('the scanner and text recognition ask for one version of ML Kit', () => {
+  const versions = [
+    'react-native-vision-camera-barcode-scanner/VisionCameraBarcodeScanner',
+    '@react-native-ml-kit/text-recognition/RNMLKitTextRecognition',
+  ].flatMap(pod =>
+    matches(`node_modules/${pod}.podspec`, /GoogleMLKit\/\w+', '([\d.]+)/g),
+  );
+  assert.equal(new Set(versions).size, 1);
+});
+
+test('Firebase has the Gradle plugins and the linkage that it asks for', () => {
+  const { android } = JSON.parse(
+    read('node_modules/@react-native-firebase/app/package.json'),
+  ).sdkVersions;
+  assert.deepEqual(
+    matches('App/android/build.gradle', /"com\.google\.\w+:([^"]+)/g),
+    [
+      `firebase-crashlytics-gradle:${android.firebaseCrashlyticsGradle}`,
+      `google-services:${android.gmsGoogleServicesGradle}`,
+    ],
+  );
+  assert.match(read('App/ios/Podfile'), /^\$RNFirebaseDisableSPM = true$/m);
+  assert.match(read('App/ios/Podfile'), /^use_frameworks! .*:static$/m);
 });

@@ -15,20 +15,35 @@
     <!-- The keychain library asks what the phone supports on each write. It shows no prompt. -->
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" />
+    <!-- notifee declares them for alarms and Do Not Disturb, which the app does not use. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
 
-    <!-- A terminal with a built-in hand scanner may have no camera. -->
+    <!-- A terminal with a built-in hand scanner may have none of these. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
+    <uses-feature android:name="android.hardware.location" android:required="false" />
 
+    <!-- To find the launcher. Calling and sharing only start an activity, which needs no entry. -->
+    <queries>
+      <intent>
+        <action android:name="android.intent.action.MAIN" />
+        <category android:name="android.intent.category.HOME" />
+      </intent>
+    </queries>
+
+    <!-- Cleartext: Android cannot allow it by address range, so serverAddress.ts keeps it to the local network.
+         Backup: the video compressor brings a library that turns it on, which would fail the merge. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
       android:allowBackup="false"
       android:theme="@style/AppTheme"
-      android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:usesCleartextTraffic="true"
+      android:supportsRtl="false"
+      tools:replace="android:allowBackup,android:supportsRtl">
       <!-- Without "navigation", a Bluetooth scanner waking up would restart the activity. -->
       <activity
         android:name=".MainActivity"
@@ -58,5 +73,12 @@
         </intent-filter>
         <meta-data android:name="android.appwidget.provider" android:resource="@xml/today_widget" />
       </receiver>
+      <!-- Only the launcher may read the widget's picture: see TodayWidget.kt. -->
+      <provider
+        android:name="com.reactnativeandroidwidget.RNWidgetImageProvider"
+        android:authorities="${applicationId}.rnwidget.imageprovider"
+        android:exported="false"
+        android:grantUriPermissions="true"
+        tools:replace="android:exported" />
     </application>
 </manifest>
