@@ -41,7 +41,12 @@ export function runStatement(
   values: readonly unknown[],
 ) {
   const name = values.length > 0 ? preparedName(text) : undefined;
-  return client.query({ name, text }, values as unknown[]);
+  // With pg's own promise, V8 keeps every row until its next full collection.
+  return new Promise<pg.QueryResult>((resolve, reject) => {
+    client.query({ name, text, values: [...values] }, (error, result) =>
+      error ? reject(error) : resolve(result),
+    );
+  });
 }
 
 export const kyselyClient = (client: pg.ClientBase, release: () => void) =>
