@@ -72,12 +72,15 @@ async function byCode(index: StockIndex, typed: string): Promise<Hit[]> {
   return literal.length > 0 ? literal : byCodeKeys(index, otherCodeKeys(typed));
 }
 
+/** The first of these that any card has is the number meant. */
+export const typedNumberKeys = (typed: string) =>
+  new Set([numberKey(typed), numberKey(asLatinLayout(typed))].filter(Boolean));
+
 async function byNumber(
   index: StockIndex,
   { q = '', ...query }: ItemQuery,
 ): Promise<Page<Hit>> {
-  const keys = [numberKey(q), numberKey(asLatinLayout(q))].filter(Boolean);
-  for (const key of new Set(keys)) {
+  for (const key of typedNumberKeys(q)) {
     const page = await index.items({ ...query, numberKey: key });
     if (page.data.length === 0) continue;
     const data = page.data.map(item =>

@@ -30,7 +30,7 @@ const settingsSchema = z.object({
     .max(65_535)
     .default(3000)
     .describe('a port number'),
-  HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
+  HOST: z.string().default('localhost').describe('the address to listen on'),
   PUBLIC_URL: webAddress.describe(
     'the address that users open, such as https://yard.example.com',
   ),

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+
+import { CompanyData } from '@unbolt/server/records/CompanyData';
 
 import { publish, pull } from '../../support/feeds';
 import { csv, importingYard } from '../imports/yard';
@@ -16,6 +18,20 @@ export async function streamingTests(server) {
     expect((await pull(url))('part/id')).toEqual(articles);
     const file = await owner.call('exportCsv', { sort: 'article' });
     expect(String(file).match(/P\d+/g)).toEqual(articles);
+  });
+
+  test('is exported whole, though its order changes meanwhile', async () => {
+    const { getMany } = CompanyData.prototype;
+    vi.spyOn(CompanyData.prototype, 'getMany').mockImplementationOnce(
+      async function (kind, ids) {
+        const firstPage = await getMany.call(this, kind, ids);
+        await sql`update items set price = case when id = any(${ids}) then 900 else 100 end
+          where "companyId" = ${companyId}`.execute(server.database.sql);
+        return firstPage;
+      },
+    );
+    const file = String(await owner.call('exportCsv', { sort: 'price' }));
+    expect(file.match(/P\d+/g).sort()).toEqual(articles.toSorted());
   });
 
   test('that fails midway is cut off, never finished', async () => {

@@ -110,6 +110,31 @@ export function housekeepingTests(server) {
     expect(await filesOf(yard)).toEqual(keys);
   });
 
+  test('nothing goes while a copy of the database uses the same store', async () => {
+    const yard = await server.newCompany();
+    await cleanUp(yard, 0);
+    const backedUp = await database.sql
+      .selectFrom('housekeeping')
+      .selectAll()
+      .where('companyId', '=', yard.id)
+      .executeTakeFirst();
+    await cleanUp(yard, 2);
+    const newer = photoKey(yard.id, newId(), 'display');
+    await media.add(newer, content);
+
+    await database.sql
+      .updateTable('housekeeping')
+      .set(backedUp)
+      .where('companyId', '=', yard.id)
+      .execute();
+    for (const day of [3, 40, 181, 183]) await cleanUp(yard, day);
+    expect(await filesOf(yard)).toEqual([newer]);
+
+    // The other has been silent for half a year, and the grace period has passed since.
+    await cleanUp(yard, 214);
+    expect(await filesOf(yard)).toEqual([]);
+  });
+
   test('a half-written file goes after a day', async () => {
     const yard = await server.newCompany();
     const folder = join(server.mediaDir, yard.id);

@@ -4,6 +4,7 @@ import { DAY_MS } from '@unbolt/data/days';
 
 import type { Job } from '../jobs/Job';
 import { dropExpiredRows } from './expiredRows';
+import { putSignUp, takeSignDown } from './storeUsers';
 import { sweepStrayFiles } from './strayFiles';
 
 const dayBefore = (moment: Date) => new Date(moment.getTime() - DAY_MS);
@@ -16,23 +17,34 @@ export const housekeeping: Job = {
     const { database, media, clock, log } = services;
     const now = clock.now();
     const beganAt = now.toISOString();
+    const last = await database.sql
+      .selectFrom('housekeeping')
+      .select('beganAt')
+      .where('companyId', '=', companyId)
+      .executeTakeFirst();
+    if (last) {
+      if (last.beganAt >= dayBefore(now).toISOString()) return;
+      await takeSignDown(media, companyId, last.beganAt);
+    }
     // Noted first: a run that fails or is cut short can wait for tomorrow's.
-    const isDue = await database.sql
+    await database.sql
       .insertInto('housekeeping')
       .values({ companyId, beganAt })
-      .onConflict(conflict =>
-        conflict
-          .column('companyId')
-          .doUpdateSet({ beganAt })
-          .where('housekeeping.beganAt', '<', dayBefore(now).toISOString()),
-      )
-      .returning('companyId')
-      .executeTakeFirst();
-    if (!isDue) return;
+      .onConflict(conflict => conflict.column('companyId').doUpdateSet({ beganAt }))
+      .execute();
+    const { isShared } = await putSignUp(media, companyId, beganAt);
 
     await dropExpiredRows(services, companyId);
-    const removedFiles = await sweepStrayFiles(services, companyId, stopping);
     await media.dropUnfinished(companyId, dayBefore(new Date()));
+    if (isShared) {
+      await database.sql
+        .deleteFrom('strayFiles')
+        .where('companyId', '=', companyId)
+        .execute();
+      log.warn({ companyId }, 'another database uses this store, so unused files are kept');
+      return;
+    }
+    const removedFiles = await sweepStrayFiles(services, companyId, stopping);
     log.info({ companyId, removedFiles }, 'cleaned up');
   },
 

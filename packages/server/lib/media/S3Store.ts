@@ -28,6 +28,9 @@ const when =
 /** A download holds its socket for as long as its user takes, so a limit would stall the others. */
 const agent = { keepAlive: true, maxSockets: Infinity };
 
+// The SDK's own switch. Its notice is about later releases than the pinned one, and is not JSON.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
+
 export class S3Store implements MediaStore {
   private readonly client: S3Client;
 

@@ -6,36 +6,35 @@ import {
   stockRowWriter,
 } from '@unbolt/data/exports/stockTable';
 import { nameIn } from '@unbolt/data/imports/columns';
-import type { Item } from '@unbolt/data/items/schema';
 import { refuse } from '@unbolt/data/Problem';
-import type { Page, Paging } from '@unbolt/data/route';
+import { typedNumberKeys } from '@unbolt/data/search/search';
 
 import type { FilesFor } from '../../FileReply';
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
 import { inSlices } from '../../records/inSlices';
 import type { ReadContext } from '../../records/Reads';
-import { searchReads } from '../search/reads';
+import { findItemIds } from '../items/queries';
 
 type Question = ParsedInput<'exportCsv'>;
 
-async function selected(data: CompanyData, ids: string[]): Promise<Page<Item>> {
+async function selected(data: CompanyData, itemIds: string[]) {
+  const ids = [...new Set(itemIds)];
   const found = await data.getMany('item', ids);
-  const byId = new Map(found.map(item => [item.id, item]));
-  return {
-    data: [...new Set(ids)].map(id => byId.get(id) ?? refuse('not_found')),
-    nextCursor: null,
-  };
+  return found.length === ids.length ? ids : refuse('not_found');
 }
 
-async function listed(context: ReadContext, question: Question & Paging) {
-  const { deleted = 'hidden' } = question;
-  const page = await searchReads.search(context, { ...question, deleted });
-  const data = page.data.flatMap(hit => (hit.kind === 'item' ? hit.item : []));
-  return { ...page, data };
+async function listed(data: CompanyData, { mode, q = '', ...query }: Question) {
+  if (mode === 'advanced') return findItemIds(data, { ...query, q });
+  for (const numberKey of typedNumberKeys(q)) {
+    const ids = await findItemIds(data, { ...query, numberKey });
+    if (ids.length > 0) return ids;
+  }
+  return [];
 }
 
-async function withNames(data: CompanyData, page: Page<Item>) {
-  const donorIds = new Set(page.data.flatMap(item => item.donorId ?? []));
+async function withNames(data: CompanyData, ids: string[]) {
+  const items = await data.getMany('item', ids);
+  const donorIds = new Set(items.flatMap(item => item.donorId ?? []));
   const donors = await data
     .from('donors')
     .select(['id', 'number as name'])
@@ -48,27 +47,29 @@ async function withNames(data: CompanyData, page: Page<Item>) {
   const names = new Map<string | null, string>(
     [...donors, ...warehouses].map(({ id, name }) => [id, name]),
   );
-  const parts = page.data.map(item =>
-    Object.assign(item, {
-      warehouse: names.get(item.warehouseId),
-      donorNumber: names.get(item.donorId),
-    }),
-  );
-  return { ...page, data: parts };
+  const byId = new Map(items.map(item => [item.id, item]));
+  return ids
+    .flatMap(id => byId.get(id) ?? [])
+    .map(item =>
+      Object.assign(item, {
+        warehouse: names.get(item.warehouseId),
+        donorNumber: names.get(item.donorId),
+      }),
+    );
 }
 
-/** A selection is read first, so that a wrong id is refused before the file begins. */
-async function tableFor(context: ReadContext, question: Question) {
-  const { data, member, now } = context;
+/** The parts and their order are settled first, so no edit meanwhile drops or repeats one. */
+async function tableFor({ data, member, now }: ReadContext, question: Question) {
   const { itemIds, language } = question;
-  const selection = itemIds && (await selected(data, itemIds));
+  const ids = await (itemIds ? selected(data, itemIds) : listed(data, question));
   async function* rows() {
-    const slices = inSlices(async paging =>
-      withNames(
-        data,
-        selection ?? (await listed(context, { ...question, ...paging })),
-      ),
-    );
+    const slices = inSlices(async ({ cursor = '0', limit }) => {
+      const end = Number(cursor) + limit;
+      return {
+        data: await withNames(data, ids.slice(Number(cursor), end)),
+        nextCursor: end < ids.length ? String(end) : null,
+      };
+    });
     const rowOf = stockRowWriter(language);
     for await (const parts of slices) yield parts.map(rowOf);
   }

@@ -77,6 +77,25 @@ function sortKey(column: string, query: ItemQuery) {
     : column;
 }
 
+/** The whole of the list that `findItems` pages, as it stands at one moment. */
+export async function findItemIds(
+  data: CompanyData,
+  query: Partial<ItemQuery>,
+): Promise<string[]> {
+  const { deleted = 'hidden', sort, descending = !sort } = query;
+  const direction = descending ? 'desc' : 'asc';
+  const among = deleted === 'last' ? undefined : deleted === 'only';
+  const rows = await matchingItems(data, query, among)
+    .clearSelect()
+    .select('id')
+    .$if(deleted === 'last', items => items.orderBy('deleted'))
+    .orderBy(sql.ref(sortColumns[sort ?? 'createdAt']), direction)
+    .orderBy('id', direction)
+    .modifyEnd(plannedEachTime)
+    .execute();
+  return rows.map(row => row.id);
+}
+
 /** Starts a cursor that has passed the last undeleted card. */
 const AMONG_DELETED = '~';
 
