@@ -1,3 +1,4 @@
+import type { Donor } from '@unbolt/data/donors/schema';
 import type { FeedFields } from '@unbolt/data/feeds/schema';
 import type { Item } from '@unbolt/data/items/schema';
 
@@ -13,15 +14,18 @@ export const publicFields = [
   'side',
   'frontRear',
   'applicability',
-  'car',
   'textBlock',
 ] as const;
+
+export const publicDonorFields = ['make', 'model', 'generation', 'body', 'engine', 'year', 'color'] as const;
+
+export type FeedDonor = Pick<Donor, (typeof publicDonorFields)[number]>;
 
 export interface FeedPart extends Pick<Item, (typeof publicFields)[number]> {
   /** This marketplace's, in minor units. */
   price: number;
-  /** Its donor's. */
-  color: string | null;
+  /** One object for all of a donor's parts, so that it is worded once. */
+  donor: FeedDonor | undefined;
 }
 
 export interface Seller {
@@ -39,7 +43,10 @@ export type Format = (
   now: Date,
 ) => {
   head: string;
-  /** `photoUrls` are escaped already: they are most of a file, and hold no user's text. */
-  part(part: FeedPart, photoUrls: string[]): string;
+  /**
+   * `photoUrls` are escaped already. They are most of a file and hold no user's
+   * text, so they stay a piece of their own: plain ASCII is encoded much faster.
+   */
+  part(part: FeedPart, photoUrls: string[]): [before: string, photos: string, after: string];
   foot: string;
 };

@@ -1,6 +1,6 @@
 import type { Format } from './Format';
 import { brandOf, descriptionOf, titleOf, wholePrice } from './wording';
-import { PROLOG, tag, tagIfAny } from './xml';
+import { eachBetween, escaped, PROLOG, tag, tagIfAny } from './xml';
 
 /** A feed's own tag of the same name takes the place of one of these. */
 const usualTags = {
@@ -15,7 +15,7 @@ const oneNumber = (numbers: string) =>
 
 const images = (urls: string[]) =>
   urls.length > 0
-    ? `<Images>${urls.map(url => `<Image url="${url}"/>`).join('')}</Images>`
+    ? `<Images>${eachBetween('<Image url="', urls, '"/>')}</Images>`
     : '';
 
 export const avito: Format = ({ address, sparePartType, tags }) => {
@@ -30,17 +30,13 @@ export const avito: Format = ({ address, sparePartType, tags }) => {
   return {
     head: `${PROLOG}<Ads formatVersion="3" target="Avito.ru">\n`,
     part: (part, photoUrls) =>
-      '<Ad>' +
-      tag('Id', part.article) +
-      fixedTags +
-      tag('Title', titleOf(part)) +
-      tag('Description', descriptionOf(part)) +
-      tag('Price', wholePrice(part)) +
-      tag('Condition', part.condition === 'new' ? 'Новое' : 'Б/у') +
-      tagIfAny('Brand', brandOf(part)) +
-      tagIfAny('OEM', oneNumber(part.oemNumber)) +
-      images(photoUrls) +
-      '</Ad>\n',
+      [`<Ad><Id>${escaped(part.article)}</Id>${fixedTags}\
+<Title>${escaped(titleOf(part))}</Title>\
+<Description>${escaped(descriptionOf(part))}</Description>\
+<Price>${wholePrice(part)}</Price>\
+<Condition>${part.condition === 'new' ? 'Новое' : 'Б/у'}</Condition>\
+${tagIfAny('Brand', brandOf(part))}\
+${tagIfAny('OEM', oneNumber(part.oemNumber))}`, images(photoUrls), '</Ad>\n'],
     foot: '</Ads>\n',
   };
 };

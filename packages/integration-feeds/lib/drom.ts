@@ -1,6 +1,6 @@
 import type { Format } from './Format';
 import { descriptionOf, titleOf, wholePrice } from './wording';
-import { PROLOG, tag } from './xml';
+import { eachBetween, escaped, PROLOG } from './xml';
 
 const conditions = {
   used: 'Б/у',
@@ -13,22 +13,20 @@ const conditions = {
 export const drom: Format = () => ({
   head: `${PROLOG}<parts>\n`,
   part: (part, photoUrls) =>
-    '<part>' +
-    tag('id', part.article) +
-    tag('title', titleOf(part)) +
-    tag('price', wholePrice(part)) +
-    tag('condition', conditions[part.condition]) +
-    tag('state', 'В наличии') +
-    tag('partname', part.name) +
-    tag('leftRight', part.side) +
-    tag('frontRear', part.frontRear) +
-    tag('color', part.color) +
-    tag('marking', part.marking) +
-    tag('manufacturer', part.maker) +
-    tag('manufactureNumber', part.oemNumber) +
-    tag('analogsNumbers', part.crossNumbers.join(', ')) +
-    `<photoUrls>${photoUrls.map(url => `<photoUrl>${url}</photoUrl>`).join('')}</photoUrls>` +
-    tag('description', descriptionOf(part)) +
-    '</part>\n',
+    [`<part><id>${escaped(part.article)}</id>\
+<title>${escaped(titleOf(part))}</title>\
+<price>${wholePrice(part)}</price>\
+<condition>${conditions[part.condition]}</condition>\
+<state>В наличии</state>\
+<partname>${escaped(part.name)}</partname>\
+<leftRight>${part.side ?? ''}</leftRight>\
+<frontRear>${part.frontRear ?? ''}</frontRear>\
+<color>${escaped(part.donor?.color ?? '')}</color>\
+<marking>${escaped(part.marking)}</marking>\
+<manufacturer>${escaped(part.maker)}</manufacturer>\
+<manufactureNumber>${escaped(part.oemNumber)}</manufactureNumber>\
+<analogsNumbers>${escaped(part.crossNumbers.join(', '))}</analogsNumbers>\
+<photoUrls>`, eachBetween('<photoUrl>', photoUrls, '</photoUrl>'), `</photoUrls>\
+<description>${escaped(descriptionOf(part))}</description></part>\n`],
   foot: '</parts>\n',
 });

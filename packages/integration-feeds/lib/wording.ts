@@ -1,7 +1,7 @@
 import { carOf, carTitle } from '@unbolt/data/donors/car';
 import { titleWithPosition } from '@unbolt/data/items/position';
 
-import type { FeedPart } from './Format';
+import type { FeedDonor, FeedPart } from './Format';
 
 // Adverbs, because an adjective would have to agree with the part's name.
 const places = {
@@ -11,27 +11,32 @@ const places = {
   right: 'справа',
 };
 
-const joined = (separator: string, parts: unknown[]) =>
-  parts.filter(Boolean).join(separator);
+const wordedDonors = new WeakMap<FeedDonor, { title: string; line: string }>();
+
+function wordsOf(donor: FeedDonor) {
+  let words = wordedDonors.get(donor);
+  if (!words) {
+    const car = Object.values(carOf(donor)).filter(Boolean).join(' ');
+    words = { title: ` ${carTitle(donor)}`, line: `Снято с: ${car}\n` };
+    wordedDonors.set(donor, words);
+  }
+  return words;
+}
+
+const placeOf = (position: keyof typeof places) => places[position];
 
 /** "Фара, спереди слева Toyota Camry 2008" */
 export const titleOf = (part: FeedPart) =>
-  joined(' ', [
-    titleWithPosition(part, position => places[position]),
-    part.car && carTitle(part.car),
-  ]);
+  titleWithPosition(part, placeOf) + (part.donor ? wordsOf(part.donor).title : '');
 
 export const descriptionOf = (part: FeedPart) =>
-  joined('\n', [
-    part.textBlock && `${part.textBlock}\n`,
-    part.condition === 'defective' && 'С дефектом.',
-    part.car && `Снято с: ${joined(' ', Object.values(carOf(part.car)))}`,
-    part.applicability.length > 0 &&
-      `Применимость: ${part.applicability.join('; ')}`,
-    `Артикул: ${part.article}`,
-  ]);
+  (part.textBlock && `${part.textBlock}\n\n`) +
+  (part.condition === 'defective' ? 'С дефектом.\n' : '') +
+  (part.donor ? wordsOf(part.donor).line : '') +
+  (part.applicability.length > 0 ? `Применимость: ${part.applicability.join('; ')}\n` : '') +
+  `Артикул: ${part.article}`;
 
-export const brandOf = ({ maker, car }: FeedPart) => maker || car?.make;
+export const brandOf = ({ maker, donor }: FeedPart) => maker || donor?.make;
 
 /** Rounded up, so that no buyer is asked for more than was advertised. */
 export const wholePrice = ({ price }: FeedPart) =>

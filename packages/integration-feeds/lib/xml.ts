@@ -25,3 +25,6 @@ export const tag = (name: string, text: string | null) =>
 
 export const tagIfAny = (name: string, text: string | undefined) =>
   text ? tag(name, text) : '';
+
+export const eachBetween = (start: string, texts: string[], end: string) =>
+  texts.reduce((all, text) => all + start + text + end, '');

@@ -1,24 +1,35 @@
-import { sql } from 'kysely';
 
 import type { Company } from '@unbolt/data/companies/schema';
 import type { Feed } from '@unbolt/data/feeds/schema';
+import type { Rotation } from '@unbolt/data/photos/schema';
 import { cataloguePath, chatPath } from '@unbolt/data/storefront/paths';
-import { publicFields } from '@unbolt/integration-feeds/Format';
 import { formats } from '@unbolt/integration-feeds/formats';
 import { escaped } from '@unbolt/integration-feeds/xml';
 
-import { plannedEachTime } from '../../database/statements';
 import type { CompanyData } from '../../records/CompanyData';
-import { inSlices } from '../../records/inSlices';
-import { oldestFirst, pageOf } from '../../records/paging';
 import type { Services } from '../../Services';
 import { findShop } from '../storefront/shops';
 import { partPhotos } from './partPhotos';
-import { isPublished, priceIn } from './queries';
+import { publishedParts } from './publishedParts';
+import { fileName } from '../photos/publicPhotos';
 
-const donorColor = sql<
-  string | null
->`(select color from donors where donors.id = items."donorId")`;
+interface PartPhotos {
+  id: string;
+  photoIds: string[];
+  rotations: Rotation[];
+}
+
+/** Neither joins nor measures its texts, each of which costs as much as encoding them. */
+function utf8Encoder() {
+  let room = Buffer.alloc(0);
+  return (texts: string[]) => {
+    const mostBytes = texts.reduce((sum, text) => sum + text.length * 3, 0);
+    if (room.length < mostBytes) room = Buffer.alloc(mostBytes * 2);
+    let end = 0;
+    for (const text of texts) end += room.write(text, end);
+    return Buffer.from(room.subarray(0, end));
+  };
+}
 
 /** The foot is written only after the last part, so a file that fails midway is not XML. */
 export async function* feedFile(
@@ -34,27 +45,19 @@ export async function* feedFile(
     shop && origin + (shop.hasCatalogue ? cataloguePath : chatPath)(shop.slug);
   const seller = { name, legalName, currency, url };
   const format = formats[feed.marketplace](feed, seller, clock.now());
-
-  const published = data
-    .from('items')
-    .select(['id', 'createdAt', 'photos', ...publicFields])
-    .select([priceIn(feed).as('price'), donorColor.as('color')])
-    .where(isPublished(feed))
-    .modifyEnd(plannedEachTime);
-  // No edit moves a part in this order, so none is missed or repeated.
-  const slices = inSlices(paging => pageOf(published, oldestFirst, paging));
+  function photoUrlsOf({ id, photoIds, rotations }: PartPhotos) {
+    const path = partPhotos.folderOf({ id, companyId: data.companyId }, 'display');
+    // Joining makes one flat string, which each address then copies at once.
+    const folder = [photoOrigin, path].join('');
+    return photoIds.map((photoId, index) => folder + fileName({ id: photoId, rotation: rotations[index] ?? 0 }));
+  }
+  const encode = utf8Encoder();
 
   yield format.head;
-  for await (const parts of slices) {
-    yield parts
-      .map(part => {
-        const card = { id: part.id, companyId: data.companyId };
-        const photoUrls = part.photos.map(
-          photo => photoOrigin + partPhotos.pathOf(card, photo, 'display'),
-        );
-        return format.part(part, photoUrls);
-      })
-      .join('');
+  for await (const parts of publishedParts(data, feed)) {
+    const texts: string[] = [];
+    for (const part of parts) texts.push(...format.part(part, photoUrlsOf(part)));
+    yield encode(texts);
   }
   yield format.foot;
 }

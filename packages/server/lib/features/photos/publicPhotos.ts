@@ -14,6 +14,8 @@ import { CompanyData } from '../../records/CompanyData';
 import type { Services } from '../../Services';
 import { photoKey } from './storePhoto';
 
+type Owner = { id: string; companyId: string };
+
 const pace = { of: 'public photos', minutes: 1, perVisitor: 3000 };
 
 const pathSchema = z.object({
@@ -24,7 +26,7 @@ const pathSchema = z.object({
 });
 
 /** The rotation is in the name, so that no cache shows a photo as it stood before. */
-const fileName = (photo: Photo) => `${photo.id}-${photo.rotation}.jpg`;
+export const fileName = (photo: Pick<Photo, 'id' | 'rotation'>) => `${photo.id}-${photo.rotation}.jpg`;
 
 /** Outsiders apply no rotation, so they get a turned copy, made once. */
 export async function uprightKey(
@@ -51,13 +53,13 @@ export function publicPhotos(
   photosOf: (data: CompanyData, recordId: string) => Promise<Photo[]>,
 ) {
   const root = `/api/public-photos/${folder}`;
+  const folderOf = (record: Owner, size: PhotoSize) =>
+    `${root}/${record.companyId}/${record.id}/${size}/`;
   return {
+    folderOf,
     /** From the server's origin. */
-    pathOf: (
-      record: { id: string; companyId: string },
-      photo: Photo,
-      size: PhotoSize,
-    ) => `${root}/${record.companyId}/${record.id}/${size}/${fileName(photo)}`,
+    pathOf: (record: Owner, photo: Photo, size: PhotoSize) =>
+      folderOf(record, size) + fileName(photo),
 
     serve(app: FastifyInstance, services: Services): void {
       const { database, media } = services;
