@@ -17,7 +17,15 @@ export const publicFields = [
   'textBlock',
 ] as const;
 
-export const publicDonorFields = ['make', 'model', 'generation', 'body', 'engine', 'year', 'color'] as const;
+export const publicDonorFields = [
+  'make',
+  'model',
+  'generation',
+  'body',
+  'engine',
+  'year',
+  'color',
+] as const;
 
 export type FeedDonor = Pick<Donor, (typeof publicDonorFields)[number]>;
 
@@ -47,6 +55,9 @@ export type Format = (
    * `photoUrls` are escaped already. They are most of a file and hold no user's
    * text, so they stay a piece of their own: plain ASCII is encoded much faster.
    */
-  part(part: FeedPart, photoUrls: string[]): [before: string, photos: string, after: string];
+  part(
+    part: FeedPart,
+    photoUrls: string[],
+  ): [before: string, photos: string, after: string];
   foot: string;
 };

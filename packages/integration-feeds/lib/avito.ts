@@ -29,14 +29,17 @@ export const avito: Format = ({ address, sparePartType, tags }) => {
     .join('');
   return {
     head: `${PROLOG}<Ads formatVersion="3" target="Avito.ru">\n`,
-    part: (part, photoUrls) =>
-      [`<Ad><Id>${escaped(part.article)}</Id>${fixedTags}\
+    part: (part, photoUrls) => [
+      `<Ad><Id>${escaped(part.article)}</Id>${fixedTags}\
 <Title>${escaped(titleOf(part))}</Title>\
 <Description>${escaped(descriptionOf(part))}</Description>\
 <Price>${wholePrice(part)}</Price>\
 <Condition>${part.condition === 'new' ? 'Новое' : 'Б/у'}</Condition>\
 ${tagIfAny('Brand', brandOf(part))}\
-${tagIfAny('OEM', oneNumber(part.oemNumber))}`, images(photoUrls), '</Ad>\n'],
+${tagIfAny('OEM', oneNumber(part.oemNumber))}`,
+      images(photoUrls),
+      '</Ad>\n',
+    ],
     foot: '</Ads>\n',
   };
 };

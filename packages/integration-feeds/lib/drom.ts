@@ -12,8 +12,8 @@ const conditions = {
 /** Drom maps a seller's tags once, so empty ones are written too. */
 export const drom: Format = () => ({
   head: `${PROLOG}<parts>\n`,
-  part: (part, photoUrls) =>
-    [`<part><id>${escaped(part.article)}</id>\
+  part: (part, photoUrls) => [
+    `<part><id>${escaped(part.article)}</id>\
 <title>${escaped(titleOf(part))}</title>\
 <price>${wholePrice(part)}</price>\
 <condition>${conditions[part.condition]}</condition>\
@@ -26,7 +26,10 @@ export const drom: Format = () => ({
 <manufacturer>${escaped(part.maker)}</manufacturer>\
 <manufactureNumber>${escaped(part.oemNumber)}</manufactureNumber>\
 <analogsNumbers>${escaped(part.crossNumbers.join(', '))}</analogsNumbers>\
-<photoUrls>`, eachBetween('<photoUrl>', photoUrls, '</photoUrl>'), `</photoUrls>\
-<description>${escaped(descriptionOf(part))}</description></part>\n`],
+<photoUrls>`,
+    eachBetween('<photoUrl>', photoUrls, '</photoUrl>'),
+    `</photoUrls>\
+<description>${escaped(descriptionOf(part))}</description></part>\n`,
+  ],
   foot: '</parts>\n',
 });

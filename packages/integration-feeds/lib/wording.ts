@@ -27,13 +27,16 @@ const placeOf = (position: keyof typeof places) => places[position];
 
 /** "Фара, спереди слева Toyota Camry 2008" */
 export const titleOf = (part: FeedPart) =>
-  titleWithPosition(part, placeOf) + (part.donor ? wordsOf(part.donor).title : '');
+  titleWithPosition(part, placeOf) +
+  (part.donor ? wordsOf(part.donor).title : '');
 
 export const descriptionOf = (part: FeedPart) =>
   (part.textBlock && `${part.textBlock}\n\n`) +
   (part.condition === 'defective' ? 'С дефектом.\n' : '') +
   (part.donor ? wordsOf(part.donor).line : '') +
-  (part.applicability.length > 0 ? `Применимость: ${part.applicability.join('; ')}\n` : '') +
+  (part.applicability.length > 0
+    ? `Применимость: ${part.applicability.join('; ')}\n`
+    : '') +
   `Артикул: ${part.article}`;
 
 export const brandOf = ({ maker, donor }: FeedPart) => maker || donor?.make;

@@ -19,14 +19,17 @@ export const yml: Format = ({ exportGroup, partUrl }, seller, now) => {
       `<currencies><currency id="${currency}" rate="1"/></currencies>` +
       `<categories><category id="1">${escaped(exportGroup || 'Запчасти')}</category></categories>` +
       '<offers>\n',
-    part: (part, photoUrls) =>
-      [`<offer id="${escaped(part.article)}" available="true">\
+    part: (part, photoUrls) => [
+      `<offer id="${escaped(part.article)}" available="true">\
 <name>${escaped(titleOf(part))}</name>\
 <price>${formatMoney(part.price)}</price>\
 <currencyId>${currency}</currencyId><categoryId>1</categoryId>\
-${tagIfAny('url', pageOf(part.article))}`, eachBetween('<picture>', photoUrls, '</picture>'), `${tagIfAny('vendor', brandOf(part))}\
+${tagIfAny('url', pageOf(part.article))}`,
+      eachBetween('<picture>', photoUrls, '</picture>'),
+      `${tagIfAny('vendor', brandOf(part))}\
 ${tagIfAny('vendorCode', part.oemNumber)}\
-<description>${escaped(descriptionOf(part))}</description></offer>\n`],
+<description>${escaped(descriptionOf(part))}</description></offer>\n`,
+    ],
     foot: '</offers></shop></yml_catalog>\n',
   };
 };

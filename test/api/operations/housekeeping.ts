@@ -90,6 +90,7 @@ export function housekeepingTests(server) {
     let upload;
     const racing = Object.assign(Object.create(media), {
       async remove(key) {
+        if (!keys.includes(key)) return media.remove(key);
         upload ??= addPhoto(yard.owner, item, { photoId });
         await eventually(async () => {
           const { rows } = await sql`

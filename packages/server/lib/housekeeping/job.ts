@@ -30,7 +30,9 @@ export const housekeeping: Job = {
     await database.sql
       .insertInto('housekeeping')
       .values({ companyId, beganAt })
-      .onConflict(conflict => conflict.column('companyId').doUpdateSet({ beganAt }))
+      .onConflict(conflict =>
+        conflict.column('companyId').doUpdateSet({ beganAt }),
+      )
       .execute();
     const { isShared } = await putSignUp(media, companyId, beganAt);
 
@@ -41,7 +43,10 @@ export const housekeeping: Job = {
         .deleteFrom('strayFiles')
         .where('companyId', '=', companyId)
         .execute();
-      log.warn({ companyId }, 'another database uses this store, so unused files are kept');
+      log.warn(
+        { companyId },
+        'another database uses this store, so unused files are kept',
+      );
       return;
     }
     const removedFiles = await sweepStrayFiles(services, companyId, stopping);

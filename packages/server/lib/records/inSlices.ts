@@ -11,12 +11,13 @@ const SLICE_ROWS = 40;
  */
 export async function* inSlices<Row>(
   pageAt: (paging: Paging) => Promise<Page<Row>>,
+  limit = PAGE_ROWS,
 ): AsyncGenerator<Row[]> {
-  let next: Promise<Page<Row>> | undefined = pageAt({ limit: PAGE_ROWS });
+  let next: Promise<Page<Row>> | undefined = pageAt({ limit });
   while (next) {
     const { data, nextCursor: cursor }: Page<Row> = await next;
     // The database reads ahead. If that fails, it is thrown when its turn comes.
-    next = cursor ? pageAt({ limit: PAGE_ROWS, cursor }) : undefined;
+    next = cursor ? pageAt({ limit, cursor }) : undefined;
     next?.catch(() => {});
     for (let start = 0; start < data.length; start += SLICE_ROWS) {
       await setImmediate();

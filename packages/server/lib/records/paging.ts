@@ -69,8 +69,9 @@ export async function pageOf<Schema, Table extends keyof Schema, Row>(
     if (cursor && isBadValue(error)) refuseCursor();
     throw error;
   })) as Row[];
-  const data = rows.slice(0, limit);
-  const last = rows.length > limit ? data.at(-1) : undefined;
+  // Moved out, since the driver's list lingers and would carry them into the old heap.
+  const data = rows.splice(0, limit);
+  const last = rows.length > 0 ? data.at(-1) : undefined;
   return {
     data,
     nextCursor: last

@@ -59,9 +59,14 @@ async function withNames(data: CompanyData, ids: string[]) {
 }
 
 /** The parts and their order are settled first, so no edit meanwhile drops or repeats one. */
-async function tableFor({ data, member, now }: ReadContext, question: Question) {
+async function tableFor(
+  { data, member, now }: ReadContext,
+  question: Question,
+) {
   const { itemIds, language } = question;
-  const ids = await (itemIds ? selected(data, itemIds) : listed(data, question));
+  const ids = await (itemIds
+    ? selected(data, itemIds)
+    : listed(data, question));
   async function* rows() {
     const slices = inSlices(async ({ cursor = '0', limit }) => {
       const end = Number(cursor) + limit;

@@ -1,4 +1,3 @@
-
 import type { Company } from '@unbolt/data/companies/schema';
 import type { Feed } from '@unbolt/data/feeds/schema';
 import type { Rotation } from '@unbolt/data/photos/schema';
@@ -8,10 +7,10 @@ import { escaped } from '@unbolt/integration-feeds/xml';
 
 import type { CompanyData } from '../../records/CompanyData';
 import type { Services } from '../../Services';
+import { fileName } from '../photos/publicPhotos';
 import { findShop } from '../storefront/shops';
 import { partPhotos } from './partPhotos';
 import { publishedParts } from './publishedParts';
-import { fileName } from '../photos/publicPhotos';
 
 interface PartPhotos {
   id: string;
@@ -46,17 +45,24 @@ export async function* feedFile(
   const seller = { name, legalName, currency, url };
   const format = formats[feed.marketplace](feed, seller, clock.now());
   function photoUrlsOf({ id, photoIds, rotations }: PartPhotos) {
-    const path = partPhotos.folderOf({ id, companyId: data.companyId }, 'display');
+    const path = partPhotos.folderOf(
+      { id, companyId: data.companyId },
+      'display',
+    );
     // Joining makes one flat string, which each address then copies at once.
     const folder = [photoOrigin, path].join('');
-    return photoIds.map((photoId, index) => folder + fileName({ id: photoId, rotation: rotations[index] ?? 0 }));
+    return photoIds.map(
+      (photoId, index) =>
+        folder + fileName({ id: photoId, rotation: rotations[index] ?? 0 }),
+    );
   }
   const encode = utf8Encoder();
 
   yield format.head;
   for await (const parts of publishedParts(data, feed)) {
     const texts: string[] = [];
-    for (const part of parts) texts.push(...format.part(part, photoUrlsOf(part)));
+    for (const part of parts)
+      texts.push(...format.part(part, photoUrlsOf(part)));
     yield encode(texts);
   }
   yield format.foot;

@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 
 import type { Feed } from '@unbolt/data/feeds/schema';
 import type { Photo } from '@unbolt/data/photos/schema';
-import { type FeedDonor, publicDonorFields, publicFields } from '@unbolt/integration-feeds/Format';
+import {
+  type FeedDonor,
+  publicDonorFields,
+  publicFields,
+} from '@unbolt/integration-feeds/Format';
 
 import { plannedEachTime } from '../../database/statements';
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
@@ -14,7 +18,9 @@ const PAGE_ROWS = 1000;
 
 /** Parsing whole photos would be a fifth of a feed's work. */
 const ofEachPhoto = <Field extends keyof Photo>(field: Field) =>
-  sql<Photo[Field][]>`jsonb_path_query_array(photos, ${sql.lit(`$[*].${field}`)})`;
+  sql<
+    Photo[Field][]
+  >`jsonb_path_query_array(photos, ${sql.lit(`$[*].${field}`)})`;
 
 /** In slices, oldest first. No edit moves a part in that order, so none is missed or repeated. */
 export function publishedParts(data: CompanyData, feed: Feed) {
@@ -33,7 +39,9 @@ export function publishedParts(data: CompanyData, feed: Feed) {
 
   return inSlices(async paging => {
     const page = await pageOf(published, oldestFirst, paging);
-    const unmet = page.data.map(part => part.donorId).filter(id => id && !donors.has(id));
+    const unmet = page.data
+      .map(part => part.donorId)
+      .filter(id => id && !donors.has(id));
     if (unmet.length > 0) {
       const found = await data
         .from('donors')

@@ -26,7 +26,8 @@ const pathSchema = z.object({
 });
 
 /** The rotation is in the name, so that no cache shows a photo as it stood before. */
-export const fileName = (photo: Pick<Photo, 'id' | 'rotation'>) => `${photo.id}-${photo.rotation}.jpg`;
+export const fileName = (photo: Pick<Photo, 'id' | 'rotation'>) =>
+  `${photo.id}-${photo.rotation}.jpg`;
 
 /** Outsiders apply no rotation, so they get a turned copy, made once. */
 export async function uprightKey(
