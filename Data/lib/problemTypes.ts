@@ -31,6 +31,10 @@ export const problemTypes = {
     'This server is not set up yet. Open the set-up link that it printed when it started.',
   ],
   link_spent: [422, 'This link has been used, has expired or was revoked.'],
+  region_fixed: [
+    422,
+    'Payments have been entered, so the time zone and the currency can no longer change.',
+  ],
   owners_only: [422, 'Only an owner can manage owners.'],
   last_owner: [422, 'A company needs an owner. Make somebody else one first.'],
   reset_own_password: [422, 'Change your own password in Settings.'],

@@ -28,17 +28,18 @@ export const companyFields = {
   name: requiredText(100),
   ...detailFields,
   enabledSections: z.array(z.enum(sections)).max(sections.length),
-};
-
-export const companySchema = recordOf({
-  ...companyFields,
   timeZone: text(60).refine(isTimeZone, 'not_time_zone'),
   currency: z
     .string()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'not_currency'),
-});
+};
+
+export const companySchema = recordOf(companyFields);
 export type Company = z.infer<typeof companySchema>;
+
+/** They are kept in the time zone's days and in the currency, so their first entry fixes both. */
+export const books = ['cashEntry', 'revenueEntry'] as const;
 
 /** A member, with what the rules need to know of their company. */
 export const membershipSchema = z.object({

@@ -8,8 +8,11 @@ import {
   firstPlacesSchema,
   firstSteps,
   newCompanySchema,
+  regionChoicesSchema,
   setupChoicesSchema,
 } from './schema';
+
+const language = z.enum(['en', 'ru']);
 
 export const setupRoutes = {
   getSetup: route({
@@ -27,7 +30,7 @@ export const setupRoutes = {
     access: 'anyone',
     input: {
       secret: linkSecret,
-      language: z.enum(['en', 'ru']),
+      language,
       deviceTimeZone: text(60),
     },
     reply: setupChoicesSchema,
@@ -44,6 +47,16 @@ export const setupRoutes = {
       owner: newPersonSchema,
     },
     reply: z.object({}),
+  }),
+  getRegionChoices: route({
+    method: 'GET',
+    path: '/regions',
+    summary: 'The time zones and currencies that the company can change to',
+    access: 'company.manage',
+    input: { language },
+    reply: regionChoicesSchema.extend({
+      isFixed: z.boolean().describe('It has payments, so neither can change.'),
+    }),
   }),
   getFirstSteps: route({
     method: 'GET',

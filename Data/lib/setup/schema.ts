@@ -19,9 +19,15 @@ export const firstPlacesSchema = z.object({
 const choiceSchema = z.object({ value: z.string(), detail: z.string() });
 export type SetupChoice = z.infer<typeof choiceSchema>;
 
-export const setupChoicesSchema = z.object({
+export type RegionField = 'timeZone' | 'currency';
+
+export const regionChoicesSchema = z.object({
   timeZones: z.array(choiceSchema),
   currencies: z.array(choiceSchema),
+});
+export type RegionChoices = z.infer<typeof regionChoicesSchema>;
+
+export const setupChoicesSchema = regionChoicesSchema.extend({
   suggested: newCompanySchema.omit({ name: true }),
 });
 export type SetupChoices = z.infer<typeof setupChoicesSchema>;

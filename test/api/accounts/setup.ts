@@ -70,6 +70,24 @@ export function setup(server) {
     expect(await owner.all('listDesks')).toMatchObject([{ name: 'Counter' }]);
   });
 
+  test('the time zone and the currency can change until the first payment', async () => {
+    const yard = await newYard(server);
+    const { call, refusal } = yard.owner;
+    const item = await yard.addItem({ price: 100 });
+    const region = { timeZone: 'Asia/Almaty', currency: 'KZT' };
+    const isFixed = async () =>
+      (await call('getRegionChoices', { language: 'en' })).isFixed;
+    expect(await isFixed()).toBe(false);
+    expect(await call('saveCompany', region)).toMatchObject(region);
+
+    await yard.sell(item);
+    expect(await isFixed()).toBe(true);
+    for (const change of [{ timeZone: 'UTC' }, { currency: 'RUB' }]) {
+      expect((await refusal('saveCompany', change)).code).toBe('region_fixed');
+    }
+    await call('saveCompany', { ...region, name: 'Renamed' });
+  });
+
   test('the first steps tick off from what the company has', async () => {
     const yard = await newYard(server);
     const { login, password, call } = yard.owner;

@@ -25,7 +25,7 @@ const table = [
   ['(PUT /attachments/:(/thumbnail)?|GET /chats/:/file-grant)', everyone],
   ['GET /members(/:)?', everyone],
   ['\\w+ /notifications(/switches)?', everyone],
-  ['\\w+ /(members/.+|invitations(/.+)?|first-steps)', managers],
+  ['\\w+ /(members/.+|invitations(/.+)?|first-steps|regions)', managers],
 
   ['GET /(items|shelves|search)(/count|/:|/:/history)?', everyone, 'stock'],
   ['GET /line-parts', everyone, 'stock'],

@@ -87,6 +87,10 @@ export const imports = {
   reportName: 'Import report',
   mendHint:
     'Mend the refused rows and import the file again. The others are not doubled.',
+  publish: 'Show “{{column}}” to buyers',
+  published: 'It becomes the text block, which marketplace feeds publish.',
+  unpublished:
+    'It becomes a comment that only staff see. Marketplace feeds leave it out.',
   file: 'File',
   subject: 'Contents',
   encoding: 'Encoding',

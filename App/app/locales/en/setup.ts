@@ -10,7 +10,7 @@ export const setup = {
   page: 'Setting up Unbolt · step {{number}} of {{total}}',
   company: {
     title: 'Your company',
-    hint: 'Working days follow this time zone, and all prices are in this currency. Neither can be changed later.',
+    hint: 'Working days follow this time zone, and all prices are in this currency. Both can be changed until the first payment.',
   },
   places: {
     title: 'Parts and money',
@@ -18,6 +18,13 @@ export const setup = {
   },
   owner: { title: 'The owner’s account' },
   search: { timeZone: 'City or country', currency: 'Name or code' },
+  change: {
+    title: 'Change to {{value}}?',
+    timeZone:
+      'Days and shifts will follow this zone for everyone in the company.',
+    currency: 'Prices and balances keep their figures. Nothing is converted.',
+    action: 'Change',
+  },
   warehouse: 'First warehouse',
   desk: 'First cash desk',
   firstWarehouse: 'Main warehouse',

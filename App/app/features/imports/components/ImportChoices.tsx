@@ -23,6 +23,8 @@ import {
 import Row from '@app/components/Row';
 import { useWarehouses } from '@app/features/warehouses/hooks/useWarehouses';
 
+import PublishChoice from './PublishChoice';
+
 interface Props {
   layout: Layout;
   choices: Choices;
@@ -55,9 +57,14 @@ export default function ImportChoices({ layout, choices, onChange }: Props) {
   // Read in another way, the file has other columns.
   const reread = (patch: Choices) =>
     onChange({ ...choices, fields: undefined, ...patch });
+  const match = (index: number, field: string | null) =>
+    onChange({ ...choices, subject, fields: withField(fields, index, field) });
 
   return (
     <>
+      {subject === 'items' && (
+        <PublishChoice columns={columns} fields={fields} onMatch={match} />
+      )}
       <Group caption={t('imports.file')}>
         <ChoiceField
           label={t('imports.subject')}
@@ -119,12 +126,7 @@ export default function ImportChoices({ layout, choices, onChange }: Props) {
                     ...fieldOptions,
                   ],
                   value,
-                  onChange: field =>
-                    onChange({
-                      ...choices,
-                      subject,
-                      fields: withField(fields, index, field),
-                    }),
+                  onChange: field => match(index, field),
                 })}
               />
             )

@@ -68,10 +68,16 @@ export default function SettingsScreen() {
             <Row
               label={t('settings.timeZone')}
               value={member.timeZone.replaceAll('_', ' ')}
+              onPress={
+                canManage ? () => navigation.navigate('TimeZone') : undefined
+              }
             />
             <Row
               label={t('settings.currency')}
               value={`${member.currency} · ${currencySign}`}
+              onPress={
+                canManage ? () => navigation.navigate('Currency') : undefined
+              }
             />
             {isServerChosen && (
               <Row label={t('auth.server')} value={serverUrl} />

@@ -2,40 +2,28 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { mdiMagnify } from '@mdi/js';
-
-import { foldWords, hasWord, searchWords } from '@unbolt/data/search/folding';
-import type { SetupChoice } from '@unbolt/data/setup/schema';
+import type { RegionChoices, RegionField } from '@unbolt/data/setup/schema';
 
 import Button from '@app/components/Button';
 import RowList from '@app/components/list/RowList';
-import Row from '@app/components/Row';
 import SearchField from '@app/components/SearchField';
 import Text from '@app/components/Text';
 import { useIsDesk } from '@app/hooks/useIsDesk';
-import { useSearchText } from '@app/hooks/useSearchText';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { GUTTER, usePalette } from '@app/theme';
 
+import { useChoiceRows } from '../hooks/useChoiceRows';
+
 interface Props {
-  title: string;
-  placeholder: string;
-  choices: SetupChoice[];
+  field: RegionField;
+  choices: RegionChoices;
   chosen: string;
   onChoose(value: string): void;
 }
 
-const wholeList = {
-  failure: undefined,
-  hasMore: false,
-  retry() {},
-  loadMore() {},
-};
-
 /** A picker for the wizard, which runs before there is a navigator to open sheets. */
 export default function ChoiceList({
-  title,
-  placeholder,
+  field,
   choices,
   chosen,
   onChoose,
@@ -43,17 +31,10 @@ export default function ChoiceList({
   const { t } = useTranslation();
   const { page } = usePalette();
   const isDesk = useIsDesk();
-  const [q = '', searchField] = useSearchText();
+  const read = { data: choices, failure: undefined, retry() {} };
+  const { title, search, rows } = useChoiceRows(field, read, chosen, onChoose);
   const cancel = () => onChoose(chosen);
   useShortcut('Escape', cancel);
-
-  const words = searchWords(q);
-  const data = choices
-    .map(choice => ({ ...choice, label: choice.value.replaceAll('_', ' ') }))
-    .filter(({ label, detail }) =>
-      words.every(word => hasWord(foldWords(`${label} ${detail}`), word)),
-    )
-    .sort((a, b) => Number(b.value === chosen) - Number(a.value === chosen));
 
   return (
     <SafeAreaView role="main" style={[styles.page, { backgroundColor: page }]}>
@@ -65,24 +46,8 @@ export default function ChoiceList({
           <Button isPlain label={t('common.cancel')} onPress={cancel} />
         </View>
         <RowList
-          header={
-            <SearchField
-              autoFocus={isDesk}
-              placeholder={placeholder}
-              {...searchField}
-            />
-          }
-          list={{ ...wholeList, key: q, data }}
-          keyOf={choice => choice.value}
-          renderRow={({ value, label, detail }) => (
-            <Row
-              label={label}
-              detail={detail}
-              isChecked={value === chosen}
-              onPress={() => onChoose(value)}
-            />
-          )}
-          empty={{ icon: mdiMagnify, title: t('search.nothing') }}
+          {...rows}
+          header={<SearchField autoFocus={isDesk} {...search} />}
         />
       </View>
     </SafeAreaView>

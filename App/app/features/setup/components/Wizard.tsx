@@ -5,6 +5,7 @@ import { newPersonSchema } from '@unbolt/data/auth/schema';
 import {
   firstPlacesSchema,
   newCompanySchema,
+  type RegionField,
   type SetupChoices,
 } from '@unbolt/data/setup/schema';
 
@@ -23,7 +24,6 @@ import { useForm } from '@app/hooks/useForm';
 import ChoiceList from './ChoiceList';
 
 const pages = ['company', 'places', 'owner'] as const;
-const lists = { timeZone: 'timeZones', currency: 'currencies' } as const;
 
 export default function Wizard({
   door,
@@ -35,7 +35,7 @@ export default function Wizard({
   const { t } = useTranslation();
   const { knock, enter } = useDoor(door);
   const [page, setPage] = useState<(typeof pages)[number]>('company');
-  const [picking, setPicking] = useState<keyof typeof lists>();
+  const [picking, setPicking] = useState<RegionField>();
   const turnTo = (next: typeof page) => () =>
     outlastDoubleTap(Promise.resolve(next)).then(setPage);
 
@@ -69,9 +69,8 @@ export default function Wizard({
   if (picking) {
     return (
       <ChoiceList
-        title={t(`settings.${picking}`)}
-        placeholder={t(`setup.search.${picking}`)}
-        choices={choices[lists[picking]]}
+        field={picking}
+        choices={choices}
         chosen={company.values[picking]}
         onChoose={value => {
           company.change({ [picking]: value });
@@ -83,7 +82,7 @@ export default function Wizard({
 
   const index = pages.indexOf(page);
   const previous = pages[index - 1];
-  const picker = (field: keyof typeof lists) => (
+  const picker = (field: RegionField) => (
     <PickerField
       label={t(`settings.${field}`)}
       value={company.values[field].replaceAll('_', ' ')}

@@ -1,8 +1,10 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
+import { books } from '@unbolt/data/companies/schema';
 import type { setupRoutes } from '@unbolt/data/setup/routes';
 
 import type { ReadsFor } from '../../records/Reads';
+import { stores } from '../../records/stores';
 
 async function hasRows<Schema, Table extends keyof Schema>(
   query: SelectQueryBuilder<Schema, Table, object>,
@@ -16,6 +18,17 @@ async function hasRows<Schema, Table extends keyof Schema>(
 }
 
 export const setupReads: ReadsFor<typeof setupRoutes> = {
+  async getRegionChoices({ data, member }, { language }) {
+    const hasEntries = await Promise.all(
+      books.map(book => hasRows(data.from(stores[book].table))),
+    );
+    if (hasEntries.includes(true))
+      return { timeZones: [], currencies: [], isFixed: true };
+    const { setupChoices } = await import('./choices');
+    const { timeZones, currencies } = setupChoices(language, member.timeZone);
+    return { timeZones, currencies, isFixed: false };
+  },
+
   async getFirstSteps({ data }) {
     const members = data.from('members').where('removedAt', 'is', null);
     const [company, stock, shelves, team, phone, hasSold] = await Promise.all([
