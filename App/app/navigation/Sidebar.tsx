@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 40,
+    minHeight: 36,
     paddingHorizontal: 10,
     borderRadius: 8,
   },
