@@ -88,19 +88,18 @@ export class Surroundings {
     );
   }
 
-  /** Makes what the lines lack. Gives the faults of those that cannot be placed. */
-  settle(lines: PartLine[], tally: Tally): Map<PartLine, Remark> {
-    const faults = new Map<PartLine, Remark>();
-    for (const line of lines) {
-      const fault = this.faultOf(line);
-      if (fault) faults.set(line, fault);
-      else this.draftMissing(line);
-    }
+  /** Drafts what a line lacks, or gives why it cannot be placed. */
+  settle(line: PartLine): Remark | undefined {
+    const fault = this.faultOf(line);
+    if (!fault) this.draftMissing(line);
+    return fault;
+  }
+
+  createDrafted(tally: Tally): void {
     const { work, fresh } = this;
     tally.newWarehouses += work.createMany('warehouse', fresh.warehouse).length;
     tally.newShelves += work.createMany('shelf', fresh.shelf).length;
     tally.newDonors += work.createMany('donor', fresh.donor).length;
-    return faults;
   }
 
   donorOf({ values }: PartLine) {

@@ -1,6 +1,7 @@
 import type { Work } from '../records/Work';
 import { resolvePlace } from '../warehouses/places';
 import type { Importer } from './Importer';
+import type { Remark } from './notes';
 import { findCards } from './partCards';
 import { type PartLine, PartLines } from './partLines';
 import { namesIn, Surroundings } from './Surroundings';
@@ -22,15 +23,26 @@ export function importParts({
   const partLines = new PartLines(companyId);
   const stored = new Set<string>();
 
-  const surroundingsOf = async (work: Work, lines: PartLine[]) =>
-    Surroundings.load(work, lines, await resolvePlace(work, { warehouseId }));
-
   // A file that has both 731 and 000731 means two parts.
   const paddedForms = (article: string) =>
     paddedLengths
       .filter(length => length > article.length && /^[1-9]\d*$/.test(article))
       .map(length => article.padStart(length, '0'))
       .filter(padded => !partLines.articles.get(padded));
+
+  /** Finds the lines' cards and drafts the places and donors that they lack. */
+  async function examine(work: Work, lines: PartLine[]) {
+    const place = await resolvePlace(work, { warehouseId });
+    const around = await Surroundings.load(work, lines, place);
+    for (const name of around.names()) stored.add(name);
+    const cards = await findCards(work, lines, paddedForms);
+    const faults = new Map<PartLine, Remark>();
+    for (const line of lines) {
+      const fault = cards.faultOf(line) ?? around.settle(line);
+      if (fault) faults.set(line, fault);
+    }
+    return { around, cards, faults };
+  }
 
   return {
     // A new article must not be one that a later row brings, and a later row may describe the donor.
@@ -39,35 +51,30 @@ export function importParts({
 
     admit: (row, values, report) => partLines.admit(row, values, report),
 
-    prepare(all) {
-      const lines = all.filter(line =>
-        namesIn(line).some(name => !stored.has(name)),
-      );
-      if (lines.length === 0) return undefined;
+    prepare(lines) {
+      const named = new Set<string>();
+      const firstToName = lines.filter(line => {
+        const before = named.size;
+        for (const name of namesIn(line))
+          if (!stored.has(name)) named.add(name);
+        return named.size > before;
+      });
+      if (firstToName.length === 0) return undefined;
       return async (work, { tally }) => {
-        const around = await surroundingsOf(work, lines);
-        for (const name of around.names()) stored.add(name);
-        const { faultOf } = await findCards(work, lines, paddedForms);
-        around.settle(
-          lines.filter(line => !faultOf(line)),
-          tally,
-        );
+        const first = await examine(work, firstToName);
+        // What a refused line would have made, a later one may make.
+        const { around } =
+          first.faults.size === 0 ? first : await examine(work, lines);
+        around.createDrafted(tally);
       };
     },
 
     async write(batch, lines) {
       const { work, report } = batch;
-      const around = await surroundingsOf(work, lines);
-      const cards = await findCards(work, lines, paddedForms);
-      const faults = around.settle(
-        lines.filter(line => !cards.faultOf(line)),
-        report.tally,
-      );
-      const sound = lines.filter(line => {
-        const fault = cards.faultOf(line) ?? faults.get(line);
-        if (fault) report.refuse(line.row, fault);
-        return !fault;
-      });
+      const { around, cards, faults } = await examine(work, lines);
+      around.createDrafted(report.tally);
+      for (const [{ row }, fault] of faults) report.refuse(row, fault);
+      const sound = lines.filter(line => !faults.has(line));
       await writeParts(batch, sound, around, cards);
     },
   };

@@ -103,6 +103,15 @@ export function ruleTests(server) {
     ]);
   });
 
+  test('a warehouse that a refused row names first is made once', async () => {
+    const yard = await importingYard(server);
+    const doors = Array.from({ length: 300 }, (_, at) => `D${at},Door,Barn`);
+    const done = await yard.bring(
+      csv('Article,Name,Warehouse', 'Nameless,,Barn', ...doors),
+    );
+    expect(done.tally).toMatchObject({ refused: 1, newWarehouses: 1 });
+  });
+
   test('columns and the default warehouse can be corrected', async () => {
     const { owner, ...yard } = await importingYard(server);
     const { id, failure } = await preview(

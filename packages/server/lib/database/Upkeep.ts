@@ -27,12 +27,23 @@ export class Upkeep {
 
   noteCommit(writtenRows: number): void {
     this.unmergedRows += writtenRows;
-    this.pending ??= setTimeout(DELAY_MS, undefined, { ref: false })
-      .then(() => this.analyseOutgrown())
-      .then(() => this.mergeSearchIndexes())
+    this.pending ??= this.catchUp()
       // No answer depends on it, and the next commit tries again.
       .catch(() => {})
       .finally(() => (this.pending = undefined));
+  }
+
+  /** An import closes its connections right after its last rows. */
+  finish(): Promise<void> {
+    return this.mergeSearchIndexes().catch(() => {});
+  }
+
+  private async catchUp(): Promise<void> {
+    do {
+      await setTimeout(DELAY_MS, undefined, { ref: false });
+      await this.analyseOutgrown();
+      await this.mergeSearchIndexes();
+    } while (this.unmergedRows >= ROWS_PER_MERGE);
   }
 
   /**

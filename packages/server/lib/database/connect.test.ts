@@ -6,6 +6,7 @@ import { afterAll, expect, test } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../../../dev/databases';
 import { containing } from '../records/containing';
 import { connectDatabase } from './connect';
+import { RowStatement } from './RowStatement';
 
 const name = `unbolt_test_${randomUUID().slice(0, 8)}`;
 const database = await connectDatabase(await ensureDatabase(name));
@@ -48,6 +49,42 @@ test('a table that has outgrown its statistics is analysed', async () => {
     .poll(growAndEstimate, { interval: 200, timeout: 30_000 })
     .toBeGreaterThanOrEqual(200);
 });
+
+test('new rows are merged into a search index', async () => {
+  await sql`
+    create table listed (n integer[]) with (autovacuum_enabled = off);
+    create index lists on listed using gin (n)`.execute(database.sql);
+  const grow = () =>
+    database.transaction(async transaction =>
+      transaction.send({
+        sql: 'insert into listed select array[generate_series(1, 500)]',
+        parameters: [],
+      }),
+    );
+  const unmergedPages = () =>
+    valueOf(sql`gin_clean_pending_list('lists')`).finally(grow);
+  await grow();
+  await expect.poll(unmergedPages, { interval: 700, timeout: 30_000 }).toBe(0);
+});
+
+test.each([
+  ['text', ['null', '', '"\\{ё}', null]],
+  ['jsonb', ['null', false, [], { a: [null] }, null]],
+  ['text[]', [[], ['NULL', 'a,"b'], null]],
+  ['bigint', [0, Number.MAX_SAFE_INTEGER]],
+  ['double precision', [1e-7, -43.11583333333333]],
+])(
+  'a %s is the same whether it is sent alone or among others',
+  async (type, values) => {
+    const statement = new RowStatement([{ name: 'value', type }], rows => rows);
+    for (const sent of [values, ...values.map(value => [value])]) {
+      const rows = await database.transaction(transaction =>
+        transaction.rowsOf(statement.of(sent.map(value => [value]))),
+      );
+      expect(rows).toEqual(sent.map(value => ({ value })));
+    }
+  },
+);
 
 test.each([
   ['shock absorber', 'absorber', true],

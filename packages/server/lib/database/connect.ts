@@ -83,6 +83,6 @@ export async function connectDatabase(url: string): Promise<Database> {
       return result;
     },
     forgetCatalog: () => (catalog = undefined),
-    close: () => pool.end(),
+    close: () => upkeep.finish().then(() => pool.end()),
   };
 }

@@ -74,7 +74,8 @@ async function* batchesOf({ file, actor }: Run, importer: Importer) {
 /** Takes a file through the write path, a bounded batch to a transaction. */
 export async function runBatches(run: Run): Promise<void> {
   const { database, writePath, actor, file, importId } = run;
-  const data = new CompanyData(database.sql, actor.companyId);
+  const { companyId } = actor;
+  const data = new CompanyData(database.sql, companyId);
   const importer = await importerFor(
     data,
     file.layout.subject,
@@ -106,19 +107,20 @@ export async function runBatches(run: Run): Promise<void> {
       async function remember(traces: Trace[]) {
         const { applied, changed } = await compareTraces(
           transaction,
-          actor.companyId,
+          companyId,
           traces,
         );
         report.tally.photos += sum(
           changed.map(({ waiting }) => waiting.length),
         );
-        if (importId) keepTraces(transaction, importId, changed);
+        if (importId) keepTraces(transaction, { companyId, importId }, changed);
         return applied;
       }
       return importer.write({ work, report, remember }, lines);
     };
 
   const writing: Promise<void>[] = [];
+  let prepared = Promise.resolve();
   try {
     for await (const { number, lines, report, isLast } of batchesOf(
       run,
@@ -126,8 +128,13 @@ export async function runBatches(run: Run): Promise<void> {
     )) {
       if (!run.doneBatches?.has(number) && report.tally.rows > 0) {
         const prepare = importer.prepare?.(lines);
-        if (prepare) await transact(new Report([]), undefined, prepare);
-        const written = transact(report, number, write(lines));
+        // One at a time and in the file's order, while the reading goes on.
+        prepared = prepared.then(
+          () => prepare && transact(new Report([]), undefined, prepare),
+        );
+        const written = prepared.then(() =>
+          transact(report, number, write(lines)),
+        );
         // It is awaited in its turn, and may fail before that.
         written.catch(() => {});
         writing.push(written);

@@ -8,6 +8,13 @@ import type { Transaction } from '../../database/transaction';
 import { CompanyData, isAnyOf } from '../../records/CompanyData';
 import type { ImportedRow } from './rows';
 
+interface Change extends Pick<ImportedRow, 'fetched' | 'waiting'> {
+  trace: Trace;
+}
+
+const digestOf = ({ line }: Trace) =>
+  hash('sha1', JSON.stringify(line.values), 'base64');
+
 /** Compares rows with what earlier imports left of them. */
 export async function compareTraces(
   { sql: database }: Transaction,
@@ -26,24 +33,14 @@ export async function compareTraces(
   const earlier = new Map(kept.map(row => [row.recordId, row]));
 
   const applied = new Set<string>();
-  const changed: Omit<ImportedRow, 'importId'>[] = [];
-  for (const { line, recordId, cardIds, links } of traces) {
-    const digest = hash('sha1', JSON.stringify(line.values), 'base64');
-    const { digest: before, fetched = [] } = earlier.get(recordId) ?? {};
-    const waiting = links.filter(link => !fetched.includes(link));
-    if (digest === before) applied.add(recordId);
-    if (digest === before && waiting.length === 0) continue;
-    changed.push({
-      recordId,
-      companyId,
-      rowNumber: line.row.number,
-      digest,
-      cardIds,
-      fetched,
-      waiting,
-      failures: [],
-      triedInRound: 0,
-    });
+  const changed: Change[] = [];
+  for (const trace of traces) {
+    const { digest, fetched = [] } = earlier.get(trace.recordId) ?? {};
+    const waiting = trace.links.filter(link => !fetched.includes(link));
+    const isSame = digest !== undefined && digest === digestOf(trace);
+    if (isSame) applied.add(trace.recordId);
+    if (!isSame || waiting.length > 0)
+      changed.push({ trace, fetched, waiting });
   }
   return { applied, changed };
 }
@@ -51,10 +48,10 @@ export async function compareTraces(
 /** Links that an earlier import has not fetched pass to this one. */
 export function keepTraces(
   transaction: Transaction,
-  importId: string,
-  rows: Omit<ImportedRow, 'importId'>[],
+  { companyId, importId }: Pick<ImportedRow, 'companyId' | 'importId'>,
+  changes: Change[],
 ): void {
-  if (rows.length === 0) return;
+  if (changes.length === 0) return;
   const upsert = transaction.catalog.table('importedRows').statement(
     'upsert',
     ({ columns }) =>
@@ -68,10 +65,20 @@ export function keepTraces(
             waiting = excluded.waiting, failures = '[]', "triedInRound" = 0`,
       ),
   );
-  const values = rows.map(row =>
-    upsert.columns.map(({ name }) =>
-      name === 'importId' ? importId : row[name as keyof typeof row],
-    ),
-  );
+  const values = changes.map(({ trace, fetched, waiting }) => {
+    const row: ImportedRow = {
+      recordId: trace.recordId,
+      companyId,
+      importId,
+      rowNumber: trace.line.row.number,
+      digest: digestOf(trace),
+      cardIds: trace.cardIds,
+      fetched,
+      waiting,
+      failures: [],
+      triedInRound: 0,
+    };
+    return upsert.columns.map(({ name }) => row[name as keyof ImportedRow]);
+  });
   transaction.send(upsert.of(values));
 }
