@@ -2,12 +2,13 @@ import { rm } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
-await rm('dist', { recursive: true, force: true });
+const [outdir = 'dist'] = process.argv.slice(2);
+await rm(outdir, { recursive: true, force: true });
 
 // One bundle starts faster and holds less memory than a tree of modules.
 await build({
   entryPoints: ['bin/serve.ts', 'bin/importThread.ts'],
-  outdir: 'dist',
+  outdir,
   bundle: true,
   splitting: true,
   format: 'esm',

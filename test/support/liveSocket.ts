@@ -21,6 +21,7 @@ export async function openSocket(serverUrl, hello) {
   socket.send(hello);
 
   return {
+    socket,
     frames,
     /** Settles with the close code and reason. */
     closed,

@@ -47,6 +47,7 @@ async function priceLines(
   return { items, lines, total: sum(lines.map(line => line.price)) };
 }
 
+/** Every command locks a deal's parts before its customer, or two could deadlock. */
 async function buyer(work: Work, customerId: string | null) {
   if (!customerId) return { customerId, customerName: null };
   const customer = await work.load('customer', customerId, 'refer');
@@ -59,8 +60,8 @@ export async function createDraft(
   id: string,
   { lines: wanted = [], customerId = null }: DealEdit,
 ): Promise<Deal> {
-  const customer = await buyer(work, customerId);
   const { lines, total } = await priceLines(work, wanted, []);
+  const customer = await buyer(work, customerId);
   return work.create('deal', {
     id,
     number: await work.storage.nextNumber('deal'),
@@ -86,6 +87,9 @@ async function changeLines(
   wanted: readonly WantedLine[],
 ): Promise<Partial<Deal>> {
   if (!isEditable(deal)) refuse('deal_frozen', { deal: deal.number });
+  // Parts that leave and parts that join are locked together, in the one order.
+  if (deal.status === 'reserved')
+    await loadParts(work, [...deal.lines, ...wanted]);
   const { items, lines, total } = await priceLines(work, wanted, deal.lines);
   if (deal.status === 'reserved') {
     if (lines.length === 0) refuse('deal_empty');
@@ -116,7 +120,7 @@ export async function changeDeal(
 ): Promise<Deal> {
   const params = { deal: deal.number };
   if (deal.archived) refuse('deal_archived', params);
-  const patch: Partial<Deal> = {};
+  const patch = lines ? await changeLines(work, deal, lines) : {};
   if (customerId !== deal.customerId) {
     if (!canChooseCustomer(deal)) refuse('deal_frozen', params);
     const customer = await buyer(work, customerId);
@@ -127,6 +131,5 @@ export async function changeDeal(
     if (deal.status !== 'reserved') refuse('deal_not_reserved', params);
     patch.reservedUntil = futureDeadline(work, reservedUntil);
   }
-  if (lines) Object.assign(patch, await changeLines(work, deal, lines));
   return work.update('deal', deal, patch);
 }

@@ -14,6 +14,7 @@ import { migrate } from '../lib/database/migrate';
 import { secretFor } from '../lib/features/auth/links';
 import { startReset } from '../lib/features/auth/resets';
 import { findUser } from '../lib/features/auth/users';
+import { checkDatabase } from '../lib/features/check/checkDatabase';
 import { createCompany } from '../lib/features/companies/createCompany';
 import { addMember } from '../lib/features/companies/members';
 import { loadSecretKey, readSettings } from '../lib/settings';
@@ -149,6 +150,23 @@ program.addCommand(
     })(options),
   ),
 );
+
+async function check(database: Database) {
+  let faults = 0;
+  let heading = '';
+  await checkDatabase(database, ({ rule, subject, companyId, detail }) => {
+    if (rule !== heading) console.log(`${(heading = rule)}:`);
+    console.log(`  ${subject} in company ${companyId}: ${detail}`);
+    faults++;
+  });
+  if (faults > 0) throw new SetupError(`Faults found: ${faults}.`);
+  console.log('Money and stock add up.');
+}
+
+program
+  .command('check')
+  .description('verify that money and stock add up, changing nothing')
+  .action(withDatabase(check, { migrates: false }));
 
 program
   .command('backup')

@@ -7,7 +7,12 @@ import { processFile } from '../lib/features/imports/processFile';
 import { WritePath } from '../lib/write/WritePath';
 
 const { databaseUrl, record, path } = workerData as ThreadTask;
-const database = await connectDatabase(databaseUrl);
+// The job tells by the cause that it should wait for the database, and not give up.
+const database = await connectDatabase(databaseUrl).catch(
+  ({ cause }: Error) => {
+    throw cause;
+  },
+);
 try {
   const writePath = new WritePath(database, systemClock);
   await processFile({ database, writePath }, record, path);

@@ -93,7 +93,9 @@ export async function createServer({
     setSafeHeaders(request.raw, reply.raw, () => done()),
   );
   await app.register(fastifyCookie, { hook: false });
-  await app.register(fastifyWebsocket, { options: { maxPayload: 4096 } });
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: 4096, autoPong: false },
+  });
   await serveWebApp(app, options.webRoot);
 
   const notifications = new Notifications(database.url);

@@ -62,6 +62,7 @@ export async function connectDatabase(url: string): Promise<Database> {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new SetupError(
       `Cannot use PostgreSQL (${message || code}): start it, or set DATABASE_URL to its address, such as postgres://user:password@localhost:5432/unbolt.`,
+      { cause: error },
     );
   }
 

@@ -20,7 +20,8 @@ const NETWORK_FAILURE =
 export function isUnavailable(error: unknown): boolean {
   const { code = '', message } = error as NodeJS.ErrnoException;
   return (
-    /^(08|28|3D|53|57P)/.test(stateOf(error)) ||
+    // By its code alone: an error from an import's thread has lost its class.
+    /^(08|28|3D|53|57P)/.test(code) ||
     NETWORK_FAILURE.test(code) ||
     // pg gives its own connection failures no code.
     /^Connection terminated|trying to connect$|not queryable$/.test(message)

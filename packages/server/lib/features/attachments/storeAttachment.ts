@@ -9,6 +9,8 @@ import { Problem } from '@unbolt/data/Problem';
 import type { MediaStore } from '../../media/MediaStore';
 import { peek } from './peek';
 
+export type AttachmentStore = Pick<MediaStore, 'add' | 'sizeOf'>;
+
 const TYPE_BYTES = 64 * 1024;
 /** Twice a bubble's width. */
 const THUMBNAIL_SIDE = 560;
@@ -47,7 +49,7 @@ function unlessRefused(error: unknown): undefined {
  * stays a plain file. The caller bounds the content's size.
  */
 export async function storeAttachment(
-  media: MediaStore,
+  media: AttachmentStore,
   companyId: string,
   file: { id: string; name: string; content: Readable | Buffer },
 ): Promise<AttachedFile> {

@@ -7,34 +7,39 @@ import {
 import type { attachmentRoutes } from '@unbolt/data/attachments/routes';
 import { requirePhotoBytes } from '@unbolt/data/photos/file';
 import { refuse } from '@unbolt/data/Problem';
+import type { RecordOf } from '@unbolt/data/records/kinds';
 
 import type {
   CommandContext,
   ServerCommandsFor,
 } from '../../write/ServerCommands';
+import { holdingAlready } from './holdingAlready';
 import { peek } from './peek';
 import { attachmentKey, picturesOf, storeAttachment } from './storeAttachment';
 
-async function getOwn({ data, member }: CommandContext, id: string) {
-  const upload = await data.get('attachment', id);
-  return upload.userId === member.userId ? upload : refuse('not_found');
-}
+const requireOwn = (
+  { member }: CommandContext,
+  upload: RecordOf<'attachment'>,
+) => (upload.userId === member.userId ? upload : refuse('not_found'));
 
 export const attachmentUploads: ServerCommandsFor<typeof attachmentRoutes> = {
   async uploadAttachment(context, { id, name, durationS = null }) {
-    const { media, file } = context;
+    const { data, media, file } = context;
     const { companyId, userId } = context.member;
     // A used id gives back only its own uploader's file, or knowing an id would open it.
-    if (await media.sizeOf(attachmentKey(companyId, id, 'content'))) {
-      const earlier = await getOwn(context, id);
-      return async () => earlier;
-    }
+    const [earlier] = await data.getMany('attachment', [id]);
+    if (earlier) return async () => requireOwn(context, earlier);
     requireVideoLength(durationS ?? 0);
     if (file.declaredBytes > 0) requireFileBytes(file.declaredBytes);
     const { head, whole: content } = await peek(file.read(), 1);
     requireFileBytes(head.length);
 
-    const stored = await storeAttachment(media, companyId, {
+    // A file without a record is a customer's, or was left by this upload's earlier try.
+    const isStored = await media.sizeOf(
+      attachmentKey(companyId, id, 'content'),
+    );
+    const store = isStored ? holdingAlready(media) : media;
+    const stored = await storeAttachment(store, companyId, {
       id,
       name,
       content,
@@ -49,8 +54,8 @@ export const attachmentUploads: ServerCommandsFor<typeof attachmentRoutes> = {
   },
 
   async addVideoThumbnail(context, { id }) {
-    const { media, file, member } = context;
-    const video = await getOwn(context, id);
+    const { data, media, file, member } = context;
+    const video = requireOwn(context, await data.get('attachment', id));
     if (video.type !== 'video' || video.hasThumbnail) return async () => video;
     requirePhotoBytes(file.declaredBytes);
     const { thumbnail, size } = await picturesOf(await buffer(file.read()));

@@ -21,13 +21,19 @@ interface Watcher {
   told?: number;
 }
 
+/** A buyer who has stopped reading is dropped. */
+function send(stream: Writable, text: string): void {
+  if (stream.writableNeedDrain) stream.destroy();
+  else stream.write(text);
+}
+
 /** Tells the buyers who are connected to this server when their chats have changed. */
 export class ChatWatch {
   private readonly watchers = new Set<Watcher>();
   /** Companies being looked at, and whether they have changed again meanwhile. */
   private readonly looks = new Map<string, boolean>();
   private readonly heartbeat = setInterval(() => {
-    for (const { stream } of this.watchers) stream.write(':\n\n');
+    for (const { stream } of this.watchers) send(stream, ':\n\n');
   }, HEARTBEAT_MS).unref();
 
   constructor(private readonly services: Services) {
@@ -101,7 +107,7 @@ export class ChatWatch {
       const count = counts.get(watcher.externalId) ?? 0;
       if (count === watcher.told || !this.watchers.has(watcher)) continue;
       watcher.told = count;
-      watcher.stream.write('data: changed\n\n');
+      send(watcher.stream, 'data: changed\n\n');
     }
   }
 }

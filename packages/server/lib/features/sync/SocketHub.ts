@@ -55,6 +55,10 @@ export class SocketHub {
   accept(socket: WebSocket): void {
     const timeout = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
     socket.on('close', () => clearTimeout(timeout));
+    // Answering every ping would let a client that reads nothing fill memory.
+    socket.on('ping', data => {
+      if (socket.bufferedAmount === 0) socket.pong(data);
+    });
     socket.once('message', (hello: Buffer) => {
       clearTimeout(timeout);
       this.admit(socket, hello).catch(error => this.turnAway(socket, error));
