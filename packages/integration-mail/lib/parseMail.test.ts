@@ -67,6 +67,27 @@ test('HTML becomes plain text, with its quote apart', async () => {
   });
 });
 
+test('HTML beside a file keeps its words', async () => {
+  expect(
+    await parse(
+      FROM,
+      ...multipart(
+        'mixed',
+        [
+          'Content-Type: text/html; charset=windows-1251',
+          '',
+          '<p>\xc5\xf1\xf2\xfc?</p>',
+        ],
+        ['Content-Disposition: attachment; filename=list.txt', '', 'left'],
+      ),
+    ),
+  ).toMatchObject({
+    text: 'Есть?',
+    files: [{ name: 'list.txt' }],
+    omission: null,
+  });
+});
+
 test('keeps attachments byte for byte', async () => {
   const { text, files } = await parse(
     FROM,

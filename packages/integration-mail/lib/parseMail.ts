@@ -45,6 +45,16 @@ const parse = (source: Buffer) =>
     maxHtmlLengthToParse: 1024 * 1024,
   }).catch(() => undefined);
 
+/** mailparser turns HTML into text only when it is the whole mail, and not beside a file. */
+const bodyOf = async (mail: Partial<ParsedMail>) =>
+  mail.html && !mail.text?.trim() && !mail.textConversionError
+    ? parse(
+        Buffer.from(
+          `Content-Type: text/html; charset=utf-8\r\n\r\n${mail.html}`,
+        ),
+      )
+    : mail;
+
 function headOf(source: Buffer): Buffer {
   const start = source.subarray(0, MAX_HEAD_BYTES);
   const end = start.toString('latin1').search(/\n\r?\n/);
@@ -98,7 +108,8 @@ export async function parseMail({ source, isWhole }: RawMail): Promise<Mail> {
   const whole = await parse(source);
   const mail: Partial<ParsedMail> =
     whole ?? (await parse(headOf(source))) ?? {};
-  const { attachments = [], subject = '', text = '' } = mail;
+  const { attachments = [], subject = '' } = mail;
+  const body = await bodyOf(mail);
   const sender = senderOf(mail);
   const references = idsIn(mail.references, mail.inReplyTo);
   references.splice(1, references.length - MAX_REFERENCES);
@@ -111,7 +122,7 @@ export async function parseMail({ source, isWhole }: RawMail): Promise<Mail> {
       sender.address !== firstOf(mail.from)?.address?.toLowerCase() ||
       failedHostsCheck(mail),
     subject,
-    ...splitQuote(text.replace(PICTURE, '')),
+    ...splitQuote(body?.text?.replace(PICTURE, '') ?? ''),
     bounce: bounceIn(attachments),
   };
   if (!isWhole) return { ...read, files: [], omission: 'too_large' };
@@ -121,9 +132,11 @@ export async function parseMail({ source, isWhole }: RawMail): Promise<Mail> {
   const isReadable =
     whole &&
     sender.address &&
+    body &&
     !whole.textConversionError &&
+    !body.textConversionError &&
     files.length <= MAX_FILES &&
-    (whole.text !== undefined || files.length > 0 || !hasBody);
+    (body.text !== undefined || files.length > 0 || !hasBody);
   if (isReadable) return { ...read, files, omission: null };
   return {
     ...read,
