@@ -29,7 +29,9 @@ export const asText: CellReader<string> = text => text;
 
 /** For a field that a form shows on one line. */
 export const asLine: CellReader<string> = text =>
-  text.replace(/\s+/g, gap => (/[^ ]/.test(gap) ? ' ' : gap));
+  DASH.test(text)
+    ? undefined
+    : text.replace(/\s+/g, gap => (/[^ ]/.test(gap) ? ' ' : gap));
 
 /** "4,36E+15", "50011.0" and "50,011". */
 const WRITTEN_AS_NUMBER =
@@ -43,6 +45,7 @@ const DATE = new RegExp(
 
 /** An article, a part number or a phone: text that a spreadsheet likes to "correct". */
 export const asCode: CellReader<string> = (text, { typed }) => {
+  if (DASH.test(text)) return undefined;
   if (typed?.type === 'date' || DATE.test(text)) {
     return new Unreadable('became_date');
   }
@@ -59,14 +62,15 @@ const split = (text: string, separator: RegExp) =>
   text
     .split(separator)
     .map(entry => entry.trim())
-    .filter(Boolean);
+    .filter(entry => entry && !DASH.test(entry));
 
 export const asCodes: CellReader<string[]> = (text, context) => {
   const whole = asCode(text, context);
-  return whole instanceof Unreadable ? whole : split(text, /[,;|\n]/);
+  return typeof whole === 'string' ? split(text, /[,;|\n]/) : whole;
 };
 
-export const asLines: CellReader<string[]> = text => split(text, /\n/);
+export const asLines: CellReader<string[]> = text =>
+  DASH.test(text) ? undefined : split(text, /\n/);
 
 /** A comma inside a link stays, since only a new link or a space ends one. */
 export const asLinks: CellReader<string[]> = text => [

@@ -123,7 +123,7 @@ export const itemColumns = {
     asMoney,
   ),
   cost: column(
-    'Cost|Себестоимость|purchase price|закупочная цена|цена закупки|закупка',
+    'Cost|Себестоимость|purchase price|закупочная цена|цена закупки|закупка|закуп',
     asMoney,
   ),
   installPrice: column(

@@ -96,8 +96,6 @@ export class Archive {
 
   /** Pauses after each chunk of a part. */
   async *stream(path: string, handlers: XmlHandlers): AsyncGenerator<void> {
-    const part =
-      this.parts.get(path.toLowerCase()) ?? refuse('import_broken_workbook');
     const parser = new SaxesParser({ position: false, xmlns: false });
     let depth = 0;
     let sinceTag = 0;
@@ -113,20 +111,30 @@ export class Archive {
       handlers.close?.(withoutPrefix(name));
     });
 
-    let packed: Readable | undefined;
     try {
-      packed = await promisify<yauzl.Entry, Readable>(
-        this.zip.openReadStream,
-      ).call(this.zip, part);
-      // yauzl's streams replace `destroy`, after which they cannot be iterated themselves.
-      const text = new Readable({ encoding: 'utf8' }).wrap(packed);
-      for await (const chunk of text as AsyncIterable<string>) {
+      for await (const chunk of this.texts(path)) {
         sinceTag += chunk.length;
         if (sinceTag > MAX_ROW_LENGTH) refuse('import_broken_workbook');
         parser.write(chunk);
         yield;
       }
       parser.close();
+    } catch (error) {
+      blame(error);
+    }
+  }
+
+  /** A part's text, chunk by chunk. */
+  async *texts(path: string): AsyncGenerator<string> {
+    const part =
+      this.parts.get(path.toLowerCase()) ?? refuse('import_broken_workbook');
+    let packed: Readable | undefined;
+    try {
+      packed = await promisify<yauzl.Entry, Readable>(
+        this.zip.openReadStream,
+      ).call(this.zip, part);
+      // yauzl's streams replace `destroy`, after which they cannot be iterated themselves.
+      yield* new Readable({ encoding: 'utf8' }).wrap(packed);
     } catch (error) {
       blame(error);
     } finally {

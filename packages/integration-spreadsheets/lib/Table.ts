@@ -15,7 +15,7 @@ export interface Table {
   /** The first rows that are not empty. */
   head: TableRow[];
   /** All rows that are not empty, a few at a time. Each call starts from the top. */
-  rows(): AsyncIterable<TableRow[]>;
+  rows(headerRow: number): AsyncIterable<TableRow[]>;
 }
 
 export const HEAD_ROWS = 50;

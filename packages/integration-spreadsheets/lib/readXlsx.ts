@@ -9,9 +9,11 @@ import {
 import { refuse } from '@unbolt/data/Problem';
 
 import { Archive } from './Archive';
+import { filledDown, readMerges } from './mergedCells';
 import { headOf, type Table, type TableOptions } from './Table';
 import {
   CellText,
+  columnOf,
   type NumberFormat,
   readFormats,
   readSheets,
@@ -22,15 +24,6 @@ interface Workbook {
   archive: Archive;
   strings: string[];
   formats: (NumberFormat | undefined)[];
-}
-
-/** "AB7" is in column 27, counting from 0. */
-function columnOf(reference: string): number {
-  let column = 0;
-  for (let at = 0; reference.charCodeAt(at) > 64; at++) {
-    column = column * 26 + reference.charCodeAt(at) - 64;
-  }
-  return column - 1;
 }
 
 function shown(value: number, { pattern }: NumberFormat): string {
@@ -146,8 +139,12 @@ export async function openXlsx(
   let best: { table: Table; score: number } | undefined;
   for (const { name, path } of sheets) {
     if (options.sheet && name !== options.sheet) continue;
-    const rows = () => readRows(workbook, path);
-    const head = await headOf(rows());
+    let merges: ReturnType<typeof readMerges> | undefined;
+    async function* rows(headerRow: number) {
+      merges ??= readMerges(archive, path);
+      yield* filledDown(readRows(workbook, path), await merges, headerRow);
+    }
+    const head = await headOf(readRows(workbook, path));
     const score = options.score(head);
     if (head.length === 0 || (best && best.score >= score)) continue;
     best = {

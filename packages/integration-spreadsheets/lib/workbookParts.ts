@@ -8,6 +8,15 @@ import type { Archive } from './Archive';
 
 const WORKBOOK = 'xl/workbook.xml';
 
+/** "AB7" is in column 27, counting from 0. */
+export function columnOf(reference: string): number {
+  let column = 0;
+  for (let at = 0; reference.charCodeAt(at) > 64; at++) {
+    column = column * 26 + reference.charCodeAt(at) - 64;
+  }
+  return column - 1;
+}
+
 /** Gathers the runs of a string, or the value of a cell, without phonetic hints. */
 export class CellText {
   private gathered = '';

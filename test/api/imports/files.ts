@@ -134,6 +134,28 @@ export async function fileTests(server, site) {
     expect((await yard.card('W1')).name).toBe('Citroën wing');
   });
 
+  test('a merged cell belongs to each of its rows, and a dash says nothing', async () => {
+    const file = await workbookOf(
+      [
+        ['Article', 'Name', 'Shelf', 'Donor', 'OEM', 'Make', 'Warehouse'],
+        [null, null, null, null, null, 'of the car'],
+        ['M1', 'Wing', 'M-01', '-', '—', '-', '-'],
+        ['M2', 'Hood'],
+        ['M3', 'Lamp'],
+      ],
+      sheet => ['A1:A2', 'B1:B2', 'C3:C4'].forEach(at => sheet.mergeCells(at)),
+    );
+    expect((await local(file, {})).tally).toMatchObject({
+      created: 3,
+      newWarehouses: 0,
+    });
+    expect(await Promise.all(['M1', 'M2', 'M3'].map(yard.card))).toMatchObject([
+      { shelfCode: 'M-01', donorId: null, oemNumber: '', applicability: [] },
+      { shelfCode: 'M-01' },
+      { shelfCode: null },
+    ]);
+  });
+
   test("a workbook's numbers keep their zeros, or are refused", async () => {
     const long = 'Щ'.repeat(9000);
     const file = await workbookOf(

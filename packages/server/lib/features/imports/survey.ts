@@ -23,7 +23,7 @@ export async function survey(path: string, choices: Choices, actor: Actor) {
   };
 
   async function* dataRows() {
-    for await (const some of rows()) {
+    for await (const some of rows(layout.headerRow)) {
       yield some.filter(({ number }) => number > layout.headerRow);
     }
   }
