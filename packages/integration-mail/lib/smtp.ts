@@ -70,6 +70,8 @@ export const checkSmtp = (account: Account) =>
 
 const draftOf = ({ files, ...mail }: OutgoingMail) => ({
   ...mail,
+  // With no text a photo would be the whole mail, which looks like spam.
+  text: mail.text || files.map(file => file.name).join('\n'),
   inReplyTo: mail.references.at(-1),
   attachments: files.map(({ name, mediaType, content }) => ({
     filename: name,

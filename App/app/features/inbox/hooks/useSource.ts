@@ -15,8 +15,11 @@ export function useSource({ kind, channelId, title, part }: Chat) {
     channelId ? { id: channelId } : null,
   ).data;
   const name = channelId ? channel?.name : t('inbox.kinds.customer');
+  const facts = [name, title || part?.name].filter(Boolean);
+  // Right under a sender's name, our mailbox would read as their address.
+  if (kind === 'mail') facts.reverse();
   return {
     icon: kind === 'customer' || kind === 'team' ? mdiWeb : channelIcons[kind],
-    text: [name, title || part?.name].filter(Boolean).join(' · '),
+    text: facts.join(' · '),
   };
 }
