@@ -128,6 +128,14 @@ describe('events from a provider', () => {
     expect(await chatsOf(channel)).toMatchObject([{ itemId: item.id }]);
   });
 
+  test('a null field or half an emoji does not cost a message', async () => {
+    const channel = await connect();
+    const sender = { name: 'Oleg', phone: null };
+    await channel.post(says('👍 Hi\ud83d', { sender, files: null }));
+    const [chat] = await chatsOf(channel);
+    expect(await messagesOf(chat)).toMatchObject([{ text: '👍 Hi' }]);
+  });
+
   test('repeats change nothing, also at once and under another event id', async () => {
     const channel = await connect();
     const event = says('Hello');
@@ -162,7 +170,7 @@ describe('events from a provider', () => {
       [signed(undefined, minutes(-6)), /^401 .*too old/],
       [signed(undefined, minutes(6)), /^401 .*too new/],
       [signed(says('')), /^422 data.text/],
-      [signed(says('a\0b')), /^422 data.text/],
+      [signed(says('\0')), /^422 data.text/],
       [signed(says('x'.repeat(8001))), /^422 data.text: Use at most 8000/],
       [
         signed(says('', { files: [{ content: '?' }] })),

@@ -55,6 +55,9 @@ export const storefrontRoutes = {
       q: text(200).optional().describe('Words of the title, car or parts.'),
       donorId: id.optional(),
       archived: queryFlag.optional().describe('The archived ones instead.'),
+      complete: queryFlag
+        .optional()
+        .describe('Only those whose parts are all in stock.'),
       ...paging,
     },
     reply: pageOf(offerRowSchema),

@@ -18,7 +18,7 @@ export default function OfferPickerScreen() {
     <PickerSheet
       title={t('storefront.offer.pick')}
       search={{ placeholder: t('storefront.offer.search'), ...searchField }}
-      list={useList('listKitOffers', { q })}
+      list={useList('listKitOffers', { q, complete: true })}
       keyOf={offer => offer.id}
       renderRow={offer => (
         <ListRow row={offer} summary={OfferSummary} onOpen={answer} />

@@ -16,6 +16,7 @@ import {
 import { boundedBody, leaveBodiesUnread } from '../../http/boundedBody';
 import { spend } from '../../http/rateLimit';
 import type { Services } from '../../Services';
+import { storable } from './faults';
 import { findLine } from './Line';
 import { takeEvent } from './takeEvent';
 
@@ -23,6 +24,22 @@ export const MAX_EVENTS_A_MINUTE = 600;
 
 const pathSchema = z.object({ id });
 const headerSchema = z.object({ 'webhook-id': outsideId });
+
+/** An event, its data, its files, and a file. */
+const EVENT_DEPTH = 4;
+
+/** Many programs write an absent field as null, or cut a buyer's text inside an emoji. */
+function tidied(value: unknown, depth = EVENT_DEPTH): unknown {
+  if (value === null) return undefined;
+  if (typeof value === 'string') return storable(value, Infinity);
+  if (typeof value !== 'object' || depth === 0) return value;
+  const inner = (each: unknown) => tidied(each, depth - 1);
+  return Array.isArray(value)
+    ? value.map(inner)
+    : Object.fromEntries(
+        Object.entries(value).map(([key, each]) => [key, inner(each)]),
+      );
+}
 
 export function serveGateway(app: FastifyInstance, services: Services): void {
   const { database, clock, secretKey } = services;
@@ -61,7 +78,7 @@ export function serveGateway(app: FastifyInstance, services: Services): void {
         services,
         channel,
         parseOrRefuse(headerSchema, headers)['webhook-id'],
-        parseOrRefuse<InboundEvent>(inboundEvents[kind], sent),
+        parseOrRefuse<InboundEvent>(inboundEvents[kind], tidied(sent)),
       );
       return reply.status(204).send();
     });

@@ -7,7 +7,12 @@ import { type OfferRow, orderRowOf } from '@unbolt/data/storefront/schema';
 import { newestFirst, pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
 import { count } from '../analytics/aggregates';
-import { type AssembledKit, assembleKits, matchingOffers } from './offers';
+import {
+  type AssembledKit,
+  assembleKits,
+  isComplete,
+  matchingOffers,
+} from './offers';
 import { unsavedSite } from './shops';
 import { isNew } from './store';
 
@@ -35,10 +40,13 @@ export const storefrontReads: ReadsFor<typeof storefrontRoutes> = {
     };
   },
 
-  async listKitOffers({ data }, { q, donorId, archived = false, ...paging }) {
-    const offers = matchingOffers(data, q).where(where =>
-      where.and({ donorId, archived }),
-    );
+  async listKitOffers(
+    { data },
+    { q, donorId, archived = false, complete, ...paging },
+  ) {
+    const offers = matchingOffers(data, q)
+      .where(where => where.and({ donorId, archived }))
+      .$if(Boolean(complete), all => all.where(isComplete));
     const page = await pageOf(offers, newestFirst, paging);
     const kits = await assembleKits(data, page.data);
     return { ...page, data: kits.map(offerRowOf) };
