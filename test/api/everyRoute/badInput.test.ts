@@ -1,9 +1,10 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
 import { api, isUpload, routeNames } from '@unbolt/data/api';
 import { requestFor } from '@unbolt/data/request';
 
 import { startRealServer } from '../../support/realServer';
+import { outsiderTests } from './outsiders';
 import { fieldsOf, inputsFor, isRead } from './samples';
 import { tradingYard } from './tradingYard';
 
@@ -59,6 +60,11 @@ const edgeValues = [
   ...['9999-12-31T23:59:59.9999Z', `2030-01-01T00:00:00.${'1'.repeat(200)}Z`],
 ];
 
+function edgesOf(schema) {
+  const takes = value => schema.safeParse(value).success;
+  return (takes('text') ? edgeTexts : edgeValues).filter(takes);
+}
+
 test.for(routeNames)('%s refuses a wrong value in any field', async name => {
   const statuses = api[name].access === 'anyone' ? [401, 413, 422] : [413, 422];
   for (const { path, schema } of fieldsOf(name)) {
@@ -80,10 +86,7 @@ test.for(routeNames)(
   '%s copes with the edge of what each field takes',
   async name => {
     for (const { path, schema } of fieldsOf(name)) {
-      const takes = value => schema.safeParse(value).success;
-      for (const value of (takes('text') ? edgeTexts : edgeValues).filter(
-        takes,
-      )) {
+      for (const value of edgesOf(schema)) {
         // Until some record is in the state that lets the value reach the database.
         for (const input of inputsFor(name, {
           idsOf,
@@ -185,3 +188,5 @@ test.for(['x-company-id', 'x-device-id', 'idempotency-key'])(
     expectProblem(await inject(request, { headers }), [400], header);
   },
 );
+
+describe('without signing in', () => outsiderTests(server, edgesOf));

@@ -2,6 +2,9 @@ import { api, routeNames } from '@unbolt/data/api';
 import { kindNames } from '@unbolt/data/records/kinds';
 import { newId } from '@unbolt/data/records/record';
 
+import { redAndBlue } from '../../support/photos';
+
+export const SAMPLE_FILE = await redAndBlue().jpeg().toBuffer();
 export const SAMPLE_TEXT = 'Sample';
 export const SAMPLE_DAY = '2027-03-01';
 

@@ -1,4 +1,4 @@
-import { api } from '@unbolt/data/api';
+import { api, isUpload } from '@unbolt/data/api';
 import { newId } from '@unbolt/data/records/record';
 
 import { settled } from '../../support/imports';
@@ -7,6 +7,7 @@ import {
   isRead,
   memberRoutes,
   SAMPLE_DAY,
+  SAMPLE_FILE,
   SAMPLE_TEXT,
   variedInputsFor,
 } from './samples';
@@ -104,6 +105,7 @@ export async function tradingYard(server) {
     const { shape } = api[name].input;
     const answer = await client.attempt(name, {
       ...(record && shape.baseVersion && { baseVersion: 1 }),
+      ...(isUpload(name) && { file: SAMPLE_FILE }),
       ...input,
       ...(record && input.version === 100 && { version: record.version }),
     });
