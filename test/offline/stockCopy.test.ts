@@ -5,6 +5,7 @@ import { newId } from '@unbolt/data/records/record';
 import { restartFeeds } from '@unbolt/server/backup/restore';
 
 import { MAX_STOCK_REPLIES } from '@app/data/cache/bounds';
+import { CACHE_FORMAT, READABLE_STOCK_FORMATS } from '@app/data/stored';
 
 import { eventually, stockOf } from './handset';
 import { yardsOnRealServer } from './yard';
@@ -135,6 +136,28 @@ test.each(['contents', 'index 0', 'item 0'])(
     await catchesUp(phone, yard.owner);
   },
 );
+
+test("an older release's copy serves offline, and is rebuilt online", async () => {
+  const yard = await newYard();
+  const { id } = await yard.addItem({ name: 'Hood' });
+  const phone = await yard.phoneOf(yard.owner);
+  phone.setOffline(true);
+  phone.stop();
+  const cache = cacheOf(phone, yard);
+  const contents = await cache.getItem('contents');
+  await cache.setItem(
+    'contents',
+    contents.replace(CACHE_FORMAT, READABLE_STOCK_FORMATS[0]),
+  );
+  await phone.start();
+  expect((await phone.read('getItem', { id })).name).toBe('Hood');
+
+  phone.setOffline(false);
+  await eventually(async () =>
+    expect(await cache.getItem('contents')).toContain(CACHE_FORMAT),
+  );
+  await catchesUp(phone, yard.owner);
+});
 
 test('a disk too full for the copy says so, until there is room', async () => {
   const yard = await newYard();

@@ -25,6 +25,11 @@ export const CACHE_FORMAT = [
   ...Object.values(kinds).map(({ schema }) => Object.keys(schema.shape).length),
 ].join('.');
 
+/** A release may first open with no signal. A stock copy in one of these formats serves until there is one. */
+export const READABLE_STOCK_FORMATS = [
+  '1.15.10.10.25.35.9.14.11.8.17.12.12.17.19.12.7.17',
+];
+
 const cacheName = (companyId: string) => `unbolt-cache-${companyId}`;
 
 /** All that can be fetched again. It shares no store with the outbox. */

@@ -5,7 +5,7 @@ import type { Change, SocketMessage } from '@unbolt/data/sync/schema';
 
 import { Chore } from '../Chore';
 import { failureOf, isUnknownCursor, RequestError } from '../Failure';
-import { CACHE_FORMAT, openCache } from '../stored';
+import { CACHE_FORMAT, openCache, READABLE_STOCK_FORMATS } from '../stored';
 import { syncChanged, type SyncState } from '../syncStatus';
 import type { Visit } from '../Visit';
 import {
@@ -39,8 +39,12 @@ export class StockCopy {
 
   constructor(private readonly visit: Visit) {
     this.cache = openCache(visit.device.storage, visit.member.companyId);
-    const label = `${CACHE_FORMAT} ${visit.scope}`;
-    this.pages = new StockPages(this.cache.disk, label);
+    const labelOf = (format: string) => `${format} ${visit.scope}`;
+    this.pages = new StockPages(
+      this.cache.disk,
+      labelOf(CACHE_FORMAT),
+      READABLE_STOCK_FORMATS.map(labelOf),
+    );
   }
 
   /** Runs after all earlier writes, those of other tabs too. A damaged copy starts afresh. */
@@ -93,9 +97,11 @@ export class StockCopy {
       message.type === 'changes'
         ? [Number(message.after), message.data]
         : [cursor, []];
-    this.use(async ({ contents }) => {
+    this.use(async ({ contents, isOutdated }) => {
       const isJoined =
-        contents.isComplete && (await this.advance(after, cursor, changes));
+        contents.isComplete &&
+        !isOutdated &&
+        (await this.advance(after, cursor, changes));
       if (isJoined) this.markSynced();
       else this.catchingUp.run();
     }).catch(() => this.catchingUp.run());
@@ -131,7 +137,9 @@ export class StockCopy {
   private async catchUp(): Promise<void> {
     try {
       const progress = await this.use(pages => pages.contents);
-      if (await this.isAheadOfServer(progress)) return await this.rebuild();
+      // The server is asked first, so that nothing is erased while it is out of reach.
+      if ((await this.isAheadOfServer(progress)) || this.pages.isOutdated)
+        return await this.rebuild();
       await this.download(progress);
       this.report({ isStorageFailing: false });
     } catch (error) {

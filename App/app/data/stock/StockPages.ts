@@ -72,8 +72,13 @@ export class StockPages {
   constructor(
     private readonly disk: AsyncStorage,
     private readonly label: string,
+    private readonly olderLabels: string[],
   ) {
     this.contents = this.startAfresh();
+  }
+
+  get isOutdated(): boolean {
+    return this.contents.label !== this.label;
   }
 
   pages<K extends StockKind>(kind: K): readonly Slim<K>[][] {
@@ -91,7 +96,8 @@ export class StockPages {
     const contents = text
       ? contentsSchema.safeParse(parseStored(text)).data
       : this.startAfresh();
-    if (contents?.label !== this.label) throw new UnusableCopy();
+    const labels = [this.label, ...this.olderLabels];
+    if (!contents || !labels.includes(contents.label)) throw new UnusableCopy();
     if (contents.edition !== this.contents.edition) this.startAfresh();
 
     for (const kind of stockKinds) {
