@@ -1,5 +1,6 @@
 import { createSound } from 'react-native-nitro-sound';
 
+import { reportFault } from '@app/data/faults';
 import type { Sound } from '@app/device/Sound';
 
 import SeekBar from './SeekBar';
@@ -41,7 +42,7 @@ export const sound: Sound = {
         isClosed = true;
         player.removePlayBackListener();
         player.removePlaybackEndListener();
-        lastOrder.then(() => player.stopPlayer()).catch(console.error);
+        lastOrder.then(() => player.stopPlayer()).catch(reportFault);
       },
     };
   },
