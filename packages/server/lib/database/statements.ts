@@ -5,7 +5,7 @@ import {
   type PostgresPoolClient,
   sql,
 } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 
 import type { Tables } from './tables';
 
@@ -43,8 +43,11 @@ export function runStatement(
   const name = values.length > 0 ? preparedName(text) : undefined;
   // With pg's own promise, V8 keeps every row until its next full collection.
   return new Promise<pg.QueryResult>((resolve, reject) => {
-    client.query({ name, text, values: [...values] }, (error, result) =>
-      error ? reject(error) : resolve(result),
+    const config = { name, text, values: [...values] };
+    client.query(
+      new pg.Query(config, (error, result) =>
+        error ? reject(error) : resolve(result),
+      ),
     );
   });
 }
