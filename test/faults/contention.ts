@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { sum } from '@unbolt/data/money';
@@ -10,6 +11,7 @@ import {
   readBooks,
 } from '../api/money/books';
 import { openYard } from '../api/money/yard';
+import { eventually } from '../support/liveSocket';
 import { atOnce, breachesIn, diceOf } from './support';
 
 const CLERKS = 50;
@@ -131,5 +133,27 @@ export function contentionTests(server) {
       transactions.mock.settledResults.filter(({ value }) => isDeadlock(value))
         .length,
     ).toBe(0);
+  });
+
+  test('a rename that waits for a deal leaves its customer free for the payment', async () => {
+    const { owner, customer, part } = await openYard(server);
+    const { id } = await customer();
+    const deal = await owner.reserve([await part(PRICE)], { id });
+    let renaming;
+    await server.database.transaction(async ({ sql: payer }) => {
+      await sql`select from deals where id = ${deal.id} for update`.execute(
+        payer,
+      );
+      renaming = owner.call('saveCustomer', { id, name: 'Olga' });
+      await eventually(async () => {
+        const waiting = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+        expect((await waiting.execute(payer)).rows).toHaveLength(1);
+      });
+      await sql`select from customers where id = ${id} for update nowait`.execute(
+        payer,
+      );
+    });
+    await renaming;
+    expect((await owner.get('Deal', deal)).customerName).toBe('Olga');
   });
 }

@@ -41,6 +41,8 @@ const throughTill =
 
 export const customerCommands: Commands = {
   async saveCustomer(work, { id, baseVersion, ...fields }) {
+    // A new name goes into the deals, and a payment locks its deal before the customer.
+    if (fields.name) await work.findAll('deal', { customerId: id });
     const before = await work.loadForEdit('customer', id, baseVersion);
     if (!before) {
       if (!fields.name) refuseFields({ field: 'name', code: 'required' });
