@@ -1,12 +1,16 @@
-import { useEffect } from 'react';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import {
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 
 import type { Answers, Routes } from '@app/routes';
 
 const waiting = new Map<keyof Answers, (answer: never) => void>();
 
-function settle(name: keyof Answers, answer?: unknown) {
-  waiting.get(name)?.(answer as never);
+function cancel(name: keyof Answers) {
+  waiting.get(name)?.(undefined as never);
   waiting.delete(name);
 }
 
@@ -16,7 +20,7 @@ export function useAsk() {
   return <Name extends keyof Answers>(name: Name, params: Routes[Name]) =>
     new Promise<Answers[Name] | undefined>(resolve => {
       const isOpen = waiting.has(name);
-      settle(name);
+      cancel(name);
       waiting.set(name, resolve);
       if (!isOpen) navigation.dispatch(StackActions.push(name, params));
     });
@@ -25,11 +29,18 @@ export function useAsk() {
 /** For the screen that was asked: closes it and hands its answer back. */
 export function useAnswer<Name extends keyof Answers>(name: Name) {
   const navigation = useNavigation();
-  useEffect(() => () => settle(name), [name]);
+  const root = useContext(NavigationContainerRefContext);
+  useEffect(() => () => cancel(name), [name]);
   return (answer: Answers[Name]) => {
     // A second tap must not close the screen beneath as well.
     if (!navigation.isFocused()) return;
+    const tell = waiting.get(name);
+    waiting.delete(name);
+    // A card opened in the same step as the closing would replace its list in a browser's history.
+    const stopWaiting = root?.addListener('state', () => {
+      stopWaiting?.();
+      tell?.(answer as never);
+    });
     navigation.goBack();
-    settle(name, answer);
   };
 }
