@@ -87,8 +87,7 @@ test('from an empty server to a sale that drops a part from a feed', async ({
   const client = await signIn(server.url, owner);
 
   const cards = await test.step('the samples are imported', async () => {
-    await page.goto('/stock');
-    await tap(page, 'Import');
+    await tap(page, /^Bring your stock in/);
     await importSamples(page, photoSite, () => client.all('listItems'));
     await tap(page, 'Open stock');
     await expect(shown(page, '9 parts')).toBeVisible();
@@ -158,8 +157,7 @@ test('from an empty server to a sale that drops a part from a feed', async ({
   await test.step('her sale drops the part from the feed', async () => {
     const members = page.url();
     const { id, price } = cards[50011];
-    await page.goto(feed.screen);
-    await phone.goto(`/items/${id}`);
+    await Promise.all([page.goto(feed.screen), phone.goto(`/items/${id}`)]);
     for (const name of ['Reserve', `Pay ${price / 100} ₽`, 'Pay', 'Issue'])
       await tap(phone, name);
 

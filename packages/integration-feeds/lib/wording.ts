@@ -17,7 +17,7 @@ function wordsOf(donor: FeedDonor) {
   let words = wordedDonors.get(donor);
   if (!words) {
     const car = Object.values(carOf(donor)).filter(Boolean).join(' ');
-    words = { title: ` ${carTitle(donor)}`, line: `Снято с: ${car}\n` };
+    words = { title: carTitle(donor), line: `Снято с: ${car}\n` };
     wordedDonors.set(donor, words);
   }
   return words;
@@ -25,10 +25,12 @@ function wordsOf(donor: FeedDonor) {
 
 const placeOf = (position: keyof typeof places) => places[position];
 
-/** "Фара, спереди слева Toyota Camry 2008" */
-export const titleOf = (part: FeedPart) =>
-  titleWithPosition(part, placeOf) +
-  (part.donor ? wordsOf(part.donor).title : '');
+/** "Фара, спереди слева Toyota Camry 2008". With no donor, the car is the first that it fits. */
+export function titleOf(part: FeedPart) {
+  const name = titleWithPosition(part, placeOf);
+  const car = part.donor ? wordsOf(part.donor).title : part.applicability[0];
+  return car ? `${name} ${car}` : name;
+}
 
 export const descriptionOf = (part: FeedPart) =>
   (part.textBlock && `${part.textBlock}\n\n`) +

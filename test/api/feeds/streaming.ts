@@ -10,12 +10,16 @@ export async function streamingTests(server) {
   const { owner, bring, id: companyId } = await importingYard(server);
   const articles = Array.from({ length: 600 }, (_, index) => `P${index}`);
   await bring(
-    csv('Article,Name,Price', ...articles.map(code => `${code},Door,5`)),
+    csv(
+      'Article,Name,Price,Make',
+      ...articles.map(code => `${code},Door,5,Kia`),
+    ),
   );
   const { url } = await publish(owner);
 
   test('has every part once', async () => {
-    expect((await pull(url))('part/id')).toEqual(articles);
+    const at = await pull(url);
+    expect([at('part/id'), at('title')[0]]).toEqual([articles, 'Door Kia']);
     const file = await owner.call('exportCsv', { sort: 'article' });
     expect(String(file).match(/P\d+/g)).toEqual(articles);
   });
