@@ -82,7 +82,24 @@ export default defineConfig({
   resolve: { alias: { '@app': folder('../app') } },
   build: {
     chunkSizeWarningLimit: 1500,
-    rolldownOptions: { output: { assetFileNames } },
+    rolldownOptions: {
+      output: {
+        assetFileNames,
+        // Left alone, what screens share becomes hundreds of tiny files, which
+        // the service worker fetches one at a time.
+        codeSplitting: {
+          groups: [
+            { name: 'start', tags: ['$initial'] },
+            {
+              name: 'common',
+              // PullSheet brings Reanimated, which most screens do without.
+              test: /(App[\\/]app|Data[\\/]lib)(?!.*PullSheet)/,
+              minShareCount: 2,
+            },
+          ],
+        },
+      },
+    },
   },
   logLevel: 'warn',
 });

@@ -196,7 +196,16 @@ test('photos, files and videos reach a colleague, and a long video is refused (c
     await page.clock.install();
     await tap(page, 'Attach');
     await pick(page, 'Record a video, up to 2 min');
+    // The event comes once a first frame has been encoded.
+    await page.evaluate(() => {
+      const { start } = MediaRecorder.prototype;
+      MediaRecorder.prototype.start = function () {
+        this.addEventListener('start', () => (window.isRecording = true));
+        start.call(this);
+      };
+    });
     await tap(page, 'Start recording');
+    await expect.poll(() => page.evaluate(() => window.isRecording)).toBe(true);
     await expect(page.getByRole('timer')).toHaveText(/^0:(?!00)\d\d \/ 2:00/);
     await page.clock.fastForward('01:30');
     await expect(page.getByRole('timer')).toHaveText(/^1:/);

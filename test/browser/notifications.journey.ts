@@ -17,6 +17,18 @@ test('two tabs tell of a message once, a muted or open chat stays quiet, and a t
   const lunch = await newGroup(owner, 'Lunch', anna);
   await anna.call('muteChat', { chatId: lunch.id, muted: true });
 
+  const told = [];
+  await context.exposeFunction('noteShown', body => told.push(body));
+  await context.addInitScript(() => {
+    if (!window.isSecureContext) return;
+    const { prototype } = ServiceWorkerRegistration;
+    const { showNotification } = prototype;
+    prototype.showNotification = async function (title, options) {
+      await showNotification.call(this, title, options);
+      await window.noteShown(options.body);
+    };
+  });
+
   const firstRound = tab =>
     tab.waitForResponse(
       reply =>
@@ -49,21 +61,13 @@ test('two tabs tell of a message once, a muted or open chat stays quiet, and a t
 
   const second = await context.newPage();
   await Promise.all([firstRound(second), second.goto('/')]);
-  const told = [];
-  await context.exposeFunction('noteShown', body => told.push(body));
-  for (const tab of [page, second]) {
-    await tab.evaluate(() => {
-      const { prototype } = ServiceWorkerRegistration;
-      const { showNotification } = prototype;
-      prototype.showNotification = async function (title, options) {
-        await window.noteShown(options.body);
-        return showNotification.call(this, title, options);
-      };
-    });
-  }
+
+  // So that listing them does not race with showing one.
+  const untilTold = words => expect.poll(() => told.join()).toContain(words);
 
   await say(owner, lunch, 'Dumplings?');
   await say(owner, packing, 'Pack the door');
+  await untilTold('Pack the door');
   await expect
     .poll(standing)
     .toEqual(['Packing · North Yard / Test owner: Pack the door']);
@@ -77,6 +81,7 @@ test('two tabs tell of a message once, a muted or open chat stays quiet, and a t
 
   await say(owner, packing, 'And the mirror');
   await owner.create('saveTask', { title: 'Sweep', assigneeId: anna.userId });
+  await untilTold('Sweep');
   await expect
     .poll(standing)
     .toEqual(['New task from Test owner · North Yard / Sweep']);
@@ -95,6 +100,7 @@ test('two tabs tell of a message once, a muted or open chat stays quiet, and a t
     .poll(() => anna.call('getNotificationSwitches'))
     .toEqual({ topics: ['chats', 'customers', 'marks', 'reviews'] });
   await say(owner, packing, 'Not for the next person');
+  await untilTold('Not for the next person');
   await expect.poll(standing).toHaveLength(1);
   await tap(page, 'Close');
   await tap(page, 'Sign out');
