@@ -92,8 +92,8 @@ export default defineConfig({
             { name: 'start', tags: ['$initial'] },
             {
               name: 'common',
-              // PullSheet brings Reanimated, which most screens do without.
-              test: /(App[\\/]app|Data[\\/]lib)(?!.*PullSheet)/,
+              // A thread's sheets bring Reanimated, which other screens do without.
+              test: /(App[\\/]app|Data[\\/]lib)(?!.*(PullSheet|features.(chats|inbox|messages)))/,
               minShareCount: 2,
             },
           ],

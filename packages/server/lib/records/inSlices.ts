@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { Page, Paging } from '@unbolt/data/route';
 
-const PAGE_ROWS = 240;
-const SLICE_ROWS = 40;
+const PAGE_ROWS = 300;
+const SLICE_ROWS = 25;
 
 /**
  * A long list, a few rows at a time, with other requests served in between.
@@ -11,13 +11,12 @@ const SLICE_ROWS = 40;
  */
 export async function* inSlices<Row>(
   pageAt: (paging: Paging) => Promise<Page<Row>>,
-  limit = PAGE_ROWS,
 ): AsyncGenerator<Row[]> {
-  let next: Promise<Page<Row>> | undefined = pageAt({ limit });
+  let next: Promise<Page<Row>> | undefined = pageAt({ limit: PAGE_ROWS });
   while (next) {
     const { data, nextCursor: cursor }: Page<Row> = await next;
     // The database reads ahead. If that fails, it is thrown when its turn comes.
-    next = cursor ? pageAt({ limit, cursor }) : undefined;
+    next = cursor ? pageAt({ limit: PAGE_ROWS, cursor }) : undefined;
     next?.catch(() => {});
     for (let start = 0; start < data.length; start += SLICE_ROWS) {
       await setImmediate();

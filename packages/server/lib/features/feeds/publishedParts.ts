@@ -14,8 +14,6 @@ import { inSlices } from '../../records/inSlices';
 import { oldestFirst, pageOf } from '../../records/paging';
 import { isPublished, priceIn } from './queries';
 
-const PAGE_ROWS = 1000;
-
 /** Parsing whole photos would be a fifth of a feed's work. */
 const ofEachPhoto = <Field extends keyof Photo>(field: Field) =>
   sql<
@@ -52,5 +50,5 @@ export function publishedParts(data: CompanyData, feed: Feed) {
     }
     for (const part of page.data) part.donor = donors.get(part.donorId);
     return page;
-  }, PAGE_ROWS);
+  });
 }
