@@ -17,13 +17,13 @@ import time from './migrations/010-time';
 import channels from './migrations/011-channels';
 import calls from './migrations/012-calls';
 import storefront from './migrations/013-storefront';
-import invitations from './migrations/015-invitations';
-import imports from './migrations/016-imports';
-import notifications from './migrations/017-notifications';
-import inbox from './migrations/018-inbox';
-import feeds from './migrations/019-feeds';
-import housekeeping from './migrations/020-housekeeping';
-import speed from './migrations/021-speed';
+import invitations from './migrations/014-invitations';
+import imports from './migrations/015-imports';
+import notifications from './migrations/016-notifications';
+import inbox from './migrations/017-inbox';
+import feeds from './migrations/018-feeds';
+import housekeeping from './migrations/019-housekeeping';
+import speed from './migrations/020-speed';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -40,13 +40,13 @@ const scripts = {
   '011-channels': channels,
   '012-calls': calls,
   '013-storefront': storefront,
-  '015-invitations': invitations,
-  '016-imports': imports,
-  '017-notifications': notifications,
-  '018-inbox': inbox,
-  '019-feeds': feeds,
-  '020-housekeeping': housekeeping,
-  '021-speed': speed,
+  '014-invitations': invitations,
+  '015-imports': imports,
+  '016-notifications': notifications,
+  '017-inbox': inbox,
+  '018-feeds': feeds,
+  '019-housekeeping': housekeeping,
+  '020-speed': speed,
 };
 
 export const migrationNames = Object.keys(scripts);
