@@ -31,7 +31,10 @@ const isAsciiOrRussian = (text: string) => !/[^ -~А-яЁё]/.test(text);
 
 /** How articles and shelf codes are compared: trimmed and case-blind. */
 export const codeKey = (code: string) =>
-  (isAsciiOrRussian(code) ? code : code.normalize('NFKC').replace(INVISIBLE, ''))
+  (isAsciiOrRussian(code)
+    ? code
+    : code.normalize('NFKC').replace(INVISIBLE, '')
+  )
     .trim()
     .toLowerCase();
 

@@ -33,13 +33,11 @@ export function serveHealth(app: FastifyInstance, services: Services): void {
     ]);
     const changes = services.notifications.isListening;
     const isReady = database && media && changes;
-    return reply
-      .status(isReady ? 200 : 503)
-      .send({
-        status: isReady ? 'ok' : 'unavailable',
-        database,
-        media,
-        changes,
-      });
+    return reply.status(isReady ? 200 : 503).send({
+      status: isReady ? 'ok' : 'unavailable',
+      database,
+      media,
+      changes,
+    });
   });
 }
