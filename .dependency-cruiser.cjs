@@ -43,7 +43,9 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(App/(android|ios|web/dist)|packages/[^/]+/dist)/' },
+    exclude: {
+      path: '^(App/(android|ios|web/dist)|packages/[^/]+/(dist|build))/',
+    },
     tsPreCompilationDeps: true,
     tsConfig: { fileName: 'tsconfig.base.json' },
     enhancedResolveOptions: {
