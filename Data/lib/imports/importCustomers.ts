@@ -1,5 +1,6 @@
 import { moveBalance } from '../customers/balance';
 import { customerCommands } from '../customers/commands';
+import { digitsOf } from '../customers/dialling';
 import {
   type BalanceEntry,
   blankCustomer,
@@ -28,7 +29,7 @@ function identityOf({
   phone = '',
   email = '',
 }: Partial<KnownCustomer>) {
-  const digits = phone.replace(/\D/g, '').slice(-PHONE_DIGITS);
+  const digits = digitsOf(phone).slice(-PHONE_DIGITS);
   if (digits.length >= MIN_PHONE_DIGITS) return { field: 'phone', key: digits };
   const field = email ? 'email' : 'name';
   return { field, key: `${field} ${codeKey(email || name)}` };

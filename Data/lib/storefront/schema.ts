@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { digitsOf } from '../customers/dialling';
 import { type Deal, MAX_DEAL_LINES } from '../deals/schema';
 import { carSchema } from '../donors/schema';
 import { id, money, requiredText, text } from '../fields';
@@ -64,8 +65,7 @@ export const isEmail = (contact: string) =>
   z.regexes.unicodeEmail.test(contact);
 
 const isPhone = (contact: string) =>
-  /^\+?[\d ().-]{6,40}$/.test(contact) &&
-  /^\d{6,17}$/.test(contact.replace(/\D/g, ''));
+  /^\+?[\d ().-]{6,40}$/.test(contact) && /^\d{6,17}$/.test(digitsOf(contact));
 
 export const contact = requiredText(requestLengths.contact)
   .refine(typed => !typed || isEmail(typed) || isPhone(typed), 'not_contact')

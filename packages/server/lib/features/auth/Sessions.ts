@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SignedInDevice, Tokens } from '@unbolt/data/auth/schema';
+import { DAY_MS } from '@unbolt/data/days';
 import { refuse } from '@unbolt/data/Problem';
 
 import type { Clock } from '../../Clock';
@@ -13,7 +14,7 @@ import type { TokenSigner } from './TokenSigner';
 import { findUser, isRightPassword, lockUser } from './users';
 
 export const ACCESS_LIFE_MS = 15 * 60_000;
-export const REFRESH_LIFE_MS = 90 * 24 * 60 * 60_000;
+export const REFRESH_LIFE_MS = 90 * DAY_MS;
 
 /** This soon after it was spent, a token is a slow duplicate and not a theft. */
 const DUPLICATE_WINDOW_MS = 2 * 60_000;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@unbolt/data/days';
 import { manages } from '@unbolt/data/members/authority';
 import type { Member } from '@unbolt/data/members/schema';
 import { refuse } from '@unbolt/data/Problem';
@@ -6,7 +7,7 @@ import { newId } from '@unbolt/data/records/record';
 import type { Sql } from '../../database/statements';
 import { memberRowsOf } from './users';
 
-const RESET_LIFE_MS = 24 * 60 * 60_000;
+const RESET_LIFE_MS = DAY_MS;
 
 /** Whoever holds a reset link can become the user, so a manager gets one only where that gains them nothing. */
 export async function whyNoReset(

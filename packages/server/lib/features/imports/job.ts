@@ -6,6 +6,7 @@ import { Worker } from 'node:worker_threads';
 
 import { sql, type SqlBool } from 'kysely';
 
+import { DAY_MS } from '@unbolt/data/days';
 import type { Import } from '@unbolt/data/imports/schema';
 import { hasAllRows } from '@unbolt/data/imports/state';
 import { Problem } from '@unbolt/data/Problem';
@@ -18,7 +19,7 @@ import type { Services } from '../../Services';
 import { fetchPhotos } from './fetchPhotos';
 import { failure, ignoreOvertaken, importFileKey, Overtaken } from './progress';
 
-const FILE_KEPT_MS = 7 * 24 * 60 * 60_000;
+const FILE_KEPT_MS = 7 * DAY_MS;
 /** An admin command that has committed nothing for this long has been killed. */
 const SILENCE_MS = 5 * 60_000;
 
