@@ -104,6 +104,7 @@ test('both outlast losing the database in the middle of a job, and run jobs agai
     sql`alter database ${sql.id(databaseName)} allow_connections ${sql.lit(isAllowed)}`.execute(
       outside.sql,
     );
+  onTestFinished(() => allow(true));
   const bothAnswer = status =>
     eventually(async () => {
       for (const { url } of [one, other])
@@ -118,13 +119,18 @@ test('both outlast losing the database in the middle of a job, and run jobs agai
       expect((await waiting.execute(outside.sql)).rows).toHaveLength(1);
     });
     await allow(false);
-    await sql`select pg_terminate_backend(pid) from ${connections} and pid <> pg_backend_pid()`.execute(
-      transaction.sql,
-    );
-    await bothAnswer(503);
+    const cut = which =>
+      sql`select pg_terminate_backend(pid) from ${connections} and pid <> pg_backend_pid() and ${which}`.execute(
+        transaction.sql,
+      );
+    // A job that loses its lock first counts as interrupted, not as failed.
+    const holdsJobLocks = sql`application_name = 'unbolt-job-locks'`;
+    await cut(sql`not ${holdsJobLocks}`);
     await eventually(() =>
       expect(one.said() + other.said()).toContain('a job failed'),
     );
+    await cut(holdsJobLocks);
+    await bothAnswer(503);
   });
 
   await allow(true);
