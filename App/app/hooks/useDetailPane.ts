@@ -8,6 +8,13 @@ type CardScreen = {
   [Name in keyof Routes]: Routes[Name] extends { id: string } ? Name : never;
 }[keyof Routes];
 
+export interface DetailPane {
+  /** The card beside the list. A phone has none. */
+  id?: string;
+  open(id: string): void;
+  close(): void;
+}
+
 /**
  * A list's rows open beside it on a desk, where a parameter of the screen
  * keeps the card in the URL, and as a screen of their own on a phone.
@@ -16,7 +23,7 @@ export function useDetailPane(
   screen: CardScreen,
   openId: string | undefined,
   parameter = 'open',
-) {
+): DetailPane {
   const navigation = useNavigation();
   const isDesk = useIsDesk();
   const show = (id?: string) =>

@@ -2,21 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import type { DetailPane } from '@app/hooks/useDetailPane';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { usePalette } from '@app/theme';
 
 import { ExitContext } from './exit';
 
-interface Props {
-  /** From `useDetailPane`. */
-  pane: { id?: string; close(): void };
+export interface SplitViewProps {
+  pane: DetailPane;
   /** The card's own screen. */
   card(props: { id: string }): ReactNode;
   children: ReactNode;
 }
 
 /** A list with the open card beside it. */
-export default function SplitView({ pane, card: Card, children }: Props) {
+export default function SplitView({
+  pane,
+  card: Card,
+  children,
+}: SplitViewProps) {
   const { t } = useTranslation();
   const { hairline } = usePalette();
   useShortcut('Escape', pane.id ? pane.close : undefined);

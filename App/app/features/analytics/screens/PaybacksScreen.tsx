@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { mdiCarOutline } from '@mdi/js';
 
 import Chips from '@app/components/Chips';
-import ListPage from '@app/components/list/ListPage';
-import SplitView from '@app/components/page/SplitView';
+import SplitListPage from '@app/components/list/SplitListPage';
 import { useList } from '@app/data/hooks/useList';
 import DonorCardScreen from '@app/features/donors/screens/DonorCardScreen';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -26,32 +25,30 @@ export default function PaybacksScreen({ first, open }: Params) {
   const change = (patch: Params) => dispatch(CommonActions.setParams(patch));
 
   return (
-    <SplitView pane={pane} card={DonorCardScreen}>
-      <ListPage
-        bar={{ title: t('analytics.paybacks') }}
-        list={ranking}
-        keyOf={donor => donor.id}
-        columns={columns}
-        summary={PaybackSummary}
-        openKey={pane.id}
-        onOpen={donor => pane.open(donor.id)}
-        empty={{ icon: mdiCarOutline, title: t('analytics.noDonors') }}
-      >
-        <Chips
-          chips={[
-            {
-              label: t('analytics.bestFirst'),
-              isChecked: !worstFirst,
-              onPress: () => change({ first: undefined }),
-            },
-            {
-              label: t('analytics.worstFirst'),
-              isChecked: worstFirst,
-              onPress: () => change({ first: 'worst' }),
-            },
-          ]}
-        />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={DonorCardScreen}
+      bar={{ title: t('analytics.paybacks') }}
+      list={ranking}
+      keyOf={donor => donor.id}
+      columns={columns}
+      summary={PaybackSummary}
+      empty={{ icon: mdiCarOutline, title: t('analytics.noDonors') }}
+    >
+      <Chips
+        chips={[
+          {
+            label: t('analytics.bestFirst'),
+            isChecked: !worstFirst,
+            onPress: () => change({ first: undefined }),
+          },
+          {
+            label: t('analytics.worstFirst'),
+            isChecked: worstFirst,
+            onPress: () => change({ first: 'worst' }),
+          },
+        ]}
+      />
+    </SplitListPage>
   );
 }

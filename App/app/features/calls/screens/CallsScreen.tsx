@@ -6,8 +6,7 @@ import { mdiPhoneOutline, mdiPlus } from '@mdi/js';
 import { type CallView, callViews } from '@unbolt/data/calls/routes';
 
 import Chips from '@app/components/Chips';
-import ListPage from '@app/components/list/ListPage';
-import SplitView from '@app/components/page/SplitView';
+import SplitListPage from '@app/components/list/SplitListPage';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
@@ -46,37 +45,35 @@ export default function CallsScreen(params: TabProps) {
   };
 
   return (
-    <SplitView pane={pane} card={CallScreen}>
-      <ListPage
-        bar={{
-          title: t('calls.title'),
-          subtitle: count ? t('calls.toReturn', { count }) : undefined,
-          actions: [logCall],
-        }}
-        list={useList('listCalls', { q, only })}
-        keyOf={call => call.id}
-        columns={useCallColumns()}
-        summary={CallSummary}
-        openKey={pane.id}
-        onOpen={call => pane.open(call.id)}
-        menuFor={useCallBack()}
-        empty={{
-          icon: mdiPhoneOutline,
-          title: t(emptyTitle(q, only)),
-          hint: isNarrowed ? undefined : t('calls.emptyHint'),
-          actions: [!isNarrowed && logCall],
-        }}
-      >
-        {params.tabs}
-        <SearchField placeholder={t('calls.search')} {...searchField} />
-        <Chips
-          chips={[undefined, ...callViews].map(view => ({
-            label: t(view ? `calls.views.${view}` : 'common.all'),
-            isChecked: view === only,
-            onPress: () => dispatch(CommonActions.setParams({ only: view })),
-          }))}
-        />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={CallScreen}
+      bar={{
+        title: t('calls.title'),
+        subtitle: count ? t('calls.toReturn', { count }) : undefined,
+        actions: [logCall],
+      }}
+      list={useList('listCalls', { q, only })}
+      keyOf={call => call.id}
+      columns={useCallColumns()}
+      summary={CallSummary}
+      menuFor={useCallBack()}
+      empty={{
+        icon: mdiPhoneOutline,
+        title: t(emptyTitle(q, only)),
+        hint: isNarrowed ? undefined : t('calls.emptyHint'),
+        actions: [!isNarrowed && logCall],
+      }}
+    >
+      {params.tabs}
+      <SearchField placeholder={t('calls.search')} {...searchField} />
+      <Chips
+        chips={[undefined, ...callViews].map(view => ({
+          label: t(view ? `calls.views.${view}` : 'common.all'),
+          isChecked: view === only,
+          onPress: () => dispatch(CommonActions.setParams({ only: view })),
+        }))}
+      />
+    </SplitListPage>
   );
 }

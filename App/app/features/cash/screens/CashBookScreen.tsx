@@ -7,8 +7,7 @@ import { changedFields } from '@unbolt/data/records/record';
 import type { FileLanguage } from '@unbolt/data/route';
 
 import Grid from '@app/components/Grid';
-import ListPage from '@app/components/list/ListPage';
-import SplitView from '@app/components/page/SplitView';
+import SplitListPage from '@app/components/list/SplitListPage';
 import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
@@ -69,67 +68,67 @@ export default function CashBookScreen(
     );
 
   return (
-    <SplitView pane={pane} card={DealScreen}>
-      <ListPage
-        bar={{
-          title: t('cash.title'),
-          subtitle: format.period(period),
-          actions: [
-            { label: t('cash.desks'), onPress: () => navigate('Desks') },
-            {
-              label: t('cash.export'),
-              icon: mdiTrayArrowUp,
-              isBusy: spreadsheet.isFetching,
-              isDisabled: !isOnline,
-              onPress: exportEntries,
-            },
-            {
-              label: t('cash.newEntry'),
-              icon: mdiPlus,
-              isPrimary: true,
-              isDisabled: !isOnline,
-              onPress: addEntry,
-            },
-          ],
-        }}
-        list={entries}
-        keyOf={entry => entry.id}
-        columns={columns}
-        summary={EntrySummary}
-        onOpen={openEntry}
-        menuFor={entry => [
+    <SplitListPage
+      pane={pane}
+      card={DealScreen}
+      bar={{
+        title: t('cash.title'),
+        subtitle: format.period(period),
+        actions: [
+          { label: t('cash.desks'), onPress: () => navigate('Desks') },
           {
-            label: t('cash.details'),
-            onPress: () => navigate('CashEntry', { id: entry.id }),
+            label: t('cash.export'),
+            icon: mdiTrayArrowUp,
+            isBusy: spreadsheet.isFetching,
+            isDisabled: !isOnline,
+            onPress: exportEntries,
           },
-        ]}
-        empty={{
-          icon: mdiCashRegister,
-          title: t('cash.empty'),
-          hint: t('cash.emptyHint'),
-          actions: [
-            Object.values(filter).some(Boolean) && {
-              label: t('cash.clearFilters'),
-              onPress: () => setFilter(noEntryFilter),
-            },
-          ],
-        }}
-      >
-        <EntryFilters
-          periodChip={menuChip}
-          filter={filter}
-          onChange={setFilter}
-        />
-        <Grid columns={isDesk && !pane.id ? 2 : 1}>
-          <PeriodTotals totals={totals} onFilter={setFilter} />
-          {totals && !pane.id && (
-            <DeskTotals
-              desks={totals.desks}
-              onPick={deskId => setFilter({ deskId })}
-            />
-          )}
-        </Grid>
-      </ListPage>
-    </SplitView>
+          {
+            label: t('cash.newEntry'),
+            icon: mdiPlus,
+            isPrimary: true,
+            isDisabled: !isOnline,
+            onPress: addEntry,
+          },
+        ],
+      }}
+      list={entries}
+      keyOf={entry => entry.id}
+      columns={columns}
+      summary={EntrySummary}
+      onOpen={openEntry}
+      menuFor={entry => [
+        {
+          label: t('cash.details'),
+          onPress: () => navigate('CashEntry', { id: entry.id }),
+        },
+      ]}
+      empty={{
+        icon: mdiCashRegister,
+        title: t('cash.empty'),
+        hint: t('cash.emptyHint'),
+        actions: [
+          Object.values(filter).some(Boolean) && {
+            label: t('cash.clearFilters'),
+            onPress: () => setFilter(noEntryFilter),
+          },
+        ],
+      }}
+    >
+      <EntryFilters
+        periodChip={menuChip}
+        filter={filter}
+        onChange={setFilter}
+      />
+      <Grid columns={isDesk && !pane.id ? 2 : 1}>
+        <PeriodTotals totals={totals} onFilter={setFilter} />
+        {totals && !pane.id && (
+          <DeskTotals
+            desks={totals.desks}
+            onPick={deskId => setFilter({ deskId })}
+          />
+        )}
+      </Grid>
+    </SplitListPage>
   );
 }

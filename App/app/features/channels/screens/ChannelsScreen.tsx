@@ -8,9 +8,8 @@ import { type Channel, channelKinds } from '@unbolt/data/channels/schema';
 import type { Action } from '@app/components/Action';
 import Icon from '@app/components/Icon';
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
 import { useList } from '@app/data/hooks/useList';
@@ -87,22 +86,20 @@ export default function ChannelsScreen({ open }: { open?: string }) {
   );
 
   return (
-    <SplitView pane={pane} card={ChannelScreen}>
-      <ListPage
-        bar={{ title: t('channels.title'), actions: [add] }}
-        list={channels}
-        keyOf={channel => channel.id}
-        columns={columns}
-        summary={ChannelSummary}
-        openKey={pane.id}
-        onOpen={channel => pane.open(channel.id)}
-        empty={{
-          icon: mdiLanConnect,
-          title: t('channels.empty'),
-          hint: t('channels.emptyHint'),
-          actions: [add],
-        }}
-      />
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={ChannelScreen}
+      bar={{ title: t('channels.title'), actions: [add] }}
+      list={channels}
+      keyOf={channel => channel.id}
+      columns={columns}
+      summary={ChannelSummary}
+      empty={{
+        icon: mdiLanConnect,
+        title: t('channels.empty'),
+        hint: t('channels.emptyHint'),
+        actions: [add],
+      }}
+    />
   );
 }

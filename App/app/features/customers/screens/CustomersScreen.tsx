@@ -8,9 +8,8 @@ import type { Customer } from '@unbolt/data/customers/schema';
 
 import Chips from '@app/components/Chips';
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
@@ -81,38 +80,36 @@ export default function CustomersScreen(params: TabProps) {
   );
 
   return (
-    <SplitView pane={pane} card={CustomerScreen}>
-      <ListPage
-        bar={{
-          title: t('customers.title'),
-          subtitle: totals?.balance
-            ? t('customers.held', { amount: money(totals.balance) })
-            : undefined,
-          actions: [importing, newCustomer],
-        }}
-        list={customers}
-        keyOf={customer => customer.id}
-        columns={columns}
-        summary={CustomerSummary}
-        openKey={pane.id}
-        onOpen={customer => pane.open(customer.id)}
-        empty={{
-          icon: mdiAccountGroupOutline,
-          title: t(q || flag ? 'search.nothing' : 'customers.empty'),
-          hint: flag ? undefined : t('customers.emptyHint'),
-          actions: [!flag && newCustomer],
-        }}
-      >
-        {params.tabs}
-        <SearchField placeholder={t('customers.search')} {...searchField} />
-        <Chips
-          chips={[undefined, ...flags].map(each => ({
-            label: t(each ? `customers.filters.${each}` : 'common.all'),
-            isChecked: each === flag,
-            onPress: () => dispatch(CommonActions.setParams({ only: each })),
-          }))}
-        />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={CustomerScreen}
+      bar={{
+        title: t('customers.title'),
+        subtitle: totals?.balance
+          ? t('customers.held', { amount: money(totals.balance) })
+          : undefined,
+        actions: [importing, newCustomer],
+      }}
+      list={customers}
+      keyOf={customer => customer.id}
+      columns={columns}
+      summary={CustomerSummary}
+      empty={{
+        icon: mdiAccountGroupOutline,
+        title: t(q || flag ? 'search.nothing' : 'customers.empty'),
+        hint: flag ? undefined : t('customers.emptyHint'),
+        actions: [!flag && newCustomer],
+      }}
+    >
+      {params.tabs}
+      <SearchField placeholder={t('customers.search')} {...searchField} />
+      <Chips
+        chips={[undefined, ...flags].map(each => ({
+          label: t(each ? `customers.filters.${each}` : 'common.all'),
+          isChecked: each === flag,
+          onPress: () => dispatch(CommonActions.setParams({ only: each })),
+        }))}
+      />
+    </SplitListPage>
   );
 }

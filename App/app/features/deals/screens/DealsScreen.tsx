@@ -7,8 +7,7 @@ import * as z from 'zod';
 import { dealFilterFields } from '@unbolt/data/deals/routes';
 
 import Chips from '@app/components/Chips';
-import ListPage from '@app/components/list/ListPage';
-import SplitView from '@app/components/page/SplitView';
+import SplitListPage from '@app/components/list/SplitListPage';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -40,25 +39,23 @@ export default function DealsScreen(params: NonNullable<Routes['Deals']>) {
   const isNarrowed = [q, ...Object.values(filter)].some(Boolean);
 
   return (
-    <SplitView pane={pane} card={DealScreen}>
-      <ListPage
-        bar={{ title: t('deals.title'), actions: [newDeal] }}
-        list={deals}
-        keyOf={deal => deal.id}
-        columns={columns}
-        summary={DealSummary}
-        openKey={pane.id}
-        onOpen={deal => pane.open(deal.id)}
-        empty={{
-          icon: mdiHandshakeOutline,
-          title: t(isNarrowed ? 'search.nothing' : 'deals.empty'),
-          hint: t(isNarrowed ? 'deals.nothingHint' : 'deals.emptyHint'),
-          actions: [!isNarrowed && newDeal],
-        }}
-      >
-        <SearchField placeholder={t('deals.search')} {...searchField} />
-        <Chips chips={chips} />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={DealScreen}
+      bar={{ title: t('deals.title'), actions: [newDeal] }}
+      list={deals}
+      keyOf={deal => deal.id}
+      columns={columns}
+      summary={DealSummary}
+      empty={{
+        icon: mdiHandshakeOutline,
+        title: t(isNarrowed ? 'search.nothing' : 'deals.empty'),
+        hint: t(isNarrowed ? 'deals.nothingHint' : 'deals.emptyHint'),
+        actions: [!isNarrowed && newDeal],
+      }}
+    >
+      <SearchField placeholder={t('deals.search')} {...searchField} />
+      <Chips chips={chips} />
+    </SplitListPage>
   );
 }

@@ -6,8 +6,7 @@ import { mdiPlus, mdiTruckOutline } from '@mdi/js';
 import { deliveryStatuses } from '@unbolt/data/deliveries/schema';
 
 import Chips from '@app/components/Chips';
-import ListPage from '@app/components/list/ListPage';
-import SplitView from '@app/components/page/SplitView';
+import SplitListPage from '@app/components/list/SplitListPage';
 import {
   optionsOf,
   useChoiceMenu,
@@ -54,53 +53,51 @@ export default function DeliveriesScreen(
   };
 
   return (
-    <SplitView pane={pane} card={DeliveryScreen}>
-      <ListPage
-        bar={{
-          title: t('deliveries.title'),
-          subtitle: count ? t('deliveries.openCount', { count }) : undefined,
-          actions: [newDelivery],
-        }}
-        list={useList('listDeliveries', { q, status, open })}
-        keyOf={delivery => delivery.id}
-        columns={useDeliveryColumns()}
-        summary={DeliverySummary}
-        openKey={pane.id}
-        onOpen={delivery => pane.open(delivery.id)}
-        menuFor={delivery => {
-          const { advance, copy } = actionsFor(delivery);
-          return [advance, copy];
-        }}
-        empty={{
-          icon: mdiTruckOutline,
-          title: t(isNarrowed ? 'search.nothing' : 'deliveries.empty'),
-          hint: isNarrowed ? undefined : t('deliveries.emptyHint'),
-          actions: [!isNarrowed && newDelivery],
-        }}
-      >
-        <SearchField placeholder={t('deliveries.search')} {...searchField} />
-        <Chips
-          chips={[
-            {
-              label: t('common.all'),
-              isChecked: !open && !status,
-              onPress: () => show(undefined),
-            },
-            {
-              label: t('deliveries.status.open'),
-              isChecked: open,
-              onPress: () => show('open'),
-            },
-            filterChip(t('deliveries.fields.status'), {
-              options: optionsOf(deliveryStatuses, each =>
-                t(`deliveries.status.${each}`),
-              ),
-              value: status,
-              onChange: show,
-            }),
-          ]}
-        />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={DeliveryScreen}
+      bar={{
+        title: t('deliveries.title'),
+        subtitle: count ? t('deliveries.openCount', { count }) : undefined,
+        actions: [newDelivery],
+      }}
+      list={useList('listDeliveries', { q, status, open })}
+      keyOf={delivery => delivery.id}
+      columns={useDeliveryColumns()}
+      summary={DeliverySummary}
+      menuFor={delivery => {
+        const { advance, copy } = actionsFor(delivery);
+        return [advance, copy];
+      }}
+      empty={{
+        icon: mdiTruckOutline,
+        title: t(isNarrowed ? 'search.nothing' : 'deliveries.empty'),
+        hint: isNarrowed ? undefined : t('deliveries.emptyHint'),
+        actions: [!isNarrowed && newDelivery],
+      }}
+    >
+      <SearchField placeholder={t('deliveries.search')} {...searchField} />
+      <Chips
+        chips={[
+          {
+            label: t('common.all'),
+            isChecked: !open && !status,
+            onPress: () => show(undefined),
+          },
+          {
+            label: t('deliveries.status.open'),
+            isChecked: open,
+            onPress: () => show('open'),
+          },
+          filterChip(t('deliveries.fields.status'), {
+            options: optionsOf(deliveryStatuses, each =>
+              t(`deliveries.status.${each}`),
+            ),
+            value: status,
+            onChange: show,
+          }),
+        ]}
+      />
+    </SplitListPage>
   );
 }

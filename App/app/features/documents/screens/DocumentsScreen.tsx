@@ -15,9 +15,8 @@ import { can } from '@unbolt/data/rights';
 import type { Action } from '@app/components/Action';
 import Chips from '@app/components/Chips';
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import {
   optionsOf,
   useChoiceMenu,
@@ -110,41 +109,39 @@ export default function DocumentsScreen(
   );
 
   return (
-    <SplitView pane={pane} card={DocumentScreen}>
-      <ListPage
-        bar={{ title: t('documents.title'), actions: [newDocument] }}
-        list={documents}
-        keyOf={row => row.id}
-        columns={columns}
-        summary={DocumentSummary}
-        openKey={pane.id}
-        onOpen={row => pane.open(row.id)}
-        empty={{
-          icon: mdiFileDocumentOutline,
-          title: t(type || status ? 'search.nothing' : 'documents.empty'),
-          hint: t('documents.emptyHint'),
-          actions: [newDocument],
-        }}
-      >
-        <Chips
-          chips={[
-            filterChip(t('documents.type'), {
-              options: optionsOf(documentTypes, each =>
-                t(`documents.types.${each}.name`),
-              ),
-              value: type,
-              onChange: type => dispatch(CommonActions.setParams({ type })),
-            }),
-            filterChip(t('documents.statusLabel'), {
-              options: optionsOf(documentStatuses, each =>
-                t(`documents.status.${each}`),
-              ),
-              value: status,
-              onChange: status => dispatch(CommonActions.setParams({ status })),
-            }),
-          ]}
-        />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={DocumentScreen}
+      bar={{ title: t('documents.title'), actions: [newDocument] }}
+      list={documents}
+      keyOf={row => row.id}
+      columns={columns}
+      summary={DocumentSummary}
+      empty={{
+        icon: mdiFileDocumentOutline,
+        title: t(type || status ? 'search.nothing' : 'documents.empty'),
+        hint: t('documents.emptyHint'),
+        actions: [newDocument],
+      }}
+    >
+      <Chips
+        chips={[
+          filterChip(t('documents.type'), {
+            options: optionsOf(documentTypes, each =>
+              t(`documents.types.${each}.name`),
+            ),
+            value: type,
+            onChange: type => dispatch(CommonActions.setParams({ type })),
+          }),
+          filterChip(t('documents.statusLabel'), {
+            options: optionsOf(documentStatuses, each =>
+              t(`documents.status.${each}`),
+            ),
+            value: status,
+            onChange: status => dispatch(CommonActions.setParams({ status })),
+          }),
+        ]}
+      />
+    </SplitListPage>
   );
 }

@@ -7,9 +7,8 @@ import { carTitle } from '@unbolt/data/donors/car';
 import type { Donor } from '@unbolt/data/donors/schema';
 
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
@@ -86,28 +85,26 @@ export default function DonorsScreen({ open }: { open?: string }) {
   );
 
   return (
-    <SplitView pane={pane} card={DonorCardScreen}>
-      <ListPage
-        bar={{
-          title: t('donors.title'),
-          subtitle: count ? t('donors.count', { count }) : undefined,
-          actions: [importing, newDonor],
-        }}
-        list={donors}
-        keyOf={donor => donor.id}
-        columns={columns}
-        summary={DonorSummary}
-        openKey={pane.id}
-        onOpen={donor => pane.open(donor.id)}
-        empty={{
-          icon: mdiCarOutline,
-          title: t(q ? 'search.nothing' : 'donors.empty'),
-          hint: t(q ? 'search.fewerWordsHint' : 'donors.emptyHint'),
-          actions: [newDonor],
-        }}
-      >
-        <SearchField placeholder={t('donors.search')} {...searchField} />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={DonorCardScreen}
+      bar={{
+        title: t('donors.title'),
+        subtitle: count ? t('donors.count', { count }) : undefined,
+        actions: [importing, newDonor],
+      }}
+      list={donors}
+      keyOf={donor => donor.id}
+      columns={columns}
+      summary={DonorSummary}
+      empty={{
+        icon: mdiCarOutline,
+        title: t(q ? 'search.nothing' : 'donors.empty'),
+        hint: t(q ? 'search.fewerWordsHint' : 'donors.emptyHint'),
+        actions: [newDonor],
+      }}
+    >
+      <SearchField placeholder={t('donors.search')} {...searchField} />
+    </SplitListPage>
   );
 }

@@ -9,9 +9,8 @@ import { marketplaces } from '@unbolt/data/items/schema';
 import type { Action } from '@app/components/Action';
 import Icon from '@app/components/Icon';
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import { usePrompts } from '@app/components/prompts/prompts';
 import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
@@ -77,22 +76,20 @@ export default function FeedsScreen({ open }: { open?: string }) {
   );
 
   return (
-    <SplitView pane={pane} card={FeedScreen}>
-      <ListPage
-        bar={{ title: t('feeds.title'), actions: [add] }}
-        list={feeds}
-        keyOf={feed => feed.id}
-        columns={columns}
-        summary={FeedSummary}
-        openKey={pane.id}
-        onOpen={feed => pane.open(feed.id)}
-        empty={{
-          icon: mdiRss,
-          title: t('feeds.empty'),
-          hint: t('feeds.emptyHint'),
-          actions: [add],
-        }}
-      />
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={FeedScreen}
+      bar={{ title: t('feeds.title'), actions: [add] }}
+      list={feeds}
+      keyOf={feed => feed.id}
+      columns={columns}
+      summary={FeedSummary}
+      empty={{
+        icon: mdiRss,
+        title: t('feeds.empty'),
+        hint: t('feeds.emptyHint'),
+        actions: [add],
+      }}
+    />
   );
 }

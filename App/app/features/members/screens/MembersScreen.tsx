@@ -7,9 +7,8 @@ import { mdiAccountMultipleOutline, mdiAccountPlusOutline } from '@mdi/js';
 import { MAX_PAGE } from '@unbolt/data/route';
 
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -72,25 +71,24 @@ export default function MembersScreen({
   );
 
   return (
-    <SplitView pane={pane} card={MemberScreen}>
-      <ListPage<Person>
-        bar={{ title: t('members.title'), actions: [invite] }}
-        list={{ ...members, data: people }}
-        keyOf={person => person.id}
-        columns={columns}
-        summary={PersonSummary}
-        openKey={pane.id}
-        onOpen={person =>
-          isInvitation(person)
-            ? navigate('Invitation', { invitation: person })
-            : pane.open(person.id)
-        }
-        empty={{
-          icon: mdiAccountMultipleOutline,
-          title: t('members.title'),
-          actions: [invite],
-        }}
-      />
-    </SplitView>
+    <SplitListPage<Person>
+      pane={pane}
+      card={MemberScreen}
+      bar={{ title: t('members.title'), actions: [invite] }}
+      list={{ ...members, data: people }}
+      keyOf={person => person.id}
+      columns={columns}
+      summary={PersonSummary}
+      onOpen={person =>
+        isInvitation(person)
+          ? navigate('Invitation', { invitation: person })
+          : pane.open(person.id)
+      }
+      empty={{
+        icon: mdiAccountMultipleOutline,
+        title: t('members.title'),
+        actions: [invite],
+      }}
+    />
   );
 }

@@ -9,9 +9,9 @@ import type { Hit } from '@unbolt/data/search/schema';
 
 import Badge from '@app/components/Badge';
 import type { Column } from '@app/components/list/Column';
-import ListPage, { type ListPageProps } from '@app/components/list/ListPage';
+import type { ListPageProps } from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import Summary from '@app/components/list/Summary';
-import SplitView from '@app/components/page/SplitView';
 import Thumbnail from '@app/components/Thumbnail';
 import ItemSummary from '@app/features/items/components/ItemSummary';
 import { useItemActions } from '@app/features/items/hooks/useItemActions';
@@ -86,26 +86,25 @@ export default function HitsPage({ openId, ...page }: Props) {
   }, [itemColumns, showsReasons, t]);
 
   return (
-    <SplitView pane={pane} card={ItemCardScreen}>
-      <ListPage
-        {...page}
-        keyOf={keyOf}
-        columns={columns}
-        summary={HitSummary}
-        isSelectable={hit => hit.kind === 'item' && isInYard(hit.item)}
-        openKey={pane.id}
-        onOpen={hit =>
-          hit.kind === 'item'
-            ? pane.open(hit.item.id)
-            : navigation.navigate('Shelf', { id: hit.shelf.id })
-        }
-        menuFor={hit =>
-          hit.kind === 'item' ? Object.values(actionsFor(hit.item)).flat() : []
-        }
-      >
-        <PartialCopyBanner />
-        {page.children}
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={ItemCardScreen}
+      {...page}
+      keyOf={keyOf}
+      columns={columns}
+      summary={HitSummary}
+      isSelectable={hit => hit.kind === 'item' && isInYard(hit.item)}
+      onOpen={hit =>
+        hit.kind === 'item'
+          ? pane.open(hit.item.id)
+          : navigation.navigate('Shelf', { id: hit.shelf.id })
+      }
+      menuFor={hit =>
+        hit.kind === 'item' ? Object.values(actionsFor(hit.item)).flat() : []
+      }
+    >
+      <PartialCopyBanner />
+      {page.children}
+    </SplitListPage>
   );
 }

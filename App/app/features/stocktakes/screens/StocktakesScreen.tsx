@@ -8,10 +8,9 @@ import type { Stocktake } from '@unbolt/data/stocktakes/schema';
 import ButtonRow from '@app/components/ButtonRow';
 import Chips from '@app/components/Chips';
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import Summary from '@app/components/list/Summary';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import Thumbnail from '@app/components/Thumbnail';
 import { useList } from '@app/data/hooks/useList';
 import { useNotices } from '@app/data/hooks/useNotices';
@@ -98,40 +97,39 @@ export default function StocktakesScreen({
   };
 
   return (
-    <SplitView pane={pane} card={StocktakeScreen}>
-      <ListPage
-        bar={{ title: t('stocktakes.title'), actions: [isDesk && start] }}
-        list={useList('listStocktakes', { shelfId })}
-        keyOf={row => row.id}
-        columns={columns}
-        summary={StocktakeSummary}
-        openKey={pane.id}
-        onOpen={row =>
-          row.status === 'open'
-            ? navigate('ShelfCount', { id: row.shelfId })
-            : pane.open(row.id)
-        }
-        empty={{
-          icon: mdiClipboardCheckOutline,
-          title: t('stocktakes.empty'),
-          hint: t('stocktakes.emptyHint'),
-        }}
-      >
-        <ButtonRow actions={[!isDesk && start]} />
-        <QueuedCounts />
-        {shelfId ? (
-          <Chips
-            chips={[
-              {
-                label: t('warehouses.shelf', { code: shelf?.code ?? '…' }),
-                icon: mdiClose,
-                isChecked: true,
-                onPress: () => navigate('Stocktakes', {}),
-              },
-            ]}
-          />
-        ) : null}
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={StocktakeScreen}
+      bar={{ title: t('stocktakes.title'), actions: [isDesk && start] }}
+      list={useList('listStocktakes', { shelfId })}
+      keyOf={row => row.id}
+      columns={columns}
+      summary={StocktakeSummary}
+      onOpen={row =>
+        row.status === 'open'
+          ? navigate('ShelfCount', { id: row.shelfId })
+          : pane.open(row.id)
+      }
+      empty={{
+        icon: mdiClipboardCheckOutline,
+        title: t('stocktakes.empty'),
+        hint: t('stocktakes.emptyHint'),
+      }}
+    >
+      <ButtonRow actions={[!isDesk && start]} />
+      <QueuedCounts />
+      {shelfId ? (
+        <Chips
+          chips={[
+            {
+              label: t('warehouses.shelf', { code: shelf?.code ?? '…' }),
+              icon: mdiClose,
+              isChecked: true,
+              onPress: () => navigate('Stocktakes', {}),
+            },
+          ]}
+        />
+      ) : null}
+    </SplitListPage>
   );
 }

@@ -11,9 +11,8 @@ import { type OfferRow, offerState } from '@unbolt/data/storefront/schema';
 import Banner from '@app/components/Banner';
 import Chips from '@app/components/Chips';
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import SearchField from '@app/components/SearchField';
 import Text from '@app/components/Text';
 import { useList } from '@app/data/hooks/useList';
@@ -96,56 +95,54 @@ export default function OffersTab(params: NonNullable<Routes['Storefront']>) {
   );
 
   return (
-    <SplitView pane={pane} card={OfferScreen}>
-      <ListPage
-        bar={{
-          title: t('storefront.title'),
-          actions: [newOffer],
-          menu: site?.hasCatalogue
-            ? linkActions(site.origin + cataloguePath(site.slug))
-            : [],
-        }}
-        list={useList('listKitOffers', { q, archived })}
-        keyOf={offer => offer.id}
-        columns={columns}
-        summary={OfferSummary}
-        menuFor={useOfferMenu()}
-        openKey={pane.id}
-        onOpen={offer => pane.open(offer.id)}
-        empty={
-          q || archived
-            ? { icon: mdiCarCog, title: t('search.nothing') }
-            : {
-                icon: mdiCarCog,
-                title: t('storefront.offer.empty'),
-                hint: t('storefront.offer.emptyHint'),
-                actions: [newOffer],
-              }
-        }
-      >
-        <StorefrontTabs current="offers" />
-        {site?.hasCatalogue === false && (
-          <Banner
-            tone="waiting"
-            icon={mdiWebOff}
-            text={t(canManage ? 'storefront.turnOn' : 'storefront.askToTurnOn')}
-            onPress={canManage ? () => navigate('PublicPages') : undefined}
-          />
-        )}
-        <SearchField
-          placeholder={t('storefront.offer.search')}
-          {...searchField}
+    <SplitListPage
+      pane={pane}
+      card={OfferScreen}
+      bar={{
+        title: t('storefront.title'),
+        actions: [newOffer],
+        menu: site?.hasCatalogue
+          ? linkActions(site.origin + cataloguePath(site.slug))
+          : [],
+      }}
+      list={useList('listKitOffers', { q, archived })}
+      keyOf={offer => offer.id}
+      columns={columns}
+      summary={OfferSummary}
+      menuFor={useOfferMenu()}
+      empty={
+        q || archived
+          ? { icon: mdiCarCog, title: t('search.nothing') }
+          : {
+              icon: mdiCarCog,
+              title: t('storefront.offer.empty'),
+              hint: t('storefront.offer.emptyHint'),
+              actions: [newOffer],
+            }
+      }
+    >
+      <StorefrontTabs current="offers" />
+      {site?.hasCatalogue === false && (
+        <Banner
+          tone="waiting"
+          icon={mdiWebOff}
+          text={t(canManage ? 'storefront.turnOn' : 'storefront.askToTurnOn')}
+          onPress={canManage ? () => navigate('PublicPages') : undefined}
         />
-        <Chips
-          chips={[undefined, 'archived'].map(only => ({
-            label: t(
-              only ? 'storefront.offer.archive' : 'storefront.offer.current',
-            ),
-            isChecked: Boolean(only) === archived,
-            onPress: () => dispatch(CommonActions.setParams({ only })),
-          }))}
-        />
-      </ListPage>
-    </SplitView>
+      )}
+      <SearchField
+        placeholder={t('storefront.offer.search')}
+        {...searchField}
+      />
+      <Chips
+        chips={[undefined, 'archived'].map(only => ({
+          label: t(
+            only ? 'storefront.offer.archive' : 'storefront.offer.current',
+          ),
+          isChecked: Boolean(only) === archived,
+          onPress: () => dispatch(CommonActions.setParams({ only })),
+        }))}
+      />
+    </SplitListPage>
   );
 }

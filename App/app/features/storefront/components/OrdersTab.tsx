@@ -7,9 +7,8 @@ import { carTitle } from '@unbolt/data/donors/car';
 import type { OrderRow } from '@unbolt/data/storefront/schema';
 
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import { useList } from '@app/data/hooks/useList';
 import DealScreen from '@app/features/deals/screens/DealScreen';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -67,23 +66,21 @@ export default function OrdersTab(params: NonNullable<Routes['Storefront']>) {
   );
 
   return (
-    <SplitView pane={pane} card={DealScreen}>
-      <ListPage
-        bar={{ title: t('storefront.title') }}
-        list={useList('listKitOrders', {})}
-        keyOf={order => order.dealId}
-        columns={columns}
-        summary={OrderSummary}
-        openKey={pane.id}
-        onOpen={order => pane.open(order.dealId)}
-        empty={{
-          icon: mdiPackageVariantClosed,
-          title: t('storefront.order.empty'),
-          hint: t('storefront.order.emptyHint'),
-        }}
-      >
-        <StorefrontTabs current="orders" />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={DealScreen}
+      bar={{ title: t('storefront.title') }}
+      list={useList('listKitOrders', {})}
+      keyOf={order => order.dealId}
+      columns={columns}
+      summary={OrderSummary}
+      empty={{
+        icon: mdiPackageVariantClosed,
+        title: t('storefront.order.empty'),
+        hint: t('storefront.order.emptyHint'),
+      }}
+    >
+      <StorefrontTabs current="orders" />
+    </SplitListPage>
   );
 }

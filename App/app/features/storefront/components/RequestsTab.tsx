@@ -12,9 +12,8 @@ import {
 
 import Chips from '@app/components/Chips';
 import type { Column } from '@app/components/list/Column';
-import ListPage from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import { useList } from '@app/data/hooks/useList';
 import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
@@ -80,33 +79,29 @@ export default function RequestsTab(params: NonNullable<Routes['Storefront']>) {
   );
 
   return (
-    <SplitView pane={pane} card={RequestScreen}>
-      <ListPage
-        bar={{ title: t('storefront.title'), actions: [newRequest] }}
-        list={useList('listKitRequests', { status })}
-        keyOf={request => request.id}
-        columns={columns}
-        summary={RequestSummary}
-        openKey={pane.id}
-        onOpen={request => pane.open(request.id)}
-        empty={{
-          icon: mdiInboxOutline,
-          title: t('storefront.request.empty'),
-          hint: t('storefront.request.emptyHint'),
-          actions: [!status && newRequest],
-        }}
-      >
-        <StorefrontTabs current="requests" />
-        <Chips
-          chips={[undefined, ...requestStatuses].map(only => ({
-            label: t(
-              only ? `storefront.request.filters.${only}` : 'common.all',
-            ),
-            isChecked: only === status,
-            onPress: () => dispatch(CommonActions.setParams({ only })),
-          }))}
-        />
-      </ListPage>
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={RequestScreen}
+      bar={{ title: t('storefront.title'), actions: [newRequest] }}
+      list={useList('listKitRequests', { status })}
+      keyOf={request => request.id}
+      columns={columns}
+      summary={RequestSummary}
+      empty={{
+        icon: mdiInboxOutline,
+        title: t('storefront.request.empty'),
+        hint: t('storefront.request.emptyHint'),
+        actions: [!status && newRequest],
+      }}
+    >
+      <StorefrontTabs current="requests" />
+      <Chips
+        chips={[undefined, ...requestStatuses].map(only => ({
+          label: t(only ? `storefront.request.filters.${only}` : 'common.all'),
+          isChecked: only === status,
+          onPress: () => dispatch(CommonActions.setParams({ only })),
+        }))}
+      />
+    </SplitListPage>
   );
 }

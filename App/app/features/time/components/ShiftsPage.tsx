@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Shift } from '@unbolt/data/time/schema';
 
 import type { Column } from '@app/components/list/Column';
-import ListPage, { type ListPageProps } from '@app/components/list/ListPage';
+import type { ListPageProps } from '@app/components/list/ListPage';
+import SplitListPage from '@app/components/list/SplitListPage';
 import TitleCell from '@app/components/list/TitleCell';
-import SplitView from '@app/components/page/SplitView';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 
 import { useTimeWords } from '../hooks/useTimeWords';
@@ -64,15 +64,13 @@ export default function ShiftsPage({ open, hasNames, ...page }: Props) {
     [t, words, hasNames],
   );
   return (
-    <SplitView pane={pane} card={ShiftScreen}>
-      <ListPage
-        {...page}
-        keyOf={shift => shift.id}
-        columns={columns}
-        summary={hasNames ? NamedSummary : ShiftSummary}
-        openKey={pane.id}
-        onOpen={shift => pane.open(shift.id)}
-      />
-    </SplitView>
+    <SplitListPage
+      pane={pane}
+      card={ShiftScreen}
+      {...page}
+      keyOf={shift => shift.id}
+      columns={columns}
+      summary={hasNames ? NamedSummary : ShiftSummary}
+    />
   );
 }
