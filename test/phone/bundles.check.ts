@@ -4,13 +4,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
+import { inRoot, read } from './files';
 import {
   autolinked,
   bundleForPhone,
   bundleForWeb,
   compileWithHermes,
-  inRoot,
-  read,
 } from './tools';
 
 function scratchFolder(context) {

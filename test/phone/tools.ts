@@ -1,23 +1,21 @@
 import { execFile } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const root = path.join(import.meta.dirname, '../..');
-export const inRoot = (...parts) => path.join(root, ...parts);
-export const read = file => readFileSync(path.resolve(root, file), 'utf8');
+import { inRoot, read, root } from './files';
 
-async function run(program, args) {
+async function run(program, args, env) {
   const { stdout } = await promisify(execFile)(program, args, {
     cwd: inRoot('App'),
-    env: { ...process.env, NODE_ENV: 'production' },
+    env: { ...process.env, NODE_ENV: 'production', ...env },
     maxBuffer: Infinity,
   });
   return stdout;
 }
 
-const runScript = (script, args) =>
-  run(process.execPath, [inRoot('node_modules', script), ...args]);
+const runScript = (script, args, env) =>
+  run(process.execPath, [inRoot('node_modules', script), ...args], env);
 
 const reactNative = (...args) => runScript('react-native/cli.js', args);
 
@@ -75,9 +73,33 @@ export function compileWithHermes(file) {
   ]);
 }
 
+/** The native code that a build generates from the libraries' specs. Gives the files' names. */
+export async function generateNativeCode(platform, folder) {
+  const output = path.join(folder, 'generated');
+  await runScript(
+    'react-native/scripts/generate-codegen-artifacts.js',
+    [
+      `--path=${inRoot('App')}`,
+      `--targetPlatform=${platform}`,
+      `--outputPath=${output}`,
+      // Or React Native's own part is written into node_modules.
+      '--forceOutputPath',
+    ],
+    // It leaves a temporary folder behind for each library.
+    { TMPDIR: folder },
+  );
+  return readdirSync(output, { recursive: true });
+}
+
+let config;
+
+export async function linkedLibraries() {
+  config ??= reactNative('config');
+  return JSON.parse(await config).dependencies;
+}
+
 /** What Gradle or CocoaPods is told to link, by React Native and by Expo. */
 export async function autolinked(platform) {
-  const { dependencies } = JSON.parse(await reactNative('config'));
   const { modules } = JSON.parse(
     await runScript('expo/bin/autolinking', [
       'resolve',
@@ -85,7 +107,7 @@ export async function autolinked(platform) {
       `--platform=${platform === 'ios' ? 'apple' : platform}`,
     ]),
   );
-  const linked = Object.values(dependencies)
+  const linked = Object.values(await linkedLibraries())
     .filter(library => library.platforms[platform])
     .map(library => library.name);
   // React Native links `expo` only into a project that sets its modules up.

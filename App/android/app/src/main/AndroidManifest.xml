@@ -50,6 +50,7 @@
         android:label="@string/app_name"
         android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
+        android:theme="@style/LaunchTheme"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>
