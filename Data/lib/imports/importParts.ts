@@ -13,12 +13,15 @@ interface Settings {
   warehouseId?: string;
   /** The lengths of the company's articles that are digits with a zero in front. */
   paddedLengths: number[];
+  /** Such articles anywhere in the file. */
+  paddedInFile: ReadonlySet<string>;
 }
 
 export function importParts({
   companyId,
   warehouseId,
   paddedLengths,
+  paddedInFile,
 }: Settings): Importer<PartLine> {
   const partLines = new PartLines(companyId);
   const stored = new Set<string>();
@@ -28,7 +31,7 @@ export function importParts({
     paddedLengths
       .filter(length => length > article.length && /^[1-9]\d*$/.test(article))
       .map(length => article.padStart(length, '0'))
-      .filter(padded => !partLines.articles.get(padded));
+      .filter(padded => !paddedInFile.has(padded));
 
   /** Finds the lines' cards and drafts the places and donors that they lack. */
   async function examine(work: Work, lines: PartLine[]) {

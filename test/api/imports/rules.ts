@@ -46,6 +46,16 @@ export function ruleTests(server) {
     ]);
   });
 
+  test('a file with both 731 and 000731 means two parts, however far apart', async () => {
+    const yard = await importingYard(server);
+    await yard.addItem({ article: '000731' });
+    const between = Array(1500).fill('X;Sold;0');
+    const done = await yard.bring(
+      csv('Article;Name;Qty', '731;Door;1', ...between, '000731;Hood;1'),
+    );
+    expect(done.tally).toMatchObject({ created: 1, updated: 1, refused: 0 });
+  });
+
   test('rows without an article get free ones, once', async () => {
     const yard = await importingYard(server);
     const file = price =>

@@ -76,11 +76,7 @@ export async function runBatches(run: Run): Promise<void> {
   const { database, writePath, actor, file, importId } = run;
   const { companyId } = actor;
   const data = new CompanyData(database.sql, companyId);
-  const importer = await importerFor(
-    data,
-    file.layout.subject,
-    run.warehouseId,
-  );
+  const importer = await importerFor(data, file, run.warehouseId);
   const rehearsal = new Rehearsal();
 
   const transact = (
