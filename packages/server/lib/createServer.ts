@@ -112,7 +112,7 @@ export async function createServer({
     gatekeeper,
     secretKey: options.secretKey,
     sessions: new Sessions(database.sql, signer, clock),
-    grants: new MediaGrants(options.secretKey, clock),
+    grants: new MediaGrants(options.secretKey, clock, gatekeeper),
     outbound: new Outbound(options.privateNetworks, options.lookUp),
     writePath: new WritePath(database, clock),
     publicUrl: () =>

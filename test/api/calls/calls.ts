@@ -264,6 +264,14 @@ export async function callTests(server) {
     });
     expect((await get(url.replace(id, other.id))).status).toBe(403);
     expect((await get(url.split('?')[0])).status).toBe(403);
+
+    const clerk = await yard.add('sales');
+    const theirs = await clerk.call('getRecordingLink', { id });
+    expect((await get(theirs.url)).status).toBe(206);
+    const [member] = (await clerk.call('getAccount')).memberships;
+    await owner.call('saveMember', { id: member.id, role: 'warehouse' });
+    expect((await get(theirs.url)).status).toBe(403);
+
     server.clock.advance(DAY_MS / 12);
     expect((await get(url)).status).toBe(403);
   });

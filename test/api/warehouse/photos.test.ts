@@ -242,3 +242,15 @@ test("a grant opens only its company's photos, stays the same for a while, and e
   server.clock.advance(GRANT_PERIOD_MS);
   expect(await statusWith(grant)).toBe(403);
 });
+
+test("a removed member's grant stops at once", async () => {
+  const photo = await newPhoto();
+  const clerk = await add('sales');
+  const grant = await grantOf(clerk);
+  expect((await load(photo, { grant })).status).toBe(200);
+
+  const { memberships } = await clerk.call('getAccount');
+  await owner.call('removeMember', { id: memberships[0].id });
+  expect((await load(photo, { grant })).status).toBe(404);
+  expect((await load(photo)).status).toBe(200);
+});

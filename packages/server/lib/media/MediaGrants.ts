@@ -1,6 +1,7 @@
 import { Signer } from '@fastify/cookie';
 import * as z from 'zod';
 
+import type { Membership } from '@unbolt/data/companies/schema';
 import { GRANT_PERIOD_MS } from '@unbolt/data/photos/url';
 import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
 
@@ -8,6 +9,8 @@ import type { Clock } from '../Clock';
 
 /** A grant opens a company's photos, or the files of one record, such as `chat:{id}`. */
 type Folder = 'photos' | `${string}:${string}`;
+
+type Holder = Pick<Membership, 'companyId' | 'userId'>;
 
 const querySchema = z.object({ grant: z.string().default('') });
 
@@ -20,15 +23,15 @@ export class MediaGrants {
   constructor(
     secretKey: string,
     private readonly clock: Clock,
+    private readonly staff: {
+      memberFor(holder: Holder): Promise<Membership | undefined>;
+    },
   ) {
     this.signer = new Signer(secretKey);
   }
 
-  /**
-   * The same throughout a period, so that URLs stay the same and caches keep
-   * working. It names its holder where their access is checked on each use.
-   */
-  issue(folder: Folder, companyId: string, userId = '') {
+  /** The same throughout a period, so that URLs stay the same and caches keep working. */
+  issue(folder: Folder, { companyId, userId }: Holder) {
     const period = Math.floor(this.clock.now().getTime() / GRANT_PERIOD_MS);
     const expiry = (period + 2) * GRANT_PERIOD_MS;
     return {
@@ -37,11 +40,15 @@ export class MediaGrants {
     };
   }
 
-  check(folder: Folder, grant: string) {
-    const [signedFor, companyId = '', expiry, userId = ''] =
+  /** Gives the holder as they stand now, so that a grant ends with their access. */
+  async check(folder: Folder, grant: string) {
+    const [signedFor, companyId = '', expiry, userId] =
       this.signer.unsign(grant).value?.split('.') ?? [];
     const msLeft = Number(expiry) - this.clock.now().getTime();
-    if (signedFor !== folder || msLeft <= 0) refuse('link_expired');
-    return { companyId, userId, secondsLeft: Math.floor(msLeft / 1000) };
+    if (signedFor !== folder || msLeft <= 0 || !userId) refuse('link_expired');
+    const holder =
+      (await this.staff.memberFor({ companyId, userId })) ??
+      refuse('not_found');
+    return { companyId, holder, secondsLeft: Math.floor(msLeft / 1000) };
   }
 }

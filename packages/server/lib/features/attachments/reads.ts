@@ -6,6 +6,6 @@ import type { ReadsFor } from '../../records/Reads';
 export const attachmentReads: ReadsFor<typeof attachmentRoutes> = {
   async getChatGrant({ data, member, grants }, { chatId }) {
     requireChat(member, await data.get('chat', chatId));
-    return grants.issue(`chat:${chatId}`, member.companyId, member.userId);
+    return grants.issue(`chat:${chatId}`, member);
   },
 };

@@ -9,7 +9,6 @@ import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
 import { grantIn } from '../../media/MediaGrants';
 import { CompanyData } from '../../records/CompanyData';
 import type { Services } from '../../Services';
-import { loadAccount } from '../auth/users';
 import { sendAttachment } from './sendAttachment';
 
 const pathSchema = z.object({
@@ -26,15 +25,13 @@ export function serveAttachments(
 ): void {
   app.get(ATTACHMENT_PATH, async ({ params, query }, reply) => {
     const asked = parseOrRefuse(pathSchema, params);
-    const grant = grants.check(`chat:${asked.chatId}`, grantIn(query));
+    const grant = await grants.check(`chat:${asked.chatId}`, grantIn(query));
     const data = new CompanyData(database.sql, grant.companyId);
-    const [{ memberships }, chat, message] = await Promise.all([
-      loadAccount(database.sql, grant.userId),
+    const [chat, message] = await Promise.all([
       data.get('chat', asked.chatId),
       data.get('message', asked.messageId),
     ]);
-    const holder = memberships.find(each => each.companyId === grant.companyId);
-    if (!holder || !mayOpenChat(holder, chat)) refuse('not_found');
+    if (!mayOpenChat(grant.holder, chat)) refuse('not_found');
     const file = message.attachments.find(each => each.id === asked.id);
     return file && message.chatId === asked.chatId
       ? sendAttachment(reply, media, grant, file, asked.variant)

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import type { Account } from '@unbolt/data/auth/schema';
+import type { Membership } from '@unbolt/data/companies/schema';
 import { refuse } from '@unbolt/data/Problem';
 
 import type { Clock } from '../../Clock';
@@ -18,11 +19,12 @@ export const concerns = ({ user, memberships }: Account, id: string) =>
   user.id === id || memberships.some(member => member.companyId === id);
 
 /**
- * Says who holds an access token. Answers are remembered only while PostgreSQL
- * can tell this process that a session, a member or a company has changed.
+ * Says who holds an access token or a grant. Answers are remembered only while
+ * PostgreSQL can tell this process that a session, a member or a company has changed.
  */
 export class Gatekeeper {
   private readonly callers = new LRUCache<string, Caller>({ max: 10_000 });
+  private readonly users = new LRUCache<string, Account>({ max: 10_000 });
   private forgettings = 0;
 
   constructor(
@@ -41,15 +43,18 @@ export class Gatekeeper {
     if (!claims || claims.expiresAt <= this.clock.now().getTime()) {
       refuse('session_expired');
     }
-    if (known) return known;
+    return known ?? this.remember(this.callers, token, this.load(claims));
+  }
 
-    const { forgettings } = this;
-    const caller = await this.load(claims);
-    // An answer that a change overtook is good for this request only.
-    if (this.notifications.isListening && forgettings === this.forgettings) {
-      this.callers.set(token, caller);
-    }
-    return caller;
+  async memberFor({
+    userId,
+    companyId,
+  }: Pick<Membership, 'userId' | 'companyId'>) {
+    const { users, database } = this;
+    const { memberships } =
+      users.get(userId) ??
+      (await this.remember(users, userId, loadAccount(database, userId)));
+    return memberships.find(member => member.companyId === companyId);
   }
 
   /** Reads the session afresh, and notes that its newest tokens reached the device. */
@@ -69,10 +74,26 @@ export class Gatekeeper {
   /** Forgets what is known of a user or of a company's members, or of everyone. */
   forget(userOrCompanyId?: string): void {
     this.forgettings++;
-    for (const [token, caller] of [...this.callers]) {
-      if (!userOrCompanyId || concerns(caller, userOrCompanyId)) {
-        this.callers.delete(token);
+    for (const answers of [this.callers, this.users]) {
+      for (const [key, account] of [...answers]) {
+        if (!userOrCompanyId || concerns(account, userOrCompanyId)) {
+          answers.delete(key);
+        }
       }
     }
+  }
+
+  /** An answer that a change overtook is good for this request only. */
+  private async remember<Answer extends Account>(
+    answers: LRUCache<string, Answer>,
+    key: string,
+    loading: Promise<Answer>,
+  ): Promise<Answer> {
+    const { forgettings } = this;
+    const answer = await loading;
+    if (this.notifications.isListening && forgettings === this.forgettings) {
+      answers.set(key, answer);
+    }
+    return answer;
   }
 }

@@ -55,9 +55,9 @@ export const callReads: ReadsFor<typeof callRoutes> = {
 
   getCall: ({ data }, { id }) => data.get('call', id),
 
-  async getRecordingLink({ data, grants }, { id }) {
+  async getRecordingLink({ data, member, grants }, { id }) {
     if (!(await data.get('call', id)).recording) refuse('not_found');
-    const { grant, expiresAt } = grants.issue(`call:${id}`, data.companyId);
+    const { grant, expiresAt } = grants.issue(`call:${id}`, member);
     return { url: recordingUrl(id, grant), expiresAt };
   },
 };

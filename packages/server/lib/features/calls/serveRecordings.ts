@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { id } from '@unbolt/data/fields';
 import { parseOrRefuse, refuse } from '@unbolt/data/Problem';
+import { requireRight } from '@unbolt/data/requireRight';
 
 import { grantIn } from '../../media/MediaGrants';
 import { CompanyData } from '../../records/CompanyData';
@@ -21,7 +22,8 @@ export function serveRecordings(
 ): void {
   app.get(pathOf(':callId'), async ({ params, query }, reply) => {
     const { callId } = parseOrRefuse(pathSchema, params);
-    const grant = grants.check(`call:${callId}`, grantIn(query));
+    const grant = await grants.check(`call:${callId}`, grantIn(query));
+    requireRight(grant.holder, 'customers.work');
     const data = new CompanyData(database.sql, grant.companyId);
     const { recording } = await data.get('call', callId);
     return sendAttachment(

@@ -21,7 +21,10 @@ export function servePhotos(
   { media, grants }: Services,
 ): void {
   app.get(PHOTO_PATH, async ({ params, query }, reply) => {
-    const { companyId, secondsLeft } = grants.check('photos', grantIn(query));
+    const { companyId, secondsLeft } = await grants.check(
+      'photos',
+      grantIn(query),
+    );
     const photo = parseOrRefuse(pathSchema, params);
     return sendMedia(reply, media, {
       key: photoKey(companyId, photo.id, photo.size),
