@@ -35,3 +35,7 @@ textarea:focus-visible {
   display: flex !important;
   visibility: hidden;
 }
+
+article:not(:hover) [data-shown-on-hover]:not(:has(:focus-visible)) {
+  opacity: 0;
+}

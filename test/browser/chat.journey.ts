@@ -89,8 +89,15 @@ test('two colleagues reply, label, forward, mute, file a chat and follow a deal 
   });
 
   await test.step('it is forwarded without its quote', async () => {
-    await message(counter, 'In ten minutes').click({ button: 'right' });
+    const answer = message(counter, 'In ten minutes');
+    const more = counter
+      .locator('article', { hasText: 'In ten minutes' })
+      .locator('[data-shown-on-hover]');
+    await answer.hover();
+    await expect(more).toHaveCSS('opacity', '1');
+    await answer.click({ button: 'right' });
     await pick(counter, 'Forward');
+    await expect(more).toHaveCSS('opacity', '0');
     await chatRow(counter.getByRole('dialog'), 'Deals').click();
     await tap(phone, 'Back');
     await expect(chatRow(phone, 'Deals')).toContainText(

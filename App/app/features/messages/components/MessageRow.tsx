@@ -1,10 +1,11 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import {
   type GestureResponderEvent,
   Keyboard,
   Platform,
   Pressable,
   StyleSheet,
+  View,
 } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -39,11 +40,13 @@ interface Props extends Pick<Chat, 'kind' | 'circle'> {
   onSeek(id: string): void;
 }
 
+/** Left to page.css: a row that is recycled, scrolled or covered hears of no pointer leaving. */
+const shownOnHover: object = { dataSet: { shownOnHover: '' } };
+
 function MessageRow({ message, thread, kind, circle, ...props }: Props) {
   const { t } = useTranslation();
   const { pressed } = usePalette();
   const isDesk = useIsDesk();
-  const [isPointedAt, setIsPointedAt] = useState(false);
   const { authorId, authorName, label, quote, replyToId } = message;
   const isMine = authorId === useMember().userId && !message.dealStep;
   const isNamed = props.startsRun && !isMine && circle !== 'direct';
@@ -60,8 +63,6 @@ function MessageRow({ message, thread, kind, circle, ...props }: Props) {
       {...rightClick(openMenu)}
       onPress={hasMouse ? undefined : () => Keyboard.dismiss()}
       onLongPress={hasMouse ? undefined : openMenu}
-      onPointerEnter={() => setIsPointedAt(true)}
-      onPointerLeave={() => setIsPointedAt(false)}
       style={[styles.row, props.isSought && { backgroundColor: pressed }]}
     >
       <Bubble
@@ -71,12 +72,14 @@ function MessageRow({ message, thread, kind, circle, ...props }: Props) {
         hasFiles={message.attachments.length > 0}
         aside={
           // Unseen until hovered, but always there for keyboards and screen readers.
-          <IconButton
-            icon={hasMouse && isPointedAt ? mdiDotsHorizontal : ''}
-            ink="secondary"
-            label={t('messages.actions')}
-            onPress={openMenu}
-          />
+          <View {...shownOnHover}>
+            <IconButton
+              icon={hasMouse ? mdiDotsHorizontal : ''}
+              ink="secondary"
+              label={t('messages.actions')}
+              onPress={openMenu}
+            />
+          </View>
         }
       >
         {isNamed && authorName !== '' && (
