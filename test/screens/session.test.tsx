@@ -45,6 +45,48 @@ test('an expired token is renewed unseen, and an expired session returns to sign
   );
 });
 
+describe('a session that expires under an open form', () => {
+  async function expireWhileTyping() {
+    const yard = newYard();
+    await yard.owner.create('saveItem', { name: 'Radiator' });
+    await yard.signIn();
+    await openTab('Stock');
+    await tap(/Radiator/);
+    await tap('Edit');
+    await type('Name', 'Radiator with a fan');
+
+    yard.server.accounts.expireSessions();
+    await act(async () => yard.sockets.drop());
+    await screen.findByText('Please sign in again to go on.');
+    expect(screen.queryByDisplayValue(/fan/)).toBeNull();
+    return yard;
+  }
+
+  async function signInAgain({ login, password }) {
+    await type('Email or phone', login);
+    await type('Password', password);
+    await tap('Sign in');
+  }
+
+  test('gives the same person their place and their typing back', async () => {
+    const { owner } = await expireWhileTyping();
+    await signInAgain(owner);
+    await screen.findByDisplayValue('Radiator with a fan');
+    await tap('Save');
+    expect(await findHeading('Radiator with a fan')).toBeOnTheScreen();
+  });
+
+  test('shows nothing of it to anybody else', async () => {
+    const { members } = await expireWhileTyping();
+    await signInAgain(members.manager);
+    await findHeading('Home');
+    await openTab('Stock');
+    await tap(/Radiator/);
+    await tap('Edit');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Radiator');
+  });
+});
+
 test('an open card follows the socket, and catches up after a drop', async () => {
   const { owner, network, sockets, signIn } = newYard();
   const item = await owner.create('saveItem', { name: 'Radiator' });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import * as z from 'zod';
@@ -6,6 +5,7 @@ import * as z from 'zod';
 import { api, type CommandName, type Input } from '@unbolt/data/api';
 
 import { useCommand } from '@app/data/hooks/useCommand';
+import { useHeld } from '@app/data/session/held';
 
 import { outlastDoubleTap } from './doubleTap';
 import { useForm } from './useForm';
@@ -24,7 +24,7 @@ export function useCommandForm<
 ) {
   const navigation = useNavigation();
   const command = useCommand(name);
-  const [kept] = useState(fixed);
+  const kept = useHeld('command', () => fixed);
   const inputOf = (values: Values) => ({ ...kept, ...values }) as Input<Name>;
   return useForm<Values>({
     schema: z.preprocess(inputOf, api[name].input),

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import * as z from 'zod';
@@ -8,6 +7,7 @@ import type { FieldFault } from '@unbolt/data/faults';
 import { changedFields, newId } from '@unbolt/data/records/record';
 
 import { useCommand } from '@app/data/hooks/useCommand';
+import { useHeld } from '@app/data/session/held';
 import { selectUnsent } from '@app/data/syncStatus';
 
 import { useForm } from './useForm';
@@ -35,7 +35,7 @@ export function useEditor<Name extends CommandName, Fields extends object>(
   const refusal = useSelector(selectUnsent).find(
     entry => entry.record.id === record?.id && entry.refusal,
   )?.refusal;
-  const [start] = useState(() => ({
+  const start = useHeld('editor', () => ({
     schema: z.object(fields),
     values: record ?? blank,
     refusal,

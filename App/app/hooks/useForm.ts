@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { dequal } from 'dequal';
 import { type FormikErrors, getIn, useFormik } from 'formik';
 import type * as z from 'zod';
 
 import { check, type FaultCode, type FieldFault } from '@unbolt/data/faults';
 
 import { type Failure, failureOf } from '@app/data/Failure';
+import { useHold, useResumed } from '@app/data/session/held';
 
 /** What a field component needs of its form. */
 export interface Binding<Value> {
@@ -40,7 +42,10 @@ const isAbout = (path: string) => (fault: FieldFault) =>
 
 export function useForm<Values extends object>(options: Options<Values>) {
   const { t } = useTranslation();
-  const [initialValues] = useState(options.initial);
+  const { initialValues, values: resumed } = useResumed('form', () => ({
+    initialValues: options.initial,
+    values: options.initial,
+  }));
   const [refusal, setRefusal] = useState(
     options.refusal && { failure: options.refusal, values: initialValues },
   );
@@ -58,7 +63,7 @@ export function useForm<Values extends object>(options: Options<Values>) {
   }
 
   const formik = useFormik<Values>({
-    initialValues,
+    initialValues: resumed,
     validateOnChange: false,
     validateOnBlur: false,
     validate: values =>
@@ -80,6 +85,7 @@ export function useForm<Values extends object>(options: Options<Values>) {
   });
 
   const { values, touched } = formik;
+  useHold('form', { initialValues, values });
   const submitCount = formik.submitCount + (options.refusal ? 1 : 0);
   const faults = [
     ...faultsIn(values),
@@ -117,7 +123,7 @@ export function useForm<Values extends object>(options: Options<Values>) {
       void formik.setValues(current => ({ ...current, ...patch })),
     submit: () => void formik.submitForm(),
     isSubmitting: formik.isSubmitting,
-    isDirty: formik.dirty,
+    isDirty: !dequal(values, initialValues),
     /** True from the tap on Save until `onSubmit` ends, without waiting for a render. */
     isSaving,
     /** A refusal that no field of this form can show. */

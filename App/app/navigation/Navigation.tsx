@@ -10,6 +10,7 @@ import { useTheme } from 'react-native-paper';
 
 import { can, sectionGroups, sectionOf } from '@unbolt/data/rights';
 
+import type { Bookmark } from '@app/data/session/Bookmark';
 import { useMember } from '@app/data/session/member';
 import HandScans from '@app/features/scan/components/HandScans';
 import {
@@ -28,11 +29,7 @@ import { useFollowTap } from './useFollowTap';
 
 const LOAD_AHEAD_DELAY_MS = 500;
 
-export default function Navigation({
-  startsAtHome,
-}: {
-  startsAtHome: boolean;
-}) {
+export default function Navigation({ bookmark }: { bookmark: Bookmark }) {
   const container = useNavigationContainerRef<ParamListBase>();
   const member = useMember();
   const isDesk = useIsDesk();
@@ -71,12 +68,15 @@ export default function Navigation({
     return () => void (isWanted = false);
   }, []);
 
+  const home = bookmark.startsAtHome ? stateFor({ name: 'Home' }) : undefined;
   const colors = { ...DefaultTheme.colors, background: palette.page };
   return (
     <NavigationContainer
       ref={container}
       linking={linking}
-      initialState={startsAtHome ? stateFor({ name: 'Home' }) : undefined}
+      initialState={bookmark.place ?? home}
+      onReady={() => bookmark.moveTo(container.getRootState())}
+      onStateChange={state => bookmark.moveTo(state)}
       theme={{ ...DefaultTheme, dark, colors }}
       documentTitle={{
         formatter: options =>

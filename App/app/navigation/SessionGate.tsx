@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Spinner from '@app/components/Spinner';
 import { useRuntime } from '@app/data/Runtime';
+import { BookmarkContext, useBookmark } from '@app/data/session/Bookmark';
 import { MemberContext } from '@app/data/session/member';
 import {
   companyChosen,
@@ -39,16 +40,9 @@ export default function SessionGate({
   const { arrival, arrive, leave } = useArrival(Boolean(account));
   const member = useSelector(selectMember);
   const isReady = useSelector(selectReadyFor) === useSelector(selectAuthor);
+  const bookmark = useBookmark();
   useNotifications();
   useWidget();
-  // The URL belongs to the first visit; whoever comes next in this window starts at Home.
-  const [visit, setVisit] = useState({ memberId: member?.id, isLater: false });
-  if (visit.memberId !== member?.id) {
-    setVisit({
-      memberId: member?.id,
-      isLater: visit.isLater || Boolean(visit.memberId),
-    });
-  }
 
   // The form stays until the session is on disk, or a quick reload would lose it.
   const signIn: SignIn = async (serverUrl, { login, password, companyId }) => {
@@ -93,7 +87,9 @@ export default function SessionGate({
   return (
     <MemberContext value={member}>
       <Suspense fallback={<Spinner />}>
-        <Navigation key={member.id} startsAtHome={visit.isLater} />
+        <BookmarkContext value={bookmark}>
+          <Navigation key={member.id} bookmark={bookmark} />
+        </BookmarkContext>
       </Suspense>
     </MemberContext>
   );

@@ -9,6 +9,7 @@ export interface SessionState {
   deviceId: string;
   serverUrl: string;
   account: Account | null;
+  /** It outlasts an expired session, so that the same person returns to it. */
   companyId: string | null;
   /** The login of a session that expired, offered again at sign-in. */
   expiredLogin: string | null;
@@ -16,6 +17,13 @@ export interface SessionState {
 
 const onlyCompany = ({ memberships }: Account) =>
   memberships.length === 1 ? (memberships[0]?.companyId ?? null) : null;
+
+const loginOf = ({ user }: Account) => user.email ?? user.phone;
+
+function companyLeft({ expiredLogin, companyId }: SessionState, of: Account) {
+  const isMember = of.memberships.some(each => each.companyId === companyId);
+  return isMember && expiredLogin === loginOf(of) ? companyId : null;
+}
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -33,7 +41,8 @@ export const sessionSlice = createSlice({
     ) => ({
       ...state,
       ...payload,
-      companyId: onlyCompany(payload.account),
+      companyId:
+        companyLeft(state, payload.account) ?? onlyCompany(payload.account),
       expiredLogin: null,
     }),
     accountLoaded(state, { payload }: PayloadAction<Account>) {
@@ -46,14 +55,14 @@ export const sessionSlice = createSlice({
     },
     sessionEnded(state, { payload }: PayloadAction<'expired' | 'signedOut'>) {
       if (!state.account) return;
-      const { email, phone } = state.account.user;
-      state.expiredLogin = payload === 'expired' ? (email ?? phone) : null;
+      if (payload === 'expired') state.expiredLogin = loginOf(state.account);
+      else state.companyId = null;
       state.account = null;
-      state.companyId = null;
     },
   },
   selectors: {
     selectSession: state => state,
+    selectIsExpired: state => state.expiredLogin !== null,
     selectMember: ({ account, companyId }) =>
       account?.memberships.find(member => member.companyId === companyId),
   },
@@ -61,7 +70,8 @@ export const sessionSlice = createSlice({
 
 export const { signedIn, accountLoaded, companyChosen, sessionEnded } =
   sessionSlice.actions;
-export const { selectSession, selectMember } = sessionSlice.selectors;
+export const { selectSession, selectIsExpired, selectMember } =
+  sessionSlice.selectors;
 
 /** The server, user and company that an edit made now belongs to. */
 export function selectAuthor(state: { session: SessionState }): string {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import * as z from 'zod';
 
@@ -12,6 +12,7 @@ import {
 import { changedFields, newId } from '@unbolt/data/records/record';
 
 import { useCommand } from '@app/data/hooks/useCommand';
+import { useHeld } from '@app/data/session/held';
 import { useForm } from '@app/hooks/useForm';
 
 type Values = Pick<StockDocument, 'lines' | 'reason' | 'toWarehouseId'>;
@@ -37,7 +38,7 @@ export function useDocumentForm(
 ) {
   const saving = useCommand('saveDocument');
   const posting = useCommand('postDocument');
-  const [id] = useState(() => draft?.id ?? newId());
+  const id = useHeld('id', () => draft?.id ?? newId());
   const seen = useRef({ values: draft ?? blank, version: draft?.version });
   const isPosting = useRef(true);
 

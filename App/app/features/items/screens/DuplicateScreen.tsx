@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import Group from '@app/components/Group';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useRead } from '@app/data/hooks/useRead';
+import { useHeld } from '@app/data/session/held';
 import { useForm } from '@app/hooks/useForm';
 
 import ItemSummary from '../components/ItemSummary';
@@ -26,7 +26,7 @@ export default function DuplicateScreen({ id }: { id: string }) {
   const { data: item } = useRead('getItem', { id });
   const duplicate = useCommand('duplicateItem');
   // Made once, so that a second try after a lost reply is the same request.
-  const [freshIds] = useState(() =>
+  const freshIds = useHeld('ids', () =>
     Array.from({ length: MAX_COPIES }, () => newId()),
   );
   const form = useForm<{ count: number | null }>({
