@@ -131,6 +131,15 @@ export class MemoryStorage implements Storage {
     return this.isElsewhere(kind, id);
   }
 
+  async findNamesake(kind: Kind, ids: readonly string[]) {
+    const [namesake] = [this, ...this.otherCompanies()].flatMap(company =>
+      (Object.keys(company.state.records) as Kind[])
+        .filter(other => other !== kind)
+        .flatMap(other => ids.flatMap(id => company.find(other, id) ?? [])),
+    );
+    return namesake;
+  }
+
   async changedElsewhere(id: string, afterVersion: number, deviceId?: string) {
     return this.historyOf(id).some(
       entry =>

@@ -38,6 +38,11 @@ export interface Storage {
   /** Those with this address in any case, oldest first. */
   customersWithEmail(email: string): Promise<RecordOf<'customer'>[]>;
   isAnotherCompanys(kind: Kind, id: string): Promise<boolean>;
+  /** A record of any company that has, or had, one of these ids and is of another kind. */
+  findNamesake(
+    kind: Kind,
+    ids: readonly string[],
+  ): Promise<{ id: string; companyId: string } | undefined>;
   /** Whether the record's history after a version has a change that this device, if any, did not make. */
   changedElsewhere(
     id: string,

@@ -2,7 +2,7 @@ import type { Membership } from '../companies/schema';
 import { dayOf } from '../days';
 import type { HistoryAction, HistoryEntry } from '../history/schema';
 import type { JobName } from '../jobs';
-import { refuse } from '../Problem';
+import { refuse, refuseFields } from '../Problem';
 import {
   type Draft,
   type Kind,
@@ -84,10 +84,12 @@ export class Work {
   ): Promise<RecordOf<K> | undefined> {
     const [record] = await this.findAll(kind, { id } as Match<K>);
     if (!record) {
-      const isMissing =
-        baseVersion !== undefined ||
-        (await this.storage.isAnotherCompanys(kind, id));
-      return isMissing ? refuse('not_found') : undefined;
+      if (baseVersion !== undefined) refuse('not_found');
+      const [isForeign] = await Promise.all([
+        this.storage.isAnotherCompanys(kind, id),
+        this.requireNoNamesake(kind, 'id', [id]),
+      ]);
+      return isForeign ? refuse('not_found') : undefined;
     }
     if (baseVersion !== undefined && baseVersion !== record.version) {
       const { deviceId } = this.actor;
@@ -98,6 +100,14 @@ export class Work {
       );
     }
     return record;
+  }
+
+  /** Codes, history and import traces know a record by its id alone, so no two kinds may share one. */
+  async requireNoNamesake(kind: Kind, field: string, ids: readonly string[]) {
+    const namesake = await this.storage.findNamesake(kind, ids);
+    if (!namesake) return;
+    if (namesake.companyId !== this.actor.companyId) refuse('not_found');
+    refuseFields({ field, code: 'taken', value: namesake.id });
   }
 
   create<K extends Kind>(kind: K, draft: Draft<K>): RecordOf<K> {

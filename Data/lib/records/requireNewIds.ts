@@ -10,7 +10,10 @@ export async function requireNewIds<K extends Kind>(
   field: string,
   ids: readonly string[],
 ): Promise<void> {
-  const [used] = await work.findAll(kind, { id: ids } as Match<K>, 'none');
+  const [[used]] = await Promise.all([
+    work.findAll(kind, { id: ids } as Match<K>, 'none'),
+    work.requireNoNamesake(kind, field, ids),
+  ]);
   const value = used?.id ?? ids.find((id, index) => ids.indexOf(id) !== index);
   if (value) refuseFields({ field, code: 'taken', value });
 }

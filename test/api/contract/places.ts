@@ -76,6 +76,24 @@ export function placeTests(server) {
     }
   });
 
+  test('records of two kinds cannot share an id', async () => {
+    const { owner, warehouse, addItem, addShelves } = await newYard(server);
+    const { id } = await addItem();
+    const [shelf] = await addShelves(['S-01']);
+    const shelves = [{ id, code: 'S-02' }];
+
+    for (const [name, input, field] of [
+      ['addShelves', { warehouseId: warehouse.id, shelves }, 'shelves'],
+      ['saveItem', { id: shelf.id, name: 'Door' }, 'id'],
+      ['duplicateItem', { id, copyIds: [shelf.id] }, 'copyIds'],
+      ['saveDonor', { id, make: 'Lada', model: 'Niva' }, 'id'],
+    ]) {
+      expect(await owner.refusal(name, input)).toMatchObject({
+        errors: [{ field, code: 'taken' }],
+      });
+    }
+  });
+
   test('a shelf implies its warehouse, and a new warehouse takes a part off its shelf', async () => {
     const { owner, warehouse, ...yard } = await newYard(server);
     const shed = await yard.addWarehouse();
@@ -133,14 +151,15 @@ export function placeTests(server) {
     expect(await move({ shelfId: null })).toMatchObject([onFloor, onFloor]);
   });
 
-  test("a shelf under the id of another company's item leaves that item's code alone", async () => {
+  test("a shelf cannot take the id of another company's item", async () => {
     const { owner, warehouse } = await newYard(server);
     const theirs = await newYard(server);
     const { id } = await theirs.addItem();
     const shelves = [{ id, code: 'S-1' }];
-    await owner.call('addShelves', { warehouseId: warehouse.id, shelves });
-    await owner.call('saveShelf', { id, code: 'S-2' });
 
+    expect(
+      await owner.attempt('addShelves', { warehouseId: warehouse.id, shelves }),
+    ).toMatchObject({ status: 404 });
     const hits = await theirs.owner.all('search', { mode: 'home', q: 'A100' });
     expect(hits).toMatchObject([{ item: { id } }]);
   });

@@ -118,6 +118,16 @@ export class PostgresStorage implements Storage {
     return rows.length > 0;
   }
 
+  async findNamesake(kind: Kind, ids: readonly string[]) {
+    const [namesake] = (await this.transaction.rowsOf({
+      sql: `
+        select id, "companyId" from changes
+        where id = any((select $1::uuid[])::uuid[]) and kind <> $2`,
+      parameters: [ids, kind],
+    })) as { id: string; companyId: string }[];
+    return namesake;
+  }
+
   async changedElsewhere(id: string, afterVersion: number, deviceId?: string) {
     const change = await this.data
       .from('history')
