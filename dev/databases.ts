@@ -25,7 +25,9 @@ async function connectToServer(): Promise<Database> {
 const withDatabase = (url: string, name: string) =>
   url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 
-async function onServer<Result>(run: (server: Database) => Promise<Result>) {
+export async function onServer<Result>(
+  run: (server: Database) => Promise<Result>,
+) {
   const server = await connectToServer();
   return run(server).finally(server.close);
 }
