@@ -20,7 +20,6 @@ await build({
     'graphile-worker',
     'pg-native',
     'pdfkit',
-    'exceljs',
     'sharp',
     // Bundled, a CommonJS package has no named exports for `import()` to give.
     'undici',

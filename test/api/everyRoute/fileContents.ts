@@ -7,9 +7,8 @@ const readers = {
     return (await extractText(new Uint8Array(bytes))).text;
   },
   async [mediaTypes.xlsx](bytes) {
-    const { Workbook } = (await import('exceljs')).default;
-    const { worksheets } = await new Workbook().xlsx.load(bytes);
-    return worksheets.map(sheet => sheet.getSheetValues());
+    const { sheetsOf } = await import('../../support/workbooks');
+    return (await sheetsOf(bytes)).map(sheet => sheet.getSheetValues());
   },
 };
 

@@ -1,9 +1,9 @@
-import ExcelJS from 'exceljs';
 import { afterAll, expect, test } from 'vitest';
 
 import { newId } from '@unbolt/data/records/record';
 
 import { startRealServer } from '../../support/realServer';
+import { sheetsOf } from '../../support/workbooks';
 import { ALL_TIME, openYard, setTime } from './yard';
 
 const server = await startRealServer();
@@ -175,13 +175,19 @@ test("the export has the company's times, amounts as numbers and users' text as 
   expect(headers.get('content-disposition')).toBe(
     'attachment; filename="cash-book-2027-03-10-2027-03-10.xlsx"',
   );
-  const [entries, totals] = (await new ExcelJS.Workbook().xlsx.load(body))
-    .worksheets;
+  const [entries, totals] = await sheetsOf(body);
   const rowsOf = (sheet, columns) =>
     sheet
       .getRows(1, sheet.rowCount)
       .map(row => [...columns].map(column => row.getCell(column).value));
   expect(entries.getCell('A2').value.toISOString()).toMatch('2027-03-10T09:0');
+  expect(['A2', 'B2', 'C2'].map(at => entries.getCell(at).numFmt)).toEqual([
+    'yyyy-mm-dd hh:mm',
+    '@',
+    '#,##0.00',
+  ]);
+  expect(entries.getCell('A1').font.bold).toBe(true);
+  expect(entries.getColumn('J').width).toBe(48);
   expect(rowsOf(entries, 'BCDGHJ')).toEqual([
     ['Операция', 'Приход', 'Расход', 'Сделка', 'Клиент', 'Примечание'],
     ['Оплата', 1500.5, null, 1, '+7 Моторс', null],

@@ -11,7 +11,7 @@ import { cashTotals } from './totals';
 const MAX_ROWS = 250_000;
 
 /** Page by page, so that other requests are served in between. */
-async function* everyRow(data: CompanyData, filter: CashFilter) {
+async function* everyPage(data: CompanyData, filter: CashFilter) {
   let cursor: string | undefined;
   do {
     const page = await pageOf(
@@ -19,7 +19,7 @@ async function* everyRow(data: CompanyData, filter: CashFilter) {
       { columns: cashOrder },
       { limit: 500, cursor },
     );
-    yield* page.data;
+    yield page.data;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
 }
@@ -40,7 +40,7 @@ export const cashFiles: FilesFor<typeof cashRoutes> = {
         company: member,
         filter,
         totals: await cashTotals(data, filter),
-        rows: everyRow(data, filter),
+        pages: everyPage(data, filter),
       }),
     };
   },

@@ -1,17 +1,20 @@
-import type ExcelJS from 'exceljs';
+import { buffer } from 'node:stream/consumers';
 
 import type { CashFilter, CashTotals } from '@unbolt/data/cash/routes';
 import type { CashRow } from '@unbolt/data/cash/schema';
 import type { Company } from '@unbolt/data/companies/schema';
 import type { FileLanguage } from '@unbolt/data/route';
-
 import {
-  literal,
-  momentColumn,
-  textColumn,
-  wallClock,
-  writeWorkbook,
-} from '../../xlsx';
+  type Sheet,
+  xlsxStream,
+} from '@unbolt/integration-spreadsheets/writeXlsx';
+import {
+  type Cell,
+  countCell,
+  headingCell,
+  momentCellsIn,
+} from '@unbolt/integration-spreadsheets/xlsxCells';
+
 import { cashWords } from './words';
 
 interface CashBook {
@@ -19,80 +22,74 @@ interface CashBook {
   company: Pick<Company, 'timeZone' | 'currency'>;
   filter: CashFilter;
   totals: CashTotals;
-  rows: AsyncIterable<CashRow>;
+  pages: AsyncIterable<CashRow[]>;
 }
 
-const moneyColumn = { width: 16, style: { numFmt: '#,##0.00' } };
-const inMajorUnits = (amount: number) => amount / 100;
+const MONEY_WIDTH = 16;
 
-async function addEntries(
-  workbook: ExcelJS.Workbook,
-  { language, company, rows }: CashBook,
-) {
+async function* entrySlices({ language, company, pages }: CashBook) {
   const words = cashWords[language];
-  const sheet = workbook.addWorksheet(words.cashBook, {
-    views: [{ state: 'frozen', ySplit: 1 }],
-  });
-  sheet.columns = [
-    momentColumn(words.time),
-    textColumn(words.operation, 28),
-    { header: words.income, ...moneyColumn },
-    { header: words.expense, ...moneyColumn },
-    textColumn(words.method, 16),
-    textColumn(words.desk, 18),
-    { header: words.deal, width: 10 },
-    textColumn(words.customer, 28),
-    textColumn(words.author, 22),
-    textColumn(words.note, 48),
-  ];
-  sheet.getRow(1).font = { bold: true };
-
-  const localTime = wallClock(company.timeZone);
-  for await (const row of rows) {
+  const momentCell = momentCellsIn(company.timeZone);
+  function cellsOf(row: CashRow): Cell[] {
     const source = words.sources[row.source];
-    const amount = inMajorUnits(row.amount);
-    const cells = [
-      localTime(row.at),
+    return [
+      momentCell(row.at),
       row.reversesId ? `${source} (${words.reversal})` : source,
-      row.direction === 'in' ? amount : null,
-      row.direction === 'out' ? amount : null,
+      row.direction === 'in' ? row.amount : null,
+      row.direction === 'out' ? row.amount : null,
       words.methods[row.method],
       row.deskName,
-      row.dealNumber,
+      row.dealNumber ? countCell(row.dealNumber) : null,
       row.customerName,
       row.authorName,
-      row.note || null,
+      row.note,
     ];
-    sheet.addRow(cells.map(literal)).commit();
   }
-  sheet.commit();
+  for await (const rows of pages) yield rows.map(cellsOf);
 }
 
-function addTotals(
-  workbook: ExcelJS.Workbook,
-  { language, company, filter, totals }: CashBook,
-) {
-  const words = cashWords[language];
-  const sheet = workbook.addWorksheet(words.totals);
-  sheet.columns = [{ width: 28 }, moneyColumn, moneyColumn];
-  sheet.addRow([words.period, filter.from, filter.to]);
-  sheet.addRow([words.currency, company.currency]);
-  if (filter.method) sheet.addRow([words.method, words.methods[filter.method]]);
-  for (const figure of ['income', 'expense', 'balance'] as const) {
-    sheet.addRow([words[figure], inMajorUnits(totals[figure])]);
-  }
-  sheet.addRow([]);
-  sheet.addRow([words.desk, words.opening, words.closing]).font = {
-    bold: true,
+function entriesSheet(book: CashBook): Sheet {
+  const words = cashWords[book.language];
+  return {
+    name: words.cashBook,
+    frozen: 'firstRow',
+    columns: [
+      { header: words.time, width: 18 },
+      { header: words.operation, width: 28 },
+      { header: words.income, width: MONEY_WIDTH },
+      { header: words.expense, width: MONEY_WIDTH },
+      { header: words.method, width: 16 },
+      { header: words.desk, width: 18 },
+      { header: words.deal, width: 10 },
+      { header: words.customer, width: 28 },
+      { header: words.author, width: 22 },
+      { header: words.note, width: 48 },
+    ],
+    slices: entrySlices(book),
   };
-  for (const { name, opening, closing } of totals.desks) {
-    sheet.addRow([literal(name), inMajorUnits(opening), inMajorUnits(closing)]);
-  }
-  sheet.commit();
 }
 
+function totalsSheet({ language, company, filter, totals }: CashBook): Sheet {
+  const words = cashWords[language];
+  const rows: Cell[][] = [
+    [words.period, filter.from, filter.to],
+    [words.currency, company.currency],
+    ...(filter.method ? [[words.method, words.methods[filter.method]]] : []),
+    [words.income, totals.income],
+    [words.expense, totals.expense],
+    [words.balance, totals.balance],
+    [],
+    [words.desk, words.opening, words.closing].map(headingCell),
+    ...totals.desks.map(desk => [desk.name, desk.opening, desk.closing]),
+  ];
+  return {
+    name: words.totals,
+    frozen: 'nothing',
+    columns: [{ width: 28 }, { width: MONEY_WIDTH }, { width: MONEY_WIDTH }],
+    slices: [rows],
+  };
+}
+
+/** Made whole before it is sent, so that a slow download cannot part the entries from their totals. */
 export const writeCashBook = (book: CashBook) =>
-  writeWorkbook(async workbook => {
-    await addEntries(workbook, book);
-    addTotals(workbook, book);
-  });
+  buffer(xlsxStream([entriesSheet(book), totalsSheet(book)]));

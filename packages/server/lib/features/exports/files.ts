@@ -101,7 +101,15 @@ export const exportFiles: FilesFor<typeof exportRoutes> = {
     const { name, columns, rows } = await tableFor(context, question);
     const { xlsxStream } =
       await import('@unbolt/integration-spreadsheets/writeXlsx');
-    const sheet = nameIn(question.language, ['Stock', 'Товары']);
-    return { name: `${name}.xlsx`, content: xlsxStream(sheet, columns, rows) };
+    const content = xlsxStream([
+      {
+        name: nameIn(question.language, ['Stock', 'Товары']),
+        columns,
+        frozen: 'firstRow',
+        slices: rows,
+        isImportable: true,
+      },
+    ]);
+    return { name: `${name}.xlsx`, content };
   },
 };

@@ -1,16 +1,20 @@
-import type ExcelJS from 'exceljs';
+import { buffer } from 'node:stream/consumers';
 
 import type { FileLanguage } from '@unbolt/data/route';
 import type { Shift, TimeMark, TimesheetRow } from '@unbolt/data/time/schema';
 import { endsOf } from '@unbolt/data/time/shifts';
-
 import {
-  literal,
-  momentColumn,
-  textColumn,
-  wallClock,
-  writeWorkbook,
-} from '../../xlsx';
+  type Sheet,
+  xlsxStream,
+} from '@unbolt/integration-spreadsheets/writeXlsx';
+import {
+  type Cell,
+  countCell,
+  dayCell,
+  hoursCell,
+  momentCellsIn,
+} from '@unbolt/integration-spreadsheets/xlsxCells';
+
 import { timeWords } from './words';
 
 interface Timesheet {
@@ -21,71 +25,67 @@ interface Timesheet {
   shifts: Shift[];
 }
 
-const hoursColumn = { width: 8, style: { numFmt: '0.00' } };
-
-function addHours(book: ExcelJS.Workbook, { language, days, rows }: Timesheet) {
+function hoursSheet({ language, days, rows }: Timesheet): Sheet {
   const words = timeWords[language];
-  const sheet = book.addWorksheet(words.timesheet, {
-    views: [{ state: 'frozen', xSplit: 1, ySplit: 1 }],
-  });
-  sheet.columns = [
-    textColumn(words.member, 28),
-    { header: words.hours, ...hoursColumn },
-    { header: words.daysWorked, width: 8 },
-    { header: words.toReview, width: 13 },
-    ...days.map(day => ({ header: day.slice(8), ...hoursColumn, width: 6 })),
-  ];
-  sheet.getRow(1).font = { bold: true };
-  for (const row of rows) {
-    const hours = new Map(row.days.map(each => [each.day, each.minutes / 60]));
-    sheet.addRow([
-      literal(row.name),
-      row.minutes / 60,
-      row.daysWorked,
-      row.toReview,
-      ...days.map(day => hours.get(day) ?? null),
-    ]);
+  function cellsOf(row: TimesheetRow): Cell[] {
+    const hours = new Map(
+      row.days.map(each => [each.day, hoursCell(each.minutes)]),
+    );
+    return [
+      row.name,
+      hoursCell(row.minutes),
+      countCell(row.daysWorked),
+      countCell(row.toReview),
+      ...days.map(day => hours.get(day)),
+    ];
   }
-  sheet.commit();
+  return {
+    name: words.timesheet,
+    frozen: 'firstRowAndColumn',
+    columns: [
+      { header: words.member, width: 28 },
+      { header: words.hours, width: 8 },
+      { header: words.daysWorked, width: 8 },
+      { header: words.toReview, width: 13 },
+      ...days.map(day => ({ header: day.slice(8), width: 6 })),
+    ],
+    slices: [rows.map(cellsOf)],
+  };
 }
 
-function addShifts(book: ExcelJS.Workbook, timesheet: Timesheet) {
-  const words = timeWords[timesheet.language];
-  const localTime = wallClock(timesheet.timeZone);
+function shiftsSheet({ language, timeZone, shifts }: Timesheet): Sheet {
+  const words = timeWords[language];
+  const momentCell = momentCellsIn(timeZone);
   // Without seconds, as the hours are counted.
   const minuteOf = (mark?: TimeMark) =>
-    mark ? localTime(`${mark.at.slice(0, 16)}Z`) : null;
-  const sheet = book.addWorksheet(words.shifts, {
-    views: [{ state: 'frozen', ySplit: 1 }],
-  });
-  sheet.columns = [
-    { header: words.day, width: 12, style: { numFmt: 'yyyy-mm-dd' } },
-    textColumn(words.member, 28),
-    momentColumn(words.arrival),
-    momentColumn(words.leave),
-    { header: words.hours, ...hoursColumn },
-    textColumn(words.status, 32),
-    textColumn(words.reason, 48),
-  ];
-  sheet.getRow(1).font = { bold: true };
-  for (const shift of [...timesheet.shifts].reverse()) {
+    mark && momentCell(`${mark.at.slice(0, 16)}Z`);
+  function cellsOf(shift: Shift): Cell[] {
     const { arrival, leave } = endsOf(shift.marks);
-    const cells = [
-      new Date(shift.day),
+    return [
+      dayCell(shift.day),
       shift.userName,
       minuteOf(arrival),
       minuteOf(leave),
-      shift.minutes / 60,
+      hoursCell(shift.minutes),
       words.statuses[shift.status],
-      shift.marks.flatMap(mark => mark.rejectReason ?? []).join('; ') || null,
+      shift.marks.flatMap(mark => mark.rejectReason ?? []).join('; '),
     ];
-    sheet.addRow(cells.map(literal)).commit();
   }
-  sheet.commit();
+  return {
+    name: words.shifts,
+    frozen: 'firstRow',
+    columns: [
+      { header: words.day, width: 12 },
+      { header: words.member, width: 28 },
+      { header: words.arrival, width: 18 },
+      { header: words.leave, width: 18 },
+      { header: words.hours, width: 8 },
+      { header: words.status, width: 32 },
+      { header: words.reason, width: 48 },
+    ],
+    slices: [shifts.map(cellsOf).reverse()],
+  };
 }
 
 export const writeTimesheet = (timesheet: Timesheet) =>
-  writeWorkbook(book => {
-    addHours(book, timesheet);
-    addShifts(book, timesheet);
-  });
+  buffer(xlsxStream([hoursSheet(timesheet), shiftsSheet(timesheet)]));
