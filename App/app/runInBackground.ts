@@ -34,7 +34,7 @@ export async function runInBackground(device: Device): Promise<void> {
   const errand: Errand = {
     device,
     client: new ApiClient(device, () => store),
-    i18n: createI18n(languageOf(saved.preferences, device)),
+    i18n: await createI18n(languageOf(saved.preferences, device)),
     session: () => store.getState().session,
   };
   await Promise.all([

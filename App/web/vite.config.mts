@@ -83,6 +83,8 @@ export default defineConfig({
   build: {
     chunkSizeWarningLimit: 1500,
     rolldownOptions: {
+      // Each icon goes to the chunk that draws it, not all of them to the first.
+      optimization: { inlineConst: { mode: 'all' } },
       output: {
         assetFileNames,
         // Left alone, what screens share becomes hundreds of tiny files, which

@@ -2,8 +2,7 @@ import { createInstance } from 'i18next';
 
 import { formatMoney } from '@unbolt/data/money';
 
-import { en } from './en';
-import { ru } from './ru';
+import type { en } from './en';
 
 export const languageNames = { en: 'English', ru: 'Русский' };
 export type Language = keyof typeof languageNames;
@@ -14,12 +13,18 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: Language) {
+const words = {
+  en: async () => (await import('./en')).en,
+  ru: async () => (await import('./ru')).ru,
+};
+
+/** Loads one language. `Translation` makes each complete, so none needs a fallback. */
+export async function createI18n(language: Language) {
   const i18n = createInstance();
-  void i18n.init({
+  await i18n.init({
     lng: language,
-    fallbackLng: 'en',
-    resources: { en: { translation: en }, ru: { translation: ru } },
+    fallbackLng: false,
+    resources: { [language]: { translation: await words[language]() } },
     initAsync: false,
     // React sets every string as text.
     interpolation: { escapeValue: false },

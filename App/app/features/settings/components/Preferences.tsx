@@ -1,9 +1,12 @@
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { I18nextProvider } from 'react-i18next';
 import { ThemeProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
+import type { i18n as I18n } from 'i18next';
+
+import { reportFault } from '@app/data/faults';
 import { useDevice } from '@app/device/Device';
 import { createI18n } from '@app/locales/createI18n';
 import { themes } from '@app/theme';
@@ -17,13 +20,19 @@ export default function Preferences({ children }: { children: ReactNode }) {
   const chosen = useSelector(selectPreferences);
   const language = languageOf(chosen, device);
   const theme = themes[chosen.appearance ?? deviceAppearance];
-  const [i18n] = useState(() => createI18n(language));
+  const [i18n, setI18n] = useState<I18n>();
 
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-    device.desk?.setLanguage(language);
-  }, [device, i18n, language]);
+  useEffect(() => {
+    let isChosen = true;
+    createI18n(language).then(loaded => {
+      if (!isChosen) return;
+      setI18n(loaded);
+      device.desk?.setLanguage(language);
+    }, reportFault);
+    return () => void (isChosen = false);
+  }, [device, language]);
 
+  if (!i18n) return null;
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider theme={theme}>
