@@ -46,6 +46,38 @@ export default defineConfig(
     },
   },
   {
+    // These run on Hermes. Their tsconfig has no DOM and stops at ES2022, of which Hermes lacks this much.
+    files: ['App/app/**', 'App/native/**', 'Data/lib/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Atomics',
+        'FinalizationRegistry',
+        'SharedArrayBuffer',
+        'eval',
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: [
+            'Collator',
+            'DateTimeFormat',
+            'NumberFormat',
+            'PluralRules',
+          ],
+        },
+        { property: 'formatRange', message: 'Hermes lacks it.' },
+        { property: 'formatToParts', message: 'Hermes lacks it on iOS.' },
+      ],
+      '@typescript-eslint/triple-slash-reference': [
+        'error',
+        { path: 'always', lib: 'never', types: 'never' },
+      ],
+    },
+  },
+  {
     files: ['**/*.cjs', 'App/*.config.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

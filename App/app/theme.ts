@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
+// On its own line: among values, Paper's Babel plugin would bundle all of Paper for it.
+import type { MD3Theme } from 'react-native-paper';
 import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
-  type MD3Theme,
   useTheme,
 } from 'react-native-paper';
 

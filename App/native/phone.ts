@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { trigger } from 'react-native-haptic-feedback';
 
@@ -41,6 +41,8 @@ export const phone: Device = {
   notifier,
   widget: Platform.OS === 'ios' ? iosWidget : androidWidget,
   language: Intl.DateTimeFormat().resolvedOptions().locale,
+  onBackButton: listener =>
+    BackHandler.addEventListener('hardwareBackPress', listener).remove,
   buzz: outcome =>
     trigger(outcome === 'good' ? 'notificationSuccess' : 'notificationError', {
       enableVibrateFallback: true,

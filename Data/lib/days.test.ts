@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-import { addDays, dayOf, firstMomentOf, isTimeZone } from './days';
+import { addDays, dayOf, firstMomentOf } from './days';
+import { isTimeZone } from './timeZones';
 
 test.for([
   ['2026-12-31T13:59:59.999Z', 'Asia/Vladivostok', '2026-12-31'],
@@ -45,3 +46,20 @@ test.each([
 ])('%s begins in %s at %s UTC', (day, timeZone, moment) => {
   expect(firstMomentOf(day, timeZone)).toBe(`${moment}:00.000Z`);
 });
+
+test.for(['Europe/Kyiv', 'Asia/Saigon'])(
+  'a phone that knows %s only under its other name has its days',
+  (unknown, { onTestFinished }) => {
+    const { DateTimeFormat } = Intl;
+    const hermes = vi
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(function (locale, options) {
+        if (options.timeZone === unknown) throw new RangeError(unknown);
+        return new DateTimeFormat(locale, options);
+      });
+    onTestFinished(() => hermes.mockRestore());
+
+    expect(isTimeZone(unknown)).toBe(true);
+    expect(dayOf('2027-01-01T22:30:00.000Z', unknown)).toBe('2027-01-02');
+  },
+);

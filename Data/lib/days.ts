@@ -1,3 +1,5 @@
+import { knownNameOf } from './timeZones';
+
 const calendars = new Map<string, Intl.DateTimeFormat>();
 
 /** The date, as YYYY-MM-DD, that a moment falls on in a company's time zone. */
@@ -5,7 +7,7 @@ export function dayOf(moment: Date | string, timeZone: string): string {
   let calendar = calendars.get(timeZone);
   if (!calendar) {
     calendar = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: knownNameOf(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
@@ -14,17 +16,6 @@ export function dayOf(moment: Date | string, timeZone: string): string {
   }
   const [month, day, year] = calendar.format(new Date(moment)).split('/');
   return `${year}-${month}-${day}`;
-}
-
-export function isTimeZone(name: string): boolean {
-  // Intl and PostgreSQL read abbreviations such as BST as different zones.
-  if (!name.includes('/') && name !== 'UTC') return false;
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone: name });
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -56,6 +47,8 @@ export function momentAt(day: string, time: string, timeZone: string): string {
   const afterChange = new Date(
     midnight(1) - sinceMidnight('24:00') + sinceMidnight(time),
   );
-  const shown = beforeChange.toLocaleTimeString('en-GB', { timeZone });
+  const shown = beforeChange.toLocaleTimeString('en-GB', {
+    timeZone: knownNameOf(timeZone),
+  });
   return (shown.startsWith(time) ? beforeChange : afterChange).toISOString();
 }

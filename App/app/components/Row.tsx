@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { mdiCheck, mdiChevronRight } from '@mdi/js';
 
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 import { GUTTER, type Ink } from '@app/theme';
 
 import type { Action } from './Action';
@@ -45,6 +46,21 @@ export default function Row({
 }: RowProps) {
   const hasChevron =
     onPress && !ink && !props.trailing && props.isChecked === undefined;
+  const isLargeText = useIsLargeText();
+  const beside = [
+    styles.value,
+    String(value).length > SHORT_VALUE && styles.longValue,
+  ];
+  const shownValue = (value ?? '') !== '' && (
+    <Text
+      ink="secondary"
+      isCode={props.isCode}
+      selectable={!onPress}
+      style={[!isLargeText && beside, props.isStruck && styles.struck]}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <Icon path={icon} ink={ink} size={22} /> : props.leading}
@@ -61,21 +77,9 @@ export default function Row({
             {detail}
           </Text>
         ) : null}
+        {isLargeText && shownValue}
       </View>
-      {(value ?? '') !== '' && (
-        <Text
-          ink="secondary"
-          isCode={props.isCode}
-          selectable={!onPress}
-          style={[
-            styles.value,
-            String(value).length > SHORT_VALUE && styles.longValue,
-            props.isStruck && styles.struck,
-          ]}
-        >
-          {value}
-        </Text>
-      )}
+      {!isLargeText && shownValue}
       {props.mark}
       {props.trailing}
       {props.isChecked && <Icon path={mdiCheck} ink="accent" size={22} />}

@@ -25,6 +25,10 @@ export default function Text({
   const isDesk = useIsDesk();
   return (
     <NativeText
+      // As in the systems' own apps, what is large already grows less.
+      maxFontSizeMultiplier={
+        size === 'largeTitle' ? 1.3 : size === 'title' ? 1.6 : 2
+      }
       {...props}
       style={[
         isCode ? styles.code : styles.words,

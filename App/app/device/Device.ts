@@ -41,6 +41,8 @@ export interface Device {
   passOn(files: RemoteFile[]): Promise<void>;
   /** The screen stays on until the result is called. */
   keepAwake(): () => void;
+  /** Android's Back. The latest listener to answer true has taken it. */
+  onBackButton?(listener: () => boolean): () => void;
   buzz(outcome: 'good' | 'bad'): void;
 }
 

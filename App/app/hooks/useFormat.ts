@@ -9,23 +9,32 @@ import type { Period } from '@unbolt/data/cash/period';
 import type { Membership } from '@unbolt/data/companies/schema';
 import { dayOf } from '@unbolt/data/days';
 import { formatMoney } from '@unbolt/data/money';
+import { knownNameOf } from '@unbolt/data/timeZones';
 
 import { useMember } from '@app/data/session/member';
+
+/** Hermes ignores `narrowSymbol`, and may know a sign only as the currency's own country writes it. */
+function signOf(currency: string, language: string): string {
+  const signs = [language, `ru-${currency.slice(0, 2)}`].map(locale =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+    })
+      .format(0)
+      .replace(/0([.,]0+)?|\s/g, ''),
+  );
+  return signs.find(sign => sign !== currency) ?? currency;
+}
 
 function createFormat(
   { timeZone, currency }: Membership,
   language: string,
   t: TFunction,
 ) {
-  const currencySign = new Intl.NumberFormat(language, {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
-  })
-    .format(0)
-    .replace(/0([.,]0+)?|\s/g, '');
+  const currencySign = signOf(currency, language);
   const clock = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
+    timeZone: knownNameOf(timeZone),
     hour: '2-digit',
     minute: '2-digit',
   });

@@ -5,7 +5,7 @@ const DESK_WIDTH = 1024;
 
 const isDesk = () => Dimensions.get('window').width >= DESK_WIDTH;
 
-function onResize(listener: () => void) {
+export function onResize(listener: () => void) {
   const subscription = Dimensions.addEventListener('change', listener);
   return () => subscription.remove();
 }

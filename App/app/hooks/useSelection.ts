@@ -1,5 +1,7 @@
 import { useCallback, useState } from 'react';
 
+import { useBackButton } from './useBackButton';
+
 export interface Selection {
   keys: ReadonlySet<string>;
   /** Adds these keys, or removes them if all are selected already. */
@@ -23,9 +25,8 @@ export function useSelection(listKey: string): Selection {
     });
   }, []);
 
-  return {
-    keys: chosen.keys,
-    toggle,
-    clear: () => setChosen({ listKey, keys: none }),
-  };
+  const clear = () => setChosen({ listKey, keys: none });
+  useBackButton(chosen.keys.size > 0 ? clear : undefined);
+
+  return { keys: chosen.keys, toggle, clear };
 }

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { whyDenied } from '@unbolt/data/rights';
 
 import FailureView from '@app/components/FailureView';
 import { ExitContext } from '@app/components/page/exit';
+import KeyboardRoom from '@app/components/page/KeyboardRoom';
 import Page from '@app/components/page/Page';
 import PromptHost from '@app/components/prompts/PromptHost';
 import SecondTapCover from '@app/components/SecondTapCover';
@@ -41,7 +41,7 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
   }, [navigation, route.key, t]);
 
   return (
-    <View role={isModal ? undefined : 'main'} style={styles.screen}>
+    <KeyboardRoom role={isModal ? undefined : 'main'} isSheet={isModal}>
       <ExitContext value={exit}>
         {/* New rights empty the cache, so the screen starts over and reads again. */}
         <PromptHost key={`${member.role} ${member.enabledSections.join()}`}>
@@ -67,8 +67,6 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
         </PromptHost>
       </ExitContext>
       {!isModal && <SecondTapCover />}
-    </View>
+    </KeyboardRoom>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

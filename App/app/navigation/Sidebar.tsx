@@ -23,7 +23,7 @@ interface Props {
 export default function Sidebar({ isCurrent }: Props) {
   const { t } = useTranslation();
   const { card, hairline, wash } = usePalette();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const entrances = useEntrances().filter(({ isPhoneOnly }) => !isPhoneOnly);
 
   function renderLink(entrance: OpenEntrance) {
@@ -57,7 +57,8 @@ export default function Sidebar({ isCurrent }: Props) {
       role="navigation"
       style={[
         styles.sidebar,
-        { backgroundColor: card, borderColor: hairline, paddingTop: top },
+        { backgroundColor: card, borderColor: hairline },
+        { paddingTop: top, paddingBottom: bottom },
       ]}
     >
       <View style={styles.brand}>

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SecondTapCover from '@app/components/SecondTapCover';
 import type { OpenEntrance } from '@app/hooks/useEntrances';
@@ -33,6 +34,7 @@ const tabs = screenNames
 /** A stack for each entrance: a sidebar chooses among them on a desk, a tab bar on a phone. */
 export default function Tabs() {
   const isDesk = useIsDesk();
+  const { bottom } = useSafeAreaInsets();
 
   function renderBar({ state, navigation }: BottomTabBarProps) {
     const isCurrent = ({ screen }: OpenEntrance) =>
@@ -54,6 +56,8 @@ export default function Tabs() {
         screenOptions={{
           headerShown: false,
           tabBarPosition: isDesk ? 'left' : 'bottom',
+          // On a tablet no tab bar keeps the screens off the system's own.
+          sceneStyle: { paddingBottom: isDesk ? bottom : 0 },
         }}
       >
         {tabs}

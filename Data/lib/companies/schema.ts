@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { isTimeZone } from '../days';
 import { id, requiredText, text } from '../fields';
 import { recordOf } from '../records/record';
 import { roles, sections } from '../rights';
+import { isTimeZone } from '../timeZones';
 
 /** What invoices and receipts say of the company. */
 const detailFields = {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 import { GUTTER, type Ink } from '@app/theme';
 
 import Text from '../Text';
@@ -30,6 +31,17 @@ export default function Summary({
   ...props
 }: Props) {
   const ink = props.isGreyed ? 'secondary' : 'text';
+  const isLargeText = useIsLargeText();
+  const end = (
+    <View style={styles.end}>
+      {amount ? (
+        <Text ink={props.amountInk ?? ink} weight="bold">
+          {amount}
+        </Text>
+      ) : null}
+      {badges}
+    </View>
+  );
   return (
     <View style={styles.summary}>
       {picture}
@@ -50,15 +62,9 @@ export default function Summary({
             {codes}
           </Text>
         ) : null}
+        {isLargeText && end}
       </View>
-      <View style={styles.end}>
-        {amount ? (
-          <Text ink={props.amountInk ?? ink} weight="bold">
-            {amount}
-          </Text>
-        ) : null}
-        {badges}
-      </View>
+      {!isLargeText && end}
     </View>
   );
 }

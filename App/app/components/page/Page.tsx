@@ -20,7 +20,6 @@ export default function Page({ children, ...bar }: Props) {
       <PageBar {...bar} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}
       >
         <PageHead {...bar} />

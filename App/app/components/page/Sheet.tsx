@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsDesk } from '@app/hooks/useIsDesk';
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 import { usePalette } from '@app/theme';
 
 import type { Action } from '../Action';
@@ -38,13 +39,22 @@ export default function Sheet({
   const { page, hairline } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const isFloating = useIsDesk() && Platform.OS === 'web';
+  const isLargeText = useIsLargeText();
   const cancel = () => navigation.goBack();
   useWindowTitle(title);
 
+  const heading = (
+    <Text
+      role="heading"
+      weight="semibold"
+      numberOfLines={2}
+      style={styles.title}
+    >
+      {title}
+    </Text>
+  );
   const sheet = (
-    <KeyboardAvoidingView
-      // On iOS the scroll views make room themselves.
-      behavior={Platform.OS === 'android' ? 'padding' : undefined}
+    <View
       style={[
         isFloating ? [styles.floating, deskSizes[size]] : styles.full,
         { backgroundColor: page, borderColor: hairline },
@@ -60,21 +70,15 @@ export default function Sheet({
             onPress={cancel}
           />
         </View>
-        <Text
-          role="heading"
-          weight="semibold"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        {!isLargeText && heading}
         <View style={styles.end}>
           {action && <Button isPrimary isPlain={!isFloating} {...action} />}
         </View>
       </View>
+      {isLargeText && <View style={styles.underBar}>{heading}</View>}
       {children}
       <View style={{ height: bottom }} />
-    </KeyboardAvoidingView>
+    </View>
   );
 
   const layers = (
@@ -112,12 +116,14 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     minHeight: 56,
     paddingLeft: 2,
     paddingRight: 8,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  underBar: { flexDirection: 'row', padding: 8 },
   start: { minWidth: 88, alignItems: 'flex-start' },
-  end: { minWidth: 82, alignItems: 'flex-end' },
+  end: { flexShrink: 1, minWidth: 82, alignItems: 'flex-end' },
   title: { flex: 1, textAlign: 'center' },
 });

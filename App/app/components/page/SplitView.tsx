@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { useBackButton } from '@app/hooks/useBackButton';
 import type { DetailPane } from '@app/hooks/useDetailPane';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { usePalette } from '@app/theme';
@@ -23,7 +24,9 @@ export default function SplitView({
 }: SplitViewProps) {
   const { t } = useTranslation();
   const { hairline } = usePalette();
-  useShortcut('Escape', pane.id ? pane.close : undefined);
+  const close = pane.id ? pane.close : undefined;
+  useShortcut('Escape', close);
+  useBackButton(close);
   return (
     <View style={styles.split}>
       <View style={styles.list}>{children}</View>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@app/theme';
@@ -25,10 +25,15 @@ export default function Dialog({
     <View
       style={[styles.dialog, { backgroundColor: page, borderColor: hairline }]}
     >
-      <Text role="heading" size="heading">
-        {title}
-      </Text>
-      {text ? <Text ink="secondary">{text}</Text> : null}
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.words}
+      >
+        <Text role="heading" size="heading">
+          {title}
+        </Text>
+        {text ? <Text ink="secondary">{text}</Text> : null}
+      </ScrollView>
       <View style={styles.buttons}>
         <ButtonRow
           actions={[
@@ -53,10 +58,12 @@ const styles = StyleSheet.create({
   dialog: {
     width: '88%',
     maxWidth: 400,
+    maxHeight: '84%',
     gap: 8,
     padding: 20,
     borderRadius: 16,
     borderWidth: 1,
   },
+  words: { gap: 8 },
   buttons: { marginTop: 10 },
 });

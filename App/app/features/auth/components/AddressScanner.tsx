@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@app/device/Device';
 import LiveCamera from '@app/features/scan/components/LiveCamera';
+import { useIsAppInFront } from '@app/hooks/useIsInFront';
 
 import { type Arrival, readArrival } from '../arrival';
 
@@ -13,6 +14,7 @@ export default function AddressScanner({
 }) {
   const { t } = useTranslation();
   const { buzz } = useDevice();
+  const isInFront = useIsAppInFront();
   const [isOtherCode, setIsOtherCode] = useState(false);
 
   function readFrame(codes: string[]) {
@@ -23,6 +25,7 @@ export default function AddressScanner({
     onRead(arrival);
   }
 
+  if (!isInFront) return null;
   return (
     <LiveCamera
       height={300}

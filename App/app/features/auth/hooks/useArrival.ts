@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { useDevice } from '@app/device/Device';
+import { useBackButton } from '@app/hooks/useBackButton';
 
 import { type Arrival, readArrival } from '../arrival';
 import { mayCarryPasswords } from '../serverAddress';
@@ -33,6 +34,8 @@ export function useArrival(isSignedIn: boolean) {
     if (arrival) desk?.clearAddress();
     setArrival(undefined);
   }
+
+  useBackButton(arrival?.link && leave);
 
   return { arrival, arrive, leave };
 }

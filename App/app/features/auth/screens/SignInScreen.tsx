@@ -14,6 +14,7 @@ import Group from '@app/components/Group';
 import Spinner from '@app/components/Spinner';
 import { selectSession } from '@app/data/session/slice';
 import { useDevice } from '@app/device/Device';
+import { useBackButton } from '@app/hooks/useBackButton';
 import { useForm } from '@app/hooks/useForm';
 
 import type { Arrival } from '../arrival';
@@ -52,6 +53,7 @@ export default function SignInScreen({ offeredServer, signIn, onScan }: Props) {
   const session = useSelector(selectSession);
   const expiredLogin = offeredServer ? null : session.expiredLogin;
   const [aside, setAside] = useState<'camera' | 'forgotten'>();
+  useBackButton(aside && (() => setAside(undefined)));
   const form = useForm({
     schema: fixedServer ? credentials : withServer,
     initial: {

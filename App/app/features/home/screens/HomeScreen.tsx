@@ -9,6 +9,7 @@ import DeviceBanners from '@app/features/sync/components/DeviceBanners';
 import { useSyncAction } from '@app/features/sync/hooks/useSyncAction';
 import { useEntrances } from '@app/hooks/useEntrances';
 import { useIsDesk } from '@app/hooks/useIsDesk';
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 
 import CodeSearch from '../components/CodeSearch';
 import RecentItems from '../components/RecentItems';
@@ -19,6 +20,7 @@ export default function HomeScreen() {
   const { t } = useTranslation();
   const entrances = useEntrances();
   const isDesk = useIsDesk();
+  const isLargeText = useIsLargeText();
   const syncAction = useSyncAction();
   const hasStock = useCan('stock.read');
   return (
@@ -31,7 +33,7 @@ export default function HomeScreen() {
       {hasStock && <CodeSearch />}
       <FirstSteps />
       <TodayFigures />
-      <Grid columns={isDesk ? 4 : 2}>
+      <Grid columns={(isDesk ? 4 : 2) / (isLargeText ? 2 : 1)}>
         {entrances.map(
           entrance =>
             entrance.tile && (

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiLockOutline } from '@mdi/js';
@@ -31,8 +31,6 @@ export default function Thread({ chatId, messageId, actions }: Props) {
   const chat = useRead('getChat', { id: chatId });
   const [aroundId, setAroundId] = useState(messageId);
   const [replyTo, setReplyTo] = useState<Message>();
-  const frame = useRef<View>(null);
-  const [top, setTop] = useState(0);
 
   if (chat.failure?.code === 'not_found') {
     return (
@@ -45,32 +43,21 @@ export default function Thread({ chatId, messageId, actions }: Props) {
   }
   if (!chat.data) return <Pending read={chat} />;
   return (
-    <View
-      ref={frame}
-      // The keyboard's place is given in the window, whatever header is above.
-      onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
-      style={[styles.fill, { backgroundColor: page }]}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={top}
-        style={styles.fill}
-      >
-        <MessageList
-          key={aroundId}
-          chat={chat.data}
-          aroundId={aroundId}
-          onReopen={setAroundId}
-          onReply={setReplyTo}
-        />
-        <ChannelBanner chat={chat.data} />
-        <Composer
-          chatId={chatId}
-          replyTo={replyTo}
-          onReplyCleared={() => setReplyTo(undefined)}
-          actions={actions}
-        />
-      </KeyboardAvoidingView>
+    <View style={[styles.fill, { backgroundColor: page }]}>
+      <MessageList
+        key={aroundId}
+        chat={chat.data}
+        aroundId={aroundId}
+        onReopen={setAroundId}
+        onReply={setReplyTo}
+      />
+      <ChannelBanner chat={chat.data} />
+      <Composer
+        chatId={chatId}
+        replyTo={replyTo}
+        onReplyCleared={() => setReplyTo(undefined)}
+        actions={actions}
+      />
     </View>
   );
 }

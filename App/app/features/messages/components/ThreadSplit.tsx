@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import EmptyState, { type EmptyStateProps } from '@app/components/EmptyState';
 import { ExitContext } from '@app/components/page/exit';
+import { useBackButton } from '@app/hooks/useBackButton';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { usePalette } from '@app/theme';
@@ -31,6 +32,7 @@ export default function ThreadSplit({
   const { top } = useSafeAreaInsets();
   const isDesk = useIsDesk();
   useShortcut('Escape', thread ? onClose : undefined);
+  useBackButton(isDesk && thread ? onClose : undefined);
   if (!isDesk) return children;
   const exit = { kind: 'close', label: t('common.close') } as const;
   return (

@@ -6,8 +6,10 @@ import type { RegionChoices, RegionField } from '@unbolt/data/setup/schema';
 
 import Button from '@app/components/Button';
 import RowList from '@app/components/list/RowList';
+import KeyboardRoom from '@app/components/page/KeyboardRoom';
 import SearchField from '@app/components/SearchField';
 import Text from '@app/components/Text';
+import { useBackButton } from '@app/hooks/useBackButton';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { GUTTER, usePalette } from '@app/theme';
@@ -35,28 +37,31 @@ export default function ChoiceList({
   const { title, search, rows } = useChoiceRows(field, read, chosen, onChoose);
   const cancel = () => onChoose(chosen);
   useShortcut('Escape', cancel);
+  useBackButton(cancel);
 
   return (
     <SafeAreaView role="main" style={[styles.page, { backgroundColor: page }]}>
-      <View style={styles.column}>
-        <View style={styles.head}>
-          <Text role="heading" size="title" style={styles.title}>
-            {title}
-          </Text>
-          <Button isPlain label={t('common.cancel')} onPress={cancel} />
+      <KeyboardRoom>
+        <View style={styles.column}>
+          <View style={styles.head}>
+            <Text role="heading" size="title" style={styles.title}>
+              {title}
+            </Text>
+            <Button isPlain label={t('common.cancel')} onPress={cancel} />
+          </View>
+          <RowList
+            {...rows}
+            header={<SearchField autoFocus={isDesk} {...search} />}
+          />
         </View>
-        <RowList
-          {...rows}
-          header={<SearchField autoFocus={isDesk} {...search} />}
-        />
-      </View>
+      </KeyboardRoom>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: 480 },
+  page: { flex: 1 },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480 },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,6 +19,7 @@ import ServerNotice from '@app/features/auth/components/ServerNotice';
 import type { Door } from '@app/features/auth/Door';
 import { useDoor } from '@app/features/auth/hooks/useDoor';
 import { outlastDoubleTap } from '@app/hooks/doubleTap';
+import { useBackButton } from '@app/hooks/useBackButton';
 import { useForm } from '@app/hooks/useForm';
 
 import ChoiceList from './ChoiceList';
@@ -36,6 +37,9 @@ export default function Wizard({
   const { knock, enter } = useDoor(door);
   const [page, setPage] = useState<(typeof pages)[number]>('company');
   const [picking, setPicking] = useState<RegionField>();
+  const index = pages.indexOf(page);
+  const previous = pages[index - 1];
+  useBackButton(previous && (() => setPage(previous)));
   const turnTo = (next: typeof page) => () =>
     outlastDoubleTap(Promise.resolve(next)).then(setPage);
 
@@ -80,8 +84,6 @@ export default function Wizard({
     );
   }
 
-  const index = pages.indexOf(page);
-  const previous = pages[index - 1];
   const picker = (field: RegionField) => (
     <PickerField
       label={t(`settings.${field}`)}

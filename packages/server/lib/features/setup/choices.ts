@@ -1,8 +1,8 @@
 import { getCountry, getTimezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
 
-import { isTimeZone } from '@unbolt/data/days';
 import type { SetupChoices } from '@unbolt/data/setup/schema';
+import { isTimeZone } from '@unbolt/data/timeZones';
 
 const currencyOf: Record<string, string> = countryToCurrency;
 
