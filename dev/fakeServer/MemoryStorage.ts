@@ -127,14 +127,10 @@ export class MemoryStorage implements Storage {
     );
   }
 
-  async isAnotherCompanys(kind: Kind, id: string) {
-    return this.isElsewhere(kind, id);
-  }
-
   async findNamesake(kind: Kind, ids: readonly string[]) {
     const [namesake] = [this, ...this.otherCompanies()].flatMap(company =>
       (Object.keys(company.state.records) as Kind[])
-        .filter(other => other !== kind)
+        .filter(other => other !== kind || company !== this)
         .flatMap(other => ids.flatMap(id => company.find(other, id) ?? [])),
     );
     return namesake;

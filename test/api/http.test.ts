@@ -73,6 +73,15 @@ test.for([
 });
 
 test.for([
+  ['/', "script-src 'self'"],
+  ['/api/me', "default-src 'none'"],
+])('%s tells the browser what it may do', async ([path, policy]) => {
+  const { headers } = await get(path);
+  expect(headers.get('content-security-policy')).toContain(policy);
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+});
+
+test.for([
   ['/api/nothing', 404],
   ['/api?x', 404],
   ['/api/auth/login', 404],

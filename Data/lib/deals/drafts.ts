@@ -60,11 +60,15 @@ export async function createDraft(
   id: string,
   { lines: wanted = [], customerId = null }: DealEdit,
 ): Promise<Deal> {
-  const { lines, total } = await priceLines(work, wanted, []);
-  const customer = await buyer(work, customerId);
+  // Asked together, and answered in this order.
+  const [{ lines, total }, customer, number] = await Promise.all([
+    priceLines(work, wanted, []),
+    buyer(work, customerId),
+    work.storage.nextNumber('deal'),
+  ]);
   return work.create('deal', {
     id,
-    number: await work.storage.nextNumber('deal'),
+    number,
     ...customer,
     status: 'draft',
     lines,

@@ -39,7 +39,6 @@ export class Rehearsal {
       },
       customersWithDigits: digits => real.customersWithDigits(digits),
       customersWithEmail: email => real.customersWithEmail(email),
-      isAnotherCompanys: (kind, id) => real.isAnotherCompanys(kind, id),
       findNamesake: (kind, ids) => real.findNamesake(kind, ids),
       changedElsewhere: async () => false,
     };

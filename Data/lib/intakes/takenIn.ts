@@ -1,4 +1,3 @@
-import { refuse } from '../Problem';
 import type { Work } from '../records/Work';
 
 /**
@@ -7,7 +6,6 @@ import type { Work } from '../records/Work';
  */
 export async function takenIn(work: Work, intakeId: string | undefined) {
   if (!intakeId) return {};
-  if (await work.storage.isAnotherCompanys('intake', intakeId))
-    refuse('not_found');
+  await work.requireNoNamesake('intake', 'intakeId', [intakeId]);
   return { intakeId, takenInBy: work.actor.userId };
 }

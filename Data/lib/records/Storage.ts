@@ -37,8 +37,7 @@ export interface Storage {
   customersWithDigits(digits: string): Promise<RecordOf<'customer'>[]>;
   /** Those with this address in any case, oldest first. */
   customersWithEmail(email: string): Promise<RecordOf<'customer'>[]>;
-  isAnotherCompanys(kind: Kind, id: string): Promise<boolean>;
-  /** A record of any company that has, or had, one of these ids and is of another kind. */
+  /** A record of another kind or another company that has, or had, one of these ids. */
   findNamesake(
     kind: Kind,
     ids: readonly string[],

@@ -85,11 +85,8 @@ export class Work {
     const [record] = await this.findAll(kind, { id } as Match<K>);
     if (!record) {
       if (baseVersion !== undefined) refuse('not_found');
-      const [isForeign] = await Promise.all([
-        this.storage.isAnotherCompanys(kind, id),
-        this.requireNoNamesake(kind, 'id', [id]),
-      ]);
-      return isForeign ? refuse('not_found') : undefined;
+      await this.requireNoNamesake(kind, 'id', [id]);
+      return undefined;
     }
     if (baseVersion !== undefined && baseVersion !== record.version) {
       const { deviceId } = this.actor;

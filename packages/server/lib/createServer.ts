@@ -1,7 +1,6 @@
 import fastifyCookie from '@fastify/cookie';
 import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, type LogLevel } from 'fastify';
-import helmet from 'helmet';
 
 import { refuse } from '@unbolt/data/Problem';
 import { SOCKET_PATH } from '@unbolt/data/sync/schema';
@@ -20,6 +19,7 @@ import { registerApiRoutes } from './http/apiRoutes';
 import { drainOnClose } from './http/drain';
 import { serveHealth } from './http/health';
 import { answerUnparsed, sendProblem } from './http/problems';
+import { setSafeHeaders } from './http/safeHeaders';
 import { cutSlowBodies, UPLOAD_MS } from './http/slowBodies';
 import { serveWebApp } from './http/webApp';
 import { jobs } from './jobs';
@@ -73,25 +73,7 @@ export async function createServer({
   drainOnClose(app);
   cutSlowBodies(app);
 
-  // Made once: Fastify's own plugin builds it again for each request.
-  const setSafeHeaders = helmet({
-    strictTransportSecurity: isHttps,
-    contentSecurityPolicy: {
-      directives: {
-        'script-src': ["'self'", "'wasm-unsafe-eval'"],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        'font-src': ["'self'", 'data:'],
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'media-src': ["'self'", 'blob:'],
-        'connect-src': ["'self'", 'blob:'],
-        'frame-src': ["'self'", 'blob:'],
-        'upgrade-insecure-requests': isHttps ? [] : null,
-      },
-    },
-  });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSafeHeaders(request.raw, reply.raw, () => done()),
-  );
+  setSafeHeaders(app, isHttps);
   await app.register(fastifyCookie, { hook: false });
   await app.register(fastifyWebsocket, {
     options: { maxPayload: 4096, autoPong: false },

@@ -5,6 +5,26 @@ import { newId } from '@unbolt/data/records/record';
 import { newYard } from '../../support/newYard';
 
 export function itemTests(server) {
+  test('an edit of any combination of fields changes those and no others', async () => {
+    const { owner, addItem, reread } = await newYard(server);
+    const fields = 'name maker marking oemNumber textBlock exportGroup'.split(
+      ' ',
+    );
+    let item = await addItem();
+    for (let choice = 1; choice < 2 ** fields.length; choice++) {
+      const chosen = fields.filter((_, bit) => choice & (1 << bit));
+      const edit = Object.fromEntries(
+        chosen.map(field => [field, `${choice}`]),
+      );
+      const { version, updatedAt } = await owner.call('saveItem', {
+        id: item.id,
+        ...edit,
+      });
+      item = { ...item, ...edit, version, updatedAt };
+      expect(await reread(item)).toEqual(item);
+    }
+  });
+
   test('an item needs only a name, and keeps every field that it is given', async () => {
     const { owner, addItem, reread, warehouse } = await newYard(server);
     expect(await addItem()).toMatchObject({

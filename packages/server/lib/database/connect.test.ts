@@ -96,3 +96,29 @@ test.each([
 ])('"%s" holds "%s": %s', async (text, word, holds) => {
   expect(await valueOf(containing([word], sql`${text}::text`))).toBe(holds);
 });
+
+test('a command’s statement is prepared', async () => {
+  const statement = {
+    sql: 'select statement from pg_prepared_statements where statement like $1',
+    parameters: ['%pg_prepared_statements%'],
+  };
+  expect(
+    await database.transaction(transaction => transaction.rowsOf(statement)),
+  ).toEqual([{ statement: statement.sql }]);
+});
+
+test('of statements asked together, the first to fail gives the error', async () => {
+  const failing = database.transaction(async ({ rowsOf }) => {
+    rowsOf({ sql: 'select 1 / $1', parameters: [0] }).catch(() => {});
+    await rowsOf({ sql: 'select 1 / $1', parameters: [1] });
+  });
+  await expect(failing).rejects.toThrow('division by zero');
+});
+
+test('a column’s name stays text', async () => {
+  const name = '"\\ }; throw `${1}`\n';
+  const query = sql`select 1 as ${sql.id(name)}, null as other`;
+  expect((await query.execute(database.sql)).rows).toEqual([
+    { [name]: 1, other: null },
+  ]);
+});

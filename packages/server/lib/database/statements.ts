@@ -7,6 +7,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 
+import { rowsAsObjects } from './rowsAsObjects';
 import type { Tables } from './tables';
 
 export type Sql = Kysely<Tables>;
@@ -21,11 +22,12 @@ const REPLAN = '/* replan */';
 /** Marks a statement whose best plan depends on its values, or whose shapes are endless. */
 export const plannedEachTime = sql.raw(REPLAN);
 
-const MAX_PREPARED = 400;
+const MAX_PREPARED = 1000;
 const preparedNames = new Map<string, string>();
 
 /** Naming a statement makes each connection parse and plan it once. */
-function preparedName(text: string): string | undefined {
+function preparedName(text: string, values: readonly unknown[]) {
+  if (values.length === 0) return undefined;
   const known = preparedNames.get(text);
   if (known || preparedNames.size >= MAX_PREPARED || text.includes(REPLAN)) {
     return known;
@@ -35,27 +37,41 @@ function preparedName(text: string): string | undefined {
   return name;
 }
 
-export function runStatement(
+type Settle = (error: Error | undefined, result: pg.QueryResult) => void;
+
+// With pg's own promise, V8 keeps every row until its next full collection.
+const resultOf = (client: pg.ClientBase, make: (settle: Settle) => pg.Query) =>
+  new Promise<pg.QueryResult>((resolve, reject) => {
+    client.query(
+      make((error, result) => (error ? reject(error) : resolve(result))),
+    );
+  });
+
+export const runStatement = (
   client: pg.ClientBase,
   text: string,
   values: readonly unknown[],
-) {
-  const name = values.length > 0 ? preparedName(text) : undefined;
-  // With pg's own promise, V8 keeps every row until its next full collection.
-  return new Promise<pg.QueryResult>((resolve, reject) => {
-    const config = { name, text, values: [...values] };
-    client.query(
-      new pg.Query(config, (error, result) =>
-        error ? reject(error) : resolve(result),
-      ),
-    );
-  });
-}
+) =>
+  // Named afterwards: pg copies options slowly, and a command sends ten statements.
+  resultOf(client, settle =>
+    Object.assign(new pg.Query(text, [...values], settle), {
+      name: preparedName(text, values),
+    }),
+  );
 
 export const kyselyClient = (client: pg.ClientBase, release: () => void) =>
   ({
-    query: (text: string, values: unknown[]) =>
-      runStatement(client, text, values),
+    async query(text: string, values: unknown[]) {
+      const name = preparedName(text, values);
+      const options: pg.QueryArrayConfig = { name, text, rowMode: 'array' };
+      const result = await resultOf(
+        client,
+        settle => new pg.Query(options, values, settle),
+      );
+      // A script of several statements has no rows of its own.
+      if (!Array.isArray(result)) result.rows = rowsAsObjects(result);
+      return result;
+    },
     release,
   }) as unknown as PostgresPoolClient;
 

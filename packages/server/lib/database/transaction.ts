@@ -32,6 +32,7 @@ function sqlOn(client: pg.PoolClient): Sql {
 
 /** Statements that are sent together leave in one system call. */
 function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+  if (stream.writableCorked) return;
   stream.cork();
   process.nextTick(() => stream.uncork());
 }
@@ -73,8 +74,17 @@ export async function inTransaction<Result>(
           'compile' in statement ? statement.compile() : statement;
         void sendText(sql, parameters);
       },
-      rowsOf: async ({ sql, parameters }) =>
-        (await runStatement(client, sql, parameters)).rows as unknown[],
+      async rowsOf({ sql, parameters }) {
+        gatherWrites(client);
+        try {
+          return (await runStatement(client, sql, parameters))
+            .rows as unknown[];
+        } catch (error) {
+          // Those asked with it fail too, and only the first says why.
+          failures.push(error);
+          throw error;
+        }
+      },
     });
     // After a failed statement PostgreSQL turns this into a rollback.
     await sendText('commit');

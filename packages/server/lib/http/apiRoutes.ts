@@ -73,6 +73,7 @@ const optionsOf = (name: RouteName): Omit<RouteOptions, 'handler'> => ({
   method: api[name].method,
   url: `/api${api[name].path}`,
   exposeHeadRoute: false,
+  config: { answersOnlyJson: !isFileRoute(name) },
   onRequest(_request, reply, done) {
     void reply.header('cache-control', 'no-store');
     done();

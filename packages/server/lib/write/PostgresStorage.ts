@@ -34,9 +34,16 @@ export class PostgresStorage implements Storage {
     match: Match<K>,
     options: { lock: Lock; limit?: number },
   ): Promise<RecordOf<K>[]> {
-    const statement = selectMatching(this.companyId, kind, match, options);
+    const { companyId, transaction } = this;
+    const table = transaction.catalog.table(stores[kind].table);
+    const statement = selectMatching(
+      { companyId, kind, table },
+      match,
+      options,
+    );
     if (!statement) return [];
-    const records = (await this.transaction.rowsOf(statement)) as RecordOf<K>[];
+    const rows = await transaction.rowsOf(statement);
+    const records = rows.map(row => (row as { record: RecordOf<K> }).record);
     if (options.lock === 'change') this.writer.noteStored(kind, records);
     return records;
   }
@@ -110,20 +117,12 @@ export class PostgresStorage implements Storage {
       .execute();
   }
 
-  async isAnotherCompanys(kind: Kind, id: string): Promise<boolean> {
-    const rows = await this.transaction.rowsOf({
-      sql: `select from "${stores[kind].table}" where id = $1 and "companyId" <> $2`,
-      parameters: [id, this.companyId],
-    });
-    return rows.length > 0;
-  }
-
   async findNamesake(kind: Kind, ids: readonly string[]) {
     const [namesake] = (await this.transaction.rowsOf({
       sql: `
         select id, "companyId" from changes
-        where id = any((select $1::uuid[])::uuid[]) and kind <> $2`,
-      parameters: [ids, kind],
+        where id = any((select $1::uuid[])::uuid[]) and (kind, "companyId") <> ($2, $3)`,
+      parameters: [ids, kind, this.companyId],
     })) as { id: string; companyId: string }[];
     return namesake;
   }

@@ -23,12 +23,11 @@ const insertInto = (table: Table) =>
       ),
   );
 
-/** Setting every field keeps the number of distinct statements small. */
-const updateOf = (table: Table, kind: Kind, derived: string[]) =>
-  table.statement(`update ${derived.join()}`, ({ name, columns }) => {
-    const fields = [...Object.keys(kinds[kind].schema.shape), ...derived];
+/** Sorted, so that the same fields changed in any order share a statement. */
+const updateOf = (table: Table, fields: string[]) =>
+  table.statement(`update ${fields.sort().join()}`, ({ name, columns }) => {
     const sent = columns.filter(
-      column => fields.includes(column.name) && column.name !== 'companyId',
+      column => column.name === 'id' || fields.includes(column.name),
     );
     const assignments = sent.flatMap(column =>
       column.name === 'id' ? [] : `"${column.name}" = fresh."${column.name}"`,
@@ -41,6 +40,22 @@ const updateOf = (table: Table, kind: Kind, derived: string[]) =>
       1,
     );
   });
+
+/** Edits change fields in endless combinations. Past this many, they set them all. */
+const MAX_COMBINATIONS = 40;
+const combinations = new Map<Kind, Set<string>>();
+
+function fieldsToSet(kind: Kind, changed: ReadonlySet<string>): string[] {
+  const fields = [...changed, 'version', 'updatedAt'];
+  const known = combinations.get(kind) ?? new Set();
+  const combination = fields.join();
+  if (known.size < MAX_COMBINATIONS) {
+    combinations.set(kind, known.add(combination));
+  }
+  return known.has(combination)
+    ? fields
+    : Object.keys(kinds[kind].schema.shape);
+}
 
 function valuesOf<K extends Kind>(
   { columns }: RowStatement,
@@ -91,7 +106,10 @@ export class RowWriter {
       ([name, column]) => (isAffected(column) ? name : []),
     );
     const table = this.transaction.catalog.table(store.table);
-    const update = updateOf(table, kind, derived);
+    const update = updateOf(table, [
+      ...fieldsToSet(kind, changedFields),
+      ...derived,
+    ]);
     const ids = records.map(record => record.id);
     this.transaction.send(update.of(valuesOf(update, store, records), [ids]));
     for (const side of store.sideTables?.filter(isAffected) ?? []) {

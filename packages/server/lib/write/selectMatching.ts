@@ -1,9 +1,9 @@
-import type { Kind } from '@unbolt/data/records/kinds';
+import { type Kind, kinds } from '@unbolt/data/records/kinds';
 import type { Lock } from '@unbolt/data/records/Storage';
 
+import type { Table } from '../database/Catalog';
+import type { Column } from '../database/RowStatement';
 import type { Statement } from '../database/statements';
-import { columnListOf } from '../records/CompanyData';
-import { stores } from '../records/stores';
 
 const lockClauses: Record<Lock, string> = {
   change: 'for no key update',
@@ -11,18 +11,25 @@ const lockClauses: Record<Lock, string> = {
   none: '',
 };
 
+const asInRecord = ({ name, type }: Column) =>
+  type === 'timestamp with time zone'
+    ? `to_char("${name}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${name}"`
+    : `"${name}"`;
+
 /** Commands ask in a few dozen ways, each of them again and again. */
 const texts = new Map<string, string>();
 
-/** Nothing when an empty list of values leaves nothing to find. */
+/**
+ * Each row is one JSON `record`, because describing forty columns costs more
+ * than reading a row of them. Nothing when an empty list of values leaves nothing to find.
+ */
 export function selectMatching(
-  companyId: string,
-  kind: Kind,
+  { companyId, kind, table }: { companyId: string; kind: Kind; table: Table },
   match: object,
   { lock, limit }: { lock: Lock; limit?: number },
 ): Statement | undefined {
   const parameters: unknown[] = [companyId];
-  let rest = `from "${stores[kind].table}" where "companyId" = $1`;
+  let rest = `from "${table.name}" where "companyId" = $1`;
   for (const [field, wanted] of Object.entries(match) as [string, unknown][]) {
     const values: unknown[] = Array.isArray(wanted) ? wanted : [wanted];
     if (values.length === 0) return undefined;
@@ -35,10 +42,16 @@ export function selectMatching(
   // One order for all, so that two commands lock the same rows in turn.
   rest += limit
     ? ` limit $${parameters.push(limit)} `
-    : ' order by "createdAt", id ';
+    : ` order by "${table.name}"."createdAt", id `;
   rest += lockClauses[lock];
 
   let sql = texts.get(rest);
-  if (!sql) texts.set(rest, (sql = `select ${columnListOf(kind)} ${rest}`));
+  if (!sql) {
+    const fields = table.columns
+      .filter(({ name }) => name in kinds[kind].schema.shape)
+      .map(asInRecord);
+    sql = `select row_to_json(found) as record from (select ${fields.join()} ${rest}) as found`;
+    texts.set(rest, sql);
+  }
   return { sql, parameters };
 }
