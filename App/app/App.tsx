@@ -10,6 +10,7 @@ import NoticeBar from '@app/components/NoticeBar';
 import { RuntimeContext } from '@app/data/Runtime';
 import { type Device, DeviceContext } from '@app/device/Device';
 import Preferences from '@app/features/settings/components/Preferences';
+import LastNet from '@app/navigation/LastNet';
 import SessionGate from '@app/navigation/SessionGate';
 import { createRuntime } from '@app/redux/createRuntime';
 
@@ -24,7 +25,9 @@ export default function App({ device }: { device: Device }) {
           <PersistGate persistor={runtime.persistor}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <Preferences>
-                <SessionGate saveState={runtime.persistor.flush} />
+                <LastNet>
+                  <SessionGate saveState={runtime.persistor.flush} />
+                </LastNet>
                 <NoticeBar />
               </Preferences>
             </SafeAreaProvider>

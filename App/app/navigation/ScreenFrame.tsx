@@ -1,18 +1,16 @@
 import { type ReactNode, useMemo } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { whyDenied } from '@unbolt/data/rights';
 
-import FailureView from '@app/components/FailureView';
+import CrashNet from '@app/components/CrashNet';
+import FailedScreen from '@app/components/FailedScreen';
 import { ExitContext } from '@app/components/page/exit';
 import KeyboardRoom from '@app/components/page/KeyboardRoom';
-import Page from '@app/components/page/Page';
 import PromptHost from '@app/components/prompts/PromptHost';
 import SecondTapCover from '@app/components/SecondTapCover';
 import { useMember } from '@app/data/session/member';
-import { useDevice } from '@app/device/Device';
 import type { Routes } from '@app/routes';
 
 import { screens } from './screens';
@@ -23,7 +21,6 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const route = useRoute();
   const member = useMember();
-  const { crashReports } = useDevice();
   const { right = 'member', isModal } = screens[route.name as keyof Routes];
   const denial = whyDenied(member, right);
 
@@ -45,25 +42,9 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
       <ExitContext value={exit}>
         {/* New rights empty the cache, so the screen starts over and reads again. */}
         <PromptHost key={`${member.role} ${member.enabledSections.join()}`}>
-          <ErrorBoundary
-            onError={error => crashReports?.record(error)}
-            fallbackRender={({ resetErrorBoundary }) => (
-              <Page title="">
-                <FailureView
-                  failure={{ code: 'unexpected' }}
-                  onRetry={resetErrorBoundary}
-                />
-              </Page>
-            )}
-          >
-            {denial ? (
-              <Page title="">
-                <FailureView failure={{ code: denial }} />
-              </Page>
-            ) : (
-              children
-            )}
-          </ErrorBoundary>
+          <CrashNet>
+            {denial ? <FailedScreen failure={{ code: denial }} /> : children}
+          </CrashNet>
         </PromptHost>
       </ExitContext>
       {!isModal && <SecondTapCover />}

@@ -2,8 +2,7 @@ import { type ComponentType, useEffect, useReducer, useState } from 'react';
 import type { ParamListBase, RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import FailureView from '@app/components/FailureView';
-import Page from '@app/components/page/Page';
+import FailedScreen from '@app/components/FailedScreen';
 import Spinner from '@app/components/Spinner';
 import { reportFault } from '@app/data/faults';
 import { useDevice } from '@app/device/Device';
@@ -48,9 +47,7 @@ function RoutedScreen({ route }: { route: RouteProp<ParamListBase> }) {
     // A new release replaces the old one's files, so only a reload finds the screen.
     const retry = releases?.reload ?? (() => setHasFailed(false));
     return (
-      <Page title="">
-        <FailureView failure={{ code: 'screen_missing' }} onRetry={retry} />
-      </Page>
+      <FailedScreen failure={{ code: 'screen_missing' }} onRetry={retry} />
     );
   }
   const { id } = (route.params ?? {}) as { id?: string };

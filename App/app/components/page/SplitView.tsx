@@ -7,6 +7,7 @@ import type { DetailPane } from '@app/hooks/useDetailPane';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { usePalette } from '@app/theme';
 
+import CrashNet from '../CrashNet';
 import { ExitContext } from './exit';
 
 export interface SplitViewProps {
@@ -42,7 +43,9 @@ export default function SplitView({
               leave: pane.close,
             }}
           >
-            <Card key={pane.id} id={pane.id} />
+            <CrashNet key={pane.id}>
+              <Card id={pane.id} />
+            </CrashNet>
           </ExitContext>
         </View>
       ) : null}

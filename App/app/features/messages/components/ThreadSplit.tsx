@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import CrashNet from '@app/components/CrashNet';
 import EmptyState, { type EmptyStateProps } from '@app/components/EmptyState';
 import { ExitContext } from '@app/components/page/exit';
 import { useBackButton } from '@app/hooks/useBackButton';
@@ -42,7 +43,7 @@ export default function ThreadSplit({
       </View>
       <View style={styles.thread}>
         <ExitContext value={{ ...exit, leave: onClose }}>
-          {thread || <EmptyState {...empty} />}
+          <CrashNet>{thread || <EmptyState {...empty} />}</CrashNet>
         </ExitContext>
       </View>
     </View>
