@@ -13,6 +13,7 @@ module.exports = {
       '^(App|Data|packages)/',
       '^(dev|test|bench)/',
     ),
+    never('no-story-ships', '^App/', '\\.stories\\.tsx$'),
     never('data-stands-alone', '^Data/', '^(App|packages)/'),
     never('data-does-no-io', '^Data/', { dependencyTypes: ['core'] }),
     never('app-knows-no-server', '^App/', '^packages/'),
