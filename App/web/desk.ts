@@ -1,5 +1,6 @@
 import type { Desk } from '@app/device/Desk';
 
+import { focusScreen } from './keyboard/focus';
 import { listen } from './listen';
 
 const isBusy = ({ target }: KeyboardEvent) =>
@@ -18,6 +19,8 @@ export const desk: Desk = {
       event.preventDefault();
       listener();
     }),
+
+  focusScreen,
 
   askBeforeLeaving: () =>
     listen(['beforeunload'], event => event.preventDefault()),

@@ -4,6 +4,9 @@ import './page.css';
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { startKeyboard } from './keyboard';
+
 export function mount(app: ReactNode): void {
+  startKeyboard();
   createRoot(document.getElementById('root') ?? document.body).render(app);
 }

@@ -19,15 +19,27 @@ html {
   scrollbar-width: thin;
 }
 
+/* Text fields draw their own focus, and a whole screen needs none. */
 :focus-visible {
-  outline: 2px solid #3d84ee;
-  outline-offset: -2px;
+  outline: none;
 }
 
-/* Fields draw their own focus. */
-input:focus-visible,
-textarea:focus-visible {
-  outline: none;
+/* The inner line parts the ring from a filled button. */
+:focus-visible:not(:read-write, main, aside) {
+  outline: 2px solid #3d84ee;
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 3.5px #ffffff;
+}
+
+/* A switch's own input is invisible. */
+:has(> [role='switch']:focus-visible) {
+  border-radius: 12px;
+  outline: 2px solid #3d84ee;
+  outline-offset: 3px;
+}
+
+#skip:not(:focus-within) {
+  clip-path: inset(50%);
 }
 
 /* Under display: none a covered list measures every row as 0 high and mounts them all. */

@@ -1,6 +1,8 @@
 import { newId } from '@unbolt/data/records/record';
 
+import { addColleague, newGroup, say } from '../support/chats';
 import {
+  button,
   desk,
   expect,
   field,
@@ -137,4 +139,110 @@ test('a long list stays small and keeps its place while another screen covers it
   expect(await page.locator('[role=row]').count()).toBeLessThan(60);
   await page.goBack();
   await expect(oldest).toBeInViewport();
+});
+
+test('a sale, an edit, a reply and a task need no mouse', async ({
+  page,
+  company,
+}) => {
+  const { owner } = company;
+  const anna = await addColleague(company, 'sales');
+  await say(anna, await newGroup(owner, 'Counter', anna), 'Is the hood sold?');
+  await owner.create('saveTask', { title: 'Sweep the shed' });
+  await owner.create('saveItem', { name: 'Red hood', price: 200000 });
+  await owner.create('saveItem', { name: 'Blue hood', price: 300000 });
+  await signIn(page, owner, '/stock');
+  await page.reload();
+  const rows = rowsOf(page);
+  await expect(rows).toHaveCount(2);
+
+  const { keyboard } = page;
+  async function press(key, reached) {
+    await keyboard.press(key);
+    await expect(reached).toBeFocused();
+  }
+  async function reach(control, key = 'Tab') {
+    await expect(control).toBeEnabled();
+    const hasFocus = () => control.evaluate(each => each.matches(':focus'));
+    for (let left = 30; left > 0 && !(await hasFocus()); left--) {
+      await keyboard.press(key);
+    }
+    await expect(control).toBeFocused();
+  }
+  async function enter(control, key) {
+    await reach(control, key);
+    await keyboard.press('Enter');
+  }
+  async function openSection(name) {
+    await enter(button(page.getByRole('navigation'), name), 'Shift+Tab');
+    await expect(page.getByRole('main')).toBeFocused();
+  }
+  const menuLine = name => page.getByRole('menuitem', { name, exact: true });
+  const pane = page.getByRole('complementary');
+
+  await test.step('past the sidebar, into the table and its menu', async () => {
+    await press('Tab', button(page, 'Skip the menu'));
+    await press('Enter', page.getByRole('main'));
+    await press('/', page.getByRole('searchbox'));
+    await press('ArrowDown', rows.first());
+    await press('ArrowDown', rows.last());
+    await keyboard.press('Space');
+    await expect(rows.last().getByRole('checkbox')).toBeChecked();
+    await keyboard.press('Space');
+    await press('Shift+F10', page.getByRole('menuitem').first());
+    await press('ArrowUp', page.getByRole('menuitem').last());
+    await press('Escape', rows.last());
+    await keyboard.press('Enter');
+  });
+
+  await test.step('sheets keep the focus, and give it back', async () => {
+    await enter(button(pane, 'Edit'));
+    const sheet = page.getByRole('dialog', { name: 'Edit item' });
+    await expect(button(sheet, 'Cancel')).toBeFocused();
+    await press(
+      'Shift+Tab',
+      sheet.locator(':is(input, textarea, button):focus'),
+    );
+    await press('Tab', button(sheet, 'Cancel'));
+    await enter(button(sheet, /^Shelf /));
+    await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+    await press('Escape', button(sheet, /^Shelf /));
+    await reach(field(sheet, 'Price'));
+    await keyboard.type('2500');
+    await enter(button(sheet, 'Save'));
+    await expect(button(pane, 'Edit')).toBeFocused();
+  });
+
+  await test.step('the sale', async () => {
+    await enter(button(pane, 'Reserve'), 'Shift+Tab');
+    await expect(page.getByRole('main')).toBeFocused();
+    await enter(button(page, 'Pay 2500 ₽'));
+    await enter(button(page, 'Pay'));
+    await enter(button(page, 'Issue'));
+    await expect(
+      page.getByRole('group', { name: 'Status: Issued' }),
+    ).toBeVisible();
+  });
+
+  await test.step('the reply', async () => {
+    await openSection(/^Chats/);
+    await enter(button(page, /Counter/), 'ArrowDown');
+    await enter(button(page, 'Message actions'));
+    await enter(menuLine('Reply'), 'ArrowDown');
+    await expect(field(page, 'Message')).toBeFocused();
+    await keyboard.type('Yes\n');
+    await expect(
+      page.getByRole('article').filter({ hasText: 'Yes' }),
+    ).toContainText('Is the hood sold?');
+  });
+
+  await test.step('the task', async () => {
+    await openSection(/^Tasks/);
+    await reach(button(page, /^Sweep the shed/));
+    await keyboard.press('Shift+F10');
+    await enter(menuLine(/Done/), 'ArrowDown');
+    await expect(page.getByRole('list', { name: 'Done' })).toContainText(
+      'Sweep',
+    );
+  });
 });

@@ -1,12 +1,5 @@
-import {
-  useContext,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
@@ -20,6 +13,8 @@ import type { Action } from './Action';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useAutoFocus } from './useAutoFocus';
+import { useIsInSheet } from './useIsInSheet';
 
 interface Props {
   placeholder: string;
@@ -47,15 +42,8 @@ export default function SearchField({
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useShortcut('/', () => input.current?.focus());
-  // One render late: until then the sheet beneath a picker still holds the focus in.
-  const takesFocus = useDeferredValue(props.autoFocus, false);
-  useEffect(() => {
-    if (takesFocus) input.current?.focus();
-  }, [takesFocus]);
-
-  const navigation = useContext(NavigationContext);
-  // Only sheets sit in the root stack.
-  const isInSheet = !navigation?.getParent();
+  useAutoFocus(input, props.autoFocus);
+  const isInSheet = useIsInSheet();
   useScannedCode(props.onScan ?? (isInSheet ? onChange : undefined));
 
   return (
@@ -75,6 +63,8 @@ export default function SearchField({
         value={value}
         onChangeText={onChange}
         onSubmitEditing={props.onSubmit}
+        // On a desk the arrow keys go on from here into the results.
+        blurOnSubmit={!isDesk}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY}

@@ -3,6 +3,7 @@ export type Shortcut = '/' | 'Escape';
 /** What only a browser window has. Each listener stops when its result is called. */
 export interface Desk {
   onShortcut(key: Shortcut, listener: () => void): () => void;
+  focusScreen(): void;
   askBeforeLeaving(): () => void;
   /** Open sheets, dialogs and menus together. */
   countOverlays(): number;

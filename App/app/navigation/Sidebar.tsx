@@ -2,12 +2,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Button from '@app/components/Button';
 import EntranceBadge from '@app/components/EntranceBadge';
 import Icon from '@app/components/Icon';
 import Mark from '@app/components/Mark';
 import PromptHost from '@app/components/prompts/PromptHost';
 import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
+import { useDevice } from '@app/device/Device';
 import CompanySwitch from '@app/features/auth/components/CompanySwitch';
 import {
   inGroups,
@@ -24,6 +26,7 @@ export default function Sidebar({ isCurrent }: Props) {
   const { t } = useTranslation();
   const { card, hairline, wash } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const { desk } = useDevice();
   const entrances = useEntrances().filter(({ isPhoneOnly }) => !isPhoneOnly);
 
   function renderLink(entrance: OpenEntrance) {
@@ -61,6 +64,15 @@ export default function Sidebar({ isCurrent }: Props) {
         { paddingTop: top, paddingBottom: bottom },
       ]}
     >
+      {desk && (
+        <View id="skip" style={styles.skip}>
+          <Button
+            isPrimary
+            label={t('common.skipMenu')}
+            onPress={desk.focusScreen}
+          />
+        </View>
+      )}
       <View style={styles.brand}>
         <Mark size={36} />
         <View style={styles.names}>
@@ -88,6 +100,8 @@ export default function Sidebar({ isCurrent }: Props) {
 
 const styles = StyleSheet.create({
   sidebar: { width: 224, borderRightWidth: 1 },
+  // The page's style sheet shows it only while it has the focus.
+  skip: { position: 'absolute', top: 16, left: 10, right: 10, zIndex: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 16 },
   names: { flex: 1, alignItems: 'flex-start' },
   groups: { paddingHorizontal: 10, paddingBottom: 16, gap: 14 },

@@ -5,6 +5,7 @@ import type { Binding } from '@app/hooks/useForm';
 import { codeFontFamily, fontFamily, GUTTER, usePalette } from '@app/theme';
 
 import Text from '../Text';
+import { useAutoFocus } from '../useAutoFocus';
 import FieldError from './FieldError';
 
 export interface FieldLook extends Omit<
@@ -32,6 +33,7 @@ export default function TextField({
   const input = useRef<TextInput>(null);
   const errorId = useId();
   const [isFocused, setIsFocused] = useState(false);
+  useAutoFocus(input, inputProps.autoFocus);
   useEffect(() => {
     if (focusRequest > 0) input.current?.focus();
   }, [focusRequest]);

@@ -22,6 +22,7 @@ export interface RowListProps<Row> {
   style?: StyleProp<ViewStyle>;
 }
 
+const FOR_ARROW_KEYS = { dataSet: { row: '' } };
 const NO_ANCHORING = { disabled: true };
 
 /** Any number of rows on one inset card, with the list's loading, empty and failed states. */
@@ -48,6 +49,7 @@ export default function RowList<Row>({
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <View
+          {...FOR_ARROW_KEYS}
           style={[
             styles.row,
             { backgroundColor: card },

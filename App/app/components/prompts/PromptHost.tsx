@@ -24,7 +24,10 @@ const SMALL_CONTROL = 280;
 
 /** Under a small control, or at the pointer on a wide row. */
 function placeOf(event?: Partial<GestureResponderEvent>): Point {
-  const box = event?.currentTarget?.getBoundingClientRect?.();
+  // Enter on anything but a button is heard by the document, which has no box.
+  const box =
+    event?.currentTarget?.getBoundingClientRect?.() ??
+    event?.target?.getBoundingClientRect?.();
   if (!box) return { x: 0, y: 0 };
   const { pageX, pageY } = event?.nativeEvent ?? {};
   return box.width > SMALL_CONTROL && pageX && pageY
