@@ -146,8 +146,8 @@ test('photos, files and videos reach a colleague, and a long video is refused (c
     await openTab(page, 'Stock');
     await upload.continue();
 
-    await expect(button(clerk, 'Play video 2s.mp4')).toContainText('0:02');
-    await tap(clerk, 'Play video 2s.mp4');
+    await expect(button(clerk, /^Play video/)).toContainText('0:02');
+    await tap(clerk, 'Play video 2s.mp4, 0:02');
     const player = clerk.locator('video');
     await expect
       .poll(() => player.evaluate(video => video.currentTime))
@@ -182,7 +182,7 @@ test('photos, files and videos reach a colleague, and a long video is refused (c
     await tap(page, 'Retry');
 
     const download = clerk.waitForEvent('download');
-    await tap(clerk, 'Open file счёт.txt');
+    await tap(clerk, /^Open file счёт.txt, /);
     expect((await download).suggestedFilename()).toBe('счёт.txt');
     expect((await thread()).map(({ text }) => text)).toEqual([
       'The invoice',

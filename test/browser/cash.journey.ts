@@ -79,8 +79,8 @@ test('Acceptance 11: income 10000 and expense 2500 leave a balance of 7500', asy
     'Income: 10000 ₽',
     'Expense: 2500 ₽',
     'Balance: 7500 ₽',
-    'Main desk: opening 300 ₽, closing 10300 ₽',
-    'Office: opening 0 ₽, closing −2500 ₽',
+    'Main desk: 300 ₽, 10300 ₽ (opening, closing)',
+    'Office: 0 ₽, −2500 ₽ (opening, closing)',
   ];
   await expectFigures(page, ...totals);
   await page.reload();

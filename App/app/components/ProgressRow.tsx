@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
-import { GUTTER } from '@app/theme';
+import { GUTTER, usePalette } from '@app/theme';
 
 import Row, { type RowProps } from './Row';
 
@@ -11,14 +10,26 @@ interface Props extends RowProps {
 }
 
 export default function ProgressRow({ share, ...row }: Props) {
+  const { accent, well } = usePalette();
+  const percent = Math.round(100 * Math.min(share || 0, 1));
   return (
     <View>
       <Row {...row} />
       {share !== undefined && (
-        <View style={styles.bar}>
-          <ProgressBar
-            aria-label={row.label}
-            animatedValue={Math.min(share, 1)}
+        <View
+          accessible
+          role="progressbar"
+          aria-label={row.label}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={[styles.track, { backgroundColor: well }]}
+        >
+          <View
+            style={[
+              styles.bar,
+              { width: `${percent}%`, backgroundColor: accent },
+            ]}
           />
         </View>
       )}
@@ -27,5 +38,6 @@ export default function ProgressRow({ share, ...row }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 4, marginHorizontal: GUTTER, marginBottom: 14 },
+  track: { marginHorizontal: GUTTER, marginBottom: 14, borderRadius: 2 },
+  bar: { height: 4, borderRadius: 2 },
 });

@@ -22,21 +22,29 @@ export default function Tile({ label, icon, tint, count, onPress }: Props) {
       onPress={onPress}
       style={[styles.tile, { backgroundColor: card }]}
     >
+      <Text ink="secondary" weight="medium">
+        {label}
+      </Text>
       <View style={styles.top}>
         <View style={[styles.icon, { backgroundColor: tint }]}>
           <Icon path={icon} color="#FFFFFF" size={20} />
         </View>
         <Text size="heading">{count}</Text>
       </View>
-      <Text ink="secondary" weight="medium">
-        {label}
-      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 6, padding: 12, borderRadius: RADIUS },
+  // The label is read first and drawn last.
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    gap: 6,
+    padding: 12,
+    borderRadius: RADIUS,
+  },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

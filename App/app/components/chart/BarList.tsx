@@ -65,12 +65,12 @@ export default function BarList({ bars, whole = 0 }: Props) {
                 ]}
               />
             </View>
-            <View style={styles.line}>
-              <Text size="detail" ink="secondary" style={styles.body}>
-                {detail}
-              </Text>
+            <View style={styles.notes}>
               <Text size="detail" ink="secondary">
                 {note}
+              </Text>
+              <Text size="detail" ink="secondary" style={styles.body}>
+                {detail}
               </Text>
             </View>
           </View>
@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
   chevron: { width: 22 },
   body: { flex: 1 },
   line: { flexDirection: 'row', gap: 12 },
+  // The note is read straight after the value that it stands under.
+  notes: { flexDirection: 'row-reverse', gap: 12 },
   track: { marginVertical: 4, borderRadius: 4 },
   bar: { height: 8, borderRadius: 4 },
 });

@@ -69,7 +69,11 @@ export default function RowList<Row>({
       }
       ListFooterComponent={
         list.hasMore ? (
-          <Pending read={{ ...list, retry: list.loadMore }} />
+          <View role={isTable ? 'row' : undefined}>
+            <View role={isTable ? 'cell' : undefined}>
+              <Pending read={{ ...list, retry: list.loadMore }} />
+            </View>
+          </View>
         ) : null
       }
       onEndReached={list.loadMore}

@@ -39,14 +39,15 @@ export default function Table<Row>({
     [columns, width],
   );
   const { list, keyOf } = rows;
+  const hasRows = Boolean(list.data?.length);
 
   return (
     <View
-      role="table"
+      role={hasRows ? 'table' : undefined}
       style={styles.table}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {Boolean(list.data?.length) && (
+      {hasRows && (
         <TableHead
           columns={fitting}
           sorting={sorting}

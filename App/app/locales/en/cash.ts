@@ -13,7 +13,7 @@ export const cash = {
   balance: 'Balance',
   opening: 'Opening',
   closing: 'Closing',
-  deskTotals: '{{name}}: opening {{opening}}, closing {{closing}}',
+  deskTotals: '{{name}}: {{opening}}, {{closing}} (opening, closing)',
   time: 'Time',
   operation: 'Operation',
   direction: 'Direction',

@@ -16,7 +16,7 @@ export const cash: Translation<typeof english> = {
   balance: 'Сальдо',
   opening: 'На начало',
   closing: 'На конец',
-  deskTotals: '{{name}}: на начало {{opening}}, на конец {{closing}}',
+  deskTotals: '{{name}}: {{opening}}, {{closing}} (на начало и на конец)',
   time: 'Время',
   operation: 'Операция',
   direction: 'Тип',

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import Touchable from '@app/components/Touchable';
 import type { FileFacts } from '@app/data/messages/Unsent';
 
+import { useMeasure } from '../hooks/useMeasure';
 import FileLine from './FileLine';
 import MediaTile from './MediaTile';
 
@@ -38,6 +39,7 @@ export default function FileGrid<File extends FileFacts>({
   onMenu,
 }: Props<File>) {
   const { t } = useTranslation();
+  const measure = useMeasure();
   const room = Math.min(GRID_WIDTH, useWindowDimensions().width - AROUND);
   const half = Math.floor((room - GAP) / 2);
   const width = 2 * half + GAP;
@@ -58,10 +60,11 @@ export default function FileGrid<File extends FileFacts>({
 
   const cell = (file: File, content: ReactNode) => {
     const style = [styles.cell, !isPictured(file) && styles.line];
+    const action = t(`attachments.open.${file.type}`, { name: file.name });
     return onOpen ? (
       <Touchable
         key={file.id}
-        aria-label={t(`attachments.open.${file.type}`, { name: file.name })}
+        aria-label={[action, measure(file)].filter(Boolean).join(', ')}
         style={style}
         onPress={() => onOpen(file)}
         onMenu={onMenu}

@@ -1,5 +1,4 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 import { mdiFileDocumentOutline, mdiPlay } from '@mdi/js';
 
@@ -8,15 +7,16 @@ import Text from '@app/components/Text';
 import type { FileFacts } from '@app/data/messages/Unsent';
 import { TARGET, usePalette } from '@app/theme';
 
+import { useMeasure } from '../hooks/useMeasure';
+
 interface Props {
   file: FileFacts;
   isBusy?: boolean;
 }
 
 export default function FileLine({ file, isBusy }: Props) {
-  const { t } = useTranslation();
   const { accent, onAccent } = usePalette();
-  const kilobytes = Math.ceil(file.bytes / 1024);
+  const measure = useMeasure()(file);
   return (
     <View style={styles.line}>
       <View style={[styles.disc, { backgroundColor: accent }]}>
@@ -34,11 +34,7 @@ export default function FileLine({ file, isBusy }: Props) {
           {file.name}
         </Text>
         <Text size="detail" ink="secondary">
-          {kilobytes < 1000
-            ? t('attachments.kilobytes', { size: kilobytes })
-            : t('attachments.megabytes', {
-                size: Math.round(kilobytes / 102.4) / 10,
-              })}
+          {measure}
         </Text>
       </View>
     </View>

@@ -10,7 +10,7 @@ import type { FileFacts } from '@app/data/messages/Unsent';
 import FramedPicture from '@app/features/photos/components/FramedPicture';
 import { themes, usePalette } from '@app/theme';
 
-import { formatDuration } from '../duration';
+import { useMeasure } from '../hooks/useMeasure';
 
 interface Props {
   file: FileFacts;
@@ -23,6 +23,7 @@ const { scrim, text } = themes.dark.palette;
 
 /** A photo, or a video's picture with its duration. */
 export default function MediaTile({ file, uri, frame, isPlayable }: Props) {
+  const length = useMeasure()(file);
   return (
     <View style={[styles.tile, { backgroundColor: usePalette().well }]}>
       <FramedPicture
@@ -36,10 +37,10 @@ export default function MediaTile({ file, uri, frame, isPlayable }: Props) {
           <Icon path={mdiPlay} color={text} size={32} />
         </View>
       )}
-      {file.durationS !== null && (
+      {length !== undefined && (
         <View style={styles.duration}>
           <Text size="tiny" weight="semibold" style={styles.digits}>
-            {formatDuration(Math.max(1, file.durationS))}
+            {length}
           </Text>
         </View>
       )}

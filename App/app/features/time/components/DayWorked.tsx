@@ -32,7 +32,7 @@ export default function DayWorked({ day, minutes, status, onPress }: Props) {
   });
   return (
     <Touchable
-      aria-label={`${words.day(day)}: ${words.duration(minutes)}, ${t(`time.statuses.${status}`)}`}
+      aria-label={`${words.day(day)}: ${t('time.hours', { hours })}, ${t(`time.statuses.${status}`)}`}
       style={[styles.cell, tone && { backgroundColor: wash[tone] }]}
       onPress={onPress}
     >
