@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -6,6 +6,8 @@ import { I18nextProvider } from 'react-i18next';
 import { ThemeProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import type { i18n as I18n } from 'i18next';
 
 import type { Membership } from '@unbolt/data/companies/schema';
 
@@ -15,13 +17,12 @@ import { noticesSlice } from '@app/data/notices';
 import { MemberContext } from '@app/data/session/member';
 import { syncSlice } from '@app/data/syncStatus';
 import { type Device, DeviceContext } from '@app/device/Device';
-import { createI18n, type Language } from '@app/locales/createI18n';
 import { GUTTER, themes } from '@app/theme';
 
 interface Props {
   device: Device;
   appearance: keyof typeof themes;
-  language: Language;
+  i18n: I18n;
   /** It fills the window. Other stories stand in a column as wide as a phone. */
   isScreen?: boolean;
   children: ReactNode;
@@ -45,12 +46,11 @@ const member: Membership = {
 export default function Stage({
   device,
   appearance,
-  language,
+  i18n,
   isScreen,
   children,
 }: Props) {
   const [store] = useState(() => configureStore({ reducer }));
-  const i18n = useMemo(() => createI18n(language), [language]);
   const theme = themes[appearance];
 
   const renderStory = () => (

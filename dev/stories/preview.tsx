@@ -3,7 +3,7 @@ import '../../App/web/page.css';
 
 import type { Preview } from '@storybook/react-native-web-vite';
 
-import { languageNames } from '@app/locales/createI18n';
+import { createI18n, languageNames } from '@app/locales/createI18n';
 
 import { browser } from '../../App/web/browser';
 import { startKeyboard } from '../../App/web/keyboard';
@@ -29,12 +29,15 @@ export default {
   },
   initialGlobals: { appearance: 'light', language: 'en' },
   parameters: { layout: 'fullscreen' },
-  decorators: (Story, { globals, parameters }) => (
+  loaders: async ({ globals }) => ({
+    i18n: await createI18n(globals.language),
+  }),
+  decorators: (Story, { globals, loaded, parameters }) => (
     <div style={{ display: 'flex', height: '100vh' }}>
       <Stage
         device={browser}
         appearance={globals.appearance}
-        language={globals.language}
+        i18n={loaded.i18n}
         isScreen={parameters.isScreen}
       >
         <Story />

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { render, screen, waitFor } from '@testing-library/react-native';
 
+import { createI18n } from '@app/locales/createI18n';
+
 import Stage from '../../dev/stories/Stage';
 
 const kit = join(__dirname, '../../App/app/components');
@@ -21,8 +23,9 @@ const stories = readdirSync(kit, { recursive: true })
   });
 
 test.each(stories)('%s draws something', async (_, Story, { parameters }) => {
+  const i18n = await createI18n('ru');
   render(
-    <Stage device={{}} appearance="dark" language="ru" {...parameters}>
+    <Stage device={{}} appearance="dark" i18n={i18n} {...parameters}>
       <View testID="story">
         <Story />
       </View>
