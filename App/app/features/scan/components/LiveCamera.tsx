@@ -35,9 +35,10 @@ export default function LiveCamera({ height, hint, onFrame }: Props) {
   const { t } = useTranslation();
   const { Viewfinder, onPermissionChange } = useDevice().scanner;
   const [{ started, torch, problem }, setState] = useState<CameraState>({});
+  // Listens from the start, or a grant just after the refusal would go unheard.
   useEffect(
-    () => (problem ? onPermissionChange?.(() => setState({})) : undefined),
-    [onPermissionChange, problem],
+    () => onPermissionChange?.(() => setState(now => (now.problem ? {} : now))),
+    [onPermissionChange],
   );
 
   if (problem) return <NoCamera why={problem} onRetry={() => setState({})} />;
