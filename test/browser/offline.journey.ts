@@ -131,6 +131,16 @@ test('a new release is offered, and a screen whose file has gone asks for a relo
     await cp(built, webRoot, { recursive: true });
     await tap(plain, 'Try again');
     await expect(heading(plain, 'Sync')).toBeVisible();
+
+    // The same for the words, and for the navigation, which load before any screen.
+    for (const chunk of ['en', 'Navigation']) {
+      await plain.route(`**/assets/${chunk}-*.js`, route => route.abort());
+      await plain.reload();
+      await expect(button(plain, /Try again$/)).toBeVisible();
+      await plain.unrouteAll();
+      await tap(plain, /Try again$/);
+      await expect(heading(plain, 'Sync')).toBeVisible();
+    }
   } finally {
     await server.stop();
   }

@@ -7,6 +7,12 @@ import type { en } from './en';
 export const languageNames = { en: 'English', ru: 'Русский' };
 export type Language = keyof typeof languageNames;
 
+/** All that can be said when a language's words do not arrive. */
+export const reloadLabels: Record<Language, string> = {
+  en: 'Could not load. Try again',
+  ru: 'Не удалось загрузить. Повторить',
+};
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };

@@ -1,14 +1,15 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { I18nextProvider } from 'react-i18next';
 import { ThemeProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import type { i18n as I18n } from 'i18next';
 
+import Button from '@app/components/Button';
 import { reportFault } from '@app/data/faults';
 import { useDevice } from '@app/device/Device';
-import { createI18n } from '@app/locales/createI18n';
+import { createI18n, reloadLabels } from '@app/locales/createI18n';
 import { themes } from '@app/theme';
 
 import { languageOf, selectPreferences } from '../slice';
@@ -21,18 +22,37 @@ export default function Preferences({ children }: { children: ReactNode }) {
   const language = languageOf(chosen, device);
   const theme = themes[chosen.appearance ?? deviceAppearance];
   const [i18n, setI18n] = useState<I18n>();
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
     let isChosen = true;
-    createI18n(language).then(loaded => {
-      if (!isChosen) return;
-      setI18n(loaded);
-      device.desk?.setLanguage(language);
-    }, reportFault);
+    createI18n(language).then(
+      loaded => {
+        if (!isChosen) return;
+        setI18n(loaded);
+        device.desk?.setLanguage(language);
+      },
+      (error: unknown) => {
+        reportFault(error);
+        setHasFailed(true);
+      },
+    );
     return () => void (isChosen = false);
   }, [device, language]);
 
-  if (!i18n) return null;
+  if (!i18n) {
+    return (
+      hasFailed && (
+        <ThemeProvider theme={theme}>
+          <Button
+            label={reloadLabels[language]}
+            onPress={() => device.connection.releases?.reload()}
+            style={styles.wholePage}
+          />
+        </ThemeProvider>
+      )
+    );
+  }
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider theme={theme}>
@@ -42,3 +62,5 @@ export default function Preferences({ children }: { children: ReactNode }) {
     </I18nextProvider>
   );
 }
+
+const styles = StyleSheet.create({ wholePage: { flex: 1, borderRadius: 0 } });
