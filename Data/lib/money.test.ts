@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { changeByPercent, formatMoney, MAX_MONEY, parseMoney } from './money';
+import {
+  changeByPercent,
+  displayMoney,
+  formatMoney,
+  MAX_MONEY,
+  parseMoney,
+} from './money';
 
 const seeded = { seed: 1500, numRuns: 1000 };
 const amounts = fc.integer({ min: 0, max: MAX_MONEY });
@@ -38,6 +44,16 @@ test.for([
   [-700_050, '−7000.50'],
 ])('%i is shown as %s', ([amount, shown]) => {
   expect(formatMoney(amount)).toBe(shown);
+});
+
+test.for([
+  [150_050, '1500.50'],
+  [9_999_999, '99999.99'],
+  [10_000_000, '100 000'],
+  [-112_224_750, '−1 122 247.50'],
+  [MAX_MONEY, '9 999 999 999.99'],
+])('%i is displayed as %s', ([amount, shown]) => {
+  expect(displayMoney(amount)).toBe(shown.replaceAll(' ', '\u00a0'));
 });
 
 test('any amount is read back exactly, however it is spaced and pointed', () => {

@@ -14,12 +14,18 @@ export function parseMoney(typed: string): number | MoneyFault {
   return amount > MAX_MONEY ? 'money_too_big' : amount;
 }
 
-/** 150000 is "1500" and 150050 is "1500.50". */
+/** For fields and files: 150000 is "1500" and 150050 is "1500.50". */
 export function formatMoney(amount: number): string {
   const digits = String(Math.abs(amount)).padStart(3, '0');
   const whole = `${amount < 0 ? '−' : ''}${digits.slice(0, -2)}`;
   return digits.endsWith('00') ? whole : `${whole}.${digits.slice(-2)}`;
 }
+
+/** For reading. Up to five digits are taken in at a glance; more are set in threes. */
+export const displayMoney = (amount: number) =>
+  formatMoney(amount).replace(/\d{6,}/, whole =>
+    whole.replace(/\B(?=(\d{3})+$)/g, '\u00a0'),
+  );
 
 /** Changes an amount by a whole percentage, rounding half a minor unit up. */
 export function changeByPercent(amount: number, percent: number): number {

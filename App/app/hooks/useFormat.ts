@@ -8,7 +8,7 @@ import type { i18n as I18n, TFunction } from 'i18next';
 import type { Period } from '@unbolt/data/cash/period';
 import type { Membership } from '@unbolt/data/companies/schema';
 import { dayOf } from '@unbolt/data/days';
-import { formatMoney } from '@unbolt/data/money';
+import { displayMoney } from '@unbolt/data/money';
 import { knownNameOf } from '@unbolt/data/timeZones';
 
 import { useMember } from '@app/data/session/member';
@@ -39,7 +39,7 @@ function createFormat(
     minute: '2-digit',
   });
   const money = (amount: number) =>
-    `${formatMoney(amount)}\u00a0${currencySign}`;
+    `${displayMoney(amount)}\u00a0${currencySign}`;
   const today = () => dayOf(new Date(), timeZone);
   const time = (at: string) => clock.format(new Date(at));
   const dayAs = (date: string, pattern: string) =>
@@ -68,7 +68,7 @@ function createFormat(
     /** For the round marks of a chart's axis. */
     shortAmount(amount: number) {
       const whole = Math.abs(amount) / 100;
-      if (whole < 1e3) return formatMoney(amount);
+      if (whole < 1e3) return displayMoney(amount);
       const short =
         whole < 1e6
           ? t('common.thousands', { amount: whole / 1e3 })

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 
-import { formatMoney } from '@unbolt/data/money';
+import { displayMoney } from '@unbolt/data/money';
 
 import type { en } from './en';
 
@@ -35,6 +35,6 @@ export async function createI18n(language: Language) {
     // React sets every string as text.
     interpolation: { escapeValue: false },
   });
-  i18n.services.formatter?.add('money', formatMoney);
+  i18n.services.formatter?.add('money', displayMoney);
   return i18n;
 }

@@ -89,8 +89,8 @@ test('long names and many lines run over pages, and none is lost or split', asyn
   });
   const whole = pages.join(' ');
   for (const { article } of parts)
-    expect(whole).toContain(`${article} ${name} 1 9999999999.99`);
-  expect(whole).toContain('Итого: 299999999999.70 RUB');
+    expect(whole).toContain(`${article} ${name} 1 9 999 999 999.99`);
+  expect(whole).toContain('Итого: 299 999 999 999.70 RUB');
   expect(whole).toContain('Конец.');
 });
 

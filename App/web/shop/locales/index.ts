@@ -1,4 +1,4 @@
-import { formatMoney } from '@unbolt/data/money';
+import { displayMoney } from '@unbolt/data/money';
 import type { Shop } from '@unbolt/data/storefront/shopRoutes';
 
 import { en } from './en';
@@ -27,5 +27,5 @@ export function money(amount: number, { currency }: Shop): string {
   })
     .formatToParts()
     .find(part => part.type === 'currency');
-  return `${formatMoney(amount)}\u00a0${sign?.value ?? currency}`;
+  return `${displayMoney(amount)}\u00a0${sign?.value ?? currency}`;
 }

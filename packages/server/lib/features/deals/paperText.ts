@@ -2,7 +2,7 @@ import type { Company } from '@unbolt/data/companies/schema';
 import type { Customer } from '@unbolt/data/customers/schema';
 import { returnOf, unreturnedLines } from '@unbolt/data/deals/amounts';
 import type { Deal } from '@unbolt/data/deals/schema';
-import { formatMoney, sum } from '@unbolt/data/money';
+import { displayMoney, sum } from '@unbolt/data/money';
 import type { FileLanguage } from '@unbolt/data/route';
 
 import { cashWords } from '../cash/words';
@@ -92,7 +92,7 @@ export function paperText(
       timeZone,
     });
   const total = (label: string, amount: number) =>
-    `${label}: ${formatMoney(amount)} ${currency}`;
+    `${label}: ${displayMoney(amount)} ${currency}`;
 
   const isReceipt = kind === 'receipt';
   const paid = deal.history.find(step => step.status === 'paid');
@@ -134,7 +134,7 @@ export function paperText(
       article,
       returnOf(deal, itemId) ? `${name} (${words.returned})` : name,
       '1',
-      formatMoney(price),
+      displayMoney(price),
     ]),
     totals: [
       total(words.total, deal.total),
