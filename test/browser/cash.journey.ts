@@ -166,7 +166,10 @@ test.describe('on a desk', () => {
     await expect(page).toHaveURL('/analytics?period=last7Days');
     await expectBehind('Revenue: 10000 ₽', [/Gearbox/, /Engine/]);
     await expectBehind('Anna: 7500 ₽, 75%, 1 part', [/Engine/]);
-    await expectBehind('At price: 4000 ₽', [/New mirror/, /Old bumper/]);
+    await expectBehind('At price: 4000 ₽, 2 parts', [
+      /New mirror/,
+      /Old bumper/,
+    ]);
     await expectBehind('0–30 days: 1000 ₽, 25%, 1 part', [/New mirror/]);
     await expectBehind('31–90 days: 3000 ₽, 75%, 1 part', [/Old bumper/]);
     await expectBehind('Cash: 7500 ₽, 75%, 1 payment', [/deal #1.*\+7500/]);

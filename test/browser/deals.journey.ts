@@ -60,7 +60,7 @@ test('Acceptance 4: a balance of 3000 does not pay a deal of 5000', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   await tap(page, 'Back');
   await payFromBalance();
-  await expect(shown(page, 'Balance 500 ₽')).toBeVisible();
+  await expect(shown(page, /Balance 500.₽/)).toBeVisible();
 
   await tap(page, 'Refund');
   const toBalance = page.getByRole('switch', { name: /^Leave on/ });
@@ -68,7 +68,7 @@ test('Acceptance 4: a balance of 3000 does not pay a deal of 5000', async ({
   await toBalance.click();
   await tap(page, 'Refund');
   await expectStatus(page, 'Refunded');
-  await expect(shown(page, 'Balance 5500 ₽')).toBeVisible();
+  await expect(shown(page, /Balance 5500.₽/)).toBeVisible();
   expect(await cashBook(owner)).toEqual([
     'in 2500',
     'in 3000',
@@ -220,7 +220,7 @@ test('a deal is put together, repriced and printed at a desk', async ({
   await tap(page, 'New customer');
   await field(page, 'Name').fill('Иван Петров');
   await tap(page, 'Save');
-  await expect(shown(pane, '8 914 123-45-67')).toBeVisible();
+  await expect(shown(pane, /^8 914 123-45-67/)).toBeVisible();
   await tap(page, 'Reserve');
   await expectStatus(page, 'Reserved');
 
@@ -233,6 +233,7 @@ test('a deal is put together, repriced and printed at a desk', async ({
   await field(page, 'Deal price').fill('3999,50');
   await tap(page, 'Save');
   await expect(button(page, 'Pay 6999.50 ₽')).toBeVisible();
+  await expect(shown(pane, '4.8% off')).toBeVisible();
 
   let invoice;
   await page.route('**/invoice?language=en', async route => {

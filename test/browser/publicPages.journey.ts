@@ -163,7 +163,7 @@ test.describe('in Russian', () => {
     ])
       await tap(clerk, name);
     const details = clerk.getByRole('complementary');
-    await expect(button(details, /^#1 · Тимур.*Issued/)).toBeVisible();
+    await expect(button(details, /^Deal #1.*Issued/)).toBeVisible();
     await expect(button(details, /Cargo.*Delivered/)).toBeVisible();
     await expect(heading(clerk, 'Тимур')).toBeVisible();
     expect((await reread(parts[0])).status).toBe('sold');

@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
-import { addDays } from '@unbolt/data/days';
+import { addDays, DAY_MS } from '@unbolt/data/days';
 import { newId } from '@unbolt/data/records/record';
 
 import {
@@ -124,6 +124,34 @@ test('analytics reads out each day, and its cash block opens the cash book', asy
   await tap('Bank account: 7500 ₽, 50%, 1 payment');
   expect(await screen.findByText('By transfer')).toBeOnTheScreen();
   expect(screen.queryByText('In notes')).toBeNull();
+});
+
+test('analytics compares a period with as many days before it', async () => {
+  const { server, signIn } = newYard();
+  const asked = jest.fn(({ to }) => {
+    const isEarlier = Date.now() - Date.parse(to) > 15 * DAY_MS;
+    const sold = isEarlier
+      ? { revenue: 10000000, parts: 8 }
+      : { revenue: 12500000, parts: 6 };
+    return { ...sold, days: [], clerks: [] };
+  });
+  server.reply('getSalesFigures', asked);
+  server.reply('getStockFigures', { count: 0, value: 0, cost: 0, ages: [] });
+  server.reply('listPaybacks', { data: [], nextCursor: null });
+  server.reply('getCashFigures', { income: 0, payments: 0, methods: [] });
+  await signIn();
+  await tap('Analytics');
+
+  await findButton('Revenue: 125 000 ₽, +25%');
+  await findButton('Parts sold: 6, −25%');
+  const from = asked.mock.calls
+    .map(([period]) => period.from)
+    .sort()
+    .at(-1);
+  expect(asked.mock.calls.map(([period]) => period)).toContainEqual({
+    from: addDays(from, -30),
+    to: addDays(from, -1),
+  });
 });
 
 test('a period is picked on the calendar, its last day first', async () => {

@@ -1,4 +1,4 @@
-import { Modal } from 'react-native';
+import { Linking, Modal } from 'react-native';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -57,6 +57,42 @@ test('Acceptance 4: a balance of 3000 does not pay a deal of 5000', async () => 
 
   await screen.findByText('The balance of Harbour Garage is 2000 short.');
   expect(await owner.call('getDeal', { id: deal.id })).toEqual(deal);
+});
+
+test('a short balance is topped up from the payment form', async () => {
+  const { owner, members, signIn } = newYard();
+  const { id } = await addCustomer(owner);
+  await reservedDeal(owner, id);
+  await signIn(members.sales);
+  await open('Deals', /#1 · Harbour Garage/);
+
+  await tapStep(/^Pay 5000/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'From balance' }));
+  await tap('Top up by 2000 ₽');
+  await submit('Top up the balance', 'Top up');
+  await screen.findByText('Left after payment');
+  await submit('Pay deal #1', 'Pay');
+
+  await screen.findByLabelText('Status: Paid');
+  expect((await owner.call('getCustomer', { id })).balance).toBe(0);
+});
+
+test("a customer's card dials the chosen one of their numbers", async () => {
+  const { owner, signIn } = newYard();
+  await owner.create('saveCustomer', {
+    name: 'Oleg',
+    phone: '+7 914 555-11-22, 8 (423) 255-00-00 ext. 12',
+  });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await signIn();
+  await tap(/^Customers/);
+  await openTab('Customers');
+  await tap(/^Oleg/);
+
+  await tap('Call');
+  expect(await screen.findAllByRole('menuitem')).toHaveLength(2);
+  await pick('84232550000');
+  expect(openURL).toHaveBeenLastCalledWith('tel:84232550000');
 });
 
 test('Acceptance 5: Step back returns an issued deal to paid, and its parts to reserved', async () => {

@@ -11,6 +11,7 @@ export interface Figure {
   value: string | number | undefined;
   detail?: string;
   ink?: Ink;
+  detailInk?: Ink;
   onPress?(): void;
 }
 
@@ -31,7 +32,7 @@ export default function Figures({ figures, isStretched }: Props) {
         { backgroundColor: card },
       ]}
     >
-      {figures.map(({ label, value = '–', detail, ink, onPress }) => (
+      {figures.map(({ label, value = '–', detail, onPress, ...inks }) => (
         <Readout
           key={label}
           label={label}
@@ -42,11 +43,11 @@ export default function Figures({ figures, isStretched }: Props) {
           <Text size="detail" ink="secondary">
             {label}
           </Text>
-          <Text size="title" ink={ink}>
+          <Text size="title" ink={inks.ink}>
             {value}
           </Text>
           {detail ? (
-            <Text size="detail" ink="secondary">
+            <Text size="detail" ink={inks.detailInk ?? 'secondary'}>
               {detail}
             </Text>
           ) : null}

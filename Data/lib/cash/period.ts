@@ -10,6 +10,15 @@ export function requireForwards({ from, to }: Period): void {
   if (to < from) refuseFields({ field: 'to', code: 'range_backwards' });
 }
 
+const lengthOf = ({ from, to }: Period) =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+
+/** As many days, ending where the period starts. */
+export const periodBefore = (period: Period): Period => ({
+  from: addDays(period.from, -lengthOf(period)),
+  to: addDays(period.from, -1),
+});
+
 export const MAX_LISTED_DAYS = 3660;
 
 export function daysOf(
@@ -17,7 +26,7 @@ export function daysOf(
   limit = MAX_LISTED_DAYS,
 ): string[] {
   requireForwards({ from, to });
-  const length = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+  const length = lengthOf({ from, to });
   if (length > limit) {
     refuseFields({ field: 'to', code: 'range_too_long', limit });
   }

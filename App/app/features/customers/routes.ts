@@ -26,7 +26,11 @@ declare module '@app/routes' {
     >;
     /** `nobody` words the row that answers with null. */
     CustomerPicker: { chosenId?: string | null; nobody?: string };
-    BalanceMove: { id: string; command: 'topUpBalance' | 'withdrawBalance' };
+    BalanceMove: {
+      id: string;
+      command: 'topUpBalance' | 'withdrawBalance';
+      amount?: number;
+    };
   }
   interface Answers {
     CustomerEditor: Customer;

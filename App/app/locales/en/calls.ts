@@ -12,6 +12,7 @@ export const calls = {
     'Calls appear here once a phone system is connected in Settings. Without one, log them by hand.',
   noneToReturn: 'Nobody is waiting for a callback',
   hiddenNumber: 'Hidden number',
+  kind: 'Kind',
   views: {
     to_call_back: 'To call back',
     missed: 'Missed',

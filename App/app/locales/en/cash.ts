@@ -2,6 +2,7 @@ export const cash = {
   title: 'Cash book',
   directions: { in: 'Income', out: 'Expense' },
   methods: { cash: 'Cash', bank: 'Bank account', acquiring: 'Card' },
+  shortMethods: { cash: 'Cash', bank: 'Bank account', acquiring: 'Card' },
   sources: {
     payment: 'Payment',
     refund: 'Refund',

@@ -16,6 +16,9 @@ export const customers = {
     note: 'Note',
   },
   isArchived: 'This customer is archived, and is not offered in new deals.',
+  call: 'Call',
+  write: 'Write an email',
+  noMailApp: 'This device has no mail app.',
   allDeals: 'All deals',
 
   balance: 'Balance',

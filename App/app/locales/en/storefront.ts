@@ -73,6 +73,7 @@ export const storefront = {
     fromCatalogue: 'From the catalogue',
     takenBy: 'Entered by {{name}}',
     accept: 'Make an order',
+    needsDeals: 'An order cannot be made while the Deals section is off.',
     decline: 'Decline',
     declineTitle: 'Decline this request?',
     declineText: 'This cannot be undone, and the buyer is not notified.',

@@ -15,6 +15,7 @@ export const calls: Translation<typeof english> = {
     'Звонки появятся здесь, когда в настройках будет подключена телефония. Без неё их можно вносить вручную.',
   noneToReturn: 'Никто не ждёт звонка',
   hiddenNumber: 'Скрытый номер',
+  kind: 'Тип',
   views: {
     to_call_back: 'Ждут звонка',
     missed: 'Пропущенные',

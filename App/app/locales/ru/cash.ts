@@ -5,6 +5,7 @@ export const cash: Translation<typeof english> = {
   title: 'Кассовая книга',
   directions: { in: 'Приход', out: 'Расход' },
   methods: { cash: 'Наличные', bank: 'Расчётный счёт', acquiring: 'Карта' },
+  shortMethods: { cash: 'Наличные', bank: 'Р/счёт', acquiring: 'Карта' },
   sources: {
     payment: 'Оплата',
     refund: 'Возврат денег',

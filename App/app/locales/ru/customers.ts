@@ -20,6 +20,9 @@ export const customers: Translation<typeof english> = {
     note: 'Примечание',
   },
   isArchived: 'Клиент в архиве и не предлагается в новых сделках.',
+  call: 'Позвонить',
+  write: 'Написать письмо',
+  noMailApp: 'На этом устройстве нет почтового приложения.',
   allDeals: 'Все сделки',
 
   balance: 'Баланс',

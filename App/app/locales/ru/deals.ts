@@ -7,6 +7,7 @@ export const deals: Translation<typeof english> = {
   numbered: 'Сделка №{{number}}',
   withCustomer: '№{{number}} · {{name}}',
   search: 'Номер, клиент, телефон или деталь',
+  openCount: '{{count}} в работе',
   empty: 'Сделок пока нет',
   emptyHint:
     'Поставьте деталь в резерв из её карточки или начните сделку здесь.',
@@ -56,6 +57,15 @@ export const deals: Translation<typeof english> = {
   partCount_few: '{{count}} детали',
   partCount_many: '{{count}} деталей',
   partCount_other: '{{count}} детали',
+  line: {
+    part: 'Деталь',
+    article: 'Артикул',
+    oemNumber: 'OEM-номер',
+    shelf: 'Полка',
+    price: 'Цена',
+  },
+  discount: 'Скидка {{percent}}%',
+  noPartsHint: 'Ручной сканер добавляет деталь сразу: просто считайте бирку.',
   addPart: 'Добавить сканером или поиском',
   removePart: 'Убрать из сделки',
   openCard: 'Открыть карточку',
@@ -101,7 +111,7 @@ export const deals: Translation<typeof english> = {
   payMethods: { cash: 'Деньгами', balance: 'С баланса' },
   lacking: 'Не хватает',
   remains: 'Останется',
-  topUpHint: 'Пополните баланс в карточке клиента или примите оплату деньгами.',
+  topUp: 'Пополнить на {{amount}}',
   refundDeal: {
     title: 'Возврат по сделке №{{number}}',
     action: 'Вернуть',

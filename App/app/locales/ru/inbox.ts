@@ -2,7 +2,7 @@ import type { inbox as english } from '../en/inbox';
 import type { Translation } from '../Translation';
 
 export const inbox: Translation<typeof english> = {
-  title: 'Входящие',
+  title: 'Диалоги',
   entrance: 'Сообщения клиентов',
   conversations: 'Переписка',
   search: 'Имя, телефон, деталь или текст',

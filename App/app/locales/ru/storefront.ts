@@ -80,6 +80,7 @@ export const storefront: Translation<typeof english> = {
     fromCatalogue: 'Из каталога',
     takenBy: 'Вручную: {{name}}',
     accept: 'Создать заказ',
+    needsDeals: 'Заказ нельзя создать, пока отключён раздел «Сделки».',
     decline: 'Отклонить',
     declineTitle: 'Отклонить заявку?',
     declineText: 'Отменить это нельзя. Покупатель уведомления не получит.',

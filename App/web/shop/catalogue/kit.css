@@ -138,6 +138,11 @@
     column-gap: 24px;
   }
 
+  /* The list of parts starts within the first screen. */
+  .slides .cover {
+    aspect-ratio: 16 / 9;
+  }
+
   .buying {
     position: sticky;
     top: 16px;

@@ -20,14 +20,15 @@ export default function PaybackBlock() {
   const read = useRead('listPaybacks', { limit: SHOWN });
   const bars = (read.data?.data ?? []).map((donor): Bar => {
     const { title, detail, amount, percent } = wordsOf(donor);
+    const isPaidBack = donor.payback >= 0;
     return {
       key: donor.id,
       label: title,
       detail,
-      amount: donor.payback,
+      amount: isPaidBack ? 1 : donor.revenue / donor.purchaseCost,
       value: amount,
       note: percent,
-      tone: 'good',
+      tone: isPaidBack ? 'good' : 'accent',
       onPress: toDonor({ id: donor.id }),
     };
   });
@@ -41,7 +42,7 @@ export default function PaybackBlock() {
       {read.data && bars.length === 0 && (
         <Row label={t('analytics.noDonors')} ink="secondary" />
       )}
-      {bars.length > 0 && <BarList bars={bars} />}
+      {bars.length > 0 && <BarList whole={1} bars={bars} />}
       {bars.length > 0 && (
         <Row
           label={t('analytics.wholeRanking')}

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { mdiChartBar } from '@mdi/js';
 
 import type { Reply } from '@unbolt/data/api';
-import type { Period } from '@unbolt/data/cash/period';
+import { type Period, periodBefore } from '@unbolt/data/cash/period';
 
 import EmptyState from '@app/components/EmptyState';
-import Figures from '@app/components/Figures';
 import ChoiceField from '@app/components/form/ChoiceField';
 import Group from '@app/components/Group';
 import Pending from '@app/components/Pending';
 import { optionsOf } from '@app/components/prompts/useChoiceMenu';
-import type { Read } from '@app/data/hooks/useRead';
+import { type Read, useRead } from '@app/data/hooks/useRead';
 import { useFormat } from '@app/hooks/useFormat';
 
 import { useDrillDown } from '../hooks/useDrillDown';
 import { type Step, steps } from '../spans';
 import RevenueChart from './RevenueChart';
+import SalesFigures from './SalesFigures';
 
 interface Props {
   period: Period;
@@ -28,7 +28,9 @@ const LONGEST_MONTH = 31;
 
 export default function RevenueBlock({ period, sales }: Props) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const format = useFormat();
+  const before = periodBefore(period);
+  const earlier = useRead('getSalesFigures', before).data;
   const onPress = useDrillDown().toDeals(period);
   const [longStep, setLongStep] = useState<Step>('day');
   const { data } = sales;
@@ -38,17 +40,18 @@ export default function RevenueBlock({ period, sales }: Props) {
   const step = isLong ? longStep : 'day';
 
   return (
-    <Group caption={t('analytics.sales')}>
-      <Figures
-        figures={[
-          {
-            label: t('analytics.revenue'),
-            value: data && money(data.revenue),
-            onPress,
-          },
-          { label: t('analytics.partsSold'), value: data?.parts, onPress },
-        ]}
-      />
+    <Group
+      caption={t('analytics.sales')}
+      footer={
+        earlier && earlier.revenue > 0
+          ? t('analytics.comparedWith', {
+              period: format.period(before),
+              amount: format.money(earlier.revenue),
+            })
+          : undefined
+      }
+    >
+      <SalesFigures sales={data} earlier={earlier} onPress={onPress} />
       {!data && <Pending read={sales} />}
       {data && !hasSales && (
         <EmptyState

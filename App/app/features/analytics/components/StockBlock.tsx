@@ -18,16 +18,17 @@ export default function StockBlock() {
   const { toStock } = useDrillDown();
   const read = useRead('getStockFigures', {});
   const stock = read.data;
+  const bands = stock?.ages.filter(band => band.count > 0) ?? [];
   const onPress = toStock({ inYard: true });
 
   return (
     <Group caption={t('analytics.stock')}>
       <Figures
         figures={[
-          { label: t('analytics.stockCount'), value: stock?.count, onPress },
           {
             label: t('analytics.atPrice'),
             value: stock && money(stock.value),
+            detail: stock && t('analytics.parts', { count: stock.count }),
             onPress,
           },
           {
@@ -41,7 +42,7 @@ export default function StockBlock() {
       {stock && stock.count > 0 && (
         <BarList
           whole={stock.value}
-          bars={stock.ages.map(({ minDays, maxDays, ...band }) => ({
+          bars={bands.map(({ minDays, maxDays, ...band }) => ({
             key: String(minDays),
             label:
               maxDays === null

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import Chips from '@app/components/Chips';
 import Columns from '@app/components/page/Columns';
+import MainAndSide from '@app/components/page/MainAndSide';
 import Page from '@app/components/page/Page';
 import { useRead } from '@app/data/hooks/useRead';
 import { usePeriod } from '@app/features/calendar/hooks/usePeriod';
 import type { PeriodParams } from '@app/features/calendar/presets';
 import { useFormat } from '@app/hooks/useFormat';
+import { useIsBroad } from '@app/hooks/useIsBroad';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 
 import CashBlock from '../components/CashBlock';
@@ -19,22 +21,43 @@ export default function AnalyticsScreen(params: PeriodParams) {
   const { t } = useTranslation();
   const format = useFormat();
   const isDesk = useIsDesk();
+  const isBroad = useIsBroad();
   const { period, choices, menuChip } = usePeriod(params, 'last30Days');
   const sales = useRead('getSalesFigures', period);
+
+  const revenue = <RevenueBlock period={period} sales={sales} />;
+  const takings = (
+    <>
+      <CashBlock period={period} />
+      <ClerksBlock period={period} sales={sales.data} />
+    </>
+  );
   return (
     <Page title={t('analytics.title')} subtitle={format.period(period)}>
       <Chips chips={isDesk ? choices : [menuChip]} />
-      <RevenueBlock period={period} sales={sales} />
-      <Columns>
+      {isBroad ? (
+        <MainAndSide>
+          <>
+            {revenue}
+            <Columns>
+              <StockBlock />
+              <PaybackBlock />
+            </Columns>
+          </>
+          {takings}
+        </MainAndSide>
+      ) : (
         <>
-          <CashBlock period={period} />
-          <ClerksBlock period={period} sales={sales.data} />
+          {revenue}
+          <Columns>
+            {takings}
+            <>
+              <StockBlock />
+              <PaybackBlock />
+            </>
+          </Columns>
         </>
-        <>
-          <StockBlock />
-          <PaybackBlock />
-        </>
-      </Columns>
+      )}
     </Page>
   );
 }

@@ -57,7 +57,7 @@ export default function CallCustomer({ call, customer, links }: Props) {
     <Group caption={t('calls.fields.customerId')}>
       <Row
         label={call.customerName ?? ''}
-        value={
+        detail={
           customer?.balance
             ? t('deals.balanceIs', { amount: money(customer.balance) })
             : undefined

@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +9,13 @@ import { dialledAs } from '@unbolt/data/customers/dialling';
 
 import type { Actions } from '@app/components/Action';
 import { useIsOnline } from '@app/data/connectivity';
-import { useNotices } from '@app/data/hooks/useNotices';
+import { useDial } from '@app/features/customers/hooks/useDial';
 
 /** Dialling a call's number, and noting a callback that no phone system saw. */
 export function useCallBack() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { tell } = useNotices();
+  const dial = useDial();
   const isOnline = useIsOnline();
 
   return (call: Call, customerPhone = ''): Actions => {
@@ -28,10 +27,7 @@ export function useCallBack() {
         ),
         icon: mdiPhoneOutline,
         isPrimary: true,
-        onPress: () =>
-          Linking.openURL(`tel:${phone}`).catch(() =>
-            tell(t('calls.cannotDial', { phone })),
-          ),
+        onPress: () => dial(phone),
       },
       awaitsCallback(call) && {
         label: t('calls.logCallback'),

@@ -7,6 +7,10 @@ import { type CallView, callViews } from '@unbolt/data/calls/routes';
 
 import Chips from '@app/components/Chips';
 import SplitListPage from '@app/components/list/SplitListPage';
+import {
+  optionsOf,
+  useChoiceMenu,
+} from '@app/components/prompts/useChoiceMenu';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
 import { useRead } from '@app/data/hooks/useRead';
@@ -20,6 +24,8 @@ import { useCallBack } from '../hooks/useCallBack';
 import { useCallColumns } from '../hooks/useCallColumns';
 import CallScreen from './CallScreen';
 
+const kindViews = callViews.filter(view => view !== 'to_call_back');
+
 function emptyTitle(q?: string, only?: CallView) {
   if (!q && only === 'to_call_back') return 'calls.noneToReturn';
   return q || only ? 'search.nothing' : 'calls.empty';
@@ -28,12 +34,30 @@ function emptyTitle(q?: string, only?: CallView) {
 export default function CallsScreen(params: TabProps) {
   const { t } = useTranslation();
   const { dispatch } = useNavigation();
+  const { filterChip } = useChoiceMenu();
   const ask = useAsk();
   const pane = useDetailPane('Call', params.open);
   const [q, searchField] = useLinkedSearch(params.q);
   const only = callViews.find(view => view === params.only);
   const count = useRead('countCallsToReturn', {}).data?.count;
   const isNarrowed = Boolean(q || only);
+  const show = (view?: CallView) =>
+    dispatch(CommonActions.setParams({ only: view }));
+  const chipOf = (view?: CallView) => ({
+    label: t(view ? `calls.views.${view}` : 'common.all'),
+    isChecked: view === only,
+    onPress: () => show(view),
+  });
+  const chips = [
+    chipOf(),
+    chipOf('to_call_back'),
+    filterChip(t('calls.kind'), {
+      options: optionsOf(kindViews, view => t(`calls.views.${view}`)),
+      value: kindViews.find(view => view === only),
+      onChange: show,
+    }),
+  ];
+
   const logCall = {
     label: t('calls.log'),
     icon: mdiPlus,
@@ -67,13 +91,7 @@ export default function CallsScreen(params: TabProps) {
     >
       {params.tabs}
       <SearchField placeholder={t('calls.search')} {...searchField} />
-      <Chips
-        chips={[undefined, ...callViews].map(view => ({
-          label: t(view ? `calls.views.${view}` : 'common.all'),
-          isChecked: view === only,
-          onPress: () => dispatch(CommonActions.setParams({ only: view })),
-        }))}
-      />
+      <Chips chips={chips} />
     </SplitListPage>
   );
 }

@@ -21,7 +21,7 @@ export default function EntrySummary({ row }: { row: CashRow }) {
   return (
     <Summary
       title={isNamedByNote ? row.note : words.title(row)}
-      detail={isNamedByNote ? till : `${words.about(row)}\n${till}`.trim()}
+      detail={isNamedByNote ? till : `${till}\n${words.about(row)}`.trim()}
       amount={words.amount(row)}
       amountInk={words.ink(row)}
       badges={<ReversalBadge entry={row} />}

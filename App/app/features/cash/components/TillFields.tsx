@@ -26,7 +26,9 @@ export default function TillFields({ method, desk }: Props) {
     <Group>
       <SegmentedField
         label={t('cash.method')}
-        options={optionsOf(cashMethods, value => t(`cash.methods.${value}`))}
+        options={optionsOf(cashMethods, value =>
+          t(`cash.shortMethods.${value}`),
+        )}
         {...method}
       />
       {desks.length > 1 && (

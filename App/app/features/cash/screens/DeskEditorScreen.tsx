@@ -19,7 +19,11 @@ export default function DeskEditorScreen({ desk }: Routes['DeskEditor']) {
     onSaved: useAnswer('DeskEditor'),
   });
   return (
-    <FormSheet title={t(desk ? 'cash.desk' : 'cash.newDesk')} form={form}>
+    <FormSheet
+      title={t(desk ? 'cash.desk' : 'cash.newDesk')}
+      form={form}
+      needsConnection
+    >
       <Group footer={desk && t('cash.archivedHint')}>
         <TextField
           label={t('cash.deskName')}

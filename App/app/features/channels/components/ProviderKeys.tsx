@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { mdiContentCopy, mdiEyeOutline } from '@mdi/js';
 
@@ -10,7 +9,7 @@ import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
-import { notify } from '@app/data/notices';
+import { useNotices } from '@app/data/hooks/useNotices';
 import { useRuntime } from '@app/data/Runtime';
 import { useDevice } from '@app/device/Device';
 import type { Attempt } from '@app/hooks/useRefusal';
@@ -26,7 +25,7 @@ const HIDDEN = '•'.repeat(24);
 /** What a manager hands to a gateway channel's provider. */
 export default function ProviderKeys({ id, eventUrl, attempt }: Props) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const { tell } = useNotices();
   const runtime = useRuntime();
   const { clipboard } = useDevice();
   const { confirm } = usePrompts();
@@ -60,7 +59,7 @@ export default function ProviderKeys({ id, eventUrl, attempt }: Props) {
       onPress={() =>
         attempt(async () => {
           await clipboard.copyText(text);
-          dispatch(notify(t('channels.gateway.copied')));
+          tell(t('channels.gateway.copied'));
         })
       }
     />

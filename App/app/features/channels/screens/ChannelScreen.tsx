@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { mdiPower, mdiTimerSand } from '@mdi/js';
 
@@ -18,21 +17,21 @@ import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
+import { useNotices } from '@app/data/hooks/useNotices';
 import { useRead } from '@app/data/hooks/useRead';
-import { notify } from '@app/data/notices';
 import { useRefusal } from '@app/hooks/useRefusal';
 
 import { channelIcons } from '../channelIcons';
+import ChannelBadge from '../components/ChannelBadge';
 import GatewayFacts from '../components/GatewayFacts';
 import MailboxFacts from '../components/MailboxFacts';
 import MailboxFaults from '../components/MailboxFaults';
 import ProviderKeys from '../components/ProviderKeys';
-import StateBadge from '../components/StateBadge';
 
 export default function ChannelScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const dispatch = useDispatch();
+  const { tell } = useNotices();
   const { confirm } = usePrompts();
   const { failure, attempt } = useRefusal();
   const isDisabled = !useIsOnline();
@@ -48,7 +47,7 @@ export default function ChannelScreen({ id }: { id: string }) {
 
   async function check() {
     const state = stateOf(await checking.run({ id }));
-    dispatch(notify(`${name}: ${t(`channels.states.${state}`).toLowerCase()}`));
+    tell(`${name}: ${t(`channels.states.${state}`).toLowerCase()}`);
   }
 
   async function turnOff() {
@@ -88,7 +87,7 @@ export default function ChannelScreen({ id }: { id: string }) {
             <Row
               icon={channelIcons[kind]}
               label={name}
-              trailing={<StateBadge channel={channel} />}
+              trailing={<ChannelBadge channel={channel} />}
             />
           </Group>
           {archived && (

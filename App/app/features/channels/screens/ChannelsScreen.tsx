@@ -17,7 +17,7 @@ import { useAsk } from '@app/hooks/useAsk';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 
 import { channelIcons } from '../channelIcons';
-import StateBadge from '../components/StateBadge';
+import ChannelBadge from '../components/ChannelBadge';
 import ChannelScreen from './ChannelScreen';
 
 function ChannelSummary({ row }: { row: Channel }) {
@@ -27,7 +27,7 @@ function ChannelSummary({ row }: { row: Channel }) {
       icon={channelIcons[row.kind]}
       label={row.name}
       detail={t(`channels.kinds.${row.kind}`)}
-      trailing={<StateBadge channel={row} />}
+      trailing={<ChannelBadge channel={row} />}
     />
   );
 }
@@ -79,7 +79,7 @@ export default function ChannelsScreen({ open }: { open?: string }) {
       {
         title: t('channels.state'),
         width: 140,
-        render: channel => <StateBadge channel={channel} />,
+        render: channel => <ChannelBadge channel={channel} />,
       },
     ],
     [t],

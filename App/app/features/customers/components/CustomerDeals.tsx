@@ -6,9 +6,9 @@ import { mdiPlusCircleOutline } from '@mdi/js';
 import type { Customer } from '@unbolt/data/customers/schema';
 
 import Group from '@app/components/Group';
-import ListRow from '@app/components/list/ListRow';
 import Pending from '@app/components/Pending';
 import Row from '@app/components/Row';
+import Touchable from '@app/components/Touchable';
 import { useRead } from '@app/data/hooks/useRead';
 import DealSummary from '@app/features/deals/components/DealSummary';
 import { useNewDeal } from '@app/features/deals/hooks/useNewDeal';
@@ -44,12 +44,9 @@ export default function CustomerDeals({ customer, isListOnly, onOpen }: Props) {
       )}
       {!latest.data && <Pending read={latest} />}
       {latest.data?.data.map(deal => (
-        <ListRow
-          key={deal.id}
-          row={deal}
-          summary={DealSummary}
-          onOpen={({ id }) => open(id)}
-        />
+        <Touchable key={deal.id} onPress={() => open(deal.id)}>
+          <DealSummary row={deal} isCustomerKnown />
+        </Touchable>
       ))}
       {Boolean(latest.data?.nextCursor) && (
         <Row

@@ -39,7 +39,7 @@ export default function CustomerForm({
   });
 
   return (
-    <FormSheet title={title} form={form}>
+    <FormSheet title={title} form={form} needsConnection>
       <Group>
         <TextField
           autoFocus={!customer}

@@ -23,7 +23,7 @@ export default function Ledger({ customerId }: { customerId: string }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { confirm } = usePrompts();
-  const { money, moment } = useFormat();
+  const { money, signedMoney, moment } = useFormat();
   const { failure, attempt } = useRefusal();
   const asker = useAsker();
   const isOnline = useIsOnline();
@@ -33,14 +33,13 @@ export default function Ledger({ customerId }: { customerId: string }) {
 
   const sourceOf = (row: BalanceRow) =>
     t(`customers.sources.${row.source}`, { number: row.dealNumber });
-  const signed = (amount: number) => `${amount > 0 ? '+' : ''}${money(amount)}`;
 
   async function reverse(row: BalanceRow) {
     const isSure = await confirm({
       title: t('customers.reverseTitle'),
       text: t('customers.reverseText', {
         entry: sourceOf(row),
-        amount: signed(row.amount),
+        amount: signedMoney(row.amount),
       }),
       action: t('customers.reverse'),
       isDestructive: true,
@@ -65,7 +64,7 @@ export default function Ledger({ customerId }: { customerId: string }) {
         ]
           .filter(Boolean)
           .join('\n')}
-        value={signed(row.amount)}
+        value={signedMoney(row.amount)}
         isStruck={row.isReversed}
         onPress={
           dealId && hasDeals

@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import { type Till, typedMoneyFields } from '@unbolt/data/cash/schema';
 
+import Figures from '@app/components/Figures';
 import FormSheet from '@app/components/form/FormSheet';
 import MoneyField from '@app/components/form/MoneyField';
 import TextField from '@app/components/form/TextField';
@@ -14,16 +15,15 @@ import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
 import TillFields from '@app/features/cash/components/TillFields';
 import { useBookOnce } from '@app/features/cash/hooks/useBookOnce';
-import TotalRow from '@app/features/deals/components/TotalRow';
 import { useForm } from '@app/hooks/useForm';
+import { useFormat } from '@app/hooks/useFormat';
 import type { Routes } from '@app/routes';
 
 import { useCustomer } from '../hooks/useCustomer';
 
 const schema = z.object(typedMoneyFields);
 
-const blank: Till & { amount: number; note: string } = {
-  amount: 0,
+const blank: Till & { note: string } = {
   method: 'cash',
   note: '',
 };
@@ -31,8 +31,10 @@ const blank: Till & { amount: number; note: string } = {
 export default function BalanceMoveScreen({
   id,
   command,
+  amount = 0,
 }: Routes['BalanceMove']) {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const customer = useCustomer(id);
   const isOnline = useIsOnline();
   const navigation = useNavigation();
@@ -40,7 +42,7 @@ export default function BalanceMoveScreen({
   const bookOnce = useBookOnce(`${command} ${id}`);
   const form = useForm({
     schema,
-    initial: blank,
+    initial: { ...blank, amount },
     async onSubmit(values) {
       await bookOnce(entryId => move.run({ ...values, id, entryId }));
       if (navigation.isFocused()) navigation.goBack();
@@ -57,10 +59,14 @@ export default function BalanceMoveScreen({
       {!form.failure && <OfflineBanner />}
       <Group>
         {customer && (
-          <TotalRow
-            label={t('customers.balance')}
-            detail={customer.name}
-            amount={customer.balance}
+          <Figures
+            figures={[
+              {
+                label: t('customers.balance'),
+                value: money(customer.balance),
+                detail: customer.name,
+              },
+            ]}
           />
         )}
         <MoneyField

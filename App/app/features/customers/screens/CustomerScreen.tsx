@@ -9,11 +9,10 @@ import {
 
 import Banner from '@app/components/Banner';
 import ButtonRow from '@app/components/ButtonRow';
-import Facts from '@app/components/Facts';
 import FailureBanner from '@app/components/FailureBanner';
-import Figures from '@app/components/Figures';
 import Group from '@app/components/Group';
 import Columns from '@app/components/page/Columns';
+import { useIsWide } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
 import PendingPage from '@app/components/page/PendingPage';
 import Row from '@app/components/Row';
@@ -22,40 +21,38 @@ import { useCommand } from '@app/data/hooks/useCommand';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import CustomerCalls from '@app/features/calls/components/CustomerCalls';
+import { useNewDeal } from '@app/features/deals/hooks/useNewDeal';
 import CustomerDeliveries from '@app/features/deliveries/components/CustomerDeliveries';
 import CustomerConversations from '@app/features/inbox/components/CustomerConversations';
-import { useFormat } from '@app/hooks/useFormat';
 import { useRefusal } from '@app/hooks/useRefusal';
-import type { Routes } from '@app/routes';
 
+import ContactRow from '../components/ContactRow';
+import CustomerBalance from '../components/CustomerBalance';
 import CustomerDeals from '../components/CustomerDeals';
 import Ledger from '../components/Ledger';
-
-const facts = ['phone', 'email', 'car'] as const;
 
 export default function CustomerScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { money } = useFormat();
+
   const { failure, attempt } = useRefusal();
   const read = useRead('getCustomer', { id });
   const save = useCommand('saveCustomer');
   const isOnline = useIsOnline();
+  const isWide = useIsWide();
   const hasDeals = useCan('deals.work');
+  const [newDeal] = useNewDeal(dealId => navigate('Deal', { id: dealId }), id);
   const customer = read.data;
   if (!customer) return <PendingPage read={read} />;
 
-  const { archived, balance, note } = customer;
+  const { archived, phone, email, car, note } = customer;
+  const ledger = <Ledger customerId={id} />;
   const archiving = {
     label: t(archived ? 'common.unarchive' : 'common.archive'),
     icon: archived ? mdiArchiveArrowUpOutline : mdiArchiveArrowDownOutline,
     isDisabled: !isOnline,
     onPress: () => attempt(() => save.run({ id, archived: !archived })),
   };
-  const move = (command: Routes['BalanceMove']['command']) => ({
-    label: t(`customers.${command}.action`),
-    onPress: () => attempt(() => navigate('BalanceMove', { id, command })),
-  });
 
   return (
     <Page
@@ -72,9 +69,6 @@ export default function CustomerScreen({ id }: { id: string }) {
       <FailureBanner failure={failure} />
       <Columns>
         <>
-          <Figures
-            figures={[{ label: t('customers.balance'), value: money(balance) }]}
-          />
           {archived ? (
             <Banner
               tone="secondary"
@@ -82,36 +76,25 @@ export default function CustomerScreen({ id }: { id: string }) {
               text={t('customers.isArchived')}
             />
           ) : (
-            <ButtonRow
-              actions={[
-                {
-                  ...move('topUpBalance'),
-                  isPrimary: true,
-                  isDisabled: !isOnline,
-                },
-                {
-                  ...move('withdrawBalance'),
-                  isDisabled: !isOnline || balance === 0,
-                },
-              ]}
-            />
+            <ButtonRow actions={[hasDeals && newDeal]} />
           )}
-          <Facts
-            facts={facts.map(field => ({
-              label: t(`customers.fields.${field}`),
-              value: customer[field],
-            }))}
-          />
+          <Group>
+            {phone ? <ContactRow contact={phone} /> : null}
+            {email ? <ContactRow contact={email} /> : null}
+            {car ? <Row label={t('customers.fields.car')} value={car} /> : null}
+          </Group>
           <Group caption={t('customers.fields.note')}>
             {note ? <Row label={note} /> : null}
           </Group>
-          {hasDeals && <CustomerDeals customer={customer} />}
+          <CustomerBalance customer={customer} attempt={attempt} />
+          {isWide && ledger}
         </>
         <>
+          {hasDeals && <CustomerDeals customer={customer} isListOnly />}
           <CustomerConversations customerId={id} />
           <CustomerDeliveries customerId={id} />
           <CustomerCalls customerId={id} />
-          <Ledger customerId={id} />
+          {!isWide && ledger}
         </>
       </Columns>
     </Page>

@@ -8,8 +8,8 @@ import type { Deal } from '@unbolt/data/deals/schema';
 import Banner from '@app/components/Banner';
 import ButtonRow from '@app/components/ButtonRow';
 import FailureBanner from '@app/components/FailureBanner';
-import Columns from '@app/components/page/Columns';
 import { useIsWide } from '@app/components/page/exit';
+import MainAndSide from '@app/components/page/MainAndSide';
 import Page from '@app/components/page/Page';
 import { usePrompts } from '@app/components/prompts/prompts';
 import DealDeliveries from '@app/features/deliveries/components/DealDeliveries';
@@ -38,6 +38,7 @@ export default function DealCard({ deal }: { deal: Deal }) {
   const { next, others, menu, hint } = useDealActions(deal, attempt);
   const isHeld = useIsNew(deal.version) || isSaving;
 
+  const terms = <DealTerms deal={deal} edit={edit} />;
   const controls = (
     <View style={styles.controls}>
       <FailureBanner failure={failure} />
@@ -64,7 +65,7 @@ export default function DealCard({ deal }: { deal: Deal }) {
         ]}
         menu={menu}
       >
-        <Columns>
+        <MainAndSide>
           <>
             {deal.archived && (
               <Banner
@@ -74,20 +75,21 @@ export default function DealCard({ deal }: { deal: Deal }) {
               />
             )}
             <StatusSteps deal={deal} />
-            <DealTerms deal={deal} edit={edit} />
+            {!isWide && terms}
             <DealLines deal={deal} edit={edit} />
+            <Returns deal={deal} attempt={attempt} />
+            <Payments deal={deal} />
           </>
           <>
             {isWide && controls}
             {hint ? (
               <Banner tone="secondary" icon={mdiUndo} text={hint} />
             ) : null}
-            <Returns deal={deal} attempt={attempt} />
+            {isWide && terms}
             <DealDeliveries deal={deal} />
-            <Payments deal={deal} />
             <Timeline deal={deal} />
           </>
-        </Columns>
+        </MainAndSide>
       </Page>
       {!isWide && (
         <View style={[styles.foot, { borderColor: hairline }]}>{controls}</View>

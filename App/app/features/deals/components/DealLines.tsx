@@ -8,6 +8,7 @@ import {
   mdiTagEditOutline,
 } from '@mdi/js';
 
+import { percentOf } from '@unbolt/data/analytics/figures';
 import { returnOf, unreturnedLines } from '@unbolt/data/deals/amounts';
 import type { Deal, DealLine } from '@unbolt/data/deals/schema';
 import { isEditable } from '@unbolt/data/deals/steps';
@@ -17,6 +18,7 @@ import { canReserve } from '@unbolt/data/items/state';
 import type { Actions } from '@app/components/Action';
 import Badge from '@app/components/Badge';
 import Group from '@app/components/Group';
+import { useIsWide } from '@app/components/page/exit';
 import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
 import Touchable from '@app/components/Touchable';
@@ -24,9 +26,11 @@ import { useIsOnline } from '@app/data/connectivity';
 import { useCan } from '@app/data/session/member';
 import ItemStatusBadge from '@app/features/items/components/ItemStatusBadge';
 import { useAsk } from '@app/hooks/useAsk';
+import { useIsBroad } from '@app/hooks/useIsBroad';
 
 import type { EditDeal } from '../hooks/useDealEdit';
 import AddPartRow from './AddPartRow';
+import LineCells, { LineHeadings } from './LineCells';
 import LineSummary from './LineSummary';
 import TotalRow from './TotalRow';
 
@@ -44,6 +48,9 @@ export default function DealLines({
   const isOnline = useIsOnline();
   const hasStock = useCan('stock.read');
   const hasDocuments = useCan('documents.work');
+  const isWide = useIsWide();
+  const isTable = useIsBroad() && isWide;
+  const Line = isTable ? LineCells : LineSummary;
   const count = deal.lines.length;
   const canEdit = isEditable(deal) && isOnline;
 
@@ -88,17 +95,26 @@ export default function DealLines({
   function badgeOf(line: DealLine, item: Item | undefined) {
     if (returnOf(deal, line.itemId))
       return <Badge tone="secondary" label={t('deals.returned')} />;
+    if (!item || !isEditable(deal)) return null;
     // A draft holds nothing, so its parts can go elsewhere.
+    if (deal.status === 'draft' && !canReserve(item) && item.dealId !== deal.id)
+      return <ItemStatusBadge item={item} />;
+    const percent = percentOf(item.price - line.price, item.price) ?? 0;
     return (
-      deal.status === 'draft' &&
-      item &&
-      !canReserve(item) &&
-      item.dealId !== deal.id && <ItemStatusBadge item={item} />
+      percent > 0 && (
+        <Badge tone="good" label={t('deals.discount', { percent })} />
+      )
     );
   }
 
   return (
-    <Group caption={count ? t('deals.partCount', { count }) : t('deals.parts')}>
+    <Group
+      caption={count ? t('deals.partCount', { count }) : t('deals.parts')}
+      footer={
+        count === 0 && canEdit && hasStock ? t('deals.noPartsHint') : undefined
+      }
+    >
+      {isTable && count > 0 && <LineHeadings />}
       {deal.lines.map(line => (
         <Touchable
           key={line.itemId}
@@ -107,7 +123,7 @@ export default function DealLines({
             canEdit ? showMenu(event, actionsFor(line)) : openCard(line)
           }
         >
-          <LineSummary
+          <Line
             line={line}
             among={deal.lines}
             amount={line.price}

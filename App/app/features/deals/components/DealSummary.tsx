@@ -8,12 +8,18 @@ import { useFormat } from '@app/hooks/useFormat';
 import { partNames } from '../partNames';
 import DealBadge from './DealBadge';
 
-export default function DealSummary({ row: deal }: { row: Deal }) {
+interface Props {
+  row: Deal;
+  /** Among one customer's deals, their name is left out. */
+  isCustomerKnown?: boolean;
+}
+
+export default function DealSummary({ row: deal, isCustomerKnown }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Summary
-      title={t('deals.withCustomer', {
+      title={t(isCustomerKnown ? 'deals.numbered' : 'deals.withCustomer', {
         number: deal.number,
         name: deal.customerName ?? t('deals.walkIn'),
       })}

@@ -83,12 +83,16 @@ export default function DealTerms({
     <Group caption={t('deals.customer')}>
       <Row
         label={deal.customerName ?? t('deals.walkIn')}
-        detail={customer?.phone}
-        value={
-          customer
-            ? t('deals.balanceIs', { amount: format.money(customer.balance) })
-            : invitation
+        detail={
+          customer &&
+          [
+            customer.phone,
+            t('deals.balanceIs', { amount: format.money(customer.balance) }),
+          ]
+            .filter(Boolean)
+            .join(' · ')
         }
+        value={invitation}
         onPress={onCustomerPress}
       />
       {deal.status === 'reserved' && reservedUntil !== null && (

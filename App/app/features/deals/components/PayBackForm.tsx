@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { Till } from '@unbolt/data/cash/schema';
 import type { Deal } from '@unbolt/data/deals/schema';
 
+import Figures from '@app/components/Figures';
 import SwitchField from '@app/components/form/SwitchField';
 import Group from '@app/components/Group';
 import { useCan } from '@app/data/session/member';
 import TillFields from '@app/features/cash/components/TillFields';
 import { useCommandForm } from '@app/hooks/useCommandForm';
+import { useFormat } from '@app/hooks/useFormat';
 
 import DealSheet from './DealSheet';
-import TotalRow from './TotalRow';
 
 interface Props {
   command: 'refundDeal' | 'payOutDeal';
@@ -27,6 +28,7 @@ export default function PayBackForm({
   documentId,
 }: Props) {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const hasCustomers = useCan('customers.work');
   const { id, version, number, customerName } = deal;
   const form = useCommandForm<typeof command, Till & { toBalance: boolean }>(
@@ -46,10 +48,14 @@ export default function PayBackForm({
       submitLabel={t(`deals.${command}.action`)}
     >
       <Group footer={t(`deals.${command}.hint`)}>
-        <TotalRow
-          label={t('deals.toPayBack')}
-          detail={customerName ?? t('deals.walkIn')}
-          amount={amount}
+        <Figures
+          figures={[
+            {
+              label: t('deals.toPayBack'),
+              value: money(amount),
+              detail: customerName ?? t('deals.walkIn'),
+            },
+          ]}
         />
       </Group>
       <TillFields method={form.field('method')} desk={form.field('deskId')} />

@@ -10,7 +10,7 @@ import { useFormat } from '@app/hooks/useFormat';
 
 export default function Payments({ deal }: { deal: Deal }) {
   const { t } = useTranslation();
-  const { money, moment } = useFormat();
+  const { signedMoney, moment } = useFormat();
   const desks = useDesks();
   return (
     <Group caption={t('deals.payments')}>
@@ -19,16 +19,15 @@ export default function Payments({ deal }: { deal: Deal }) {
           <Summary
             key={index}
             title={t(`deals.sources.${source}`)}
-            detail={[
-              moment(at),
+            detail={`${moment(at)}\n${[
               cash && t(`cash.methods.${cash.method}`),
               desks.find(desk => desk.id === cash?.deskId)?.name,
               balanceEntryId &&
                 t(cash ? 'deals.leftOnBalance' : 'deals.fromBalance'),
             ]
               .filter(Boolean)
-              .join(' · ')}
-            amount={money(amount)}
+              .join(' · ')}`}
+            amount={signedMoney(amount)}
             amountInk={amount > 0 ? 'good' : undefined}
           />
         ),

@@ -12,6 +12,7 @@ import { useMember } from '@app/data/session/member';
 import { useFormat } from '@app/hooks/useFormat';
 import { RADIUS, usePalette } from '@app/theme';
 
+const MARK_SIZE = 24;
 const marks = {
   done: { path: mdiCheckCircle, ink: 'good' },
   current: { path: mdiRadioboxMarked, ink: 'accent' },
@@ -20,15 +21,21 @@ const marks = {
 
 export default function StatusSteps({ deal }: { deal: Deal }) {
   const { t } = useTranslation();
-  const { card } = usePalette();
+  const { card, good, hairline } = usePalette();
   const { timeZone } = useMember();
   const format = useFormat();
   const statuses =
     deal.status === 'refunded'
       ? deal.history.map(step => step.status)
       : dealStatuses.filter(status => status !== 'refunded');
-  const when = (at: string) =>
-    dayOf(at, timeZone) === format.today() ? format.time(at) : format.dayOf(at);
+
+  // The timeline has the year, for which five steps leave no room.
+  function when(at: string) {
+    const day = dayOf(at, timeZone);
+    return day === format.today()
+      ? format.time(at)
+      : format.dayAs(day, 'D MMM');
+  }
 
   return (
     <View
@@ -39,13 +46,21 @@ export default function StatusSteps({ deal }: { deal: Deal }) {
       })}
       style={[styles.steps, { backgroundColor: card }]}
     >
-      {statuses.map(status => {
+      {statuses.map((status, index) => {
         const taken = deal.history.find(step => step.status === status);
         const isLast = status === deal.status;
         const mark = isLast && status !== 'issued' ? 'current' : 'done';
         return (
           <View key={status} style={styles.step}>
-            <Icon {...marks[taken ? mark : 'ahead']} />
+            {index > 0 && (
+              <View
+                style={[
+                  styles.link,
+                  { backgroundColor: taken ? good : hairline },
+                ]}
+              />
+            )}
+            <Icon size={MARK_SIZE} {...marks[taken ? mark : 'ahead']} />
             <Text
               size="detail"
               ink={taken ? 'text' : 'secondary'}
@@ -74,5 +89,15 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   step: { flex: 1, alignItems: 'center', gap: 1 },
+  // From the mark before to this one.
+  link: {
+    position: 'absolute',
+    top: MARK_SIZE / 2 - 1,
+    left: '-50%',
+    right: '50%',
+    height: 2,
+    marginHorizontal: MARK_SIZE / 2 + 2,
+    borderRadius: 1,
+  },
   words: { textAlign: 'center' },
 });

@@ -4,11 +4,12 @@ import { useFormat } from '@app/hooks/useFormat';
 
 interface Props {
   label: string;
-  detail?: string;
   amount: number;
 }
 
-export default function TotalRow({ amount, ...row }: Props) {
+export default function TotalRow({ label, amount }: Props) {
   const { money } = useFormat();
-  return <Row {...row} trailing={<Text size="title">{money(amount)}</Text>} />;
+  return (
+    <Row label={label} trailing={<Text size="title">{money(amount)}</Text>} />
+  );
 }

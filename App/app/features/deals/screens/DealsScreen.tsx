@@ -10,6 +10,7 @@ import Chips from '@app/components/Chips';
 import SplitListPage from '@app/components/list/SplitListPage';
 import SearchField from '@app/components/SearchField';
 import { useList } from '@app/data/hooks/useList';
+import { useRead } from '@app/data/hooks/useRead';
 import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
 import type { Routes } from '@app/routes';
@@ -29,6 +30,7 @@ export default function DealsScreen(params: NonNullable<Routes['Deals']>) {
   const [q, searchField] = useLinkedSearch(params.q);
   const filter = filterSchema.safeParse(params).data ?? {};
   const deals = useList('listDeals', { ...filter, q });
+  const count = useRead('countOpenDeals', {}).data?.count;
   const columns = useDealColumns();
   const [newDeal] = useNewDeal(pane.open, filter.customerId);
   const chips = useDealChips(
@@ -42,7 +44,11 @@ export default function DealsScreen(params: NonNullable<Routes['Deals']>) {
     <SplitListPage
       pane={pane}
       card={DealScreen}
-      bar={{ title: t('deals.title'), actions: [newDeal] }}
+      bar={{
+        title: t('deals.title'),
+        subtitle: count ? t('deals.openCount', { count }) : undefined,
+        actions: [newDeal],
+      }}
       list={deals}
       keyOf={deal => deal.id}
       columns={columns}

@@ -1,9 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import { mdiPlusCircleOutline } from '@mdi/js';
 
 import type { Till } from '@unbolt/data/cash/schema';
 import { shortfall } from '@unbolt/data/customers/balance';
 import { payMethods } from '@unbolt/data/deals/schema';
 
+import Figures from '@app/components/Figures';
 import SegmentedField from '@app/components/form/SegmentedField';
 import Group from '@app/components/Group';
 import { optionsOf } from '@app/components/prompts/useChoiceMenu';
@@ -15,7 +19,6 @@ import { useFormat } from '@app/hooks/useFormat';
 import type { Routes } from '@app/routes';
 
 import DealSheet from '../components/DealSheet';
-import TotalRow from '../components/TotalRow';
 
 const inCash: Till & { payMethod: (typeof payMethods)[number] } = {
   payMethod: 'cash',
@@ -24,6 +27,7 @@ const inCash: Till & { payMethod: (typeof payMethods)[number] } = {
 
 export default function PayScreen({ deal }: Routes['Pay']) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { money } = useFormat();
   const { id, version, number, total } = deal;
   const customer = useCustomer(deal.customerId);
@@ -38,10 +42,14 @@ export default function PayScreen({ deal }: Routes['Pay']) {
       submitLabel={t('deals.pay')}
     >
       <Group>
-        <TotalRow
-          label={t('deals.toPay')}
-          detail={deal.customerName ?? t('deals.walkIn')}
-          amount={total}
+        <Figures
+          figures={[
+            {
+              label: t('deals.toPay'),
+              value: money(total),
+              detail: deal.customerName ?? t('deals.walkIn'),
+            },
+          ]}
         />
         {customer && (
           <SegmentedField
@@ -52,7 +60,7 @@ export default function PayScreen({ deal }: Routes['Pay']) {
         )}
       </Group>
       {customer && form.values.payMethod === 'balance' ? (
-        <Group footer={lacking ? t('deals.topUpHint') : undefined}>
+        <Group>
           <Row label={t('customers.balance')} value={money(customer.balance)} />
           {lacking ? (
             <Row
@@ -64,6 +72,20 @@ export default function PayScreen({ deal }: Routes['Pay']) {
             <Row
               label={t('deals.remains')}
               value={money(customer.balance - total)}
+            />
+          )}
+          {lacking > 0 && (
+            <Row
+              label={t('deals.topUp', { amount: money(lacking) })}
+              icon={mdiPlusCircleOutline}
+              ink="accent"
+              onPress={() =>
+                navigate('BalanceMove', {
+                  id: customer.id,
+                  command: 'topUpBalance',
+                  amount: lacking,
+                })
+              }
             />
           )}
         </Group>

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { mdiTruckOutline } from '@mdi/js';
+
 import type { Delivery } from '@unbolt/data/deliveries/schema';
 import { whatDealLacks } from '@unbolt/data/deliveries/steps';
 
@@ -39,7 +41,11 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
   };
 
   return (
-    <Page title={t('deliveries.one')} actions={[edit]}>
+    <Page
+      title={t('deliveries.one')}
+      subtitle={t('deals.numbered', { number: delivery.dealNumber })}
+      actions={[edit]}
+    >
       {lack && (
         <Banner
           tone="waiting"
@@ -51,6 +57,7 @@ export default function DeliveryCard({ delivery }: { delivery: Delivery }) {
         <>
           <Group>
             <Row
+              icon={mdiTruckOutline}
               label={delivery.carrier || t('deliveries.noCarrier')}
               trailing={<DeliveryBadge status={delivery.status} />}
             />

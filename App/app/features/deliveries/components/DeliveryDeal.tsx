@@ -5,8 +5,9 @@ import type { Deal } from '@unbolt/data/deals/schema';
 import type { Delivery } from '@unbolt/data/deliveries/schema';
 
 import Group from '@app/components/Group';
-import ListRow from '@app/components/list/ListRow';
 import Row from '@app/components/Row';
+import Touchable from '@app/components/Touchable';
+import ContactRow from '@app/features/customers/components/ContactRow';
 import { useCustomer } from '@app/features/customers/hooks/useCustomer';
 import DealSummary from '@app/features/deals/components/DealSummary';
 
@@ -27,17 +28,20 @@ export default function DeliveryDeal({ delivery, deal }: Props) {
   return (
     <Group caption={t('deliveries.fields.deal')}>
       {deal ? (
-        <ListRow row={deal} summary={DealSummary} onOpen={openDeal} />
+        <Touchable onPress={openDeal}>
+          <DealSummary row={deal} isCustomerKnown={Boolean(customer)} />
+        </Touchable>
       ) : (
         <Row label={deliveryTitle(delivery, t)} />
       )}
       {customer && (
         <Row
           label={t('deals.customer')}
-          value={customer.phone || customer.name}
+          value={customer.name}
           onPress={() => navigate('Customer', { id: customer.id })}
         />
       )}
+      {customer?.phone ? <ContactRow contact={customer.phone} /> : null}
     </Group>
   );
 }

@@ -1,10 +1,5 @@
 import { useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +13,7 @@ import ThreadBar from '@app/features/chats/components/ThreadBar';
 import DealScreen from '@app/features/deals/screens/DealScreen';
 import Thread from '@app/features/messages/components/Thread';
 import { useDetailPane } from '@app/hooks/useDetailPane';
+import { useIsBroad } from '@app/hooks/useIsBroad';
 import type { Routes } from '@app/routes';
 import { usePalette } from '@app/theme';
 
@@ -28,9 +24,6 @@ import Details from './Details';
 import DetailsSheet from './DetailsSheet';
 import PartStrip from './PartStrip';
 
-/** From here the list, the thread and the details fit side by side. */
-const THREE_COLUMNS = 1340;
-
 type Props = Omit<Routes['Conversation'], 'id'> & { chat: ChatRow };
 
 export default function Conversation({ chat, messageId, deal }: Props) {
@@ -38,8 +31,8 @@ export default function Conversation({ chat, messageId, deal }: Props) {
   const { navigate } = useNavigation();
   const { hairline } = usePalette();
   const { pinOf } = useChatChange();
-  const { width } = useWindowDimensions();
-  const hasColumn = useIsWide() || width >= THREE_COLUMNS;
+  const isBroad = useIsBroad();
+  const hasColumn = useIsWide() || isBroad;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const source = useSource(chat);
   const pane = useDetailPane('Deal', deal, 'deal');

@@ -6,8 +6,8 @@ import { type OfferRow, offerState } from '@unbolt/data/storefront/schema';
 import Summary from '@app/components/list/Summary';
 import { useFormat } from '@app/hooks/useFormat';
 
+import KitBadge from './KitBadge';
 import OfferCover from './OfferCover';
-import StateBadge from './StateBadge';
 
 export default function OfferSummary({ row: offer }: { row: OfferRow }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export default function OfferSummary({ row: offer }: { row: OfferRow }) {
       title={offer.title}
       detail={`${carTitle(offer.car)}\n${t('storefront.partCount', { count })}`}
       amount={money(offer.price)}
-      badges={<StateBadge state={offerState(offer)} />}
+      badges={<KitBadge state={offerState(offer)} />}
       isGreyed={offer.archived}
     />
   );

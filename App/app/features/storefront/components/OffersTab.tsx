@@ -27,9 +27,9 @@ import { useLinkActions } from '../hooks/useLinkActions';
 import { useOfferMenu } from '../hooks/useOfferMenu';
 import { useSite } from '../hooks/useSite';
 import OfferScreen from '../screens/OfferScreen';
+import KitBadge from './KitBadge';
 import OfferCover from './OfferCover';
 import OfferSummary from './OfferSummary';
-import StateBadge from './StateBadge';
 import StorefrontTabs from './StorefrontTabs';
 
 export default function OffersTab(params: NonNullable<Routes['Storefront']>) {
@@ -75,7 +75,7 @@ export default function OffersTab(params: NonNullable<Routes['Storefront']>) {
       {
         title: t('storefront.status'),
         width: 150,
-        render: offer => <StateBadge state={offerState(offer)} />,
+        render: offer => <KitBadge state={offerState(offer)} />,
       },
       {
         title: t('storefront.offer.partsTotal'),

@@ -5,7 +5,7 @@ import type { OrderRow } from '@unbolt/data/storefront/schema';
 import Summary from '@app/components/list/Summary';
 import { useFormat } from '@app/hooks/useFormat';
 
-import StateBadge from './StateBadge';
+import KitBadge from './KitBadge';
 
 export default function OrderSummary({ row: order }: { row: OrderRow }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function OrderSummary({ row: order }: { row: OrderRow }) {
         name: order.customerName ?? t('deals.walkIn'),
       })}
       amount={money(order.total)}
-      badges={<StateBadge state={order.status} />}
+      badges={<KitBadge state={order.status} />}
     />
   );
 }

@@ -15,8 +15,8 @@ import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useFormat } from '@app/hooks/useFormat';
 import type { Routes } from '@app/routes';
 
+import KitBadge from './KitBadge';
 import OrderSummary from './OrderSummary';
-import StateBadge from './StateBadge';
 import StorefrontTabs from './StorefrontTabs';
 
 /** An order is paid, issued and refunded as its deal, so that is the card it opens. */
@@ -53,7 +53,7 @@ export default function OrdersTab(params: NonNullable<Routes['Storefront']>) {
       {
         title: t('storefront.status'),
         width: 130,
-        render: order => <StateBadge state={order.status} />,
+        render: order => <KitBadge state={order.status} />,
       },
       {
         title: t('storefront.amount'),

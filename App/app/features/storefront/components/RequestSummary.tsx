@@ -3,7 +3,7 @@ import type { KitRequest } from '@unbolt/data/storefront/schema';
 import Summary from '@app/components/list/Summary';
 import { useFormat } from '@app/hooks/useFormat';
 
-import StateBadge from './StateBadge';
+import KitBadge from './KitBadge';
 
 export default function RequestSummary({ row: request }: { row: KitRequest }) {
   const { money, moment } = useFormat();
@@ -12,7 +12,7 @@ export default function RequestSummary({ row: request }: { row: KitRequest }) {
       title={request.name}
       detail={`${request.title} · ${moment(request.createdAt)}`}
       amount={money(request.price)}
-      badges={<StateBadge state={request.status} />}
+      badges={<KitBadge state={request.status} />}
       isGreyed={request.status === 'declined'}
     />
   );

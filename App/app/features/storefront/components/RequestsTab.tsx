@@ -21,8 +21,8 @@ import { useFormat } from '@app/hooks/useFormat';
 import type { Routes } from '@app/routes';
 
 import RequestScreen from '../screens/RequestScreen';
+import KitBadge from './KitBadge';
 import RequestSummary from './RequestSummary';
-import StateBadge from './StateBadge';
 import StorefrontTabs from './StorefrontTabs';
 
 export default function RequestsTab(params: NonNullable<Routes['Storefront']>) {
@@ -66,7 +66,7 @@ export default function RequestsTab(params: NonNullable<Routes['Storefront']>) {
       {
         title: t('storefront.status'),
         width: 120,
-        render: request => <StateBadge state={request.status} />,
+        render: request => <KitBadge state={request.status} />,
       },
       {
         title: t('storefront.amount'),

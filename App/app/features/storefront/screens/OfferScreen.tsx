@@ -21,9 +21,9 @@ import { useCan } from '@app/data/session/member';
 import { useAsk } from '@app/hooks/useAsk';
 import { useFormat } from '@app/hooks/useFormat';
 
+import KitBadge from '../components/KitBadge';
 import KitParts from '../components/KitParts';
 import RequestSummary from '../components/RequestSummary';
-import StateBadge from '../components/StateBadge';
 import { useOfferMenu } from '../hooks/useOfferMenu';
 
 const NAMED_PARTS = 3;
@@ -94,7 +94,7 @@ export default function OfferScreen({ id }: { id: string }) {
           <Group>
             <Row
               label={t('storefront.status')}
-              trailing={<StateBadge state={state} />}
+              trailing={<KitBadge state={state} />}
             />
             <Row
               label={t('storefront.offer.donor')}

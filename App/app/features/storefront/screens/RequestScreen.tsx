@@ -1,13 +1,9 @@
-import { Linking } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiEmailOutline, mdiPhoneOutline } from '@mdi/js';
-
-import { dialledAs } from '@unbolt/data/customers/dialling';
 import { carTitle } from '@unbolt/data/donors/car';
-import { isEmail } from '@unbolt/data/storefront/schema';
 
+import Banner from '@app/components/Banner';
 import ButtonRow from '@app/components/ButtonRow';
 import FailureBanner from '@app/components/FailureBanner';
 import Figures from '@app/components/Figures';
@@ -20,17 +16,13 @@ import Row from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
 import { useCommand } from '@app/data/hooks/useCommand';
 import { useRead } from '@app/data/hooks/useRead';
+import { useCan } from '@app/data/session/member';
+import ContactRow from '@app/features/customers/components/ContactRow';
 import { useFormat } from '@app/hooks/useFormat';
 import { useRefusal } from '@app/hooks/useRefusal';
 
+import KitBadge from '../components/KitBadge';
 import KitParts from '../components/KitParts';
-import StateBadge from '../components/StateBadge';
-
-// A buyer typed it, so it must not be able to add to the link.
-const linkTo = (contact: string) =>
-  isEmail(contact)
-    ? `mailto:${contact.split('@').map(encodeURIComponent).join('@')}`
-    : `tel:${dialledAs(contact)}`;
 
 export default function RequestScreen({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -41,6 +33,7 @@ export default function RequestScreen({ id }: { id: string }) {
   const accept = useCommand('acceptKitRequest');
   const decline = useCommand('declineKitRequest');
   const isOnline = useIsOnline();
+  const hasDeals = useCan('deals.work');
   const read = useRead('getKitRequest', { id });
   const request = read.data;
   if (!request) return <PendingPage read={read} />;
@@ -60,6 +53,9 @@ export default function RequestScreen({ id }: { id: string }) {
   return (
     <Page title={request.name}>
       <FailureBanner failure={failure} />
+      {status === 'new' && !hasDeals && (
+        <Banner tone="waiting" text={t('storefront.request.needsDeals')} />
+      )}
       <Columns>
         <>
           <Figures
@@ -72,35 +68,32 @@ export default function RequestScreen({ id }: { id: string }) {
           />
           <ButtonRow
             actions={[
-              status === 'new' && {
-                label: t('storefront.request.accept'),
-                isPrimary: true,
-                isDisabled: !isOnline,
-                isBusy: accept.isRunning,
-                onPress: () => attempt(() => accept.run({ id })),
-              },
+              status === 'new' &&
+                hasDeals && {
+                  label: t('storefront.request.accept'),
+                  isPrimary: true,
+                  isDisabled: !isOnline,
+                  isBusy: accept.isRunning,
+                  onPress: () => attempt(() => accept.run({ id })),
+                },
               status === 'new' && {
                 label: t('storefront.request.decline'),
                 isDestructive: true,
                 isDisabled: !isOnline,
                 onPress: () => attempt(askToDecline),
               },
-              dealId !== null && {
-                label: t('storefront.request.openDeal', {
-                  number: request.dealNumber,
-                }),
-                isPrimary: true,
-                onPress: () => navigate('Deal', { id: dealId }),
-              },
+              dealId !== null &&
+                hasDeals && {
+                  label: t('storefront.request.openDeal', {
+                    number: request.dealNumber,
+                  }),
+                  isPrimary: true,
+                  onPress: () => navigate('Deal', { id: dealId }),
+                },
             ]}
           />
           <Group>
-            <Row
-              label={contact}
-              icon={isEmail(contact) ? mdiEmailOutline : mdiPhoneOutline}
-              ink="accent"
-              onPress={() => attempt(() => Linking.openURL(linkTo(contact)))}
-            />
+            <ContactRow contact={contact} />
             {comment ? <Row label={comment} /> : null}
           </Group>
           <Group>
@@ -111,7 +104,7 @@ export default function RequestScreen({ id }: { id: string }) {
             />
             <Row
               label={t('storefront.status')}
-              trailing={<StateBadge state={status} />}
+              trailing={<KitBadge state={status} />}
             />
             <Row
               label={t('storefront.request.received')}

@@ -11,7 +11,7 @@ const tones = {
   off: 'secondary',
 } as const;
 
-export default function StateBadge({ channel }: { channel: Channel }) {
+export default function ChannelBadge({ channel }: { channel: Channel }) {
   const { t } = useTranslation();
   const state = stateOf(channel);
   return <Badge label={t(`channels.states.${state}`)} tone={tones[state]} />;

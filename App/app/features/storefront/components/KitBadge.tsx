@@ -22,7 +22,7 @@ const tones = {
 } as const;
 
 /** Of an offer, a request or an order. */
-export default function StateBadge({ state }: { state: keyof typeof tones }) {
+export default function KitBadge({ state }: { state: keyof typeof tones }) {
   const { t } = useTranslation();
   return <Badge tone={tones[state]} label={t(`storefront.states.${state}`)} />;
 }
