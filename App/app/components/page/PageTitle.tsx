@@ -8,13 +8,15 @@ interface Props {
   isCode?: boolean;
 }
 
+const LONGEST_LARGE = 32;
+
 export default function PageTitle({ title, subtitle, isCode }: Props) {
   if (!title) return null;
   return (
     <View style={styles.titles}>
       <Text
         role="heading"
-        size="largeTitle"
+        size={title.length > LONGEST_LARGE ? 'title' : 'largeTitle'}
         isCode={isCode}
         style={styles.title}
       >
@@ -37,5 +39,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 10,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });

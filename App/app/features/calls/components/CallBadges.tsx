@@ -16,16 +16,16 @@ const resultTones = {
 
 interface Props {
   call: Call;
-  isStacked?: boolean;
+  align?: 'flex-start' | 'flex-end';
 }
 
 /** What kind of call it was, and what came of it. */
-export default function CallBadges({ call, isStacked }: Props) {
+export default function CallBadges({ call, align = 'flex-end' }: Props) {
   const { t } = useTranslation();
   const kind = kindOf(call);
   const result = call.outcome === 'no_answer' ? call.outcome : call.followUp;
   return (
-    <View style={isStacked ? styles.stack : styles.line}>
+    <View style={[styles.stack, { alignItems: align }]}>
       <Badge tone={callKinds[kind].tone} label={t(`calls.marks.${kind}`)} />
       {result && result !== 'due' && (
         <Badge tone={resultTones[result]} label={t(`calls.marks.${result}`)} />
@@ -34,7 +34,4 @@ export default function CallBadges({ call, isStacked }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 4 },
-  stack: { alignItems: 'flex-end', gap: 3 },
-});
+const styles = StyleSheet.create({ stack: { gap: 3 } });

@@ -64,7 +64,7 @@ export default function CallCard({ call }: { call: Call }) {
               ]
                 .filter(Boolean)
                 .join(' · ')}
-              trailing={<CallBadges call={call} isStacked />}
+              trailing={<CallBadges call={call} />}
             />
             {followUp && followUp !== 'due' && followedUpAt && (
               <Row

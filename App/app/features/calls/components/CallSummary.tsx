@@ -32,7 +32,7 @@ export default function CallSummary({ row: call, isCallerKnown }: Props) {
       picture={<CallIcon call={call} />}
       title={title}
       detail={lines.join('\n')}
-      badges={<CallBadges call={call} isStacked />}
+      badges={<CallBadges call={call} />}
     />
   );
 }

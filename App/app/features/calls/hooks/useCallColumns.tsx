@@ -29,8 +29,8 @@ export function useCallColumns() {
       },
       {
         title: t('calls.call'),
-        width: 210,
-        render: call => <CallBadges call={call} />,
+        width: 130,
+        render: call => <CallBadges call={call} align="flex-start" />,
       },
       {
         title: t('calls.fields.itemId'),

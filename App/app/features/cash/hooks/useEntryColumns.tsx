@@ -20,6 +20,7 @@ export function useEntryColumns() {
       {
         title: t('cash.time'),
         width: 160,
+        needsWidth: 560,
         render: entry => format.moment(entry.at),
       },
       {

@@ -74,7 +74,7 @@ export default function OffersTab(params: NonNullable<Routes['Storefront']>) {
       },
       {
         title: t('storefront.status'),
-        width: 150,
+        width: 120,
         render: offer => <KitBadge state={offerState(offer)} />,
       },
       {
@@ -87,6 +87,7 @@ export default function OffersTab(params: NonNullable<Routes['Storefront']>) {
       {
         title: t('storefront.offer.price'),
         width: 140,
+        needsWidth: 560,
         isNumber: true,
         render: offer => money(offer.price),
       },

@@ -30,6 +30,7 @@ export default function OrdersTab(params: NonNullable<Routes['Storefront']>) {
       {
         title: t('storefront.order.deal'),
         width: 80,
+        needsWidth: 600,
         isCode: true,
         render: order => String(order.dealNumber),
       },
@@ -57,7 +58,8 @@ export default function OrdersTab(params: NonNullable<Routes['Storefront']>) {
       },
       {
         title: t('storefront.amount'),
-        width: 110,
+        width: 130,
+        needsWidth: 480,
         isNumber: true,
         render: order => money(order.total),
       },

@@ -70,7 +70,8 @@ export default function RequestsTab(params: NonNullable<Routes['Storefront']>) {
       },
       {
         title: t('storefront.amount'),
-        width: 120,
+        width: 130,
+        needsWidth: 480,
         isNumber: true,
         render: request => money(request.price),
       },
