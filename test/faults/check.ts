@@ -39,6 +39,8 @@ const damages = [
   ['live deal', 'held', 'dealLines', 'isLive', 'false', '"itemId" = :held'],
   ['not deleted', 'held', 'items', 'deleted', 'true', 'id = :held'],
   ["shelf's code", 'returned', 'items', 'shelfCode', `'X'`, 'id = :returned'],
+  ['Stock totals', 'warehouse', 'stockTotals', 'count', '7', `status = 'sold'`],
+  ['Daily stock', 'added', 'stockDays', 'value', '7', 'true'],
   ['change feed', 'held', 'changes', 'kind', `'lost'`, 'id = :held'],
   ['dealLines', 'reserved', 'dealLines', 'price', '7', '"itemId" = :held'],
   ['codes', 'held', 'codes', 'key', `'x'`, '"recordId" = :held'],
@@ -86,9 +88,12 @@ export function checkTests(server) {
       { toBalance: true },
     );
     const { changes } = await owner.changesAfter('', { kinds: 'cashEntry' });
+    await sql`select fold_stock_totals()`.execute(server.database.sql);
     known = {
       ...{ buyer, donor, desk, shelf, held, returned, reserved, paid, issued },
       reversal: changes.find(({ record }) => record.reversesId),
+      warehouse: { id: held.warehouseId },
+      added: { id: held.createdAt.slice(0, 10) },
       book: { id: 'The cash book' },
       day: { id: '2027-03-10' },
     };

@@ -97,6 +97,8 @@ const source = await newSite();
 const secretKey = await loadSecretKey(source.settings);
 await migrate(source.database);
 await loadDemoYardOnce(source.database, source.media, secretKey);
+// Or it might happen by itself between this look and a backup.
+await sql`select fold_stock_totals()`.execute(source.database.sql);
 const rows = await rowsOf(source);
 const companyIds = rows.companies.map(({ row }) => row.id);
 const files = await filesOf(source);

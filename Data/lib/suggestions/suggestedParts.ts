@@ -70,7 +70,7 @@ export function suggestedParts(
   const [model, body] = [modelKey(donor), numberKey(donor.body)];
   const ofModel = items.flatMap(item =>
     !item.deleted && item.car && modelKey(item.car) === model
-      ? { ...item, isSameBody: numberKey(item.car.body) === body }
+      ? { isSameBody: numberKey(item.car.body) === body, ...item }
       : [],
   );
   const given = new Set(

@@ -30,6 +30,8 @@ const writes = memberRoutes.filter(name => !isRead(name));
 /** Every row that a company has, in every table. */
 async function rowsOf({ id }) {
   const run = async query => (await query.execute(server.database.sql)).rows;
+  // Or it might happen by itself between two looks.
+  await run(sql`select fold_stock_totals()`);
   const tables = await run(sql`
     select table_name as name from information_schema.columns
     where column_name = 'companyId' order by 1`);

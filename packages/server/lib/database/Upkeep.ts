@@ -18,6 +18,9 @@ const mergePendingLists = `
   from pg_class join pg_am on pg_am.oid = relam
   where amname = 'gin' and ${IS_OURS}`;
 
+const clearFoldedRows =
+  'vacuum (skip_locked, truncate off) "stockTotals", "stockDays"';
+
 /** What autovacuum would do too late, done shortly after writes and on no request's time. */
 export class Upkeep {
   private pending?: Promise<void>;
@@ -35,14 +38,14 @@ export class Upkeep {
 
   /** An import closes its connections right after its last rows. */
   finish(): Promise<void> {
-    return this.mergeSearchIndexes().catch(() => {});
+    return this.mergeNewRows().catch(() => {});
   }
 
   private async catchUp(): Promise<void> {
     do {
       await setTimeout(DELAY_MS, undefined, { ref: false });
       await this.analyseOutgrown();
-      await this.mergeSearchIndexes();
+      await this.mergeNewRows();
     } while (this.unmergedRows >= ROWS_PER_MERGE);
   }
 
@@ -58,10 +61,12 @@ export class Upkeep {
     if (names) await this.pool.query(`analyze (skip_locked) ${names}`);
   }
 
-  /** A trigram index keeps new rows in a list, which every search reads whole. */
-  private async mergeSearchIndexes(): Promise<void> {
+  /** Trigram indexes and the stock totals keep new rows apart, and every reader reads them all. */
+  private async mergeNewRows(): Promise<void> {
     if (this.unmergedRows < ROWS_PER_MERGE) return;
     this.unmergedRows = 0;
     await this.pool.query(mergePendingLists);
+    await this.pool.query('select fold_stock_totals()');
+    await this.pool.query(clearFoldedRows);
   }
 }

@@ -24,6 +24,7 @@ import inbox from './migrations/017-inbox';
 import feeds from './migrations/018-feeds';
 import housekeeping from './migrations/019-housekeeping';
 import speed from './migrations/020-speed';
+import totals from './migrations/021-totals';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -47,6 +48,7 @@ const scripts = {
   '018-feeds': feeds,
   '019-housekeeping': housekeeping,
   '020-speed': speed,
+  '021-totals': totals,
 };
 
 export const migrationNames = Object.keys(scripts);

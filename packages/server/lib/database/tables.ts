@@ -14,6 +14,14 @@ interface Sales {
   parts: number;
 }
 
+/** Kept by triggers on items. A key may have several rows, to be summed. */
+interface StockSums {
+  companyId: string;
+  count: number;
+  value: number;
+  cost: number;
+}
+
 /** Columns are named as the API's fields are, so rows need no mapping. */
 export interface CompanyTables {
   companies: RecordOf<'company'>;
@@ -47,6 +55,19 @@ export interface CompanyTables {
     nameOrder: string;
     shelfOrder: string;
   };
+  stockTotals: StockSums &
+    Pick<
+      RecordOf<'item'>,
+      | 'warehouseId'
+      | 'status'
+      | 'deleted'
+      | 'condition'
+      | 'side'
+      | 'frontRear'
+      | 'exportGroup'
+      | 'labelPrinted'
+    >;
+  stockDays: StockSums & { day: string };
   codes: { companyId: string; key: string; recordId: string | null };
   itemNumbers: { companyId: string; key: string; itemId: string };
   comments: RecordOf<'comment'>;

@@ -36,17 +36,12 @@ function readCursor(cursor: string, { columns }: Order): unknown[] {
   return refuseCursor();
 }
 
-/**
- * One page by keyset, so a deep page costs what the first does. `keyOf` gives
- * a row's values for the order's columns, where the row does not hold them all.
- */
-export async function pageOf<Schema, Table extends keyof Schema, Row>(
+/** The row after the page tells that there is another. */
+export function pageAndOneMore<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   order: Order,
   { limit, cursor }: Paging,
-  keyOf = (row: Row): unknown[] =>
-    order.columns.map(column => row[column as keyof Row]),
-): Promise<Page<Row>> {
+) {
   const columns = order.columns.map(column =>
     typeof column === 'string' ? sql.ref(column) : column,
   );
@@ -64,7 +59,21 @@ export async function pageOf<Schema, Table extends keyof Schema, Row>(
       sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${values})`,
     );
   }
+  return paged;
+}
 
+/**
+ * One page by keyset, so a deep page costs what the first does. `keyOf` gives
+ * a row's values for the order's columns, where the row does not hold them all.
+ */
+export async function pageOf<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  order: Order,
+  { limit, cursor }: Paging,
+  keyOf = (row: Row): unknown[] =>
+    order.columns.map(column => row[column as keyof Row]),
+): Promise<Page<Row>> {
+  const paged = pageAndOneMore(query, order, { limit, cursor });
   const rows = (await paged.execute().catch((error: unknown) => {
     if (cursor && isBadValue(error)) refuseCursor();
     throw error;

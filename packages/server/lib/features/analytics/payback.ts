@@ -5,7 +5,8 @@ import type { Payback } from '@unbolt/data/analytics/routes';
 import { carSchema } from '@unbolt/data/donors/schema';
 
 import { type CompanyData, isAnyOf } from '../../records/CompanyData';
-import { stockTotals } from './stock';
+import { inYard } from '../items/queries';
+import { itemSums } from '../items/totals';
 
 export const paybackAmount = sql<number>`(coalesce(revenue, 0) - "purchaseCost")`;
 
@@ -26,7 +27,10 @@ export async function withStockLeft(
   donors: Omit<Payback, 'percent' | 'stockCount' | 'stockValue'>[],
 ): Promise<Payback[]> {
   const ids = donors.map(donor => donor.id);
-  const stocks = await stockTotals(data)
+  const stocks = await data
+    .from('items')
+    .select(itemSums)
+    .where(inYard)
     .select('donorId')
     .where(isAnyOf('donorId', ids))
     .groupBy('donorId')

@@ -41,11 +41,11 @@ interface Sums {
 export function unequalSums({ amounts, counts = [], ...sums }: Sums): string {
   const keys = ['companyId', ...sums.keys].map(key => `"${key}"`).join();
   const figures = [...amounts, ...counts];
-  const sumOf = (figure: string, side: number) => {
-    const sum = `coalesce(sum(${figure}) filter (where side = ${side}), 0)`;
+  const sumOf = (figure: string, weight: number) => {
+    const sum = `coalesce(sum(${figure}) filter (where weight = ${weight}), 0)`;
     return amounts.includes(figure) ? money(sum) : sum;
   };
-  const differs = (figure: string) => `sum(side * ${figure}) <> 0`;
+  const differs = (figure: string) => `sum(weight * ${figure}) <> 0`;
   const details = figures.map(
     figure => `case when ${differs(figure)} then
       format('${figure} %s, expected %s', ${sumOf(figure, 1)}, ${sumOf(figure, -1)}) end`,
@@ -55,6 +55,6 @@ export function unequalSums({ amounts, counts = [], ...sums }: Sums): string {
     from (
       select 1, * from (${sums.found}) as found
       union all select -1, * from (${sums.expected}) as expected
-    ) as sides (side, ${keys}, ${figures.join()})
+    ) as sides (weight, ${keys}, ${figures.join()})
     group by ${keys} having ${figures.map(differs).join(' or ')}`;
 }

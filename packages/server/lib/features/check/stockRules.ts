@@ -1,7 +1,7 @@
 import { kindNames } from '@unbolt/data/records/kinds';
 
 import { stores } from '../../records/stores';
-import { named, type Rule } from './Rule';
+import { named, type Rule, unequalSums } from './Rule';
 
 const part = `items."companyId", ${named('items', 'items.id')} as subject`;
 
@@ -11,6 +11,18 @@ const everyRecord = kindNames
       `select "companyId", '${kind}' as kind, id from "${stores[kind].table}"`,
   )
   .join(' union all ');
+
+const totalKeys = [
+  'warehouseId',
+  'status',
+  'deleted',
+  'condition',
+  'side',
+  'frontRear',
+  'exportGroup',
+  'labelPrinted',
+];
+const totalColumns = totalKeys.map(key => `"${key}"`).join();
 
 export const stockRules: Rule[] = [
   {
@@ -37,6 +49,30 @@ export const stockRules: Rule[] = [
       select ${part}, format('shelf %L, expected %L', "shelfCode", code) as detail
       from items left join shelves on shelves.id = "shelfId"
       where "shelfCode" is distinct from code`,
+  },
+  {
+    says: 'Stock totals match the parts',
+    breaches: unequalSums({
+      keys: totalKeys,
+      amounts: ['value', 'cost'],
+      counts: ['parts'],
+      found: `select "companyId", ${totalColumns}, value, cost, count from "stockTotals"`,
+      expected: `select "companyId", ${totalColumns}, price, cost, 1 from items`,
+      subject: `format('Parts of warehouse %s, %s', "warehouseId", status)`,
+    }),
+  },
+  {
+    says: 'Daily stock totals match the parts in the yard',
+    breaches: unequalSums({
+      keys: ['day'],
+      amounts: ['value', 'cost'],
+      counts: ['parts'],
+      found: 'select "companyId", day, value, cost, count from "stockDays"',
+      expected: `
+        select "companyId", "createdAt"::date, price, cost, 1 from items
+        where not deleted and status in ('in_stock', 'reserved')`,
+      subject: `format('Parts added on %s', day)`,
+    }),
   },
   {
     says: 'Every record is in the change feed',

@@ -22,7 +22,7 @@ function matching(
   const words = searchWords(q).map(word => containing(word));
   return data
     .records('customer')
-    .where('archived', '=', archived)
+    .where('archived', '=', sql.lit(archived))
     .$if(hasBalance === true, query => query.where('balance', '>', 0))
     .where(where =>
       where.or([where.and(words), hasPhone(q) ?? sql<SqlBool>`false`]),

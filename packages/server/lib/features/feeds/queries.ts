@@ -20,6 +20,15 @@ function holds(feed: Feed, facts: PartFacts) {
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
 }
 
+/** True of every part that some feed finds without a price. Only those are in its index. */
+const hasZeroPrice = sql`(price = 0 or "marketplacePrices" @? '$.* ? (@ == 0)')`;
+
+export function isLeftOutFor(feed: Feed, reason: Obstacle) {
+  const indexed =
+    reason === 'no_price' ? hasZeroPrice : holds(feed, obstacles[reason]);
+  return sql<SqlBool>`(${indexed} and ${obstacleIn(feed)} = ${reason})`;
+}
+
 export const isInScope = (feed: Feed) => holds(feed, scopeOf(feed));
 
 export const hasObstacle = (feed: Feed) =>

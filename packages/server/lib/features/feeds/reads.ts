@@ -1,25 +1,33 @@
 import { sql, type SqlBool } from 'kysely';
 
+import {
+  obstacleNames,
+  obstacles,
+  type PartFacts,
+} from '@unbolt/data/feeds/contents';
 import type { feedRoutes } from '@unbolt/data/feeds/routes';
+import { sum } from '@unbolt/data/money';
 import { MAX_PAGE } from '@unbolt/data/route';
 
 import { plannedEachTime } from '../../database/statements';
 import { newestFirst, oldestFirst, pageOf } from '../../records/paging';
 import type { ReadsFor } from '../../records/Reads';
+import { count, totalOf } from '../analytics/aggregates';
 import { inYard } from '../items/queries';
 import { feedPath } from './link';
-import { hasObstacle, isInScope, obstacleIn } from './queries';
+import { hasObstacle, isInScope, isLeftOutFor, obstacleIn } from './queries';
 
-const howMany = sql<number>`count(*)`.as('count');
+const howMany = totalOf('count').as('count');
 
 export const feedReads: ReadsFor<typeof feedRoutes> = {
   listExportGroups: async ({ data }) => ({
     groups: await data
-      .from('items')
+      .from('stockTotals')
       .select(['exportGroup as name', howMany])
       .where(inYard)
       .where(sql<SqlBool>`"exportGroup" <> ''`)
       .groupBy('exportGroup')
+      .having(totalOf('count'), '>', 0)
       .orderBy('exportGroup')
       .limit(MAX_PAGE)
       .execute(),
@@ -36,19 +44,28 @@ export const feedReads: ReadsFor<typeof feedRoutes> = {
 
   async countFeedParts({ data }, { feedId }) {
     const feed = await data.get('feed', feedId);
-    const counts = await data
+    const unpriced = data
       .from('items')
-      .select([obstacleIn(feed).as('reason'), howMany])
+      .select(count)
       .where(isInScope(feed))
-      .groupBy('reason')
-      .orderBy('reason')
-      .modifyEnd(plannedEachTime)
+      .where(isLeftOutFor(feed, 'no_price'));
+    const totals = await data
+      .from('stockTotals')
+      .select(['status', howMany, unpriced.as('unpriced')])
+      .where(isInScope(feed))
+      .groupBy('status')
       .execute();
+    const counts = [...obstacleNames].sort().map(reason => {
+      const { status }: PartFacts = obstacles[reason];
+      const parts = status
+        ? totals.find(row => row.status === status)?.count
+        : totals[0]?.unpriced;
+      return { reason, count: parts ?? 0 };
+    });
     return {
-      published: counts.find(({ reason }) => !reason)?.count ?? 0,
-      leftOut: counts.flatMap(({ reason, count }) =>
-        reason ? { reason, count } : [],
-      ),
+      published:
+        sum(totals.map(row => row.count)) - sum(counts.map(row => row.count)),
+      leftOut: counts.filter(row => row.count > 0),
     };
   },
 
@@ -61,7 +78,7 @@ export const feedReads: ReadsFor<typeof feedRoutes> = {
       .where(hasObstacle(feed))
       .modifyEnd(plannedEachTime);
     const page = await pageOf(
-      wanted ? leftOut.where(obstacleIn(feed), '=', wanted) : leftOut,
+      wanted ? leftOut.where(isLeftOutFor(feed, wanted)) : leftOut,
       newestFirst,
       paging,
     );

@@ -51,7 +51,7 @@ export const intakeReads: ReadsFor<typeof intakeRoutes> = {
       .records('intake')
       .where(where => where.and({ donorId, userId }));
     const page = await pageOf(
-      open ? intakes.where('stage', '<>', 'done') : intakes,
+      open ? intakes.where('stage', '<>', sql.lit('done')) : intakes,
       newestFirst,
       paging,
     );

@@ -1,6 +1,10 @@
 import { sql, type SqlBool } from 'kysely';
 
-import { exactFilters, type ItemSort } from '@unbolt/data/items/filters';
+import {
+  exactFilters,
+  type ItemFilter,
+  type ItemSort,
+} from '@unbolt/data/items/filters';
 import { type Item, stockStatuses } from '@unbolt/data/items/schema';
 import type { Page } from '@unbolt/data/route';
 import { sortKeys } from '@unbolt/data/search/itemIndex';
@@ -8,9 +12,9 @@ import { type WantedWord, wantedWords } from '@unbolt/data/search/itemText';
 import type { ItemQuery } from '@unbolt/data/search/search';
 
 import { plannedEachTime } from '../../database/statements';
-import type { CompanyData } from '../../records/CompanyData';
+import type { CompanyData, RecordQuery } from '../../records/CompanyData';
 import { containing } from '../../records/containing';
-import { pageOf } from '../../records/paging';
+import { pageAndOneMore, pageOf } from '../../records/paging';
 
 const sortColumns: Record<ItemSort, string> = {
   createdAt: 'createdAt',
@@ -29,6 +33,21 @@ const searchLinesAt = (indexes: number[]) =>
       index => sql`split_part("searchText", chr(10), ${sql.lit(index + 1)})`,
     ),
   )})`;
+
+/** A trigram index has nothing on a shorter word. */
+const isIndexed = ({ spellings }: WantedWord) =>
+  spellings.every(spelling => spelling.length >= 3);
+
+function hasWords(filter: ItemFilter) {
+  const tests = wantedWords(filter).flatMap(({ spellings, lines }) => [
+    // Unwrapped, a short word could have the whole index read, for seconds.
+    isIndexed({ spellings })
+      ? containing(spellings)
+      : sql`${containing(spellings)} is true`,
+    ...(lines ? [containing(spellings, searchLinesAt(lines))] : []),
+  ]);
+  return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
+}
 
 export function matchingItems(
   data: CompanyData,
@@ -57,24 +76,54 @@ export function matchingItems(
       .where('key', '=', filter.numberKey);
     items = items.where(sql<SqlBool>`id = any(array${holders})`);
   }
-  for (const { spellings, lines } of wantedWords(filter)) {
-    items = items.where(containing(spellings));
-    if (lines) items = items.where(containing(spellings, searchLinesAt(lines)));
-  }
-  return items;
+  return items.where(hasWords(filter));
 }
 
 /**
  * Parts with a word in common lie together by name, shelf and price, maybe at
- * the far end. Wrapping the column makes PostgreSQL find them first and then sort.
+ * the far end, so they are found first and then sorted.
  */
-function sortKey(column: string, query: ItemQuery) {
-  const isIndexed = ({ spellings }: WantedWord) =>
-    spellings.every(spelling => spelling.length >= 3);
-  const isByAge = column === 'createdAt' || column === 'articleOrder';
-  return !isByAge && wantedWords(query).some(isIndexed)
-    ? sql`coalesce(${sql.ref(column)})`
-    : column;
+const isSortedAfterwards = ({ sort = 'createdAt', ...filter }: ItemQuery) =>
+  sort !== 'createdAt' &&
+  sort !== 'article' &&
+  wantedWords(filter).some(isIndexed);
+
+const NEAREST_CARDS = 1000;
+
+/** A query for the few ids among which a page lies, where that saves reading very many cards. */
+function shortlist(data: CompanyData, query: ItemQuery, descending: boolean) {
+  const { sort = 'createdAt', cursor } = query;
+  const order = { columns: [sortColumns[sort], 'id'], descending };
+  const idsOf = (filter: ItemFilter) =>
+    matchingItems(data, { ...query, ...filter }, false)
+      .clearSelect()
+      .select('id');
+
+  if (isSortedAfterwards(query)) {
+    // A word as common as a make fills the page from the nearest cards.
+    const unworded = idsOf({ q: '', name: '', number: '', car: '' });
+    const nearest = pageAndOneMore(unworded, order, {
+      limit: NEAREST_CARDS,
+      cursor,
+    });
+    return { ids: sql`${nearest}`, mayFallShort: true };
+  }
+  if (sort === 'shelf' && (query.inYard || query.status === 'in_stock')) {
+    // In the index, parts on no shelf lie among all that were ever sold.
+    // A code of invisible characters sorts with them.
+    const blank = data.from('shelves').select('id').where('codeOrder', '=', '');
+    const byId = { columns: [sql`''::text`, sql`coalesce(id)`], descending };
+    const pages = [
+      pageAndOneMore(idsOf({}).where('shelfOrder', '>', ''), order, query),
+      pageAndOneMore(idsOf({ noShelf: true }), byId, query),
+      idsOf({}).where(sql<SqlBool>`"shelfId" = any(array${blank})`),
+    ];
+    return {
+      ids: sql`(${sql.join(pages, sql` union all `)} ${plannedEachTime})`,
+      mayFallShort: false,
+    };
+  }
+  return undefined;
 }
 
 /** The whole of the list that `findItems` pages, as it stands at one moment. */
@@ -117,13 +166,27 @@ export async function findItems(
     );
   }
 
-  const pageAmong = (isDeleted: boolean, limit: number, from: string) =>
-    pageOf(
+  // Wrapping a column or a test keeps PostgreSQL from using its index.
+  const unindexed = sql`coalesce(${sql.ref(column)})`;
+  async function pageAmong(isDeleted: boolean, limit: number, from: string) {
+    const pageFrom = (items: RecordQuery<'item'>, isFew: boolean) =>
+      pageOf(
+        items,
+        { columns: [isFew ? unindexed : column, 'id'], descending },
+        { limit, cursor: from },
+        item => [valueOf(item), item.id],
+      );
+    const few = !isDeleted && shortlist(data, query, descending);
+    if (few) {
+      const isListed = sql<SqlBool>`id = any(array${few.ids}) and ${hasWords(query)} is true`;
+      const page = await pageFrom(data.records('item').where(isListed), true);
+      if (page.nextCursor || !few.mayFallShort) return page;
+    }
+    return pageFrom(
       matchingItems(data, query, isDeleted),
-      { columns: [sortKey(column, query), 'id'], descending },
-      { limit, cursor: from },
-      item => [valueOf(item), item.id],
+      isSortedAfterwards(query),
     );
+  }
 
   const isPastUndeleted = cursor.startsWith(AMONG_DELETED);
   let found: Item[] = [];

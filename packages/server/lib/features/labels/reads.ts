@@ -3,14 +3,14 @@ import { sql, type SqlBool } from 'kysely';
 import type { labelRoutes } from '@unbolt/data/labels/routes';
 
 import type { ReadsFor } from '../../records/Reads';
-import { count } from '../analytics/aggregates';
+import { totalOf } from '../analytics/aggregates';
 import { inYard } from '../items/queries';
 
 export const labelReads: ReadsFor<typeof labelRoutes> = {
   countUnprinted: ({ data }) =>
     data
-      .from('items')
-      .select(count)
+      .from('stockTotals')
+      .select(totalOf('count').as('count'))
       .where(sql<SqlBool>`not "labelPrinted" and ${inYard}`)
       .executeTakeFirstOrThrow(),
 

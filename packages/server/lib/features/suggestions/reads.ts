@@ -11,6 +11,7 @@ import {
 } from '@unbolt/data/suggestions/suggestedParts';
 
 import { isAnyOf } from '../../records/CompanyData';
+import { containing } from '../../records/containing';
 import type { ReadsFor } from '../../records/Reads';
 
 /** Only the latest are read, so that a suggestion costs the same in a big yard. */
@@ -30,6 +31,8 @@ export const suggestionReads: ReadsFor<typeof suggestionRoutes> = {
       .from('donors')
       .select(['id', 'make', 'model', 'body', 'createdAt'])
       .where(sql<SqlBool>`starts_with("searchText", ${model})`)
+      // Says nothing more, but the index serves it.
+      .where(containing([model]))
       .execute();
     const items = await data
       .from('items')
