@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { pathOf, qrModules } from '@unbolt/data/labels/symbols';
+import { boxesOf, qrModules, svgPathOf } from '@unbolt/data/labels/symbols';
 
 import { RADIUS, themes } from '@app/theme';
 
@@ -27,7 +27,7 @@ export default function QrCode({
         height={SIZE}
         viewBox={`0 0 ${rows.length} ${rows.length}`}
       >
-        <Path d={pathOf(rows, MODULE)} fill={palette.text} />
+        <Path d={svgPathOf(boxesOf(rows, MODULE))} fill={palette.text} />
       </Svg>
     </View>
   );

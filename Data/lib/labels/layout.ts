@@ -1,5 +1,5 @@
 import type { Label } from './label';
-import { code128Modules, pathOf, qrModules } from './symbols';
+import { type Box, boxesOf, code128Modules, qrModules } from './symbols';
 
 // Every length here is in millimetres.
 export const LABEL_WIDTH = 58;
@@ -27,30 +27,31 @@ export interface LabelText {
 
 export interface LabelLayout {
   texts: LabelText[];
-  /** SVG path data of the QR and Code 128 symbols, to be filled black. */
-  symbols: string;
+  /** The black of the QR and Code 128 symbols. */
+  symbols: Box[];
 }
 
 const wholeDots = (length: number) => Math.floor(length / DOT) * DOT;
 
 /** Empty for a code that is not ASCII, or whose bars would be too thin to scan. */
-function barsPath(code: string): string {
+function barsOf(code: string): Box[] {
   const bars = code128Modules(code);
-  if (!bars) return '';
+  if (!bars) return [];
   const width = Math.min(
     wholeDots(LABEL_WIDTH / (bars.length + 2 * QUIET_MODULES)),
     4 * DOT,
   );
-  if (width < 2 * DOT) return '';
+  if (width < 2 * DOT) return [];
   const x = wholeDots((LABEL_WIDTH - bars.length * width) / 2);
-  return pathOf([bars], { ...BARS, x, width });
+  return boxesOf([bars], { ...BARS, x, width });
 }
 
 /** Where everything goes on a label. The PDF and the app's preview both draw this. */
 export function layOutLabel({ code, title, details }: Label): LabelLayout {
-  const bars = barsPath(code);
+  const bars = barsOf(code);
+  const hasBars = bars.length > 0;
   const qr = qrModules(code);
-  const module = wholeDots((bars ? 16 : 21) / qr.length);
+  const module = wholeDots((hasBars ? 16 : 21) / qr.length);
   const qrLeft = LABEL_WIDTH - MARGIN - module * qr.length;
   const beside = qrLeft - 2 * MARGIN;
   const across = LABEL_WIDTH - 2 * MARGIN;
@@ -58,7 +59,7 @@ export function layOutLabel({ code, title, details }: Label): LabelLayout {
 
   // The widest letters are about as wide as the font size, so a code is never cut.
   const fitting = (width: number) => width / code.length;
-  const codeText = bars
+  const codeText = hasBars
     ? { y: 21.8, fontSize: Math.min(6, fitting(across)) }
     : fitting(across) >= 5
       ? { y: 26.5, fontSize: Math.min(9, fitting(across)) }
@@ -77,8 +78,9 @@ export function layOutLabel({ code, title, details }: Label): LabelLayout {
   ];
   return {
     texts: texts.filter(({ text }) => text),
-    symbols:
-      pathOf(qr, { x: qrLeft, y: MARGIN, width: module, height: module }) +
-      bars,
+    symbols: [
+      ...boxesOf(qr, { x: qrLeft, y: MARGIN, width: module, height: module }),
+      ...bars,
+    ],
   };
 }

@@ -17,19 +17,22 @@ export function code128Modules(code: string): string | undefined {
   return drawn.encodings?.[0]?.data;
 }
 
-/** SVG path data of the dark modules, from a corner and one module's size. */
-export function pathOf(
-  rows: Modules,
-  module: Record<'x' | 'y' | 'width' | 'height', number>,
-): string {
-  const { x, y, width, height } = module;
-  return rows
-    .flatMap((row, line) =>
-      Array.from(
-        row.matchAll(/1+/g),
-        ({ 0: { length }, index }) =>
-          `M${x + index * width} ${y + line * height}h${length * width}v${height}h${-length * width}z`,
-      ),
+export type Box = Record<'x' | 'y' | 'width' | 'height', number>;
+
+/** Each run of dark modules, given the top left module's box. */
+export const boxesOf = (rows: Modules, { x, y, width, height }: Box): Box[] =>
+  rows.flatMap((row, line) =>
+    Array.from(row.matchAll(/1+/g), ({ 0: { length }, index }) => ({
+      x: x + index * width,
+      y: y + line * height,
+      width: length * width,
+      height,
+    })),
+  );
+
+export const svgPathOf = (boxes: Box[]) =>
+  boxes
+    .map(
+      ({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`,
     )
     .join('');
-}

@@ -9,6 +9,7 @@ import {
   layOutLabel,
   LINE_HEIGHT,
 } from '@unbolt/data/labels/layout';
+import { svgPathOf } from '@unbolt/data/labels/symbols';
 
 import Text from '@app/components/Text';
 import { themes } from '@app/theme';
@@ -28,7 +29,7 @@ export default function LabelPicture({ label }: { label?: Label }) {
   return (
     <View style={styles.paper}>
       <Svg {...size} viewBox={`0 0 ${LABEL_WIDTH} ${LABEL_HEIGHT}`} aria-hidden>
-        {layout && <Path d={layout.symbols} fill={palette.text} />}
+        {layout && <Path d={svgPathOf(layout.symbols)} fill={palette.text} />}
       </Svg>
       {layout?.texts.map(({ text, x, y, width, fontSize, lines, isBold }) => (
         <Text

@@ -32,7 +32,11 @@ const papers = {
 
 function drawLabel(pdf: PDFKit.PDFDocument, label: Label): void {
   const { texts, symbols } = layOutLabel(label);
-  pdf.path(symbols).fill('black');
+  // As one piece: pdfkit keeps a buffer for each call, and a label has 150 boxes.
+  const boxes = symbols.map(
+    box => `${box.x} ${box.y} ${box.width} ${box.height} re`,
+  );
+  pdf.addContent(boxes.join('\n')).fill('black');
   for (const { text, x, y, width, fontSize, lines, isBold } of texts) {
     pdf
       .font(isBold ? BOLD : REGULAR)
