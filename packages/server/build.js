@@ -18,6 +18,7 @@ await build({
   external: [
     '@node-rs/argon2',
     'graphile-worker',
+    'koffi',
     'pg-native',
     'pdfkit',
     'sharp',

@@ -8,6 +8,7 @@ import { connectDatabase } from '../lib/database/connect';
 import { migrate } from '../lib/database/migrate';
 import { setupSecret } from '../lib/features/setup/claim';
 import { DRAIN_MS } from '../lib/http/drain';
+import { keepMemoryLow } from '../lib/keepMemoryLow';
 import { openStore } from '../lib/media/openStore';
 import { loadSecretKey, readSettings } from '../lib/settings';
 import { exitOnSetupError, SetupError } from '../lib/SetupError';
@@ -15,6 +16,7 @@ import { exitOnSetupError, SetupError } from '../lib/SetupError';
 const STOP_MS = DRAIN_MS + 5000;
 
 async function serve() {
+  await keepMemoryLow();
   const settings = readSettings(process.env);
   const database = await connectDatabase(settings.DATABASE_URL);
   await migrate(database);

@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import {
   requireFileBytes,
   requireVideoLength,
@@ -9,6 +7,7 @@ import { requirePhotoBytes } from '@unbolt/data/photos/file';
 import { refuse } from '@unbolt/data/Problem';
 import type { RecordOf } from '@unbolt/data/records/kinds';
 
+import { bytesOf } from '../../bytesOf';
 import type {
   CommandContext,
   ServerCommandsFor,
@@ -58,7 +57,7 @@ export const attachmentUploads: ServerCommandsFor<typeof attachmentRoutes> = {
     const video = requireOwn(context, await data.get('attachment', id));
     if (video.type !== 'video' || video.hasThumbnail) return async () => video;
     requirePhotoBytes(file.declaredBytes);
-    const { thumbnail, size } = await picturesOf(await buffer(file.read()));
+    const { thumbnail, size } = await picturesOf(await bytesOf(file.read()));
     await media.add(
       attachmentKey(member.companyId, id, 'thumbnail'),
       thumbnail,

@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import { sql, type SqlBool } from 'kysely';
 
 import type { ParsedInput } from '@unbolt/data/api';
@@ -15,6 +13,7 @@ import { refuse } from '@unbolt/data/Problem';
 import { newId } from '@unbolt/data/records/record';
 import { phoneAndEmail } from '@unbolt/data/storefront/schema';
 
+import { bytesOf } from '../../bytesOf';
 import { boundedBody } from '../../http/boundedBody';
 import type { Exchange, HandlersFor } from '../../http/Handlers';
 import { limitSending } from '../../http/visitorLimit';
@@ -101,7 +100,7 @@ export const buyerChatHandlers: HandlersFor<typeof buyerChatRoutes> = {
       await limitSending(exchange, companyId, paces.photos);
       // Refused unless it is a photo: a stranger's other files are never kept.
       const { display } = await picturesOf(
-        await buffer(boundedBody(raw, MAX_BUYER_PHOTO_BYTES)),
+        await bytesOf(boundedBody(raw, MAX_BUYER_PHOTO_BYTES)),
       );
       const photo = await storeAttachment(exchange.media, companyId, {
         id: newId(),

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 
 import type { AttachedFile } from '@unbolt/data/attachments/schema';
 
+import { bytesOf } from '../../bytesOf';
 import type { MediaStore } from '../../media/MediaStore';
 import { attachmentKey, storeAttachment } from '../attachments/storeAttachment';
 
@@ -45,7 +45,7 @@ export const readFiles = (
     files.map(async ({ id, name, mediaType }) => ({
       name,
       mediaType,
-      content: await buffer(
+      content: await bytesOf(
         await media.read(attachmentKey(companyId, id, 'content')),
       ),
     })),

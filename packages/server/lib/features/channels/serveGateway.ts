@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
@@ -13,6 +11,7 @@ import {
   outsideId,
 } from '@unbolt/integration-gateway/events';
 
+import { bytesOf } from '../../bytesOf';
 import { boundedBody, leaveBodiesUnread } from '../../http/boundedBody';
 import { spend } from '../../http/rateLimit';
 import type { Services } from '../../Services';
@@ -71,7 +70,7 @@ export function serveGateway(app: FastifyInstance, services: Services): void {
 
       const { readSigned } =
         await import('@unbolt/integration-gateway/signing');
-      const body = await buffer(boundedBody(raw, MAX_EVENT_BYTES));
+      const body = await bytesOf(boundedBody(raw, MAX_EVENT_BYTES));
       const sent = readSigned(secret, body, headers);
       if (channel.archived) refuse('channel_closed', { name });
       await takeEvent(

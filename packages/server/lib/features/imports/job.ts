@@ -33,7 +33,7 @@ export interface ThreadTask {
 const resourceLimits = {
   maxOldGenerationSizeMb: 700,
   // Room for the batches under way, which would otherwise be copied at each collection.
-  maxYoungGenerationSizeMb: 96,
+  maxYoungGenerationSizeMb: 64,
 };
 
 async function inThread(

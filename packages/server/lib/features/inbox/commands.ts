@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import { changeOwnState } from '@unbolt/data/chats/ownState';
 import { postPart, requireCustomerChat } from '@unbolt/data/inbox/commands';
 import type { inboxRoutes } from '@unbolt/data/inbox/routes';
@@ -7,6 +5,7 @@ import { requireUndeleted } from '@unbolt/data/items/state';
 import { refuse } from '@unbolt/data/Problem';
 import { requireRight } from '@unbolt/data/requireRight';
 
+import { bytesOf } from '../../bytesOf';
 import type { ServerCommandsFor } from '../../write/ServerCommands';
 import { storeFiles } from '../channels/files';
 import { uprightKey } from '../photos/publicPhotos';
@@ -49,7 +48,7 @@ export const inboxServerCommands: ServerCommandsFor<typeof inboxRoutes> = {
       const key = photoKey(item.companyId, id, 'display');
       const upright = await media.read(await uprightKey(media, key, photo));
       const name: string = `${item.article}-${copies.length + 1}.jpg`;
-      copies.push({ name, content: await buffer(upright) });
+      copies.push({ name, content: await bytesOf(upright) });
     }
     const attachments = await storeFiles(media, item, copies);
     return work => postPart(work, itemId, { ...message, attachments });

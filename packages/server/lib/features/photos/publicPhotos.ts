@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
@@ -7,6 +5,7 @@ import { id } from '@unbolt/data/fields';
 import type { Photo, PhotoSize } from '@unbolt/data/photos/schema';
 import { refuse } from '@unbolt/data/Problem';
 
+import { bytesOf } from '../../bytesOf';
 import { limitVisitor } from '../../http/visitorLimit';
 import type { MediaStore } from '../../media/MediaStore';
 import { sendMedia } from '../../media/sendMedia';
@@ -39,7 +38,7 @@ export async function uprightKey(
   const turnedKey = key.replace(/\.jpg$/, `-${rotation}.jpg`);
   if ((await media.sizeOf(turnedKey)) === undefined) {
     const { default: sharp } = await import('sharp');
-    const turned = sharp(await buffer(await media.read(key))).rotate(rotation);
+    const turned = sharp(await bytesOf(await media.read(key))).rotate(rotation);
     await media.add(turnedKey, await turned.jpeg({ quality: 86 }).toBuffer());
   }
   return turnedKey;

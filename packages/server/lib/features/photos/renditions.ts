@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import {
@@ -13,6 +14,10 @@ import {
 
 // No photo is read twice, so a cache would only hold memory.
 sharp.cache(false);
+sharp.concurrency(1);
+
+/** Each photo under way takes tens of megabytes, and one of Node's four helper threads. */
+const inTurn = pLimit(2);
 
 const headerOf = (file: Buffer) =>
   sharp(file, { limitInputPixels: false }).metadata().catch(refuseBroken);
@@ -52,8 +57,10 @@ export async function renditionsOf(
   requirePhotoType(file);
   const { width, height, hasProfile, space } = await headerOf(file);
   requirePhotoPixels({ width, height });
-  const source =
-    hasProfile && space === 'srgb' ? await shrinkInOwnColours(file) : file;
-  const display = await render(source, photoSizes.display);
-  return { display, thumbnail: await render(display, thumbnailSide) };
+  return inTurn(async () => {
+    const source =
+      hasProfile && space === 'srgb' ? await shrinkInOwnColours(file) : file;
+    const display = await render(source, photoSizes.display);
+    return { display, thumbnail: await render(display, thumbnailSide) };
+  });
 }

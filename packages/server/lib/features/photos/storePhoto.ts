@@ -1,7 +1,6 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { Dimensions, PhotoSize } from '@unbolt/data/photos/schema';
 
+import { bytesOf } from '../../bytesOf';
 import type { MediaStore } from '../../media/MediaStore';
 
 /** An id ends in random digits, which spread a company's photos over 256 folders. */
@@ -24,6 +23,6 @@ export async function storePhoto(
     media.add(keyOf('thumbnail'), thumbnail),
   ]);
   return dimensionsOf(
-    isNew ? display : await buffer(await media.read(keyOf('display'))),
+    isNew ? display : await bytesOf(await media.read(keyOf('display'))),
   );
 }

@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import {
   type PhotoOfCard,
   requireRoomFor,
@@ -10,6 +8,7 @@ import type { photoRoutes } from '@unbolt/data/photos/routes';
 import type { CardKind, Dimensions } from '@unbolt/data/photos/schema';
 import type { Work } from '@unbolt/data/records/Work';
 
+import { bytesOf } from '../../bytesOf';
 import type {
   CommandContext,
   ServerCommandsFor,
@@ -25,7 +24,7 @@ const uploadTo =
     // Every refusal that does not need the file comes before any of it is read.
     requirePhotoBytes(file.declaredBytes);
     requireRoomFor(await data.get(kind, photo.id), photo.photoId);
-    const bytes = await buffer(file.read());
+    const bytes = await bytesOf(file.read());
     const size = await storePhoto(media, data.companyId, photo.photoId, bytes);
     return (work: Work) => add(work, photo, size);
   };
