@@ -25,6 +25,7 @@ export const settings = {
   sections: 'Sections',
   sectionsHint:
     'A section that is off is hidden from everyone in the company. Its data is kept.',
+  buyers: 'Reaching buyers',
   device: 'This device',
   language: 'Language',
   appearance: 'Appearance',

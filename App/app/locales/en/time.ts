@@ -69,6 +69,7 @@ export const time = {
     rejected: 'This shift was rejected, and earns no hours.',
   },
 
+  atWork: 'At work now',
   review: 'To review',
   nothingToReview: 'Nothing to review',
   nothingToReviewHint: 'Off-site leaves and shifts that lack a mark come here.',

@@ -28,6 +28,7 @@ export const settings: Translation<typeof english> = {
   sections: 'Разделы',
   sectionsHint:
     'Выключенный раздел скрыт от всех сотрудников. Его данные сохраняются.',
+  buyers: 'Связь с покупателями',
   device: 'Это устройство',
   language: 'Язык',
   appearance: 'Оформление',

@@ -71,6 +71,7 @@ export const time: Translation<typeof english> = {
     rejected: 'Смена отклонена, часы за неё не засчитываются.',
   },
 
+  atWork: 'Сейчас на смене',
   review: 'На проверку',
   nothingToReview: 'Проверять нечего',
   nothingToReviewHint:

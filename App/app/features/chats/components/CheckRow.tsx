@@ -1,3 +1,6 @@
+import { mdiCheckboxBlankOutline } from '@mdi/js';
+
+import Icon from '@app/components/Icon';
 import Row, { type RowProps } from '@app/components/Row';
 import type { Binding } from '@app/hooks/useForm';
 
@@ -10,10 +13,14 @@ interface Props extends Pick<RowProps, 'label' | 'detail' | 'leading'> {
 }
 
 export default function CheckRow({ id, field, ...row }: Props) {
+  const isChecked = field.value.includes(id);
   return (
     <Row
       {...row}
-      isChecked={field.value.includes(id)}
+      isChecked={isChecked}
+      mark={
+        !isChecked && <Icon path={mdiCheckboxBlankOutline} size={22} />
+      }
       onPress={() => field.onChange(toggled(field.value, id))}
     />
   );

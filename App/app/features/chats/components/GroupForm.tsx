@@ -9,6 +9,7 @@ import Group from '@app/components/Group';
 import ListGroup from '@app/components/list/ListGroup';
 import { useList } from '@app/data/hooks/useList';
 import { useMember } from '@app/data/session/member';
+import Avatar from '@app/features/members/components/Avatar';
 import { useEditor } from '@app/hooks/useEditor';
 
 import CheckRow from './CheckRow';
@@ -52,6 +53,7 @@ export default function GroupForm({ title, group, onSaved }: Props) {
             key={userId}
             id={userId}
             field={form.field('userIds')}
+            leading={<Avatar name={name} />}
             label={name}
             detail={t(`auth.roles.${role}`)}
           />

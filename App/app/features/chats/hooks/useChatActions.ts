@@ -13,6 +13,7 @@ import type { ChatRow } from '@unbolt/data/chats/schema';
 
 import type { Actions } from '@app/components/Action';
 import { usePrompts } from '@app/components/prompts/prompts';
+import { useIsOnline } from '@app/data/connectivity';
 import { useList } from '@app/data/hooks/useList';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useSetter } from '@app/data/hooks/useSetter';
@@ -28,6 +29,7 @@ export function useChatActions(onLeft: (chat: ChatRow) => void) {
   const { confirm } = usePrompts();
   const { tellFailure } = useNotices();
   const folders = useList('listFolders', {}).data ?? [];
+  const isDisabled = !useIsOnline();
   const mute = useSetter('muteChat');
   const saveFolder = useSetter('saveFolder');
   const changeMembers = useSetter('changeGroupMembers');
@@ -47,6 +49,7 @@ export function useChatActions(onLeft: (chat: ChatRow) => void) {
   const bellOf = ({ id, muted }: ChatRow) => ({
     label: t(muted ? 'chats.unmute' : 'chats.mute'),
     icon: muted ? mdiBellOffOutline : mdiBellOutline,
+    isDisabled,
     onPress: () => mute({ chatId: id, muted: !muted }).catch(tellFailure),
   });
 
@@ -60,6 +63,7 @@ export function useChatActions(onLeft: (chat: ChatRow) => void) {
       label: name,
       icon: mdiFolderOutline,
       isChecked: chatIds.includes(chat.id),
+      isDisabled,
       onPress: () =>
         saveFolder({ id, chatIds: toggled(chatIds, chat.id) }).catch(
           tellFailure,
@@ -69,6 +73,7 @@ export function useChatActions(onLeft: (chat: ChatRow) => void) {
       label: t('chats.leaveGroup'),
       icon: mdiLogout,
       isDestructive: true,
+      isDisabled,
       onPress: () => leave(chat).catch(tellFailure),
     },
   ];

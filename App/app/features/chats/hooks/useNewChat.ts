@@ -8,6 +8,7 @@ import {
 
 import type { Action } from '@app/components/Action';
 import { usePrompts } from '@app/components/prompts/prompts';
+import { useIsOnline } from '@app/data/connectivity';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useSetter } from '@app/data/hooks/useSetter';
 import { useMember } from '@app/data/session/member';
@@ -36,6 +37,7 @@ export function useNewChat(open: (id: string) => void): Action {
     label: t('chats.new'),
     icon: mdiPlus,
     isPrimary: true,
+    isDisabled: !useIsOnline(),
     onPress: event =>
       showMenu(event, [
         {

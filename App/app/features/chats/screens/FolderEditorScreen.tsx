@@ -75,7 +75,7 @@ export default function FolderEditorScreen({ id }: Routes['FolderEditor']) {
             id={chat.id}
             field={form.field('chatIds')}
             label={titleOf(chat)}
-            leading={<ChatAvatar chat={chat} size={38} />}
+            leading={<ChatAvatar chat={chat} />}
           />
         )}
       />

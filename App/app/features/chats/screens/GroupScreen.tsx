@@ -16,10 +16,12 @@ import SheetBody from '@app/components/page/SheetBody';
 import Pending from '@app/components/Pending';
 import { usePrompts } from '@app/components/prompts/prompts';
 import Row from '@app/components/Row';
+import { useIsOnline } from '@app/data/connectivity';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useRead } from '@app/data/hooks/useRead';
 import { useSetter } from '@app/data/hooks/useSetter';
 import { useMember } from '@app/data/session/member';
+import Avatar from '@app/features/members/components/Avatar';
 import { useAsk } from '@app/hooks/useAsk';
 import type { Routes } from '@app/routes';
 
@@ -34,6 +36,7 @@ export default function GroupScreen({ id }: Routes['Group']) {
   const read = useRead('getChat', { id });
   const group = read.data;
   const members = useMembersOf(group);
+  const isDisabled = !useIsOnline();
   const changeMembers = useSetter('changeGroupMembers');
 
   async function add() {
@@ -54,6 +57,7 @@ export default function GroupScreen({ id }: Routes['Group']) {
   const renderMember = (member: Member) => (
     <Row
       key={member.id}
+      leading={<Avatar name={member.name} />}
       label={member.name}
       detail={t(`auth.roles.${member.role}`)}
       value={member.userId === me.userId ? t('chats.you') : undefined}
@@ -64,6 +68,7 @@ export default function GroupScreen({ id }: Routes['Group']) {
           <IconButton
             icon={mdiAccountMinusOutline}
             ink="danger"
+            isDisabled={isDisabled}
             label={t('chats.removeNamed', { name: member.name })}
             onPress={() => remove(member).catch(tellFailure)}
           />
@@ -84,12 +89,14 @@ export default function GroupScreen({ id }: Routes['Group']) {
               label={t('chats.rename')}
               icon={mdiPencilOutline}
               ink="accent"
+              isDisabled={isDisabled}
               onPress={() => ask('GroupEditor', { id })}
             />
             <Row
               label={t('chats.addMember')}
               icon={mdiAccountPlusOutline}
               ink="accent"
+              isDisabled={isDisabled}
               onPress={() => add().catch(tellFailure)}
             />
           </Group>

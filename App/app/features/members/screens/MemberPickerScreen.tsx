@@ -12,6 +12,8 @@ import { useAnswer } from '@app/hooks/useAsk';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { Routes } from '@app/routes';
 
+import Avatar from '../components/Avatar';
+
 export default function MemberPickerScreen({
   chosenUserId,
   exceptUserIds = [],
@@ -36,8 +38,9 @@ export default function MemberPickerScreen({
       keyOf={member => member.id}
       renderRow={member => (
         <Row
+          leading={<Avatar name={member.name} />}
           label={member.name}
-          value={t(`auth.roles.${member.role}`)}
+          detail={t(`auth.roles.${member.role}`)}
           isChecked={member.userId === chosenUserId}
           onPress={() => answer(member)}
         />

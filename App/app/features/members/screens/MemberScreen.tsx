@@ -13,6 +13,7 @@ import Banner from '@app/components/Banner';
 import Facts from '@app/components/Facts';
 import FailureBanner from '@app/components/FailureBanner';
 import Group from '@app/components/Group';
+import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
 import PendingPage from '@app/components/page/PendingPage';
 import { usePrompts } from '@app/components/prompts/prompts';
@@ -75,32 +76,34 @@ export default function MemberScreen({ id }: { id: string }) {
           text={t('members.removed', { day: dayOf(removedAt) })}
         />
       ) : null}
-      <Facts
-        facts={[
-          { label: t('settings.role'), value: t(`auth.roles.${role}`) },
-          { label: t('settings.email'), value: login?.email },
-          { label: t('settings.phone'), value: login?.phone },
-          { label: t('members.since'), value: dayOf(member.createdAt) },
-        ]}
-      />
-      {mayManage && id !== me.id && (
-        <Group>
-          <Row
-            label={t('members.reset.action')}
-            icon={mdiLockReset}
-            ink="accent"
-            isDisabled={isDisabled}
-            onPress={() => attempt(resetPassword)}
-          />
-          <Row
-            label={t('members.remove.action')}
-            icon={mdiAccountRemoveOutline}
-            ink="danger"
-            isDisabled={isDisabled}
-            onPress={() => attempt(remove)}
-          />
-        </Group>
-      )}
+      <Columns>
+        <Facts
+          facts={[
+            { label: t('settings.role'), value: t(`auth.roles.${role}`) },
+            { label: t('settings.email'), value: login?.email },
+            { label: t('settings.phone'), value: login?.phone },
+            { label: t('members.since'), value: dayOf(member.createdAt) },
+          ]}
+        />
+        {mayManage && id !== me.id && (
+          <Group>
+            <Row
+              label={t('members.reset.action')}
+              icon={mdiLockReset}
+              ink="accent"
+              isDisabled={isDisabled}
+              onPress={() => attempt(resetPassword)}
+            />
+            <Row
+              label={t('members.remove.action')}
+              icon={mdiAccountRemoveOutline}
+              ink="danger"
+              isDisabled={isDisabled}
+              onPress={() => attempt(remove)}
+            />
+          </Group>
+        )}
+      </Columns>
     </Page>
   );
 }

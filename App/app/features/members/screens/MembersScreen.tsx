@@ -15,6 +15,7 @@ import { useDetailPane } from '@app/hooks/useDetailPane';
 import { useFormat } from '@app/hooks/useFormat';
 import type { Routes } from '@app/routes';
 
+import Avatar from '../components/Avatar';
 import PersonBadge from '../components/PersonBadge';
 import PersonSummary from '../components/PersonSummary';
 import { isInvitation, type Person } from '../Person';
@@ -47,6 +48,7 @@ export default function MembersScreen({
         title: t('settings.name'),
         render: person => (
           <TitleCell
+            picture={<Avatar name={person.name} />}
             title={person.name || t('members.unnamed')}
             mark={<PersonBadge person={person} />}
           />

@@ -28,7 +28,7 @@ export default function CompanyForm({ company }: { company: Company }) {
   });
 
   return (
-    <FormSheet title={t('settings.details')} form={form}>
+    <FormSheet title={t('settings.details')} form={form} needsConnection>
       <Group>
         <TextField {...field('name')} />
       </Group>

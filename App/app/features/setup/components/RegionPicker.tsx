@@ -48,7 +48,7 @@ export default function RegionPicker({ field }: { field: RegionField }) {
   );
 
   return read.data?.isFixed ? (
-    <Sheet title={title}>
+    <Sheet title={title} exitLabel={t('common.close')}>
       <EmptyState
         icon={mdiLockOutline}
         title={chosen.replaceAll('_', ' ')}

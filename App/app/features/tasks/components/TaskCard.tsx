@@ -82,6 +82,11 @@ export default function TaskCard({
         >
           {title}
         </Text>
+        {task.note !== '' && status !== 'done' && (
+          <Text size="detail" ink="secondary" numberOfLines={2}>
+            {task.note}
+          </Text>
+        )}
         <View style={styles.facts}>
           <View style={styles.assignee}>
             <Icon path={mdiAccountOutline} size={16} />

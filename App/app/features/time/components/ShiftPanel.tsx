@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { mdiCrosshairsGps, mdiLogin, mdiLogout } from '@mdi/js';
 
 import type { MarkType, TimeMark } from '@unbolt/data/time/schema';
-import { minutesBetween } from '@unbolt/data/time/shifts';
 
 import Badge from '@app/components/Badge';
 import Button from '@app/components/Button';
@@ -46,12 +45,7 @@ export default function ShiftPanel({ arrival, now }: Props) {
     isDisabled: !isOnline,
     onPress: () => run(type),
   });
-  const hint = arrival
-    ? t('time.since', {
-        time: words.clock({ at: arrival.at, day: format.today() }),
-        duration: words.duration(Math.max(minutesBetween(arrival.at, now), 0)),
-      })
-    : t('time.offShiftHint');
+  const hint = arrival ? words.since(arrival, now) : t('time.offShiftHint');
 
   return (
     <>

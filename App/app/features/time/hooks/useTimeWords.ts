@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Shift, TimeMark } from '@unbolt/data/time/schema';
-import { beganShift, endsOf } from '@unbolt/data/time/shifts';
+import { beganShift, endsOf, minutesBetween } from '@unbolt/data/time/shifts';
 
 import { useFormat } from '@app/hooks/useFormat';
 
@@ -19,6 +19,16 @@ export function useTimeWords() {
       return date === format.day(day) ? time : `${time} (${date})`;
     }
 
+    function duration(total: number) {
+      const [hours, minutes] = [Math.floor(total / 60), total % 60];
+      return [
+        hours > 0 && t('time.hours', { hours }),
+        (minutes > 0 || hours === 0) && t('time.minutes', { minutes }),
+      ]
+        .filter(Boolean)
+        .join(' ');
+    }
+
     return {
       clock,
       day: (day: string) =>
@@ -26,15 +36,12 @@ export function useTimeWords() {
           /^./,
           first => first.toUpperCase(),
         ),
-      duration(total: number) {
-        const [hours, minutes] = [Math.floor(total / 60), total % 60];
-        return [
-          hours > 0 && t('time.hours', { hours }),
-          (minutes > 0 || hours === 0) && t('time.minutes', { minutes }),
-        ]
-          .filter(Boolean)
-          .join(' ');
-      },
+      duration,
+      since: ({ at }: TimeMark, now: string) =>
+        t('time.since', {
+          time: clock({ at, day: format.today() }),
+          duration: duration(Math.max(minutesBetween(at, now), 0)),
+        }),
       distanceFrom: (name: string, metres: number) =>
         metres < 1000
           ? t('time.metresFrom', { name, amount: metres })
@@ -44,13 +51,14 @@ export function useTimeWords() {
                 maximumFractionDigits: 1,
               }),
             }),
-      span({ marks }: Shift) {
+      span({ marks, status }: Shift) {
         const { arrival, leave } = endsOf(marks);
         const end = (type: TimeMark['type'], standing?: TimeMark) => {
           const mark =
             standing ??
             marks.find(each => each.type === type && beganShift(each));
-          return mark ? clock(mark) : '…';
+          if (mark) return clock(mark);
+          return status === 'open' ? '…' : '?';
         };
         return `${end('in', arrival)} – ${end('out', leave)}`;
       },

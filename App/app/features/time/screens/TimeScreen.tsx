@@ -2,16 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  mdiCalendarMonthOutline,
-  mdiClipboardCheckOutline,
-  mdiClockOutline,
-} from '@mdi/js';
+import { mdiClockOutline } from '@mdi/js';
 
 import { dayOf } from '@unbolt/data/days';
 import { endsOf, isOpenArrival } from '@unbolt/data/time/shifts';
 
-import CountBadge from '@app/components/CountBadge';
 import EmptyState from '@app/components/EmptyState';
 import Group from '@app/components/Group';
 import ListGroup from '@app/components/list/ListGroup';
@@ -19,15 +14,14 @@ import ListRow from '@app/components/list/ListRow';
 import Columns from '@app/components/page/Columns';
 import Page from '@app/components/page/Page';
 import Pending from '@app/components/Pending';
-import Row from '@app/components/Row';
 import { useList } from '@app/data/hooks/useList';
-import { useRead } from '@app/data/hooks/useRead';
 import { useCan, useMember } from '@app/data/session/member';
 import { useMinute } from '@app/features/calendar/hooks/useToday';
 
 import MarkRow from '../components/MarkRow';
 import ShiftPanel from '../components/ShiftPanel';
 import ShiftSummary from '../components/ShiftSummary';
+import TeamAtWork from '../components/TeamAtWork';
 
 const HISTORY_PAGE = 12;
 
@@ -38,7 +32,6 @@ export default function TimeScreen() {
   const now = useMinute();
   const isManager = useCan('time.manage');
   const shifts = useList('listShifts', { userId, limit: HISTORY_PAGE });
-  const toReview = useRead('countShiftsToReview', isManager ? {} : null).data;
 
   const open = shifts.data?.find(({ status }) => status === 'open');
   const { arrival } = endsOf(open?.marks ?? []);
@@ -65,21 +58,7 @@ export default function TimeScreen() {
           <>
             <ShiftPanel arrival={arrival} now={now} />
             <Group caption={t('common.today')}>{todaysMarks}</Group>
-            {isManager && (
-              <Group caption={t('common.groups.team')}>
-                <Row
-                  icon={mdiClipboardCheckOutline}
-                  label={t('time.review')}
-                  mark={<CountBadge count={toReview?.count} />}
-                  onPress={() => navigate('TimeReview')}
-                />
-                <Row
-                  icon={mdiCalendarMonthOutline}
-                  label={t('time.timesheet')}
-                  onPress={() => navigate('Timesheet')}
-                />
-              </Group>
-            )}
+            {isManager && <TeamAtWork now={now} />}
           </>
           {shifts.data.length === 0 ? (
             <EmptyState
