@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { type JobHelpers, Logger, run, type Runner } from 'graphile-worker';
 
+import { createPool } from '../database/connect';
 import type { Services } from '../Services';
 import { addJob, jobKey } from './addJob';
 import { type Job, type Subject, TryLater } from './Job';
@@ -26,6 +27,8 @@ export class JobRunner {
   private readonly lanes: Lane[];
   private readonly workers: number;
   private readonly locks: JobLocks;
+  /** The queue's own would stop listening for errors before its connections have closed. */
+  private readonly pool;
   private runner?: Runner;
   private timer?: NodeJS.Timeout;
   private working?: Promise<void>;
@@ -41,6 +44,10 @@ export class JobRunner {
       room: job.atOnce ?? AT_ONCE,
     }));
     this.workers = this.lanes.reduce((sum, { room }) => sum + room, 0);
+    this.pool = createPool({
+      connectionString: services.database.url,
+      max: QUEUE_CONNECTIONS,
+    });
     this.locks = new JobLocks(services.database.url);
   }
 
@@ -74,15 +81,14 @@ export class JobRunner {
       }
       await setTimeout(RESTART_MS, undefined, { signal }).catch(() => {});
     }
-    await this.locks.close();
+    await Promise.all([this.locks.close(), this.pool.end()]);
   }
 
   private startRunner(): Promise<Runner> {
-    const { database, log } = this.services;
+    const { log } = this.services;
     return run({
-      connectionString: database.url,
+      pgPool: this.pool,
       concurrency: this.workers,
-      maxPoolSize: QUEUE_CONNECTIONS,
       noHandleSignals: true,
       parsedCronItems: [],
       forbiddenFlags: () =>
