@@ -47,13 +47,17 @@ test('a wrong password is named, a phone signs in however it is typed, and sign-
   await expect(heading(page, 'Home')).toBeVisible();
 });
 
-test('an expired session returns to sign-in without an error code', async ({
+test('an expired session returns to sign-in without an error code, and then to the open form', async ({
   page,
   server,
   company: { owner },
 }) => {
+  await page.setViewportSize(desk.viewport);
   await signIn(page, owner);
-  await expect(heading(page, 'Home')).toBeVisible();
+  await tap(page, 'Settings');
+  await tap(page, /^Members/);
+  await tap(page, 'Invite');
+  await field(page, 'For').fill('Denis');
   const { user } = await owner.call('getAccount');
 
   await server.database.sql
@@ -65,6 +69,11 @@ test('an expired session returns to sign-in without an error code', async ({
   await expect(page.getByRole('alert')).toHaveText(
     'Please sign in again to go on.',
   );
+
+  await field(page, 'Password').fill(owner.password);
+  await tap(page, 'Sign in');
+  await expect(field(page, 'For')).toHaveValue('Denis');
+  await expect(page).toHaveURL(/members$/);
 });
 
 test("a member of two companies picks one, and switching shows only the other's stock", async ({

@@ -74,7 +74,7 @@ export default function Navigation({ bookmark }: { bookmark: Bookmark }) {
     <NavigationContainer
       ref={container}
       linking={linking}
-      initialState={bookmark.place ?? home}
+      initialState={bookmark.placeToResume() ?? home}
       onReady={() => bookmark.moveTo(container.getRootState())}
       onStateChange={state => bookmark.moveTo(state)}
       theme={{ ...DefaultTheme, dark, colors }}

@@ -61,7 +61,7 @@ export const members: Translation<typeof english> = {
   join: {
     hint: '{{name}} приглашает вас в команду.\nВаша роль: {{role}}',
     account: 'Аккаунт',
-    newAccount: 'Я здесь впервые',
+    newAccount: 'Нет аккаунта',
     ownAccount: 'Есть аккаунт',
     forgot:
       'Если забыли пароль, попросите ссылку для сброса у администратора сервера.',

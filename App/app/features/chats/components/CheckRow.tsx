@@ -18,9 +18,7 @@ export default function CheckRow({ id, field, ...row }: Props) {
     <Row
       {...row}
       isChecked={isChecked}
-      mark={
-        !isChecked && <Icon path={mdiCheckboxBlankOutline} size={22} />
-      }
+      mark={!isChecked && <Icon path={mdiCheckboxBlankOutline} size={22} />}
       onPress={() => field.onChange(toggled(field.value, id))}
     />
   );

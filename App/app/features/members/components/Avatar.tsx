@@ -11,8 +11,10 @@ import { type Tone, usePalette } from '@app/theme';
 const tones: Tone[] = ['accent', 'purple', 'teal', 'waiting', 'danger'];
 
 /** By the name, so that a person has one colour wherever they appear. */
-const toneOf = (name: string) =>
-  tones[sum([...name].map(letter => letter.charCodeAt(0))) % tones.length];
+function toneOf(name: string) {
+  const codes = [...name].map((each, at) => each.charCodeAt(0) * (at + 1));
+  return tones[sum(codes) % tones.length];
+}
 
 function initialsOf(name: string) {
   const [first = '', ...rest] = name.match(/(?<!\S)[\p{L}\d]/gu) ?? [];

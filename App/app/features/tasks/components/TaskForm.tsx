@@ -107,7 +107,7 @@ export default function TaskForm({ title, task, ...preset }: Props) {
         />
         <PickerField
           label={t('tasks.fields.due')}
-          value={due && format.fullDay(due)}
+          value={due ? format.fullDay(due) : t('tasks.noDue')}
           onPress={event => showMenu(event, dueChoices)}
         />
       </Group>

@@ -18,7 +18,6 @@ import { useIsOnline } from '@app/data/connectivity';
 import { useRead } from '@app/data/hooks/useRead';
 import MonthBar from '@app/features/calendar/components/MonthBar';
 import { useToday } from '@app/features/calendar/hooks/useToday';
-import Avatar from '@app/features/members/components/Avatar';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useServerFile } from '@app/hooks/useServerFile';
 
@@ -90,7 +89,6 @@ export default function TimesheetScreen({ month }: { month?: string }) {
           {rows.map(row => (
             <Row
               key={row.id}
-              leading={<Avatar name={row.name} />}
               label={row.name}
               detail={t('time.days', { count: row.daysWorked })}
               value={row.minutes > 0 ? words.duration(row.minutes) : '–'}
