@@ -146,9 +146,12 @@ test('acceptance 7: 2 km away an arrival is blocked and a leave is flagged; a ma
   await phone.context().setGeolocation(positionOf(AT_YARD));
   await tapTwice(phone, 'Mark arrival');
   await expect(heading(phone, 'On shift')).toBeVisible();
+  const atWork = page.getByRole('button', { name: 'Viktor Kim Since' });
+  await expect(atWork).toBeVisible();
   await phone.context().setGeolocation(positionOf(TWO_KM_OFF));
   await tap(phone, 'Mark leave');
   await expect(heading(phone, 'Not on shift')).toBeVisible();
+  await expect(atWork).toBeHidden();
   expect(await worker.all('listTimeMarks', { from: today })).toHaveLength(3);
 
   const row = name => page.getByRole('row', { name });

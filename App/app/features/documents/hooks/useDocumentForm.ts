@@ -39,7 +39,11 @@ export function useDocumentForm(
   const saving = useCommand('saveDocument');
   const posting = useCommand('postDocument');
   const id = useHeld('id', () => draft?.id ?? newId());
-  const seen = useRef({ values: draft ?? blank, version: draft?.version });
+  const start = useHeld('start', () => ({
+    values: draft ?? blank,
+    version: draft?.version,
+  }));
+  const seen = useRef(start);
   const isPosting = useRef(true);
 
   async function save(values: Values) {
