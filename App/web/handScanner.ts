@@ -10,32 +10,46 @@ function swallow(event: KeyboardEvent) {
   event.stopPropagation();
 }
 
-/** The code was typed into the field before anyone could know that it was a scan. */
-function takeBack(field: HTMLInputElement, { length }: string) {
-  const end = field.selectionEnd ?? 0;
-  field.setRangeText('', Math.max(0, end - length), end);
-  field.dispatchEvent(new Event('input', { bubbles: true }));
+/** Capitals mark a field for codes. A password manager types as fast as a scanner. */
+const keepsFastKeys = (field: HTMLInputElement) =>
+  field.getAttribute('autocapitalize') === 'characters' ||
+  field.type === 'password';
+
+/** A code is typed into the field before anyone can know that it is a scan. This gives the way back. */
+function remember(field: HTMLInputElement) {
+  const { value, selectionStart, selectionEnd } = field;
+  return () => {
+    // Past React's own setter, or it would see no change.
+    Reflect.set(Object.getPrototypeOf(field) as object, 'value', value, field);
+    if (selectionStart !== null) {
+      field.setSelectionRange(selectionStart, selectionEnd);
+    }
+    field.dispatchEvent(new Event('input', { bubbles: true }));
+  };
 }
 
 export const onHandScan: Scanner['onHandScan'] = listener => {
   const run = new KeyRun();
+  let restoreField: (() => void) | null = null;
 
   function hear(event: KeyboardEvent) {
     const { key, timeStamp: at } = event;
-    if (MODIFIERS.includes(key)) return;
+    // Autofill sends a keydown with no key.
+    if (!key || MODIFIERS.includes(key)) return;
     const field = document.querySelector<HTMLInputElement>(':focus:read-write');
-    const isFormField = field && field.role !== 'searchbox';
-    if (isFormField || event.ctrlKey || event.metaKey || event.repeat) {
+    const isShortcut = event.ctrlKey || event.metaKey;
+    if ((field && keepsFastKeys(field)) || isShortcut || event.repeat) {
       run.end(at);
     } else if (key.length === 1) {
+      if (!run.isUnderWay(at)) restoreField = field && remember(field);
       // A space in a code would press the focused button, and a slash start a search.
-      if (!field && run.isUnderWay(at)) swallow(event);
+      else if (!field) swallow(event);
       run.add(key, at);
     } else {
       const typed = run.end(at);
       if (key !== 'Enter' || !typed || (field && typed.mayBeTyped)) return;
       swallow(event);
-      if (field) takeBack(field, typed.text);
+      restoreField?.();
       listener(typed.text.trim());
     }
   }

@@ -203,7 +203,11 @@ test('a hand scanner opens cards from any screen and harms no form', async ({
     await handScan(page, 'A101');
     const peek = page.getByRole('dialog', { name: 'Scanned A101' });
     await expect(peek).toContainText('Mirror');
-    await tap(page, 'Cancel');
+    await tap(page, 'Close');
+    await field(page, 'Name').selectText();
+    await handScan(page, 'A101');
+    await expect(peek).toContainText('Mirror');
+    await tap(page, 'Close');
     await expect(field(page, 'Name')).toHaveValue('Radiator, dented');
     await expect(field(page, 'OEM number')).toHaveValue('16400-28280');
     expect((await owner.call('getItem', { id })).name).toBe('Radiator');

@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { newId } from '@unbolt/data/records/record';
 
-import { onHandScan } from '../../App/native/handScanner';
+import { onHandScan, overhear } from '../../App/native/handScanner';
 import {
   findButton,
   findHeading,
@@ -108,17 +108,27 @@ test('a phone’s hardware keys open a card, and leave an open form alone', asyn
         DeviceEventEmitter.emit('hardwareKey', { key, at }),
       ),
     );
-  await signIn(undefined, { scanner: { ...scanner, onHandScan } });
+  await signIn(undefined, { scanner: { ...scanner, onHandScan, overhear } });
   await findHeading('Home');
 
   await press('Ф100');
   await findHeading('A100');
 
   await tap('Edit');
-  await type('Name', 'Left lamp, cracked');
+  const name = await type('Name', 'Left lamp, cracked');
   await press('A101');
   await screen.findByText('Right lamp');
-  await tap('OK');
+  await tap('Close');
+
+  let text = 'Left lamp, cracked';
+  for (const key of 'A102') {
+    text += key;
+    fireEvent(name, 'change', { timeStamp: 9000 });
+    fireEvent.changeText(name, text);
+  }
+  fireEvent(name, 'submitEditing', { timeStamp: 9040, nativeEvent: { text } });
+  await screen.findByText('Gone lamp');
+  await tap('Close');
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
     'Left lamp, cracked',
   );

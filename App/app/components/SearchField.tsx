@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
 
 import { useIsDesk } from '@app/hooks/useIsDesk';
+import { useScanGuard } from '@app/hooks/useScanGuard';
 import { useScannedCode } from '@app/hooks/useScannedCode';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { fontFamily, RADIUS, TARGET, usePalette } from '@app/theme';
@@ -45,6 +46,11 @@ export default function SearchField({
   useAutoFocus(input, props.autoFocus);
   const isInSheet = useIsInSheet();
   useScannedCode(props.onScan ?? (isInSheet ? onChange : undefined));
+  const guardedText = useScanGuard({
+    value,
+    onChangeText: onChange,
+    onSubmitEditing: props.onSubmit,
+  });
 
   return (
     <View
@@ -60,9 +66,7 @@ export default function SearchField({
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={secondary}
-        value={value}
-        onChangeText={onChange}
-        onSubmitEditing={props.onSubmit}
+        {...guardedText}
         // On a desk the arrow keys go on from here into the results.
         blurOnSubmit={!isDesk}
         onFocus={() => setIsFocused(true)}

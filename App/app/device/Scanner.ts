@@ -12,6 +12,13 @@ export interface ViewfinderProps {
   onProblem(problem: CameraProblem): void;
 }
 
+/** A change to a field's text. Enter counts as a line break at its end. */
+export interface FieldEdit {
+  before: string;
+  after: string;
+  at: number;
+}
+
 /** Reads tags. Each listener stops when its result is called. */
 export interface Scanner {
   /** Fills its parent. It asks for the camera, and holds it only while mounted. */
@@ -20,6 +27,8 @@ export interface Scanner {
   openSettings?(): Promise<void>;
   /** Where permission can change without leaving the app. */
   onPermissionChange?(listener: () => void): () => void;
-  /** A hand scanner's codes, but not those typed into a form's field. */
+  /** A hand scanner's codes, but not those typed into a field for codes. */
   onHandScan(listener: (code: string) => void): () => void;
+  /** Where a field alone hears its keys. If the edit ends a scan, it gives the text from before the scan. */
+  overhear?(edit: FieldEdit): string | undefined;
 }

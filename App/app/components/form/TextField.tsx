@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import type { Binding } from '@app/hooks/useForm';
+import { useScanGuard } from '@app/hooks/useScanGuard';
 import { codeFontFamily, fontFamily, GUTTER, usePalette } from '@app/theme';
 
 import Text from '../Text';
@@ -13,6 +14,7 @@ export interface FieldLook extends Omit<
   'value' | 'onChange' | 'onBlur' | 'style'
 > {
   label: string;
+  /** Only such a field keeps what a hand scanner types into it. */
   isCode?: boolean;
   /** A unit, or a button. */
   trailing?: ReactNode;
@@ -27,6 +29,7 @@ export default function TextField({
   focusRequest = 0,
   isCode,
   trailing,
+  onSubmitEditing,
   ...inputProps
 }: FieldLook & Binding<string>) {
   const palette = usePalette();
@@ -37,6 +40,8 @@ export default function TextField({
   useEffect(() => {
     if (focusRequest > 0) input.current?.focus();
   }, [focusRequest]);
+  const text = { value, onChangeText: onChange, onSubmitEditing };
+  const guardedText = useScanGuard(text);
 
   const ink = error ? 'danger' : isFocused ? 'accent' : 'secondary';
   return (
@@ -53,8 +58,7 @@ export default function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error && errorId}
-          value={value}
-          onChangeText={onChange}
+          {...(isCode ? text : guardedText)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -21,6 +21,8 @@ test('a stutter does not cut a code in two', () => {
 
 test('a quick typist is told from a scanner', () => {
   expect(enterAfter('A10', [0, 80, 160, 240])?.mayBeTyped).toBe(true);
+  expect(enterAfter('ok', [0, 40, 90])?.mayBeTyped).toBe(true);
+  expect(enterAfter('B7', [0, 10, 20])?.mayBeTyped).toBe(false);
 });
 
 test('Enter after a pause, or after Space, is the user’s own', () => {

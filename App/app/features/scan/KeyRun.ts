@@ -1,6 +1,8 @@
 // Generous, since a Bluetooth scanner stutters and half a code could open the wrong card.
 const MAX_PAUSE_MS = 250;
 const FASTER_THAN_FINGERS_MS = 50;
+// Fingers can roll over a short word, such as “ok”, twice as fast.
+const SHORT_WORD = 3;
 
 /** A hand scanner is a keyboard: its code is a run of keys without a pause, then Enter. */
 export class KeyRun {
@@ -27,9 +29,7 @@ export class KeyRun {
     this.text = '';
     if (!text) return undefined;
     const pace = (at - this.firstAt) / text.length;
-    return {
-      text,
-      mayBeTyped: text.length < 2 || pace > FASTER_THAN_FINGERS_MS,
-    };
+    const limit = FASTER_THAN_FINGERS_MS / (text.length > SHORT_WORD ? 1 : 2);
+    return { text, mayBeTyped: text.length < 2 || pace > limit };
   }
 }

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@app/device/Device';
 import { useIsDesk } from '@app/hooks/useIsDesk';
+import { useScanGuard } from '@app/hooks/useScanGuard';
 import { fontFamily, TARGET, usePalette } from '@app/theme';
 
 interface Props {
@@ -32,6 +33,10 @@ export default function MessageInput({ onChange, onSubmit, ...props }: Props) {
   const { desk } = useDevice();
   const hasKeys = useIsDesk() && Boolean(desk);
   const [isFocused, setIsFocused] = useState(false);
+  const guardedText = useScanGuard({
+    value: props.value,
+    onChangeText: onChange,
+  });
 
   function sendOnEnter(event: TextInputKeyPressEvent) {
     const { key, shiftKey, isComposing }: Key = event.nativeEvent;
@@ -47,7 +52,7 @@ export default function MessageInput({ onChange, onSubmit, ...props }: Props) {
       multiline
       aria-label={t('composer.message')}
       placeholderTextColor={secondary}
-      onChangeText={onChange}
+      {...guardedText}
       onKeyPress={hasKeys ? sendOnEnter : undefined}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}

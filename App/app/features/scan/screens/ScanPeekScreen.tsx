@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiBookshelf, mdiMagnify } from '@mdi/js';
@@ -19,7 +18,6 @@ import { shortCode } from '../shortCode';
 /** What a code names, shown over an open form, which going to the card would close. */
 export default function ScanPeekScreen({ code }: Routes['ScanPeek']) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const question = isSearchable(code)
     ? { mode: 'scan' as const, q: code }
     : null;
@@ -29,7 +27,7 @@ export default function ScanPeekScreen({ code }: Routes['ScanPeek']) {
     <Sheet
       title={t('scan.scanned', { code: shortCode(code) })}
       size="list"
-      action={{ label: t('common.ok'), onPress: () => navigation.goBack() }}
+      exitLabel={t('common.close')}
     >
       {question ? (
         <RowList
