@@ -62,7 +62,7 @@ test('a part made offline on a donor made offline syncs in order, after a restar
   expect(phone.state.notices.queue).toEqual([]);
 });
 
-test('the last write wins per field, and its author is told', async () => {
+test('the last write wins per field, and its author is told, also after a restart', async () => {
   const { owner, phoneOf, addItem, reread } = await newYard();
   const { id } = await addItem();
   const phone = await phoneOf(owner);
@@ -75,6 +75,24 @@ test('the last write wins per field, and its author is told', async () => {
   expect(await reread({ id })).toMatchObject({ name: 'Mine', price: 700 });
   expect(phone.state.notices.queue).toEqual([
     { code: 'sent_over_another', params: { title: 'A100 Mine' } },
+  ]);
+  await phone.restart();
+  expect(phone.state.sync.remarks).toMatchObject([
+    { record: { id }, notice: { code: 'sent_over_another' } },
+  ]);
+});
+
+test('a queued edit of a donor shows on its parts, and finds them', async () => {
+  const { owner, phoneOf, addDonor, addItem } = await newYard();
+  const donor = await addDonor();
+  const { id, car } = await addItem({ donorId: donor.id });
+  const phone = await phoneOf(owner);
+  phone.setOffline(true);
+  await phone.save('saveDonor', { id: donor.id, engine: '1JZ', vin: 'X1' });
+
+  const found = await phone.read('search', { mode: 'advanced', q: '1jz' });
+  expect(found.data.map(({ item }) => [item.id, item.car])).toEqual([
+    [id, { ...car, engine: '1JZ' }],
   ]);
 });
 

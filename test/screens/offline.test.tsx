@@ -65,6 +65,11 @@ test('Acceptance 12: an offline edit is queued, and its arrival wipes no open fo
     price: 70000,
     maker: 'Denso',
   });
+
+  await tap('1 sent edit needs a look');
+  await findButton(/A100 Heater core. This card was also updated elsewhere/);
+  await tap('Got it');
+  await isGone('Got it');
 });
 
 test('a refused edit needs attention, keeps what was typed, and is warned of at sign-out', async () => {

@@ -6,12 +6,12 @@ import { useSelector } from 'react-redux';
 import { mdiCloudAlertOutline, mdiCloudOffOutline } from '@mdi/js';
 
 import { useIsOnline } from '@app/data/connectivity';
-import { selectAllUnsent } from '@app/data/syncStatus';
+import { selectAllUnsent, selectRemarks } from '@app/data/syncStatus';
 
 import Banner from './Banner';
 import { ExitContext } from './page/exit';
 
-/** Says that the server is away or has refused an edit, and leads to the details. */
+/** Says that the server is away, or has refused an edit or changed it, and leads to the details. */
 export default function OfflineBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,22 +19,20 @@ export default function OfflineBanner() {
   const isBesideList = useContext(ExitContext)?.kind === 'close';
   const isOnline = useIsOnline();
   const unsent = useSelector(selectAllUnsent);
+  const remarks = useSelector(selectRemarks);
   const refused = unsent.filter(entry => entry.refusal).length;
-  if ((isOnline && !refused) || isBesideList || route.name === 'Sync') {
-    return null;
-  }
+  const remarked = isOnline ? remarks.length : 0;
+  const isQuiet = isOnline && !refused && !remarked;
+  if (isQuiet || isBesideList || route.name === 'Sync') return null;
 
-  const count = refused || unsent.length;
+  const count = refused || remarked || unsent.length;
+  const news = refused ? 'refused' : remarked ? 'remarked' : 'queued';
   return (
     <Banner
       tone={refused ? 'danger' : 'waiting'}
       icon={isOnline ? mdiCloudAlertOutline : mdiCloudOffOutline}
       title={isOnline ? undefined : t('sync.noConnection')}
-      text={
-        count
-          ? t(refused ? 'sync.refused' : 'sync.queued', { count })
-          : undefined
-      }
+      text={count ? t(`sync.${news}`, { count }) : undefined}
       onPress={() => navigation.navigate('Sync')}
     />
   );

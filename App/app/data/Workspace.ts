@@ -9,7 +9,7 @@ import { LiveFeed } from './live/LiveFeed';
 import { Drafts } from './messages/Drafts';
 import { MessageQueue, MESSAGES_TOPIC } from './messages/MessageQueue';
 import type { Entry } from './outbox/entries';
-import { Outbox } from './outbox/Outbox';
+import { Outbox, REMARKS_TOPIC } from './outbox/Outbox';
 import { OUTBOX_TOPIC } from './outbox/StoredEntries';
 import { PhotoGrant } from './photos/PhotoGrant';
 import { PhotoQueue, PHOTOS_TOPIC } from './photos/PhotoQueue';
@@ -83,6 +83,9 @@ export class Workspace {
       feed.start(),
       device.connection.onChange(() => probing.run()),
       device.storage.tabs?.listen(OUTBOX_TOPIC, () => outbox.sending.run()),
+      device.storage.tabs?.listen(REMARKS_TOPIC, () =>
+        outbox.remarks.load().catch(() => {}),
+      ),
       device.storage.tabs?.listen(PHOTOS_TOPIC, () =>
         photos.load().catch(() => photos.send()),
       ),
@@ -116,6 +119,7 @@ export class Workspace {
     const { store, author, isOver } = this.visit;
     const reads = await Promise.allSettled([
       this.outbox.load(),
+      this.outbox.remarks.load(),
       this.photos.load(),
       this.messages.load(),
       this.drafts.load(),

@@ -8,7 +8,7 @@ import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 import { changeOf } from '@unbolt/data/sync/schema';
 
 import { recordsIn } from './cache/records';
-import { type Failure, RequestError } from './Failure';
+import { RequestError } from './Failure';
 import { notify } from './notices';
 import type { Visit } from './Visit';
 
@@ -18,12 +18,13 @@ export async function sendCommand<Name extends CommandName>(
   name: Name,
   input: Input<Name>,
   key: string,
-  ifStale: Failure = { code: 'updated_elsewhere' },
+  onStale = (): unknown =>
+    store.dispatch(notify({ code: 'updated_elsewhere' })),
 ): Promise<Reply<Name>> {
   const reply = await request(name, input, { key }).catch(error => {
     const failure = error instanceof RequestError ? error.failure : undefined;
     if (failure?.code !== 'updated_elsewhere') throw error;
-    store.dispatch(notify(ifStale));
+    onStale();
     return failure.record as Reply<Name>;
   });
 

@@ -5,13 +5,14 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Progress, Unsent } from './messages/Unsent';
-import type { Entry } from './outbox/entries';
+import type { Entry, Remark } from './outbox/entries';
 import type { PhotoEdit } from './photos/edits';
 
 export interface SyncState {
   /** Whose outbox and saved replies have been read from disk. */
   readyFor: string | null;
   unsent: Entry[];
+  remarks: readonly Remark[];
   photoEdits: PhotoEdit[];
   uploading: { id: string; share: number } | null;
   photoGrant: string;
@@ -30,6 +31,7 @@ export interface SyncState {
 const initialState: SyncState = {
   readyFor: null,
   unsent: [],
+  remarks: [],
   photoEdits: [],
   uploading: null,
   photoGrant: '',
@@ -55,14 +57,20 @@ export const syncSlice = createSlice({
   selectors: {
     selectSync: state => state,
     selectUnsent: state => state.unsent,
+    selectRemarks: state => state.remarks,
     selectPhotoEdits: state => state.photoEdits,
     selectReadyFor: state => state.readyFor,
   },
 });
 
 export const { syncChanged, authorLeft } = syncSlice.actions;
-export const { selectSync, selectUnsent, selectPhotoEdits, selectReadyFor } =
-  syncSlice.selectors;
+export const {
+  selectSync,
+  selectUnsent,
+  selectRemarks,
+  selectPhotoEdits,
+  selectReadyFor,
+} = syncSlice.selectors;
 
 /** Edits and photos alike. */
 export const selectAllUnsent = createSelector(

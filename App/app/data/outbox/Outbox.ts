@@ -17,6 +17,7 @@ import {
   type Entry,
   isStep,
   mergedInput,
+  type Remark,
   stuckOn,
   waitsFor,
   withUnsent,
@@ -24,9 +25,12 @@ import {
 import { type Find, type QueuedName, queueRuleOf } from './queueRules';
 import { StoredEntries } from './StoredEntries';
 
+export const REMARKS_TOPIC = 'remarks';
+
 /** Keeps each write on disk until the server has taken it, or its author gives it up. */
 export class Outbox {
   readonly sending = new Chore(() => this.sendWaiting(), 'paced');
+  readonly remarks: StoredEntries<Remark>;
   private readonly stored: StoredEntries<Entry>;
   /** Entries whose form is still open, waiting for the server's word. */
   private readonly awaited = new Set<string>();
@@ -37,6 +41,12 @@ export class Outbox {
   ) {
     const { device, author } = visit;
     this.stored = new StoredEntries(device.storage, author, () => this.show());
+    this.remarks = new StoredEntries(
+      device.storage,
+      author,
+      () => this.showRemarks(),
+      REMARKS_TOPIC,
+    );
   }
 
   load(): Promise<void> {
@@ -192,39 +202,51 @@ export class Outbox {
   }
 
   /** Gives the failure that leaves the entry waiting, if there is one. */
-  private async settle(
-    entry: Entry,
-    notice?: Failure,
-  ): Promise<Failure | undefined> {
+  private async settle(entry: Entry): Promise<Failure | undefined> {
     const rule = queueRuleOf(entry.name);
     try {
-      const saved = await this.send(entry, {
-        code: 'sent_over_another',
-        params: { title: entry.title },
+      let { notice } = entry;
+      const saved = await this.send(entry, () => {
+        notice = { code: 'sent_over_another' };
       });
-      await this.stored.remove([entry]);
       if (notice) {
         const params = { ...notice.params, title: rule?.title(saved) };
-        this.visit.store.dispatch(notify({ ...notice, params }));
+        await this.remark(entry, { ...notice, params });
       }
+      await this.stored.remove([entry]);
     } catch (error) {
       const refusal = failureOf(error);
       if (!isRefusal(refusal)) return refusal;
       const way = rule?.recover?.(entry.input, refusal);
       const changed = way
-        ? { ...entry, input: way.input, key: newId() }
+        ? { ...entry, ...way, key: newId() }
         : { ...entry, refusal };
       await this.stored.put(changed);
-      if (way) return this.settle(changed, way.notice);
+      if (way) return this.settle(changed);
     }
     return undefined;
   }
 
-  private async send({ name, input, key }: Entry, ifStale?: Failure) {
+  /** The phone may be in a pocket, so a passing notice is not enough. */
+  private remark(
+    { id, position, name, isNew, record }: Entry,
+    notice: Failure,
+  ) {
+    if (!this.visit.isOver()) this.visit.store.dispatch(notify(notice));
+    const about = { name, isNew, record: { id: record.id } };
+    return this.remarks.put({ id, position, notice, ...about });
+  }
+
+  private async send({ name, input, key }: Entry, onStale?: () => void) {
     const sent = input as Input<QueuedName>;
-    const reply = await sendCommand(this.visit, name, sent, key, ifStale);
+    const reply = await sendCommand(this.visit, name, sent, key, onStale);
     cacheSaved(this.visit.store, name, reply);
     return reply;
+  }
+
+  private showRemarks(): void {
+    const { store, isOver } = this.visit;
+    if (!isOver()) store.dispatch(syncChanged({ remarks: this.remarks.all }));
   }
 
   private show(): void {

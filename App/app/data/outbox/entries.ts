@@ -1,3 +1,5 @@
+import { carOf } from '@unbolt/data/donors/car';
+import type { Item } from '@unbolt/data/items/schema';
 import { changedFields } from '@unbolt/data/records/record';
 
 import type { Failure } from '../Failure';
@@ -26,6 +28,17 @@ export interface Entry {
   /** Other records that the server must have first. */
   needs: string[];
   refusal?: Failure;
+  /** What its author is to be told once it is through. */
+  notice?: Failure;
+}
+
+/** A queued write went through otherwise than expected. It is kept until its author has read it. */
+export interface Remark extends Pick<
+  Entry,
+  'id' | 'position' | 'name' | 'isNew'
+> {
+  record: { id: string };
+  notice: Failure;
 }
 
 export type Placed = Pick<Entry, 'id' | 'position'>;
@@ -73,6 +86,18 @@ export function patched<Row extends Versioned>(record: Row, patch: object) {
     : { ...record, ...changed, version: record.version + 1 };
 }
 
+/** A part or an intake carries a copy of its donor's car, which follows the donor's unsent edits. */
+function withUnsentCar(entries: readonly Entry[], record: Versioned) {
+  const { donorId, car } = record as Partial<Item>;
+  const edits = entries.filter(entry => entry.record.id === donorId);
+  if (!car || edits.length === 0) return record;
+  const edited = edits.reduce(
+    (before, { patch }) => ({ ...before, ...changedFields(before, patch) }),
+    car,
+  );
+  return { ...record, car: carOf(edited) };
+}
+
 /** A record as its unsent writes leave it. What was typed shows even when refused. */
 export function withUnsent(
   entries: readonly Entry[],
@@ -81,10 +106,11 @@ export function withUnsent(
 ): Versioned | undefined {
   const own = entries.filter(entry => entry.record.id === id);
   const stuck = stuckOn(own, id);
-  return own
+  const edited = own
     .filter(entry => !(isStep(entry) && stuck.includes(entry)))
     .reduce(
       (record, entry) => (record ? patched(record, entry.patch) : entry.record),
       known,
     );
+  return edited && withUnsentCar(entries, edited);
 }

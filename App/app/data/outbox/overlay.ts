@@ -4,6 +4,8 @@ import { type Question, recordIdOf } from '../cache/Question';
 import { isStockRead } from '../stock/stockReads';
 import { type Entry, type Versioned, withUnsent } from './entries';
 
+type Listed = Versioned & { donorId?: string | null };
+
 /** A reply that is one record, as the device's unsent writes leave it. */
 export function overlayRecord(
   entries: readonly Entry[],
@@ -33,11 +35,13 @@ export function overlayRows(
 ): unknown[] | undefined {
   if (entries.length === 0) return rows;
   const { kind } = api[question.name];
-  const known = rows as (Versioned & { item?: Versioned })[] | undefined;
+  const known = rows as (Listed & { item?: Listed })[] | undefined;
   const touched = new Set(entries.map(entry => entry.record.id));
+  const isTouched = ({ id, donorId }: Listed) =>
+    touched.has(id) || touched.has(donorId ?? '');
   const shown = known?.map(row => {
-    if (touched.has(row.id)) return withUnsent(entries, row.id, row);
-    return row.item && touched.has(row.item.id)
+    if (isTouched(row)) return withUnsent(entries, row.id, row);
+    return row.item && isTouched(row.item)
       ? { ...row, item: withUnsent(entries, row.item.id, row.item) }
       : row;
   });

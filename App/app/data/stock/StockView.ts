@@ -32,9 +32,8 @@ export class StockView implements StockIndex {
 
   async get<K extends StockKind>(kind: K, ids: readonly string[]) {
     const kept = await this.copy.records(kind, ids);
-    const entries = this.entriesOf(kind);
     return ids.flatMap(
-      id => withUnsent(entries, id, kept.get(id)) ?? [],
+      id => withUnsent(this.unsent, id, kept.get(id)) ?? [],
     ) as RecordOf<K>[];
   }
 
@@ -42,7 +41,7 @@ export class StockView implements StockIndex {
     kind: K,
     matches: (entry: Slim<K>) => boolean,
   ): Promise<Slim<K>[]> {
-    const edited = new Set(this.entriesOf(kind).map(({ record }) => record.id));
+    const edited = this.editedIds(kind);
     const found = (await this.get(kind, [...edited]))
       .map(record => slim(kind, record))
       .filter(matches);
@@ -76,6 +75,17 @@ export class StockView implements StockIndex {
     const page = pageFrom(inOrder(found, query), query);
     const ids = page.data.map(entry => entry.id);
     return { ...page, data: await this.get('item', ids) };
+  }
+
+  /** An edit of a donor changes its parts too. */
+  private editedIds(kind: StockKind): Set<string> {
+    const ids = new Set(this.entriesOf(kind).map(({ record }) => record.id));
+    const donorIds = kind === 'item' ? this.editedIds('donor') : undefined;
+    if (!donorIds?.size) return ids;
+    for (const { id, donorId } of this.copy.pages('item').flat()) {
+      if (donorId && donorIds.has(donorId)) ids.add(id);
+    }
+    return ids;
   }
 
   private entriesOf(kind: StockKind): Entry[] {

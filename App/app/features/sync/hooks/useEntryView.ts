@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Comment } from '@unbolt/data/comments/schema';
 
-import type { Entry } from '@app/data/outbox/entries';
+import type { Entry, Remark } from '@app/data/outbox/entries';
 import type { QueuedName } from '@app/data/outbox/queueRules';
 
 interface EntryView {
@@ -13,7 +13,11 @@ interface EntryView {
 }
 
 /** What each queued command is called, and where its record is seen and corrected. */
-export function useEntryView({ name, record, isNew }: Entry): EntryView {
+export function useEntryView({
+  name,
+  record,
+  isNew,
+}: Entry | Remark): EntryView {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { id } = record;

@@ -20,6 +20,7 @@ import { useFormat } from '@app/hooks/useFormat';
 import CopyGroup from '../components/CopyGroup';
 import DeviceBanners from '../components/DeviceBanners';
 import EntryRow from '../components/EntryRow';
+import RemarksGroup from '../components/RemarksGroup';
 
 const MAX_LISTED = 50;
 
@@ -52,6 +53,8 @@ export default function SyncScreen() {
   return (
     <Page title={t('sync.title')}>
       <DeviceBanners />
+      <Group caption={t('sync.needsAttention')}>{refused}</Group>
+      <RemarksGroup />
       <Columns>
         <>
           <Group caption={t('sync.server')}>
@@ -77,7 +80,6 @@ export default function SyncScreen() {
           {hasStock && <CopyGroup />}
         </>
         <>
-          <Group caption={t('sync.needsAttention')}>{refused}</Group>
           <Group
             caption={t('sync.waiting')}
             footer={
