@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { newId } from '@unbolt/data/records/record';
 
-import { findHeading, newYard, openTab, tap, type } from './startApp';
+import {
+  findButton,
+  findHeading,
+  newYard,
+  openTab,
+  tap,
+  type,
+} from './startApp';
 
 test('Acceptance 2: Home search opens a shelf and ignores cross numbers', async () => {
   const { owner, warehouseId, signIn } = newYard();
@@ -58,4 +65,32 @@ test('Acceptance 8: a price of 1500 is shown as 1500', async () => {
 
   expect(await screen.findByLabelText('Price')).toHaveDisplayValue('1500');
   expect((await owner.call('getItem', { id })).price).toBe(150000);
+});
+
+test('a part made under its tag’s code is shelved from its card, and then from a shelf', async () => {
+  const { owner, members, warehouseId, signIn } = newYard();
+  const shelves = ['S-01', 'S-02'].map(code => ({ id: newId(), code }));
+  await owner.call('addShelves', { warehouseId, shelves });
+  const stock = async () => (await owner.call('listItems')).data;
+  // Not `tap`, which would wait for the sheet's answer.
+  const open = async name => fireEvent.press(await findButton(name));
+  await signIn(members.warehouse);
+
+  fireEvent(await type('Article or shelf code', 'S-01'), 'submitEditing');
+  await open('New item');
+  await type('Name', 'Radiator');
+  fireEvent(await type('Article', 'Ф500'), 'submitEditing');
+  await tap('Save');
+  await open('Shelve');
+  await tap(/^S-02/);
+  await screen.findByText('“Radiator” is now on S-02.');
+  expect(await stock()).toMatchObject([{ article: 'A500', shelfCode: 'S-02' }]);
+
+  await tap('Back');
+  await open('Put a part here');
+  await findHeading('Add a part');
+  await tap(/^Radiator/);
+  await waitFor(async () =>
+    expect(await stock()).toMatchObject([{ shelfCode: 'S-01' }]),
+  );
 });

@@ -1,6 +1,7 @@
 export const intakes = {
   title: 'Intake',
   new: 'New intake',
+  takeIn: 'Take parts in',
   empty: 'No intakes yet',
   noneOpen: 'No intake is in progress',
   emptyHint: 'Pick a donor car, then add its parts one after another.',

@@ -7,7 +7,7 @@ export const donors: Translation<typeof english> = {
   edit: 'Изменить донора',
   pick: 'Выберите донора',
   none: 'Без донора',
-  search: 'Автомобиль, номер, VIN или госномер',
+  search: 'Модель, №, VIN, госномер',
   count_one: '{{count}} автомобиль',
   count_few: '{{count}} автомобиля',
   count_many: '{{count}} автомобилей',

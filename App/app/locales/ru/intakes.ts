@@ -4,6 +4,7 @@ import type { Translation } from '../Translation';
 export const intakes: Translation<typeof english> = {
   title: 'Приёмка',
   new: 'Новая приёмка',
+  takeIn: 'Принять детали',
   empty: 'Приёмок пока нет',
   noneOpen: 'Нет приёмок в работе',
   emptyHint: 'Выберите донора и добавляйте его детали одну за другой.',

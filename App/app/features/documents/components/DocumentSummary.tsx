@@ -22,7 +22,7 @@ export default function DocumentSummary({ row }: { row: StockDocument }) {
       title={documentTitle(row, t)}
       detail={[moment(row.createdAt), partNames(row.lines)]
         .filter(Boolean)
-        .join(' · ')}
+        .join('\n')}
       amount={total === undefined ? undefined : money(total)}
       badges={<DocumentBadge record={row} />}
       isGreyed={row.status === 'cancelled'}

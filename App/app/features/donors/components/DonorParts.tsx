@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiPlusCircleOutline } from '@mdi/js';
-
 import Group from '@app/components/Group';
 import ListRow from '@app/components/list/ListRow';
 import Pending from '@app/components/Pending';
 import Row from '@app/components/Row';
 import { useRead } from '@app/data/hooks/useRead';
 import ItemSummary from '@app/features/items/components/ItemSummary';
-import { useNewItem } from '@app/features/items/hooks/useNewItem';
 
 const SHOWN = 6;
 
@@ -18,7 +15,6 @@ export default function DonorParts({ donorId }: { donorId: string }) {
   const { navigate } = useNavigation();
   const latest = useRead('listItems', { donorId, limit: SHOWN });
   const count = useRead('countItems', { donorId }).data?.count;
-  const newItem = useNewItem({ donorId });
   return (
     <Group caption={t('donors.parts')}>
       {!latest.data && <Pending read={latest} />}
@@ -37,14 +33,6 @@ export default function DonorParts({ donorId }: { donorId: string }) {
           label={t('donors.allParts')}
           value={count}
           onPress={() => navigate('Stock', { donorId })}
-        />
-      )}
-      {newItem && (
-        <Row
-          label={newItem.label}
-          icon={mdiPlusCircleOutline}
-          ink="accent"
-          onPress={newItem.onPress}
         />
       )}
     </Group>

@@ -21,6 +21,7 @@ import CardPhotos from '@app/features/photos/components/CardPhotos';
 import DonorOffers from '@app/features/storefront/components/DonorOffers';
 import { useQueueState } from '@app/features/sync/hooks/useQueueState';
 
+import DonorButtons from '../components/DonorButtons';
 import DonorParts from '../components/DonorParts';
 import { useDonorViews } from '../hooks/useDonorViews';
 
@@ -74,6 +75,7 @@ export default function DonorCardScreen({ id }: { id: string }) {
       <Columns>
         <>
           <CardPhotos kind="donor" card={donor} icon={mdiCarSide} />
+          {hasStock && <DonorButtons donorId={id} />}
           <Facts caption={t('donors.car')} facts={carFacts.map(fact)} />
           <Facts
             caption={t('donors.identity')}

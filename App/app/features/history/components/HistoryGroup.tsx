@@ -8,6 +8,7 @@ import { useList } from '@app/data/hooks/useList';
 import { useFormat } from '@app/hooks/useFormat';
 
 import type { FieldViews } from '../FieldViews';
+import { withPhotoRuns } from '../withPhotoRuns';
 
 interface Props<Fields> {
   route: 'listItemHistory' | 'listDonorHistory';
@@ -41,11 +42,11 @@ export default function HistoryGroup<Fields>({
   return (
     <ListGroup
       caption={t('history.title')}
-      list={entries}
+      list={{ ...entries, data: entries.data && withPhotoRuns(entries.data) }}
       renderRow={entry => (
         <Row
           key={entry.version}
-          label={wording(entry)}
+          label={wording(entry) + (entry.times > 1 ? ` × ${entry.times}` : '')}
           detail={`${entry.authorName} · ${format.moment(entry.at)}`}
         />
       )}

@@ -36,7 +36,7 @@ export default function FinishedIntake({ intake }: { intake: IntakeSummary }) {
             actions={[{ ...print, isPrimary: true }, finishOrResume]}
           />
         </>
-        <Progress donor={donor} />
+        <Progress donor={donor} first={20} />
       </Columns>
     </Page>
   );

@@ -7,6 +7,7 @@ import type { IntakeSummary } from '@unbolt/data/intakes/routes';
 import { partKey } from '@unbolt/data/suggestions/suggestedParts';
 
 import Banner from '@app/components/Banner';
+import CountedGroup from '@app/components/list/CountedGroup';
 import Columns from '@app/components/page/Columns';
 import { useIsWide } from '@app/components/page/exit';
 import Page from '@app/components/page/Page';
@@ -26,7 +27,6 @@ import PhotosStage from './PhotosStage';
 import PriceStage from './PriceStage';
 import Progress from './Progress';
 import ShelveStage from './ShelveStage';
-import ShortGroup from './ShortGroup';
 import StageButtons from './StageButtons';
 import StageTabs from './StageTabs';
 
@@ -86,10 +86,11 @@ export default function PartPage({
     shelve: <ShelveStage form={form} onCode={take} onTyped={takeTyped} />,
   };
   const checklist = (
-    <ShortGroup
+    <CountedGroup
       caption={t('intakes.checklist')}
-      entries={donor.suggested.filter(part => !part.isGiven)}
-      renderRow={part => (
+      lines={donor.suggested.filter(part => !part.isGiven)}
+      first={5}
+      renderLine={part => (
         <SuggestionRow
           key={partKey(part)}
           suggestion={{ name: part.name, part }}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { sum } from '@unbolt/data/money';
 
 import Figures from '@app/components/Figures';
+import CountedGroup from '@app/components/list/CountedGroup';
 import Pending from '@app/components/Pending';
 import Touchable from '@app/components/Touchable';
 import ItemSummary from '@app/features/items/components/ItemSummary';
@@ -12,16 +13,17 @@ import { useFormat } from '@app/hooks/useFormat';
 
 import type { DonorParts } from '../hooks/useDonorParts';
 import { usePoints } from '../hooks/usePoints';
-import ShortGroup from './ShortGroup';
 
 interface Props {
   donor: DonorParts;
+  /** How many parts show before "Show more". */
+  first?: number;
   /** Between the figures and the parts. */
   children?: ReactNode;
 }
 
 /** What an intake has given so far. */
-export default function Progress({ donor, children }: Props) {
+export default function Progress({ donor, first = 5, children }: Props) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { money } = useFormat();
@@ -42,10 +44,11 @@ export default function Progress({ donor, children }: Props) {
         ]}
       />
       {children}
-      <ShortGroup
+      <CountedGroup
         caption={t('intakes.takenIn')}
-        entries={takenIn}
-        renderRow={item => (
+        lines={takenIn}
+        first={first}
+        renderLine={item => (
           <Touchable
             key={item.id}
             onPress={() => navigate('Item', { id: item.id })}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { mdiBarcodeScan, mdiCameraOffOutline } from '@mdi/js';
 
 import Button from '@app/components/Button';
-import TextField from '@app/components/form/TextField';
 import Group from '@app/components/Group';
+import ArticleField from '@app/features/items/components/ArticleField';
 import TagCamera from '@app/features/scan/components/TagCamera';
 import PlaceFields from '@app/features/warehouses/components/PlaceFields';
 
@@ -35,13 +35,8 @@ export default function ShelveStage({ form, onCode, onTyped }: Props) {
         onPress={() => setIsCameraOn(!isCameraOn)}
       />
       <Group footer={t('intakes.tagHint')}>
-        <TextField
-          label={t('items.fields.article')}
-          placeholder={t('items.articleOnSave')}
-          isCode
+        <ArticleField
           {...article}
-          value={article.value ?? ''}
-          onChange={code => article.onChange(code || undefined)}
           onSubmitEditing={({ nativeEvent: { text } }) => {
             // A hand scanner types here too, and may have read a shelf's tag.
             article.onChange(undefined);

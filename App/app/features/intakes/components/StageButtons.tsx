@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     paddingLeft: 6,
     paddingRight: 24,
   },
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '42%' },
 });

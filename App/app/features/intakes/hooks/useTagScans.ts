@@ -5,8 +5,8 @@ import { articleOnTag } from '@unbolt/data/intakes/blankTag';
 
 import { useFailureText } from '@app/components/useFailureText';
 import { failureOf } from '@app/data/Failure';
-import { useReadOnce } from '@app/data/hooks/useReadOnce';
 import { useDevice } from '@app/device/Device';
+import { useReadTag } from '@app/features/scan/hooks/useReadTag';
 import { shortCode } from '@app/features/scan/shortCode';
 import { useScannedCode } from '@app/hooks/useScannedCode';
 
@@ -21,7 +21,7 @@ export interface Note {
 export function useTagScans(change: (patch: Partial<Draft>) => void) {
   const { t } = useTranslation();
   const { buzz } = useDevice();
-  const readOnce = useReadOnce();
+  const readTag = useReadTag();
   const word = useFailureText();
   const [note, setNote] = useState<Note>();
   const [lookUps, setLookUps] = useState(0);
@@ -32,23 +32,23 @@ export function useTagScans(change: (patch: Partial<Draft>) => void) {
       text: t('intakes.notATag', { code: shortCode(code) }),
     };
     if (!partSchema.shape.article.safeParse(code).success) return foreign;
-    const [hit] = (await readOnce('search', { mode: 'home', q: code })).data;
-    if (hit?.kind === 'item') {
-      const { article, name } = hit.item;
+    const { item, shelf } = await readTag(code);
+    if (item) {
+      const { article, name } = item;
       return {
         tone: 'waiting',
         text: t('intakes.tagTaken', { article, name }),
       };
     }
-    if (hit?.shelf.archived) {
-      const text = t('faults.archived', { value: hit.shelf.code });
+    if (shelf?.archived) {
+      const text = t('faults.archived', { value: shelf.code });
       return { tone: 'waiting', text };
     }
-    if (hit) {
-      change({ warehouseId: hit.shelf.warehouseId, shelfId: hit.shelf.id });
+    if (shelf) {
+      change({ warehouseId: shelf.warehouseId, shelfId: shelf.id });
       return {
         tone: 'good',
-        text: t('intakes.shelved', { code: hit.shelf.code }),
+        text: t('intakes.shelved', { code: shelf.code }),
       };
     }
     if (!article) return foreign;

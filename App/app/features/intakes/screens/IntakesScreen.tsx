@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { mdiCameraPlusOutline, mdiPlus, mdiStarCircleOutline } from '@mdi/js';
 
-import { newId } from '@unbolt/data/records/record';
-
+import ButtonRow from '@app/components/ButtonRow';
 import Chips from '@app/components/Chips';
 import ListPage from '@app/components/list/ListPage';
-import { useCommand } from '@app/data/hooks/useCommand';
 import { useList } from '@app/data/hooks/useList';
-import { useNotices } from '@app/data/hooks/useNotices';
-import { useWarehouses } from '@app/features/warehouses/hooks/useWarehouses';
 import { useAsk } from '@app/hooks/useAsk';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 
 import IntakeRow from '../components/IntakeRow';
+import { useBeginIntake } from '../hooks/useBeginIntake';
 import { useBlankTags } from '../hooks/useBlankTags';
 import { useIntakeColumns } from '../hooks/useIntakeColumns';
 import { useOpenIntakes } from '../hooks/useOpenIntakes';
@@ -22,33 +20,21 @@ export default function IntakesScreen({ show }: { show?: 'all' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ask = useAsk();
-  const { tellFailure } = useNotices();
-  const save = useCommand('saveIntake');
-  const warehouseId = useWarehouses().options[0]?.value;
+  const isDesk = useIsDesk();
+  const { begin, isBusy } = useBeginIntake();
+  const printTags = useBlankTags();
   const inProgress = useOpenIntakes();
   const all = useList('listIntakes', show ? {} : null);
-
-  const open = ({ id }: { id: string }) =>
-    navigation.navigate('Intake', { id });
-
-  async function begin() {
-    const donor = await ask('DonorPicker', { isRequired: true });
-    if (!donor) return;
-    const begun = inProgress.data?.find(
-      ({ donorId, stage }) => donorId === donor.id && stage !== 'done',
-    );
-    open(
-      begun ??
-        (await save.run({ id: newId(), donorId: donor.id, warehouseId })),
-    );
-  }
 
   const newIntake = {
     label: t('intakes.new'),
     icon: mdiPlus,
     isPrimary: true,
-    isBusy: save.isRunning,
-    onPress: () => begin().catch(tellFailure),
+    isBusy,
+    async onPress() {
+      const donor = await ask('DonorPicker', { isRequired: true });
+      if (donor) await begin(donor.id);
+    },
   };
   const points = {
     label: t('intakes.points'),
@@ -66,20 +52,22 @@ export default function IntakesScreen({ show }: { show?: 'all' }) {
     <ListPage
       bar={{
         title: t('intakes.title'),
-        actions: [useBlankTags(), points, newIntake],
+        actions: isDesk ? [printTags, points, newIntake] : [],
+        menu: [!isDesk && printTags],
       }}
       list={show ? all : inProgress}
       keyOf={intake => intake.id}
       columns={useIntakeColumns()}
       summary={IntakeRow}
-      onOpen={open}
+      onOpen={({ id }) => navigation.navigate('Intake', { id })}
       empty={{
         icon: mdiCameraPlusOutline,
         title: t(show ? 'intakes.empty' : 'intakes.noneOpen'),
         hint: t('intakes.emptyHint'),
-        actions: [newIntake],
+        actions: [isDesk && newIntake],
       }}
     >
+      {!isDesk && <ButtonRow actions={[newIntake, points]} />}
       <Chips
         chips={[chip(t('intakes.inProgress')), chip(t('common.all'), 'all')]}
       />

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import * as z from 'zod';
+
 import { blankItemFields } from '@unbolt/data/items/blank';
 import {
   type Item,
   type ItemFields,
   itemFields,
+  itemSchema,
 } from '@unbolt/data/items/schema';
 
 import ChoiceField from '@app/components/form/ChoiceField';
@@ -22,6 +25,7 @@ import PlaceFields from '@app/features/warehouses/components/PlaceFields';
 import { useEditor } from '@app/hooks/useEditor';
 
 import { useItemOptions } from '../hooks/useItemOptions';
+import ArticleField from './ArticleField';
 import PriceFields from './PriceFields';
 
 interface Props {
@@ -31,26 +35,29 @@ interface Props {
   onSaved(item: Item): void;
 }
 
-const blank: ItemFields = { ...blankItemFields, warehouseId: '' };
+type Values = ItemFields & { article?: string };
+type Labelled = Exclude<keyof ItemFields, 'donorId' | 'shelfId'>;
+
+const blank: Values = { ...blankItemFields, warehouseId: '' };
 
 export default function ItemForm({ title, item, preset, onSaved }: Props) {
   const { t } = useTranslation();
   const options = useItemOptions();
   const hasDonors = useCan('donors.read');
   const form = useEditor('saveItem', {
-    fields: itemFields,
+    fields: {
+      ...itemFields,
+      // Only a new card takes one. A queued card's may still be empty.
+      article: item ? z.string() : itemSchema.shape.article.optional(),
+    },
     record: item,
     blank,
     preset,
     onSaved,
   });
   const suggested = useSuggestedParts(form.values.donorId);
-  const field = <Name extends Exclude<keyof ItemFields, 'donorId' | 'shelfId'>>(
-    name: Name,
-  ) => ({
-    label: t(
-      `items.fields.${name as Exclude<keyof ItemFields, 'donorId' | 'shelfId'>}`,
-    ),
+  const field = <Name extends Labelled>(name: Name) => ({
+    label: t(`items.fields.${name as Labelled}`),
     ...form.field(name),
   });
 
@@ -60,14 +67,15 @@ export default function ItemForm({ title, item, preset, onSaved }: Props) {
         <>
           <Group caption={t('items.part')}>
             <TextField {...field('name')} autoFocus={!item} />
-            <Row
-              label={t('items.fields.article')}
-              value={
-                item?.article ||
-                t(item ? 'items.articlePending' : 'items.articleOnSave')
-              }
-              isCode={Boolean(item?.article)}
-            />
+            {item ? (
+              <Row
+                label={t('items.fields.article')}
+                value={item.article || t('items.articlePending')}
+                isCode={Boolean(item.article)}
+              />
+            ) : (
+              <ArticleField {...form.field('article')} />
+            )}
             {hasDonors && <DonorField {...form.field('donorId')} />}
             <ChoiceField {...field('condition')} options={options.condition} />
             <ChoiceField {...field('side')} options={options.side} none />
@@ -77,6 +85,10 @@ export default function ItemForm({ title, item, preset, onSaved }: Props) {
               none
             />
           </Group>
+          <PlaceFields
+            warehouse={form.field('warehouseId')}
+            shelf={form.field('shelfId')}
+          />
           <Group caption={t('items.numbers')}>
             <PartNumberField
               {...form.field('oemNumber')}
@@ -91,10 +103,6 @@ export default function ItemForm({ title, item, preset, onSaved }: Props) {
             <TextField {...field('maker')} />
             <TextField {...field('marking')} isCode />
           </Group>
-          <PlaceFields
-            warehouse={form.field('warehouseId')}
-            shelf={form.field('shelfId')}
-          />
         </>
         <>
           <PriceFields form={form} />

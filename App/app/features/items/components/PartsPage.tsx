@@ -10,6 +10,7 @@ import * as z from 'zod';
 
 import { type ItemFilter, itemOrderFields } from '@unbolt/data/items/filters';
 
+import { offered } from '@app/components/Action';
 import type { EmptyStateProps } from '@app/components/EmptyState';
 import type { PageBarProps } from '@app/components/page/PageBar';
 import { useList } from '@app/data/hooks/useList';
@@ -18,6 +19,7 @@ import { useCan } from '@app/data/session/member';
 import { useExportAction } from '@app/features/exports/hooks/useExportAction';
 import HitsPage from '@app/features/search/components/HitsPage';
 import { useDetailPane } from '@app/hooks/useDetailPane';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useSelection } from '@app/hooks/useSelection';
 
 import { useNewItem } from '../hooks/useNewItem';
@@ -40,7 +42,7 @@ const viewSchema = z
 export default function PartsPage({
   title,
   actions = [],
-  menu,
+  menu = [],
   filter,
   isByNumber,
   empty,
@@ -62,6 +64,9 @@ export default function PartsPage({
       hit.kind === 'item' && selection.keys.has(hit.item.id) ? hit.item.id : [],
     ),
   );
+  // A phone's bar would show these as bare icons.
+  const extras = [...actions, count !== 0 && exporting];
+  const isDesk = useIsDesk();
   const canEdit = useCan('stock.edit');
   const { donorId, warehouseId, shelfId } = filter;
   const newItem = useNewItem(
@@ -74,8 +79,11 @@ export default function PartsPage({
       bar={{
         title,
         subtitle: count ? t('items.count', { count }) : undefined,
-        actions: [...actions, count !== 0 && exporting, newItem],
-        menu,
+        actions: [
+          ...offered(extras).filter(each => isDesk || each.isBusy),
+          newItem,
+        ],
+        menu: isDesk ? menu : [...extras, ...menu],
       }}
       list={list}
       empty={{ actions: [newItem], ...empty }}

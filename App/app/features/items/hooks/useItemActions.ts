@@ -17,6 +17,7 @@ import { useNotices } from '@app/data/hooks/useNotices';
 import { useCan } from '@app/data/session/member';
 import { useSaleActions } from '@app/features/deals/hooks/useSaleActions';
 import { usePrintLabel } from '@app/features/labels/hooks/usePrintLabel';
+import { useShelving } from '@app/features/warehouses/hooks/useShelving';
 
 /** What this member can do with an item: its card's buttons, the icons of its bar, and the rest for a menu. */
 export function useItemActions() {
@@ -26,10 +27,12 @@ export function useItemActions() {
   const { tellFailure } = useNotices();
   const saleActionsFor = useSaleActions();
   const printLabel = usePrintLabel();
+  const { pickShelfFor } = useShelving();
   const deleteItem = useCommand('deleteItem');
   const restoreItem = useCommand('restoreItem');
   const isDisabled = !useIsOnline();
   const canEdit = useCan('stock.edit');
+  const canSell = useCan('deals.work');
   const canManage = useCan('stock.manage');
 
   async function confirmDeletion({ id, article, name }: Item) {
@@ -59,9 +62,11 @@ export function useItemActions() {
         ],
       };
     }
+    const shelve = pickShelfFor(item);
     return {
       main: [
         ...saleActionsFor(item),
+        !canSell && shelve && { ...shelve, icon: undefined, isPrimary: true },
         canEdit && {
           label: t('common.edit'),
           onPress: () => navigation.navigate('ItemEditor', { id }),
@@ -73,6 +78,7 @@ export function useItemActions() {
       ],
       bar: [printLabel(item)],
       more: [
+        canSell && shelve,
         canEdit && {
           label: t('items.duplicate'),
           icon: mdiContentDuplicate,

@@ -20,6 +20,10 @@ import { useRead } from '@app/data/hooks/useRead';
 import { useWarehouses } from '@app/features/warehouses/hooks/useWarehouses';
 import { useAsk } from '@app/hooks/useAsk';
 import { useForm } from '@app/hooks/useForm';
+import { useIsDesk } from '@app/hooks/useIsDesk';
+
+import LabelSample from '../components/LabelSample';
+import { SAMPLE_TAG } from '../hooks/useLabel';
 
 const tagsSchema = z.object({ count: tagCountField });
 
@@ -37,12 +41,17 @@ export default function LabelsScreen() {
       }),
   });
   const count = unprinted.data?.count;
+  const isDesk = useIsDesk();
+  const one = isDesk ? { limit: 1 } : null;
+  const itemId = useRead('listItems', one).data?.data[0]?.id;
+  const shelfId = useRead('listShelves', one).data?.data[0]?.id;
 
   return (
     <Page title={t('labels.title')}>
       <Columns>
         <>
           <Group caption={t('labels.parts')} footer={t('labels.partsHint')}>
+            {isDesk && <LabelSample itemId={itemId} />}
             {count === undefined ? (
               <Pending read={unprinted} />
             ) : count === 0 ? (
@@ -68,6 +77,7 @@ export default function LabelsScreen() {
             ) : null}
           </Group>
           <Group caption={t('labels.tags')} footer={t('labels.tagsHint')}>
+            {isDesk && <LabelSample tag={SAMPLE_TAG} />}
             <NumberField label={t('labels.howMany')} {...tags.field('count')} />
             <Row
               icon={mdiPrinterOutline}
@@ -79,6 +89,7 @@ export default function LabelsScreen() {
         </>
         <>
           <Group caption={t('labels.shelves')} footer={t('labels.shelvesHint')}>
+            {isDesk && <LabelSample shelfId={shelfId} />}
             {warehouses.map(({ value: warehouseId, label }) => (
               <Row
                 key={warehouseId}

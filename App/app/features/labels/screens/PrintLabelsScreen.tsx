@@ -32,10 +32,11 @@ import type { Routes } from '@app/routes';
 import BatchPreview from '../components/BatchPreview';
 import LabelPicture from '../components/LabelPicture';
 import StartPlace from '../components/StartPlace';
+import { SAMPLE_TAG } from '../hooks/useLabel';
 import { useLabelBatch } from '../hooks/useLabelBatch';
 import { printerChanged, selectPrinter } from '../slice';
 
-const sampleTag = tagLabel('A0000');
+const sampleTag = tagLabel(SAMPLE_TAG);
 
 export default function PrintLabelsScreen({ source }: Routes['PrintLabels']) {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { mdiFlashlight, mdiFlashlightOff } from '@mdi/js';
 
+import Group from '@app/components/Group';
 import IconButton from '@app/components/IconButton';
 import Spinner from '@app/components/Spinner';
 import Text from '@app/components/Text';
@@ -41,7 +42,13 @@ export default function LiveCamera({ height, hint, onFrame }: Props) {
     [onPermissionChange],
   );
 
-  if (problem) return <NoCamera why={problem} onRetry={() => setState({})} />;
+  if (problem) {
+    return (
+      <Group>
+        <NoCamera problem={problem} onRetry={() => setState({})} />
+      </Group>
+    );
+  }
   const isLit = torch === 'on';
   return (
     <ThemeProvider theme={themes.dark}>

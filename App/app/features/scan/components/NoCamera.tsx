@@ -3,41 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { mdiCameraOffOutline } from '@mdi/js';
 
 import EmptyState from '@app/components/EmptyState';
-import Group from '@app/components/Group';
 import { useNotices } from '@app/data/hooks/useNotices';
 import { useDevice } from '@app/device/Device';
 import type { CameraProblem } from '@app/device/Scanner';
 
 interface Props {
-  why: CameraProblem;
+  problem: CameraProblem;
+  /** Whose words say what to do without a camera. By default the scanner's. */
+  hints?: 'photos' | 'composer';
   onRetry(): void;
 }
 
-export default function NoCamera({ why, onRetry }: Props) {
+export default function NoCamera({ problem, hints, onRetry }: Props) {
   const { t } = useTranslation();
   const { openSettings } = useDevice().scanner;
   const { tellFailure } = useNotices();
-  const reason = why === 'denied' && !openSettings ? 'deniedToSite' : why;
+  const why = problem === 'denied' && !openSettings ? 'deniedToSite' : problem;
+  const remedy =
+    why === 'denied'
+      ? {
+          label: t('scan.openSettings'),
+          onPress: () => openSettings?.().catch(tellFailure),
+        }
+      : { label: t('common.retry'), onPress: onRetry };
+
   return (
-    <Group>
-      <EmptyState
-        icon={mdiCameraOffOutline}
-        title={t(`scan.noCamera.${reason}.title`)}
-        hint={t(`scan.noCamera.${reason}.hint`)}
-        actions={[
-          reason === 'denied'
-            ? {
-                label: t('scan.openSettings'),
-                isPrimary: true,
-                onPress: () => openSettings?.().catch(tellFailure),
-              }
-            : reason !== 'insecure' && {
-                label: t('common.retry'),
-                isPrimary: true,
-                onPress: onRetry,
-              },
-        ]}
-      />
-    </Group>
+    <EmptyState
+      icon={mdiCameraOffOutline}
+      title={t(
+        hints && why === 'failed'
+          ? 'photos.cameraFailed'
+          : `scan.noCamera.${why}.title`,
+      )}
+      hint={t(hints ? `${hints}.noCamera.${why}` : `scan.noCamera.${why}.hint`)}
+      actions={[why !== 'insecure' && { ...remedy, isPrimary: true }]}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { mdiCheckCircleOutline, mdiUndo } from '@mdi/js';
 import { codeKey } from '@unbolt/data/search/folding';
 
 import ButtonRow from '@app/components/ButtonRow';
+import CountedGroup from '@app/components/list/CountedGroup';
 import Columns from '@app/components/page/Columns';
 import Pending from '@app/components/Pending';
 import { usePrompts } from '@app/components/prompts/prompts';
@@ -19,7 +20,6 @@ import { useRecordedPlace } from '../hooks/useRecordedPlace';
 import type { ShelfCount } from '../hooks/useShelfCount';
 import { outcomeLooks } from '../outcomes';
 import LastScan from './LastScan';
-import Lines from './Lines';
 import PartLine from './PartLine';
 import Tally from './Tally';
 
@@ -52,7 +52,7 @@ export default function Counting({ count }: { count: ShelfCount }) {
   function partOf(code: string) {
     const item = cards.get(codeKey(code));
     return item && !item.deleted
-      ? { itemId: item.id, article: code, name: partTitle(item, t) }
+      ? { itemId: item.id, card: item, article: code, name: partTitle(item, t) }
       : { article: code, name: t('stocktakes.outcomes.unknown') };
   }
 
@@ -101,7 +101,7 @@ export default function Counting({ count }: { count: ShelfCount }) {
             },
           ]}
         />
-        <Lines
+        <CountedGroup
           caption={t('stocktakes.scanned')}
           footer={
             names.length > 1
@@ -117,7 +117,7 @@ export default function Counting({ count }: { count: ShelfCount }) {
       </>
       <>
         {!list.data && <Pending read={list} />}
-        <Lines
+        <CountedGroup
           caption={t('stocktakes.missing')}
           footer={t('stocktakes.missingHint')}
           lines={report.shortages}

@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StocktakeReport } from '@unbolt/data/stocktakes/schema';
 
 import Figures from '@app/components/Figures';
+import CountedGroup from '@app/components/list/CountedGroup';
 import Row from '@app/components/Row';
+import { type Lines, useLinePart } from '@app/features/deals/hooks/useLinePart';
 import { partTitle } from '@app/features/items/partTitle';
 
 import { useRecordedPlace } from '../hooks/useRecordedPlace';
-import Lines from './Lines';
 import PartLine from './PartLine';
 
 interface Props {
@@ -17,13 +18,23 @@ interface Props {
   surplusFix?: ReactNode;
 }
 
+type LineProps = ComponentProps<typeof PartLine> & {
+  itemId: string;
+  among: Lines;
+};
+
+function ReportLine({ among, ...line }: LineProps) {
+  return <PartLine {...line} card={useLinePart(line.itemId, among)} />;
+}
+
 export default function Report({ report, shortageFix, surplusFix }: Props) {
   const { t } = useTranslation();
   const placeOf = useRecordedPlace();
   const { scanned, shortages, surpluses, unknownCodes, movedItemIds } = report;
 
   const surplusLine = (line: (typeof surpluses)[number]) => (
-    <PartLine
+    <ReportLine
+      among={surpluses}
       key={line.itemId}
       {...line}
       name={partTitle(line, t)}
@@ -54,11 +65,12 @@ export default function Report({ report, shortageFix, surplusFix }: Props) {
           },
         ]}
       />
-      <Lines
+      <CountedGroup
         caption={t('stocktakes.shortages')}
         lines={shortages}
         renderLine={line => (
-          <PartLine
+          <ReportLine
+            among={shortages}
             key={line.itemId}
             {...line}
             name={partTitle(line, t)}
@@ -69,21 +81,21 @@ export default function Report({ report, shortageFix, surplusFix }: Props) {
         )}
       >
         {shortageFix}
-      </Lines>
-      <Lines
+      </CountedGroup>
+      <CountedGroup
         caption={t('stocktakes.elsewhere')}
         lines={surpluses.filter(({ reason }) => reason === 'elsewhere')}
         renderLine={surplusLine}
       >
         {surplusFix}
-      </Lines>
-      <Lines
+      </CountedGroup>
+      <CountedGroup
         caption={t('stocktakes.unexpected')}
         footer={t('stocktakes.unexpectedHint')}
         lines={surpluses.filter(({ reason }) => reason === 'unexpected')}
         renderLine={surplusLine}
       />
-      <Lines
+      <CountedGroup
         caption={t('stocktakes.unknown')}
         footer={t('stocktakes.unknownHint')}
         lines={unknownCodes}

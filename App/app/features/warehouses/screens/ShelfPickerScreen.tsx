@@ -63,7 +63,6 @@ export default function ShelfPickerScreen({
       {miss ? <Banner tone="waiting" text={miss} /> : null}
       {camera.isOn && <TagCamera height={240} isQuiet onCode={scan} />}
       <Group>
-        {' '}
         {canEdit && warehouseId ? (
           <Row
             label={t('warehouses.addShelves')}

@@ -8,15 +8,18 @@ import {
   mdiPencilOutline,
 } from '@mdi/js';
 
+import ButtonRow from '@app/components/ButtonRow';
 import Chips from '@app/components/Chips';
 import PendingPage from '@app/components/page/PendingPage';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
 import PartsPage from '@app/features/items/components/PartsPage';
 import { useCountShelf } from '@app/features/stocktakes/hooks/useCountShelf';
+import { useIsDesk } from '@app/hooks/useIsDesk';
 
 import { useArchiving } from '../hooks/useArchiving';
 import { useShelfActions } from '../hooks/useShelfActions';
+import { useShelving } from '../hooks/useShelving';
 import { useWarehouses } from '../hooks/useWarehouses';
 
 export default function ShelfScreen({ id }: { id: string }) {
@@ -28,15 +31,20 @@ export default function ShelfScreen({ id }: { id: string }) {
   const canEdit = useCan('stock.edit');
   const actionsFor = useShelfActions();
   const { canCount, lastCounted } = useCountShelf();
+  const { pickPartFor } = useShelving();
+  const isDesk = useIsDesk();
   const shelf = read.data;
   if (!shelf) return <PendingPage read={read} />;
 
   const { code, warehouseId } = shelf;
   const { count, print } = actionsFor(shelf);
+  // Without it the two links share a phone's line.
+  const chevron = isDesk ? mdiChevronRight : undefined;
+  const work = [pickPartFor(shelf), count];
   return (
     <PartsPage
       title={t('warehouses.shelf', { code })}
-      actions={[count]}
+      actions={isDesk ? work : []}
       menu={[
         print,
         canEdit && {
@@ -65,12 +73,12 @@ export default function ShelfScreen({ id }: { id: string }) {
         chips={[
           {
             label: nameOf(warehouseId) ?? '…',
-            icon: mdiChevronRight,
+            icon: chevron,
             onPress: () => navigate('Warehouses', { id: warehouseId }),
           },
           canCount && {
             label: lastCounted(shelf),
-            icon: mdiChevronRight,
+            icon: chevron,
             onPress: () =>
               shelf.countedAt
                 ? navigate('Stocktakes', { shelfId: id })
@@ -78,6 +86,7 @@ export default function ShelfScreen({ id }: { id: string }) {
           },
         ]}
       />
+      {!isDesk && <ButtonRow actions={work} />}
     </PartsPage>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Group from '@app/components/Group';
-import Row from '@app/components/Row';
+import Group from '../Group';
+import Row from '../Row';
 
 interface Props<Line> {
   caption: string;
@@ -18,7 +18,7 @@ interface Props<Line> {
 const MORE = 100;
 
 /** A counted list that may run to a thousand lines. An empty one shows nothing. */
-export default function Lines<Line>({
+export default function CountedGroup<Line>({
   caption,
   footer,
   lines,
