@@ -208,7 +208,7 @@ test('a sale, an edit, a reply and a task need no mouse', async ({
     await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
     await press('Escape', button(sheet, /^Shelf /));
     await reach(field(sheet, 'Price'));
-    await keyboard.type('2500');
+    await keyboard.insertText('2500');
     await enter(button(sheet, 'Save'));
     await expect(button(pane, 'Edit')).toBeFocused();
   });
@@ -230,7 +230,9 @@ test('a sale, an edit, a reply and a task need no mouse', async ({
     await enter(button(page, 'Message actions'));
     await enter(menuLine('Reply'), 'ArrowDown');
     await expect(field(page, 'Message')).toBeFocused();
-    await keyboard.type('Yes\n');
+    // Keys at a machine's pace and then Enter would be a hand scan.
+    await keyboard.insertText('Yes');
+    await keyboard.press('Enter');
     await expect(
       page.getByRole('article').filter({ hasText: 'Yes' }),
     ).toContainText('Is the hood sold?');
