@@ -25,7 +25,12 @@ const stories = readdirSync(kit, { recursive: true })
 test.each(stories)('%s draws something', async (_, Story, { parameters }) => {
   const i18n = await createI18n('ru');
   render(
-    <Stage device={{}} appearance="dark" i18n={i18n} {...parameters}>
+    <Stage
+      device={{ scanner: {} }}
+      appearance="dark"
+      i18n={i18n}
+      {...parameters}
+    >
       <View testID="story">
         <Story />
       </View>
