@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { mdiBookmarkOutline, mdiHandshakeOutline } from '@mdi/js';
+
 import type { Item } from '@unbolt/data/items/schema';
 import { canReserve } from '@unbolt/data/items/state';
 import { newId } from '@unbolt/data/records/record';
@@ -38,6 +40,7 @@ export function useSaleActions() {
     return [
       canReserve(item) && {
         label: t('deals.reserve'),
+        icon: mdiBookmarkOutline,
         isPrimary: true,
         isBusy: reserveItem.isRunning,
         // The server has yet to hear of this part, or of its new price.
@@ -47,6 +50,7 @@ export function useSaleActions() {
       },
       dealId !== null && {
         label: t('deals.numbered', { number }),
+        icon: mdiHandshakeOutline,
         isPrimary: item.status === 'reserved',
         onPress: () => navigate('Deal', { id: dealId }),
       },

@@ -13,6 +13,9 @@ import { factsOf } from '@app/features/history/FieldViews';
 
 import { type ShownItem, useItemViews } from '../hooks/useItemViews';
 
+/** The bar cuts a longer one short. */
+const ARTICLE_IN_BAR = 12;
+
 export default function ItemFacts({ item }: { item: Item }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -27,6 +30,11 @@ export default function ItemFacts({ item }: { item: Item }) {
       <Facts
         caption={t('items.part')}
         facts={[
+          item.article.length > ARTICLE_IN_BAR && {
+            label: t('items.fields.article'),
+            value: item.article,
+            isCode: true,
+          },
           isInYard(item) && {
             label: t('items.location'),
             value: `${fact('warehouseId').value ?? ''} · ${item.shelfCode ?? t('warehouses.noShelf')}`,

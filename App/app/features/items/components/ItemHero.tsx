@@ -13,25 +13,32 @@ import { partIcon } from '../partIcon';
 import { partTitle } from '../partTitle';
 import ItemStatusBadge from './ItemStatusBadge';
 
+/** More letters than these do not fit beside the price. */
+const LONG_TITLE = 24;
+const LONG_CAR = 36;
+
 export default function ItemHero({ item }: { item: Item }) {
   const { t } = useTranslation();
   const format = useFormat();
   const ink = item.deleted ? 'secondary' : 'text';
+  const title = partTitle(item, t);
+  const car = item.car ? `${item.car.make} ${carLine(item.car)}` : '';
+  const isLong = title.length > LONG_TITLE || car.length > LONG_CAR;
   return (
     <>
       <CardPhotos kind="item" card={item} icon={partIcon(item.name)} />
-      <View style={styles.line}>
-        <View style={styles.names}>
+      <View style={isLong ? styles.stack : styles.line}>
+        <View style={[styles.names, !isLong && styles.besidePrice]}>
           <Text role="heading" aria-level={2} size="title" ink={ink} selectable>
-            {partTitle(item, t)}
+            {title}
           </Text>
           {item.car && (
             <Text size="detail" ink="secondary">
-              {item.car.make} {carLine(item.car)}
+              {car}
             </Text>
           )}
         </View>
-        <View style={styles.price}>
+        <View style={isLong ? styles.priceLine : styles.price}>
           <Text size="title" ink={ink}>
             {format.money(item.price)}
           </Text>
@@ -45,6 +52,14 @@ export default function ItemHero({ item }: { item: Item }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 12, paddingHorizontal: 4 },
-  names: { flex: 1, gap: 2 },
+  stack: { gap: 8, paddingHorizontal: 4 },
+  names: { gap: 2 },
+  besidePrice: { flex: 1 },
   price: { alignItems: 'flex-end', gap: 2 },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
 });

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  mdiCommentOutline,
   mdiContentDuplicate,
   mdiDeleteOutline,
   mdiDeleteRestore,
+  mdiPencilOutline,
 } from '@mdi/js';
 
 import type { Item } from '@unbolt/data/items/schema';
@@ -66,13 +68,15 @@ export function useItemActions() {
     return {
       main: [
         ...saleActionsFor(item),
-        !canSell && shelve && { ...shelve, icon: undefined, isPrimary: true },
+        !canSell && shelve && { ...shelve, isPrimary: true },
         canEdit && {
           label: t('common.edit'),
+          icon: mdiPencilOutline,
           onPress: () => navigation.navigate('ItemEditor', { id }),
         },
         {
           label: t('comments.action'),
+          icon: mdiCommentOutline,
           onPress: () => navigation.navigate('NewComment', { itemId: id }),
         },
       ],

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { mdiDeleteOutline } from '@mdi/js';
 
+import { offered } from '@app/components/Action';
 import Banner from '@app/components/Banner';
 import ButtonRow from '@app/components/ButtonRow';
 import Columns from '@app/components/page/Columns';
@@ -35,6 +36,8 @@ export default function ItemCardScreen({ id }: { id: string }) {
 
   if (!item) return <PendingPage read={read} />;
   const { main, bar, more } = actionsFor(item);
+  // Their icons are for a row's menu: with them, three would not fit a phone's line.
+  const buttons = offered(main).map(each => ({ ...each, icon: undefined }));
   const story = (
     <>
       <CommentsGroup itemId={id} />
@@ -58,7 +61,7 @@ export default function ItemCardScreen({ id }: { id: string }) {
               text={t('items.viewOnly')}
             />
           )}
-          <ButtonRow actions={main} />
+          <ButtonRow actions={buttons} />
           {isWide && story}
         </>
         <>
