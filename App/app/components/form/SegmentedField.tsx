@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Binding } from '@app/hooks/useForm';
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 import { TARGET, usePalette } from '@app/theme';
 
 import type { Option } from '../prompts/useChoiceMenu';
@@ -26,9 +27,14 @@ export default function SegmentedField<Value>({
   isFitted,
 }: Props<Value>) {
   const { accent } = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <View>
-      <View role="radiogroup" aria-label={label} style={styles.segments}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.segments, !isLargeText && styles.sideBySide]}
+      >
         {options.map(option => {
           const isChecked = option.value === value;
           return (
@@ -39,7 +45,7 @@ export default function SegmentedField<Value>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.segment,
-                isFitted ? styles.fitted : styles.equal,
+                isFitted || isLargeText ? styles.fitted : styles.equal,
                 isChecked && { backgroundColor: accent },
               ]}
             >
@@ -60,7 +66,8 @@ export default function SegmentedField<Value>({
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row', gap: 4, padding: 4 },
+  segments: { gap: 4, padding: 4 },
+  sideBySide: { flexDirection: 'row' },
   equal: { flex: 1 },
   fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {

@@ -7,6 +7,7 @@ import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
 import { useFormat } from '@app/hooks/useFormat';
 import { useIsDesk } from '@app/hooks/useIsDesk';
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 import { GUTTER, RADIUS, TARGET, usePalette } from '@app/theme';
 
 interface Props {
@@ -18,8 +19,10 @@ interface Props {
 export default function DeskTotals({ desks, onPick }: Props) {
   const { t } = useTranslation();
   const { card } = usePalette();
+  const isLargeText = useIsLargeText();
   const { money } = useFormat();
   const isCompact = useIsDesk();
+  const nameStyle = [styles.name, isLargeText && styles.alone];
 
   const rows = desks.map(({ deskId, name, ...ends }) => {
     const [opening, closing] = [money(ends.opening), money(ends.closing)];
@@ -30,13 +33,17 @@ export default function DeskTotals({ desks, onPick }: Props) {
         onPress={() => onPick(deskId)}
         style={[styles.line, !isCompact && styles.target]}
       >
-        <Text numberOfLines={2} style={styles.name}>
+        <Text numberOfLines={2} style={nameStyle}>
           {name}
         </Text>
-        <Text ink="secondary" style={styles.amount}>
+        <Text ink="secondary" maxFontSizeMultiplier={1.5} style={styles.amount}>
           {opening}
         </Text>
-        <Text weight="semibold" style={styles.amount}>
+        <Text
+          weight="semibold"
+          maxFontSizeMultiplier={1.5}
+          style={styles.amount}
+        >
           {closing}
         </Text>
       </Touchable>
@@ -51,7 +58,7 @@ export default function DeskTotals({ desks, onPick }: Props) {
             key={column}
             size="detail"
             ink="secondary"
-            style={column === 'desk' ? styles.name : styles.amount}
+            style={column === 'desk' ? nameStyle : styles.amount}
           >
             {t(`cash.${column}`)}
           </Text>
@@ -72,6 +79,7 @@ const styles = StyleSheet.create({
   aboveTable: { maxHeight: 126 },
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 6,
     minHeight: 28,
@@ -79,5 +87,6 @@ const styles = StyleSheet.create({
   },
   target: { minHeight: TARGET },
   name: { flex: 4 },
+  alone: { minWidth: '100%' },
   amount: { flex: 5, fontSize: 14, textAlign: 'right' },
 });

@@ -10,6 +10,7 @@ import Icon from '@app/components/Icon';
 import Text from '@app/components/Text';
 import { useMember } from '@app/data/session/member';
 import { useFormat } from '@app/hooks/useFormat';
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 import { RADIUS, usePalette } from '@app/theme';
 
 const MARK_SIZE = 24;
@@ -22,6 +23,7 @@ const marks = {
 export default function StatusSteps({ deal }: { deal: Deal }) {
   const { t } = useTranslation();
   const { card, good, hairline } = usePalette();
+  const isLargeText = useIsLargeText();
   const { timeZone } = useMember();
   const format = useFormat();
   const statuses =
@@ -51,8 +53,8 @@ export default function StatusSteps({ deal }: { deal: Deal }) {
         const isLast = status === deal.status;
         const mark = isLast && status !== 'issued' ? 'current' : 'done';
         return (
-          <View key={status} style={styles.step}>
-            {index > 0 && (
+          <View key={status} style={[styles.step, isLargeText && styles.half]}>
+            {index > 0 && !isLargeText && (
               <View
                 style={[
                   styles.link,
@@ -84,6 +86,8 @@ export default function StatusSteps({ deal }: { deal: Deal }) {
 const styles = StyleSheet.create({
   steps: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 12,
     paddingHorizontal: 4,
     paddingVertical: 12,
     borderRadius: RADIUS,
@@ -99,5 +103,6 @@ const styles = StyleSheet.create({
     marginHorizontal: MARK_SIZE / 2 + 2,
     borderRadius: 1,
   },
+  half: { minWidth: '45%' },
   words: { textAlign: 'center' },
 });

@@ -76,7 +76,7 @@ export default function StageButtons({ form, isBusy, children }: Props) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   content: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10 },
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   onDesk: {
     alignSelf: 'flex-end',
     width: '50%',

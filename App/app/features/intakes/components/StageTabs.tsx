@@ -8,6 +8,7 @@ import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
 import { useRead } from '@app/data/hooks/useRead';
 import { useFormat } from '@app/hooks/useFormat';
+import { useIsLargeText } from '@app/hooks/useIsLargeText';
 import { RADIUS, usePalette } from '@app/theme';
 
 import { type Draft, type Stage, stages } from '../Draft';
@@ -21,6 +22,7 @@ interface Props {
 export default function StageTabs({ draft, onOpen }: Props) {
   const { t } = useTranslation();
   const { card, wash } = usePalette();
+  const isLargeText = useIsLargeText();
   const { money } = useFormat();
   const { shots, name, price, shelfId } = draft;
   const shelf = useRead('getShelf', shelfId ? { id: shelfId } : null).data;
@@ -41,7 +43,11 @@ export default function StageTabs({ draft, onOpen }: Props) {
             role="tab"
             aria-selected={isOpen}
             onPress={() => onOpen(stage)}
-            style={[styles.tab, isOpen && { backgroundColor: wash.accent }]}
+            style={[
+              styles.tab,
+              isLargeText && styles.half,
+              isOpen && { backgroundColor: wash.accent },
+            ]}
           >
             <Icon
               path={held[stage] ? mdiCheckCircle : mdiCircleOutline}
@@ -62,7 +68,13 @@ export default function StageTabs({ draft, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', padding: 4, borderRadius: RADIUS },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 4,
+    borderRadius: RADIUS,
+  },
+  half: { minWidth: '45%' },
   tab: {
     flex: 1,
     alignItems: 'center',
