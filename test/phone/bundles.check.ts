@@ -2,21 +2,21 @@ import assert from 'node:assert/strict';
 import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { describe, test } from 'node:test';
+import { after, test } from 'node:test';
 
-import { inRoot, read } from './files';
+import { inRoot, matches, read } from './files';
 import {
   autolinked,
   bundleForPhone,
   bundleForWeb,
   compileWithHermes,
+  generateNativeCode,
+  linkedLibraries,
 } from './tools';
 
-function scratchFolder(context) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'unbolt-bundle-'));
-  context.after(() => rmSync(folder, { recursive: true }));
-  return folder;
-}
+const scratch = mkdtempSync(path.join(tmpdir(), 'unbolt-bundles-'));
+const newFolder = name => mkdtempSync(path.join(scratch, name));
+after(() => rmSync(scratch, { recursive: true }));
 
 function assertNoTooling(sources) {
   assert(sources.includes('App/app/App.tsx'), 'The bundle holds no app.');
@@ -56,29 +56,68 @@ function nativeLibraries(platform, sources) {
   );
 }
 
-describe('production bundles', { concurrency: true }, () => {
-  for (const platform of ['android', 'ios']) {
-    test(platform, async context => {
-      const folder = scratchFolder(context);
-      const { file, sources } = await bundleForPhone(platform, folder);
+// Lint keeps these out of our own code, and this out of the libraries'.
+const HERMES_LACKS =
+  /\.toSorted\(|\b(Object|Map)\.groupBy|Array\.fromAsync|\bIterator\.from|FinalizationRegistry|Intl\.(DisplayNames|DurationFormat|Segmenter|supportedValuesOf)/g;
 
-      await context.test('compiles with Hermes', () => compileWithHermes(file));
-      await context.test('holds nothing from dev/ or test/', () =>
-        assertNoTooling(sources),
+const [librariesTable] = matches('docs/phone.md', /^## Libraries\n([^#]+)/gm);
+const documented = librariesTable.match(/(?<=^\|[^|]*[ |]`)[^`]+/gm);
+
+for (const platform of ['ios', 'android']) {
+  test(`the ${platform} bundle`, async context => {
+    const folder = newFolder(platform);
+    const { file, sources } = await bundleForPhone(platform, folder, scratch);
+
+    await context.test('compiles with Hermes', () => compileWithHermes(file));
+    await context.test('calls nothing that Hermes lacks', () =>
+      assert.equal(read(file).match(HERMES_LACKS), null),
+    );
+    await context.test('holds nothing from dev/ or test/', () =>
+      assertNoTooling(sources),
+    );
+    await context.test('holds every library that the docs give a job', () => {
+      const bundled = sources.flatMap(packageOf);
+      assert.deepEqual(
+        documented.filter(name => !bundled.includes(name)),
+        [],
       );
-      await context.test('has every native library autolinked', async () => {
-        const linked = await autolinked(platform);
-        assert.deepEqual(
-          nativeLibraries(platform, sources).filter(
-            name => !linked.includes(name),
-          ),
-          [],
-        );
-      });
     });
-  }
-
-  test('web holds nothing from dev/ or test/', async context => {
-    assertNoTooling(await bundleForWeb(scratchFolder(context)));
+    await context.test('has every native library autolinked', async () => {
+      const linked = await autolinked(platform);
+      assert.deepEqual(
+        nativeLibraries(platform, sources).filter(
+          name => !linked.includes(name),
+        ),
+        [],
+      );
+      assert(linked.includes('copied-files'));
+    });
   });
+
+  test(`codegen writes each library’s ${platform} code`, async () => {
+    const files = await generateNativeCode(platform, newFolder('codegen'));
+    const specs = Object.values(await linkedLibraries())
+      .filter(library => library.platforms[platform])
+      .map(({ root }) => JSON.parse(read(`${root}/package.json`)).codegenConfig)
+      .filter(spec => spec && !spec.includesGeneratedCode);
+    assert.notEqual(specs.length, 0);
+    assert.deepEqual(
+      specs.filter(({ name }) => !files.some(file => file.includes(name))),
+      [],
+    );
+  });
+}
+
+test('Crashlytics uploads symbols only where there is a Firebase project', async () => {
+  const crashlytics = (await linkedLibraries())[
+    '@react-native-firebase/crashlytics'
+  ];
+  assert.equal(
+    crashlytics.platforms.ios.scriptPhases.length > 0,
+    existsSync(inRoot('App/ios/GoogleService-Info.plist')),
+  );
+});
+
+test('the web bundle holds nothing from dev/ or test/', async () => {
+  assertNoTooling(await bundleForWeb(newFolder('web')));
 });

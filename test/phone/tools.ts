@@ -17,7 +17,7 @@ async function run(program, args, env) {
 const runScript = (script, args, env) =>
   run(process.execPath, [inRoot('node_modules', script), ...args], env);
 
-const reactNative = (...args) => runScript('react-native/cli.js', args);
+const reactNative = (args, env) => runScript('react-native/cli.js', args, env);
 
 /** Every file that went into a folder's bundles, by its path from the repository's root. */
 const sourcesIn = folder =>
@@ -33,19 +33,23 @@ const sourcesIn = folder =>
     );
 
 /** As a release build does it, which leaves minifying to Hermes. */
-export async function bundleForPhone(platform, folder) {
+export async function bundleForPhone(platform, folder, sharedFolder) {
   const file = path.join(folder, 'index.bundle');
   await reactNative(
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    // The platforms run side by side, and a worker would load Babel all over again.
-    '--max-workers=1',
-    `--bundle-output=${file}`,
-    `--sourcemap-output=${file}.map`,
-    `--assets-dest=${folder}`,
+    [
+      'bundle',
+      `--config=${inRoot('test/phone/metro.config.cjs')}`,
+      `--platform=${platform}`,
+      '--entry-file=index.js',
+      '--dev=false',
+      '--minify=false',
+      // A worker would load Babel all over again.
+      '--max-workers=1',
+      `--bundle-output=${file}`,
+      `--sourcemap-output=${file}.map`,
+      `--assets-dest=${folder}`,
+    ],
+    { SHARED_FOLDER: sharedFolder },
   );
   return { file, sources: sourcesIn(folder) };
 }
@@ -94,7 +98,7 @@ export async function generateNativeCode(platform, folder) {
 let config;
 
 export async function linkedLibraries() {
-  config ??= reactNative('config');
+  config ??= reactNative(['config']);
   return JSON.parse(await config).dependencies;
 }
 
