@@ -70,12 +70,12 @@ describe('before sign-in', () => {
 // One sign-in serves them all.
 describe('in the demo yard', () => {
   beforeAll(async () => {
-    launch();
+    launch('unbolt://more');
     await signIn();
     await findHeading('Choose a company');
     expectNoFault();
     await tap(/North Yard/);
-    await screen.findByRole('tab', { name: 'Home' });
+    await findHeading('More');
   });
   afterAll(cleanupAsync);
 

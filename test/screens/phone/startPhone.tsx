@@ -10,9 +10,7 @@ import { WebSocket } from 'undici';
 import RowList from '@app/components/list/RowList';
 import Spinner from '@app/components/Spinner';
 import { replies } from '@app/data/cache/replies';
-import { stateFor } from '@app/navigation/linking';
-import { screens, tabOf, TABS } from '@app/navigation/screens';
-import Tabs from '@app/navigation/Tabs';
+import { screens } from '@app/navigation/screens';
 
 import PhoneApp from '../../../App/native/PhoneApp';
 import { testLogin } from '../../../dev/logins';
@@ -61,22 +59,17 @@ export const untilLoaded = view =>
     expect(spinnersIn(view)).toBe(0);
   });
 
-/** Opens a screen over More, which is quick to draw, and gives it once it has loaded. */
+/** Opens a screen over More, in place of the last one, and gives it once it has loaded. */
 export async function open(name, params = yard.params[name]) {
   const { default: Screen } = await screens[name].load();
-  const { navigation, route } = screen.UNSAFE_root.findByType(Tabs).props;
-  const [tabs] = stateFor({ name: 'More' }).routes;
-  await act(async () =>
-    navigation.reset({ routes: [{ ...tabs, key: route.key }] }),
-  );
-  await act(async () =>
-    screens[name].isModal
-      ? navigation.push(name, params)
-      : navigation.navigate(TABS, {
-          screen: tabOf('More'),
-          params: { screen: name, params },
-        }),
-  );
+  const { navigation } = screen.UNSAFE_root.find(
+    ({ props }) => props.navigation && props.route?.name === 'More',
+  ).props;
+  for (const stack of [navigation.getParent().getParent(), navigation]) {
+    if (stack.getState().index > 0) act(() => stack.popToTop());
+  }
+  act(() => navigation.navigate(name, params));
+
   const view = await waitFor(() => screen.UNSAFE_root.findByType(Screen));
   await untilLoaded(view);
   return view;
