@@ -70,6 +70,11 @@ test('a desk sorts, filters, selects many, reprices and moves them', async ({
   await expect(rows).toHaveText([/Mirror/]);
   await rows.first().click();
   await expect(page).toHaveURL(/open=/);
+  await page.goBack();
+  await expect(page.getByRole('complementary')).toBeHidden();
+  await expect(rows).toHaveText([/Mirror/]);
+  await page.goForward();
+  await expect(page.getByRole('complementary')).toBeVisible();
   await page.reload();
   await expect(
     heading(page.getByRole('complementary'), 'Mirror, left'),

@@ -15,6 +15,12 @@ export interface DetailPane {
   close(): void;
 }
 
+/** Sets a screen's parameters. Back then clears the one called `pane`. */
+export const openPane = (params: object, pane = 'open') => ({
+  ...CommonActions.setParams(params),
+  pane,
+});
+
 /**
  * A list's rows open beside it on a desk, where a parameter of the screen
  * keeps the card in the URL, and as a screen of their own on a phone.
@@ -24,16 +30,16 @@ export function useDetailPane(
   openId: string | undefined,
   parameter = 'open',
 ): DetailPane {
-  const navigation = useNavigation();
+  const { dispatch } = useNavigation();
   const isDesk = useIsDesk();
-  const show = (id?: string) =>
-    navigation.dispatch(CommonActions.setParams({ [parameter]: id }));
   return {
     id: isDesk ? openId : undefined,
-    open: (id: string) =>
-      isDesk
-        ? show(id)
-        : navigation.dispatch(CommonActions.navigate(screen, { id })),
-    close: () => show(undefined),
+    open: id =>
+      dispatch(
+        isDesk
+          ? openPane({ [parameter]: id }, parameter)
+          : CommonActions.navigate(screen, { id }),
+      ),
+    close: () => dispatch(CommonActions.setParams({ [parameter]: undefined })),
   };
 }

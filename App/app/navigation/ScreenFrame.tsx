@@ -1,5 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { whyDenied } from '@unbolt/data/rights';
@@ -33,7 +37,8 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
     return {
       kind: 'back' as const,
       label: t(title ?? 'common.back'),
-      leave: () => navigation.goBack(),
+      // goBack would only close the card beside a list.
+      leave: () => navigation.dispatch(StackActions.pop()),
     };
   }, [navigation, route.key, t]);
 

@@ -9,6 +9,7 @@ import SecondTapCover from '@app/components/SecondTapCover';
 import type { OpenEntrance } from '@app/hooks/useEntrances';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 
+import { paneRouter } from './paneRouter';
 import { screenNames, screens, tabOf } from './screens';
 import Sidebar from './Sidebar';
 import { cardScreens, Stack } from './stack';
@@ -23,6 +24,7 @@ const tabs = screenNames
       {() => (
         <Stack.Navigator
           initialRouteName={name}
+          UNSTABLE_router={paneRouter}
           screenOptions={{ headerShown: false }}
         >
           {cardScreens}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { mdiForumOutline } from '@mdi/js';
 
 import ThreadSplit from '@app/features/messages/components/ThreadSplit';
+import { openPane } from '@app/hooks/useDetailPane';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import type { Routes } from '@app/routes';
 
@@ -35,7 +36,7 @@ export default function ChatsScreen({ open, messageId, folder }: Params) {
         folderId={folder}
         onOpen={(id, found) =>
           isDesk
-            ? show({ open: id, messageId: found })
+            ? navigation.dispatch(openPane({ open: id, messageId: found }))
             : navigation.navigate('Chat', { id, messageId: found })
         }
         onLeft={({ id }) => id === open && close()}

@@ -23,6 +23,7 @@ import { useCan } from '@app/data/session/member';
 import { useRowUpkeep } from '@app/features/chats/hooks/useRowUpkeep';
 import type { TabProps } from '@app/features/customers/TabProps';
 import ThreadSplit from '@app/features/messages/components/ThreadSplit';
+import { openPane } from '@app/hooks/useDetailPane';
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { useLinkedSearch } from '@app/hooks/useLinkedSearch';
 import { usePalette } from '@app/theme';
@@ -57,7 +58,7 @@ export default function InboxScreen({ tabs, deal, ...params }: TabProps) {
   const show = (shown: TabProps) => dispatch(CommonActions.setParams(shown));
   const openChat = (id: string) =>
     isDesk
-      ? show({ open: id, deal: undefined })
+      ? dispatch(openPane({ open: id, deal: undefined }))
       : navigate('Conversation', { id });
 
   const chips = [
