@@ -30,7 +30,8 @@ export class JobLocks {
       const client = await (this.connection ??= this.connect());
       if (!(await this.ask(client, 'pg_try_advisory_lock', key))) return;
       try {
-        await run(stopper.signal);
+        // A job that starts after the signal would wait for it for ever.
+        if (!stopper.signal.aborted) await run(stopper.signal);
       } finally {
         // If it fails, the lock has gone with its connection.
         await this.ask(client, 'pg_advisory_unlock', key).catch(() => {});
