@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
-import { rules } from '@unbolt/server/features/check/checkDatabase';
+import { rules } from '@unbolt/server/check/checkDatabase';
 
 import { openYard } from '../api/money/yard';
 import { importFile } from '../support/imports';

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { checkDatabase } from '@unbolt/server/features/check/checkDatabase';
+import { checkDatabase } from '@unbolt/server/check/checkDatabase';
 
 const { SEED = '2027' } = process.env;
 

@@ -9,12 +9,12 @@ import { type Role, roles } from '@unbolt/data/rights';
 
 import { backUp } from '../lib/backup/backUp';
 import { restore } from '../lib/backup/restore';
+import { checkDatabase } from '../lib/check/checkDatabase';
 import { connectDatabase, type Database } from '../lib/database/connect';
 import { migrate } from '../lib/database/migrate';
 import { secretFor } from '../lib/features/auth/links';
 import { startReset } from '../lib/features/auth/resets';
 import { findUser } from '../lib/features/auth/users';
-import { checkDatabase } from '../lib/features/check/checkDatabase';
 import { createCompany } from '../lib/features/companies/createCompany';
 import { addMember } from '../lib/features/companies/members';
 import { loadSecretKey, readSettings } from '../lib/settings';

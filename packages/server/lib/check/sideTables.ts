@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 
-import { plannedEachTime, type Sql } from '../../database/statements';
-import type { SideTable } from '../../records/Store';
+import { plannedEachTime, type Sql } from '../database/statements';
+import type { SideTable } from '../records/Store';
 import type { Breach } from './Rule';
 
 type Row = Record<string, unknown>;

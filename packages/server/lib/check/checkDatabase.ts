@@ -6,13 +6,13 @@ import {
   type RecordOf,
 } from '@unbolt/data/records/kinds';
 
-import type { Database } from '../../database/connect';
-import { appliedMigrations, migrationNames } from '../../database/migrate';
-import type { Sql } from '../../database/statements';
-import { columnListOf } from '../../records/CompanyData';
-import type { Store } from '../../records/Store';
-import { stores } from '../../records/stores';
-import { SetupError } from '../../SetupError';
+import type { Database } from '../database/connect';
+import { appliedMigrations, migrationNames } from '../database/migrate';
+import type { Sql } from '../database/statements';
+import { columnListOf } from '../records/CompanyData';
+import type { Store } from '../records/Store';
+import { stores } from '../records/stores';
+import { SetupError } from '../SetupError';
 import { moneyRules } from './moneyRules';
 import type { Breach } from './Rule';
 import { sideTableBreaches } from './sideTables';

@@ -1,6 +1,6 @@
 import { kindNames } from '@unbolt/data/records/kinds';
 
-import { stores } from '../../records/stores';
+import { stores } from '../records/stores';
 import { named, type Rule, unequalSums } from './Rule';
 
 const part = `items."companyId", ${named('items', 'items.id')} as subject`;
