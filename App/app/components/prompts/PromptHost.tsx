@@ -72,7 +72,7 @@ export default function PromptHost({ children }: { children: ReactNode }) {
 
   const isQuestion = prompt && 'question' in prompt;
   const ownMenu = isQuestion ? undefined : prompt?.as;
-  const MenuView = ownMenu ?? Menu;
+  const ShownMenu = ownMenu ?? Menu;
   const answer = (isYes: boolean) =>
     closeThen(() => isQuestion && prompt.resolve(isYes));
 
@@ -90,7 +90,7 @@ export default function PromptHost({ children }: { children: ReactNode }) {
           {isQuestion ? (
             <Dialog {...prompt.question} onAnswer={answer} />
           ) : (
-            <MenuView
+            <ShownMenu
               onClose={() => answer(false)}
               near={prompt.near}
               actions={prompt.actions.map(action => ({

@@ -11,7 +11,7 @@ import BottomSheet, {
 
 import { GUTTER, usePalette } from '@app/theme';
 
-const renderBackdrop = (props: BottomSheetBackdropProps) => (
+const Scrim = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop
     {...props}
     accessible={false}
@@ -37,7 +37,7 @@ export default function PullSheet({ ground, onClose, children }: Props) {
         enablePanDownToClose
         topInset={top + GUTTER}
         onClose={onClose}
-        backdropComponent={renderBackdrop}
+        backdropComponent={Scrim}
         backgroundStyle={{ backgroundColor: palette[ground] }}
         handleIndicatorStyle={{ backgroundColor: palette.placeholder }}
       >
