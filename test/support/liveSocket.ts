@@ -5,6 +5,8 @@ import WebSocket from 'ws';
 
 import { SOCKET_PATH } from '@unbolt/data/sync/schema';
 
+import { send } from './apiClient';
+
 /** Long enough for a busy machine. It is only ever reached by a failing test. */
 export const eventually = check =>
   vi.waitFor(check, { timeout: 30_000, interval: 20 });
@@ -34,7 +36,7 @@ export async function openSocket(serverUrl, hello) {
   };
 }
 
-/** A member's socket, once it has been told its position. */
+/** A member's socket. Its `changes` are those committed from now on. */
 export async function listenAs(serverUrl, client) {
   const { token, companyId } = client;
   const socket = await openSocket(
@@ -42,8 +44,21 @@ export async function listenAs(serverUrl, client) {
     JSON.stringify({ token, companyId }),
   );
   await socket.reach(0);
+  // It starts where the company's other sockets are, which may be before the last write.
+  const missed = await send(
+    serverUrl,
+    'listChanges',
+    { cursor: socket.frames[0].cursor },
+    {
+      authorization: `Bearer ${token}`,
+      ...(companyId && { 'x-company-id': companyId }),
+    },
+  );
+  await socket.reach(missed.body.nextCursor);
+  const earlier = socket.changes().length;
   return {
     ...socket,
+    changes: () => socket.changes().slice(earlier),
     /** Waits for all that has been committed so far. */
     catchUp: async () => socket.reach((await client.changesAfter()).cursor),
   };

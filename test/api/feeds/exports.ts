@@ -108,11 +108,9 @@ export function exportTests(server) {
 
   test('a part stays in its own warehouse of two with one name', async () => {
     const yard = await importingYard(server);
-    for (const { id } of [
-      await yard.addWarehouse(),
-      await yard.addWarehouse(),
-    ]) {
-      const [shelf] = await yard.addShelves([id.slice(-8)], id);
+    for (const code of ['00123456', '12345e67']) {
+      const { id } = await yard.addWarehouse();
+      const [shelf] = await yard.addShelves([code], id);
       await yard.addItem({ warehouseId: id });
       await yard.addItem({ shelfId: shelf.id });
     }
