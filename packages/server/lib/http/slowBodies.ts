@@ -16,7 +16,7 @@ export const liftDeadline = (body: Readable) =>
 export function cutSlowBodies(app: FastifyInstance): void {
   app.addHook('onRequest', ({ raw, headers }, _reply, done) => {
     if (headers['content-length'] || headers['transfer-encoding']) {
-      const cut = () => raw.complete || raw.socket.destroy();
+      const cut = () => raw.complete || raw.readableEnded || raw.destroy();
       deadlines.set(raw, setTimeout(cut, BODY_MS).unref());
       raw.once('close', () => liftDeadline(raw));
     }
