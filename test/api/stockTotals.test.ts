@@ -6,11 +6,13 @@ import { afterAll, expect, test } from 'vitest';
 import { perform } from '@unbolt/data/commands';
 import { sum } from '@unbolt/data/money';
 import { newId } from '@unbolt/data/records/record';
+import { wantedWords } from '@unbolt/data/search/itemText';
 import { connectDatabase } from '@unbolt/server/database/connect';
 import { migrate } from '@unbolt/server/database/migrate';
 import { createCompany } from '@unbolt/server/features/companies/createCompany';
 import { findItemIds, findItems } from '@unbolt/server/features/items/queries';
 import { countItems } from '@unbolt/server/features/items/totals';
+import { areRareTogether } from '@unbolt/server/features/items/wordSample';
 import { CompanyData } from '@unbolt/server/records/CompanyData';
 import { WritePath } from '@unbolt/server/write/WritePath';
 
@@ -107,16 +109,29 @@ test('counts match the lists for parts from before the totals, for later ones, a
 });
 
 test('sorted pages miss nothing, whether the matches are near or over a thousand cards away', async () => {
-  const bolt = await run('saveItem', {
-    id: newId(),
-    name: 'Bolt',
-    price: 1000,
-  });
-  await run('duplicateItem', {
-    id: bolt.id,
-    copyIds: Array.from({ length: 1100 }, () => newId()),
-  });
+  for (const [name, price, length] of [
+    ['Bolt', 1000, 1100],
+    ['Wing', 5000, 100],
+  ]) {
+    const { id } = await run('saveItem', { id: newId(), name, price });
+    await run('duplicateItem', {
+      id,
+      copyIds: Array.from({ length }, () => newId()),
+    });
+  }
+  for (const price of [1, 2000]) {
+    await run('saveItem', { id: newId(), name: 'Winch bolt', price });
+  }
+  const areRare = q => areRareTogether(data, wantedWords({ q }));
+  expect([await areRare('bolt'), await areRare('bolt door')]).toEqual([
+    false,
+    true,
+  ]);
   for (const query of [
+    { q: 'winch', limit: 1 },
+    { q: 'winch bo', sort: 'price', limit: 1, deleted: 'last' },
+    { q: 'bolt', sort: 'price', limit: 500 },
+    { q: 'wing', sort: 'price', limit: 40 },
     { q: 'door', sort: 'price', limit: 1 },
     { q: 'door', sort: 'name', limit: 3, deleted: 'last' },
     { inYard: true, sort: 'shelf', limit: 500 },

@@ -59,12 +59,16 @@ export class CompanyData {
   ) {}
 
   from<Table extends keyof CompanyTables>(table: Table) {
-    const query = this.database.selectFrom(
-      table,
-    ) as unknown as SelectQueryBuilder<Tables, Table, object>;
-    return query.where(
-      sql<SqlBool>`${sql.id(table, 'companyId')} = ${this.companyId}`,
-    );
+    return this.scoped(table, this.database.selectFrom(table));
+  }
+
+  /** Its rows on about this many of the table's pages, chosen at random. */
+  fromSample<Table extends keyof CompanyTables>(table: Table, pages: number) {
+    const allPages = sql`pg_relation_size(quote_ident(${table})) / 8192 + 1`;
+    const sample = sql`(
+      select * from ${sql.id(table)} tablesample system (least(100, 100.0 * ${pages} / (${allPages})))
+    )`;
+    return this.scoped(table, this.database.selectFrom(sample.as(table)));
   }
 
   records<K extends Kind>(kind: K) {
@@ -85,5 +89,11 @@ export class CompanyData {
       .where(isAnyOf('id', ids))
       .execute();
     return records as RecordOf<K>[];
+  }
+
+  private scoped<Table extends keyof CompanyTables>(table: Table, all: object) {
+    return (all as SelectQueryBuilder<Tables, Table, object>).where(
+      sql<SqlBool>`${sql.id(table, 'companyId')} = ${this.companyId}`,
+    );
   }
 }

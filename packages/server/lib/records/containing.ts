@@ -14,11 +14,15 @@ function holds(text: Expression<unknown>, word: string) {
     : sql`${text} like ${likePattern(trigrams)} and strpos(${text}, ${word}) <> 0`;
 }
 
-/** The folded text holds any one spelling of a typed word. */
-export function containing(
+/** As `containing`, for a query that sees to its own plan. */
+export function holdsSpelling(
   spellings: readonly string[],
   foldedText: Expression<unknown> = sql.ref('searchText'),
 ) {
   const tests = spellings.map(spelling => holds(foldedText, spelling));
-  return sql<SqlBool>`(${sql.join(tests, sql` or `)} ${plannedEachTime})`;
+  return sql<SqlBool>`(${sql.join(tests, sql` or `)})`;
 }
+
+/** The folded text holds any one spelling of a typed word. */
+export const containing: typeof holdsSpelling = (...word) =>
+  sql<SqlBool>`${holdsSpelling(...word)} ${plannedEachTime}`;

@@ -13,8 +13,9 @@ import type { ItemQuery } from '@unbolt/data/search/search';
 
 import { plannedEachTime } from '../../database/statements';
 import type { CompanyData, RecordQuery } from '../../records/CompanyData';
-import { containing } from '../../records/containing';
+import { holdsSpelling } from '../../records/containing';
 import { pageAndOneMore, pageOf } from '../../records/paging';
+import { areRareTogether } from './wordSample';
 
 const sortColumns: Record<ItemSort, string> = {
   createdAt: 'createdAt',
@@ -38,13 +39,13 @@ const searchLinesAt = (indexes: number[]) =>
 const isIndexed = ({ spellings }: WantedWord) =>
   spellings.every(spelling => spelling.length >= 3);
 
-function hasWords(filter: ItemFilter) {
-  const tests = wantedWords(filter).flatMap(({ spellings, lines }) => [
+function hasWords(words: WantedWord[]) {
+  const tests = words.flatMap(({ spellings, lines }) => [
     // Unwrapped, a short word could have the whole index read, for seconds.
     isIndexed({ spellings })
-      ? containing(spellings)
-      : sql`${containing(spellings)} is true`,
-    ...(lines ? [containing(spellings, searchLinesAt(lines))] : []),
+      ? holdsSpelling(spellings)
+      : sql`${holdsSpelling(spellings)} is true`,
+    ...(lines ? [holdsSpelling(spellings, searchLinesAt(lines))] : []),
   ]);
   return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
 }
@@ -53,6 +54,7 @@ export function matchingItems(
   data: CompanyData,
   filter: Partial<ItemQuery>,
   deleted?: boolean,
+  { keepsPlan = false } = {},
 ) {
   let items = data.records('item');
   if (deleted !== undefined) {
@@ -76,8 +78,16 @@ export function matchingItems(
       .where('key', '=', filter.numberKey);
     items = items.where(sql<SqlBool>`id = any(array${holders})`);
   }
-  return items.where(hasWords(filter));
+  const words = wantedWords(filter);
+  if (words.length === 0) return items;
+  items = items.where(hasWords(words));
+  return keepsPlan ? items : items.modifyEnd(plannedEachTime);
 }
+
+/** The usual search. Its statements are few enough to prepare. */
+const isPlain = (words: WantedWord[]) =>
+  words.length <= 3 &&
+  words.every(word => word.spellings.length === 1 && !word.lines);
 
 /**
  * Parts with a word in common lie together by name, shelf and price, maybe at
@@ -119,7 +129,7 @@ function shortlist(data: CompanyData, query: ItemQuery, descending: boolean) {
       idsOf({}).where(sql<SqlBool>`"shelfId" = any(array${blank})`),
     ];
     return {
-      ids: sql`(${sql.join(pages, sql` union all `)} ${plannedEachTime})`,
+      ids: sql`(${sql.join(pages, sql` union all `)})`,
       mayFallShort: false,
     };
   }
@@ -166,6 +176,12 @@ export async function findItems(
     );
   }
 
+  const words = wantedWords(query);
+  const isRare =
+    words.some(isIndexed) &&
+    (await areRareTogether(data, words.filter(isIndexed)));
+  const keepsPlan = isRare && !sort && isPlain(words);
+
   // Wrapping a column or a test keeps PostgreSQL from using its index.
   const unindexed = sql`coalesce(${sql.ref(column)})`;
   async function pageAmong(isDeleted: boolean, limit: number, from: string) {
@@ -176,15 +192,15 @@ export async function findItems(
         { limit, cursor: from },
         item => [valueOf(item), item.id],
       );
-    const few = !isDeleted && shortlist(data, query, descending);
+    const few = !isDeleted && !isRare && shortlist(data, query, descending);
     if (few) {
-      const isListed = sql<SqlBool>`id = any(array${few.ids}) and ${hasWords(query)} is true`;
+      const isListed = sql<SqlBool>`id = any(array${few.ids}) and ${hasWords(words)} is true ${plannedEachTime}`;
       const page = await pageFrom(data.records('item').where(isListed), true);
       if (page.nextCursor || !few.mayFallShort) return page;
     }
     return pageFrom(
-      matchingItems(data, query, isDeleted),
-      isSortedAfterwards(query),
+      matchingItems(data, query, isDeleted, { keepsPlan }),
+      isRare || isSortedAfterwards(query),
     );
   }
 
