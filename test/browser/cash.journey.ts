@@ -178,7 +178,7 @@ test.describe('on a desk', () => {
     const { width } = await chart.boundingBox();
     await chart.hover({ position: { x: width - 20, y: 100 } });
     await expect(
-      page.getByRole('button', { name: /: 2500.₽, 1 part/ }),
+      page.getByRole('button', { name: /^2500.₽: .*, 1 part/ }),
     ).toBeVisible();
     await chart.click({ position: { x: 80, y: 100 } });
     await expect(page).toHaveURL(new RegExp(`to=${addDays(today, -6)}`));

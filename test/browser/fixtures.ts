@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, test as base } from '@playwright/test';
 
 import { StandInProvider } from '../../dev/provider/StandInProvider';
+import { buttonName } from '../support/buttonName';
 import { startRealServer } from '../support/realServer';
 
 export { expect };
@@ -54,7 +55,7 @@ export const test = base.extend({
 });
 
 export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
+  page.getByRole('button', { name: buttonName(name), exact: true });
 export const heading = (page, name) =>
   page.getByRole('heading', { name, exact: true });
 export const field = (page, name) =>

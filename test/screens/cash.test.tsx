@@ -117,9 +117,9 @@ test('analytics reads out each day, and its cash block opens the cash book', asy
 
   await findButton('Anna: 4000 ₽, 100%, 1 part');
   await findButton('Over 365 days: 9000 ₽, 100%, 3 parts');
-  await findButton(/: 5000 ₽, 2 parts/);
+  await findButton(/^5000 ₽: .*, 2 parts/);
   await tap('Later');
-  await findButton(/: −1000 ₽/);
+  await findButton(/^−1000 ₽: /);
 
   await tap('Bank account: 7500 ₽, 50%, 1 payment');
   expect(await screen.findByText('By transfer')).toBeOnTheScreen();

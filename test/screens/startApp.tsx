@@ -9,11 +9,12 @@ import { FakeServer } from '../../dev/fakeServer/FakeServer';
 import { seedCompany } from '../../dev/fakeServer/seedCompany';
 import { StandInCamera } from '../../dev/web/camera/StandInCamera';
 import { StandInScanner } from '../../dev/web/scanner/StandInScanner';
+import { buttonName } from '../support/buttonName';
 import { fakeSockets } from '../support/fakeSocket';
 import { memoryStorage } from '../support/memoryStorage';
 
 export const findButton = async name =>
-  (await screen.findAllByRole('button', { name })).at(-1);
+  (await screen.findAllByRole('button', { name: buttonName(name) })).at(-1);
 export const findHeading = async name =>
   (await screen.findAllByRole('heading', { name })).at(-1);
 export const tap = async name => fireEvent.press(await findButton(name));

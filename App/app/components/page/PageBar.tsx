@@ -52,7 +52,7 @@ export default function PageBar({
 
   const back = exit?.kind === 'back' && (
     <Touchable
-      aria-label={t('common.back')}
+      aria-label={[...new Set([t('common.back'), exit.label])].join(': ')}
       onPress={exit.leave}
       style={styles.back}
     >

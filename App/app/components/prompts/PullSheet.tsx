@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 
@@ -15,10 +16,22 @@ const Scrim = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop
     {...props}
     accessible={false}
+    accessibilityRole="none"
+    accessibilityLabel=""
     appearsOnIndex={0}
     disappearsOnIndex={-1}
   />
 );
+
+// The library's own ground and handle announce themselves as sliders, in English.
+const renderGround = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, styles.ground]} />
+);
+
+function Handle() {
+  const backgroundColor = usePalette().placeholder;
+  return <View style={[styles.handle, { backgroundColor }]} />;
+}
 
 interface Props {
   ground: 'card' | 'page';
@@ -34,12 +47,15 @@ export default function PullSheet({ ground, onClose, children }: Props) {
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <BottomSheet
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
         enablePanDownToClose
         topInset={top + GUTTER}
         onClose={onClose}
         backdropComponent={Scrim}
+        backgroundComponent={renderGround}
         backgroundStyle={{ backgroundColor: palette[ground] }}
-        handleIndicatorStyle={{ backgroundColor: palette.placeholder }}
+        handleComponent={Handle}
       >
         <BottomSheetScrollView>
           <View style={{ paddingBottom: bottom + GUTTER }}>{children}</View>
@@ -48,3 +64,14 @@ export default function PullSheet({ ground, onClose, children }: Props) {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  ground: { borderRadius: 15 },
+  handle: {
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    margin: 10,
+    borderRadius: 2,
+  },
+});

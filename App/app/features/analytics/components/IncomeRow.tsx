@@ -36,16 +36,20 @@ export default function IncomeRow({ label, figures, color, onPress }: Props) {
     >
       <View style={[styles.dot, { backgroundColor: color }]} />
       <View style={styles.start}>
-        <Text weight={weight}>{label}</Text>
-        <Text size="detail" ink="secondary">
-          {payments}
-        </Text>
-      </View>
-      <View style={styles.end}>
-        <Text weight={weight}>{income}</Text>
-        <Text size="detail" ink="secondary">
-          {share}
-        </Text>
+        <View style={styles.line}>
+          <Text weight={weight} style={styles.start}>
+            {label}
+          </Text>
+          <Text weight={weight}>{income}</Text>
+        </View>
+        <View style={styles.notes}>
+          <Text size="detail" ink="secondary">
+            {share}
+          </Text>
+          <Text size="detail" ink="secondary" style={styles.start}>
+            {payments}
+          </Text>
+        </View>
       </View>
       {onPress && <Icon path={mdiChevronRight} size={22} />}
     </Readout>
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
   },
   dot: { width: 12, height: 12, marginRight: 4, borderRadius: 6 },
   start: { flex: 1 },
-  end: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', gap: 12 },
+  notes: { flexDirection: 'row-reverse', gap: 12 },
 });

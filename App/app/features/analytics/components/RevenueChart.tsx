@@ -66,8 +66,8 @@ export default function RevenueChart({ days, step }: Props) {
           onPress={() => setIndex(index - 1)}
         />
         <Readout
-          label={when}
-          values={[revenue, parts]}
+          label={revenue}
+          values={[when, parts]}
           onPress={openDeals}
           style={styles.value}
         >

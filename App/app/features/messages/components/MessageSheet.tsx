@@ -18,8 +18,14 @@ export default function MessageSheet({ actions, onClose }: OwnMenuProps) {
           (action, index) =>
             !action.tone && <MenuLine key={index} {...action} />,
         )}
-        <Caption text={t('messages.label')} />
-        <View style={styles.labels}>
+        <View aria-hidden>
+          <Caption text={t('messages.label')} />
+        </View>
+        <View
+          role="group"
+          aria-label={t('messages.label')}
+          style={styles.labels}
+        >
           {actions.map(
             action =>
               action.tone && (
