@@ -15,6 +15,7 @@ import PromptHost from '@app/components/prompts/PromptHost';
 import { connectivitySlice } from '@app/data/connectivity';
 import { noticesSlice } from '@app/data/notices';
 import { MemberContext } from '@app/data/session/member';
+import { sessionSlice } from '@app/data/session/slice';
 import { syncSlice } from '@app/data/syncStatus';
 import { type Device, DeviceContext } from '@app/device/Device';
 import { GUTTER, themes } from '@app/theme';
@@ -29,7 +30,12 @@ interface Props {
 }
 
 const Stack = createNativeStackNavigator();
-const reducer = combineSlices(connectivitySlice, noticesSlice, syncSlice);
+const reducer = combineSlices(
+  connectivitySlice,
+  noticesSlice,
+  sessionSlice,
+  syncSlice,
+);
 const member: Membership = {
   id: '',
   companyId: '',

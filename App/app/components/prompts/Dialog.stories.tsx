@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Dialog from './Dialog';
 
-export default { component: Dialog };
+export default { component: Dialog, parameters: { isScreen: true } };
 
 export function Question() {
   const { t } = useTranslation();

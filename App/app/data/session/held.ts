@@ -1,7 +1,8 @@
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { NavigationRouteContext } from '@react-navigation/native';
+import { useStore } from 'react-redux';
 
-import { useRuntime } from '../Runtime';
+import type { DataState } from '../DataStore';
 import { BookmarkContext } from './Bookmark';
 import { selectIsExpired } from './slice';
 
@@ -25,7 +26,7 @@ export function useResumed<Value>(name: string, make: () => Value): Value {
 /** Sets the value aside if an expired session closes this screen. */
 export function useHold(name: string, value: unknown): void {
   const { held, slot } = useSlot(name);
-  const { store } = useRuntime();
+  const store = useStore<DataState>();
   const onClosed = useEffectEvent(() => {
     if (selectIsExpired(store.getState())) held?.set(slot, value);
   });
