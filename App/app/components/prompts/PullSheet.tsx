@@ -24,7 +24,7 @@ const Scrim = (props: BottomSheetBackdropProps) => (
 );
 
 // The library's own ground and handle announce themselves as sliders, in English.
-const renderGround = ({ style }: BottomSheetBackgroundProps) => (
+const Ground = ({ style }: BottomSheetBackgroundProps) => (
   <View style={[style, styles.ground]} />
 );
 
@@ -53,7 +53,7 @@ export default function PullSheet({ ground, onClose, children }: Props) {
         topInset={top + GUTTER}
         onClose={onClose}
         backdropComponent={Scrim}
-        backgroundComponent={renderGround}
+        backgroundComponent={Ground}
         backgroundStyle={{ backgroundColor: palette[ground] }}
         handleComponent={Handle}
       >
