@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { newId } from '@unbolt/data/records/record';
 import { restartFeeds } from '@unbolt/server/backup/restore';
@@ -9,6 +9,11 @@ import { CACHE_FORMAT, READABLE_STOCK_FORMATS } from '@app/data/stored';
 
 import { eventually, stockOf } from './handset';
 import { yardsOnRealServer } from './yard';
+
+vi.mock('@app/data/stored', async original => ({
+  ...(await original()),
+  MAX_COPIED_ITEMS: 450,
+}));
 
 const newYard = yardsOnRealServer();
 
@@ -68,6 +73,34 @@ test('with no signal the copy answers as the server does, for cards never viewed
       await yard.owner.call(...question),
     );
   }
+});
+
+test('a stock that outgrows the limit is dropped or never fetched, and the server answers', async () => {
+  const yard = await newYard();
+  const item = await addHundreds(yard, 4);
+  const early = await yard.phoneOf(yard.owner);
+  await addHundreds(yard, 1);
+  const late = await (await yard.start()).signIn(yard.owner);
+  const holdsNoCopy = phone =>
+    eventually(() =>
+      expect(phone.state.sync).toMatchObject({
+        isStockTooLarge: true,
+        copiedItems: 0,
+        totalItems: null,
+      }),
+    );
+
+  for (const phone of [early, late]) {
+    await holdsNoCopy(phone);
+    const scan = q => phone.read('search', { mode: 'scan', q });
+    expect((await scan('A100')).data[0].item).toEqual(item);
+
+    phone.setOffline(true);
+    await holdsNoCopy(await phone.restart());
+    expect(await scan('A101')).toBeUndefined();
+  }
+  const batches = late.requests.filter(({ url }) => url.includes('/changes'));
+  expect(batches.filter(({ url }) => !url.includes('cursor=0'))).toEqual([]);
 });
 
 test('a scan does not wait for a server that hangs', async () => {

@@ -30,6 +30,9 @@ export const READABLE_STOCK_FORMATS = [
   '1.15.10.10.25.35.9.14.11.8.17.12.12.17.19.12.7.17',
 ];
 
+/** A part takes 0.6 kB of memory, so a larger stock would get the app killed on a modest phone. */
+export const MAX_COPIED_ITEMS = 250_000;
+
 const cacheName = (companyId: string) => `unbolt-cache-${companyId}`;
 
 /** All that can be fetched again. It shares no store with the outbox. */

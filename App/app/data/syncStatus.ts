@@ -25,6 +25,7 @@ export interface SyncState {
   totalItems: number | null;
   /** Unknown until the copy has been read from disk. */
   isCopyComplete: boolean | null;
+  isStockTooLarge: boolean;
   isStorageFailing: boolean;
 }
 
@@ -41,6 +42,7 @@ const initialState: SyncState = {
   copiedItems: 0,
   totalItems: null,
   isCopyComplete: null,
+  isStockTooLarge: false,
   isStorageFailing: false,
 };
 

@@ -1,11 +1,15 @@
 import { moment } from '@unbolt/data/fields';
-import { sum } from '@unbolt/data/money';
 import { can } from '@unbolt/data/rights';
 import type { Change, SocketMessage } from '@unbolt/data/sync/schema';
 
 import { Chore } from '../Chore';
 import { failureOf, isUnknownCursor, RequestError } from '../Failure';
-import { CACHE_FORMAT, openCache, READABLE_STOCK_FORMATS } from '../stored';
+import {
+  CACHE_FORMAT,
+  MAX_COPIED_ITEMS,
+  openCache,
+  READABLE_STOCK_FORMATS,
+} from '../stored';
 import { syncChanged, type SyncState } from '../syncStatus';
 import type { Visit } from '../Visit';
 import {
@@ -18,7 +22,8 @@ import {
 
 /** Batches grow while they come quickly, so that a weak signal never times out. */
 const SMALLEST_BATCH = 250;
-const LARGEST_BATCH = 2000;
+/** A batch is stored in one task, during which no tap is answered. */
+const LARGEST_BATCH = 1000;
 const QUICK_MS = 2000;
 
 const SYNCED_AT = 'synced at';
@@ -62,7 +67,8 @@ export class StockCopy {
         return await task(pages);
       } finally {
         this.report({
-          copiedItems: sum(pages.pages('item').map(page => page.length)),
+          copiedItems: pages.itemCount,
+          isStockTooLarge: pages.contents.isTooLarge ?? false,
           isCopyComplete: pages.contents.isComplete,
         });
       }
@@ -102,7 +108,7 @@ export class StockCopy {
         contents.isComplete &&
         !isOutdated &&
         (await this.advance(after, cursor, changes));
-      if (isJoined) this.markSynced();
+      if (isJoined || contents.isTooLarge) this.markSynced();
       else this.catchingUp.run();
     }).catch(() => this.catchingUp.run());
   }
@@ -115,7 +121,7 @@ export class StockCopy {
     isLast = true,
   ): Promise<boolean> {
     const { contents } = this.pages;
-    if (after > contents.cursor) return false;
+    if (after > contents.cursor || contents.isTooLarge) return false;
     const isComplete = contents.isComplete || isLast;
     if (cursor <= contents.cursor && isComplete === contents.isComplete) {
       return true;
@@ -131,7 +137,17 @@ export class StockCopy {
       };
     }
     await this.pages.write(changes, { cursor, isComplete, witness });
-    return true;
+    if (this.pages.itemCount <= MAX_COPIED_ITEMS) return true;
+    await this.giveUp();
+    return false;
+  }
+
+  /** From now on the server answers every read of the stock. */
+  private async giveUp(): Promise<void> {
+    const { pages } = this;
+    if (pages.contents.isTooLarge) return;
+    if (pages.contents.cursor > 0) await pages.erase();
+    await pages.write([], { cursor: 0, isComplete: false, isTooLarge: true });
   }
 
   private async catchUp(): Promise<void> {
@@ -165,7 +181,11 @@ export class StockCopy {
     }
   }
 
-  private async download({ cursor, isComplete }: Progress): Promise<void> {
+  private async download({
+    cursor,
+    isComplete,
+    isTooLarge,
+  }: Progress): Promise<void> {
     const { request, member, changes } = this.visit;
     let limit = SMALLEST_BATCH;
     async function fetchAfter(after: number) {
@@ -181,8 +201,14 @@ export class StockCopy {
     const wasBehind = isComplete && batch.data.length > 0;
     if (!isComplete && batch.hasMore && can(member, 'stock.read')) {
       const { count } = await request('countItems', { deleted: 'last' });
+      if (count > MAX_COPIED_ITEMS) {
+        await this.use(() => this.giveUp());
+        return this.markSynced();
+      }
       this.report({ totalItems: count });
     }
+    // A restored backup may hold fewer parts.
+    if (isTooLarge) return this.rebuild();
     for (;;) {
       const { after, until, data, hasMore } = batch;
       const [next, isJoined] = await Promise.all([

@@ -3,6 +3,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
 import type { Item } from '@unbolt/data/items/schema';
+import { sum } from '@unbolt/data/money';
 import type { Kind, RecordOf } from '@unbolt/data/records/kinds';
 import { newId } from '@unbolt/data/records/record';
 import { codeKey } from '@unbolt/data/search/folding';
@@ -35,6 +36,8 @@ const contentsSchema = z.object({
   edition: z.string(),
   cursor: z.int(),
   isComplete: z.boolean(),
+  /** The copy is left empty, since the stock would not fit. */
+  isTooLarge: z.boolean().optional(),
   /** The latest change taken from the feed. */
   witness: z
     .object({
@@ -48,7 +51,10 @@ const contentsSchema = z.object({
   writes: z.record(z.enum(stockKinds), z.array(z.int())),
 });
 type Contents = z.infer<typeof contentsSchema>;
-export type Progress = Pick<Contents, 'cursor' | 'isComplete' | 'witness'>;
+export type Progress = Pick<
+  Contents,
+  'cursor' | 'isComplete' | 'isTooLarge' | 'witness'
+>;
 
 const noPages = () => ({ warehouse: [], shelf: [], donor: [], item: [] });
 const recordsKey = (kind: StockKind, page: number) => `${kind} ${page}`;
@@ -79,6 +85,10 @@ export class StockPages {
 
   get isOutdated(): boolean {
     return this.contents.label !== this.label;
+  }
+
+  get itemCount(): number {
+    return sum(this.index.item.map(page => page.length));
   }
 
   pages<K extends StockKind>(kind: K): readonly Slim<K>[][] {

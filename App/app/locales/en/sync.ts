@@ -50,6 +50,10 @@ export const sync = {
     progress: '{{done}} of {{total}}',
     hint: 'Any tag opens and search works with no signal.',
     partial: 'Only part of the stock is on this device so far.',
+    tooLarge: 'Too large to download',
+    tooLargeHint:
+      'A device holds up to {{limit}} parts, sold ones included, so scanning and search need a signal. Cards that you have opened still show and can be edited without one.',
+    onlyViewed: 'With no signal, only what you have already opened is shown.',
     partialHint:
       'You can work meanwhile. If the signal goes, it resumes where it stopped.',
   },
