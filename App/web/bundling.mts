@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { constants } from 'node:zlib';
 
+import type { Plugin } from 'vite';
 import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 
 export const folder = (path: string) =>
@@ -18,3 +19,13 @@ export const precompress = () =>
       }),
     ],
   });
+
+/** Alone of its family it lacks `sideEffects: false`, so one context would bring it all into the first load. */
+export const shakeNavigation = (): Plugin => ({
+  name: 'shake-navigation',
+  apply: 'build',
+  transform: {
+    filter: { id: /@react-navigation.core/ },
+    handler: () => ({ moduleSideEffects: false }),
+  },
+});

@@ -2,7 +2,7 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
-import { folder, precompress } from './bundling.mjs';
+import { folder, precompress, shakeNavigation } from './bundling.mjs';
 import { worklets } from './worklets.mjs';
 
 function assetFileNames({
@@ -23,6 +23,7 @@ export default defineConfig({
   plugins: [
     rnw(),
     worklets(),
+    shakeNavigation(),
     VitePWA({
       registerType: 'autoUpdate',
       manifest: {
