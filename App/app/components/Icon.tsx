@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { type Ink, usePalette } from '@app/theme';
@@ -10,12 +11,7 @@ interface Props {
   color?: string;
 }
 
-export default function Icon({
-  path,
-  size = 24,
-  ink = 'secondary',
-  color,
-}: Props) {
+function Icon({ path, size = 24, ink = 'secondary', color }: Props) {
   const palette = usePalette();
   return (
     <Svg
@@ -29,5 +25,7 @@ export default function Icon({
     </Svg>
   );
 }
+
+export default memo(Icon);
 
 const keepSize = { flexShrink: 0 };

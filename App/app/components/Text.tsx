@@ -1,5 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useIsDesk } from '@app/hooks/useIsDesk';
 import { codeFontFamily, fontFamily, type Ink, usePalette } from '@app/theme';
@@ -13,7 +18,17 @@ interface Props extends TextProps {
   children?: ReactNode;
 }
 
-export default function Text({
+const inkStyles = new Map<string, TextStyle>();
+
+/** On the web, one inline style makes all of a text's styles be worked out on every render. */
+function inkStyle(color: string): TextStyle {
+  const style =
+    inkStyles.get(color) ?? StyleSheet.create({ ink: { color } }).ink;
+  inkStyles.set(color, style);
+  return style;
+}
+
+function Text({
   size = 'body',
   ink = 'text',
   weight,
@@ -36,12 +51,14 @@ export default function Text({
         isDesk && size === 'body' && styles.deskBody,
         isCode && size === 'body' && styles.codeBody,
         weight && weights[weight],
-        { color },
+        inkStyle(color),
         style,
       ]}
     />
   );
 }
+
+export default memo(Text);
 
 const sizes = StyleSheet.create({
   largeTitle: {

@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { dequal } from 'dequal';
 import { type FormikErrors, getIn, useFormik } from 'formik';
+import useLatestCallback from 'use-latest-callback';
 import type * as z from 'zod';
 
 import { check, type FaultCode, type FieldFault } from '@unbolt/data/faults';
@@ -97,18 +99,26 @@ export function useForm<Values extends object>(options: Options<Values>) {
   const wordFault = ({ code, limit, value }: FieldFault) =>
     t(`faults.${code}`, { limit, value });
 
+  const leaveField = useLatestCallback((path: string) => {
+    // Passing through a field without typing is no mistake yet.
+    if (getIn(values, path) === getIn(initialValues, path)) return;
+    void formik.setFieldTouched(path);
+  });
+  // The same each time, so that typing in one field does not redraw the others.
+  const [handlersOf] = useState(() =>
+    weakMapMemoize((path: string) => ({
+      onChange: (value: unknown) => void formik.setFieldValue(path, value),
+      onBlur: () => leaveField(path),
+    })),
+  );
+
   /** For a value inside another, such as `marketplacePrices.drom`. */
   function fieldAt<Value>(path: string): Binding<Value> {
     const isShown = submitCount > 0 || Boolean(getIn(touched, path));
     const fault = isShown ? faults.find(isAbout(path)) : undefined;
     return {
       value: getIn(values, path) as Value,
-      onChange: value => void formik.setFieldValue(path, value),
-      onBlur() {
-        // Passing through a field without typing is no mistake yet.
-        if (getIn(values, path) === getIn(initialValues, path)) return;
-        void formik.setFieldTouched(path);
-      },
+      ...handlersOf(path),
       error: fault && wordFault(fault),
       focusRequest: fault && fault === faults[0] ? submitCount : undefined,
     };

@@ -27,8 +27,6 @@ import { loadScreensAhead, modalScreens, Stack } from './stack';
 import Tabs from './Tabs';
 import { useFollowTap } from './useFollowTap';
 
-const LOAD_AHEAD_DELAY_MS = 500;
-
 export default function Navigation({ bookmark }: { bookmark: Bookmark }) {
   const container = useNavigationContainerRef<ParamListBase>();
   const member = useMember();
@@ -64,7 +62,7 @@ export default function Navigation({ bookmark }: { bookmark: Bookmark }) {
     // A phone's bundle holds every screen already.
     if (Platform.OS !== 'web') return undefined;
     let isWanted = true;
-    setTimeout(() => loadScreensAhead(() => isWanted), LOAD_AHEAD_DELAY_MS);
+    void loadScreensAhead(() => isWanted);
     return () => void (isWanted = false);
   }, []);
 

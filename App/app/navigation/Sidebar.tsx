@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '@app/components/Button';
-import EntranceBadge from '@app/components/EntranceBadge';
-import Icon from '@app/components/Icon';
 import Mark from '@app/components/Mark';
 import PromptHost from '@app/components/prompts/PromptHost';
 import Text from '@app/components/Text';
-import Touchable from '@app/components/Touchable';
 import { useDevice } from '@app/device/Device';
 import CompanySwitch from '@app/features/auth/components/CompanySwitch';
 import {
@@ -18,42 +15,18 @@ import {
 } from '@app/hooks/useEntrances';
 import { usePalette } from '@app/theme';
 
+import SidebarLink from './SidebarLink';
+
 interface Props {
   isCurrent(entrance: OpenEntrance): boolean;
 }
 
 export default function Sidebar({ isCurrent }: Props) {
   const { t } = useTranslation();
-  const { card, hairline, wash } = usePalette();
+  const { card, hairline } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const { desk } = useDevice();
   const entrances = useEntrances().filter(({ isPhoneOnly }) => !isPhoneOnly);
-
-  function renderLink(entrance: OpenEntrance) {
-    const isActive = isCurrent(entrance);
-    return (
-      <Touchable
-        key={entrance.screen}
-        aria-current={isActive ? 'page' : undefined}
-        style={[styles.link, isActive && { backgroundColor: wash.accent }]}
-        onPress={entrance.open}
-      >
-        <Icon
-          path={(isActive && entrance.activeIcon) || entrance.icon}
-          ink={isActive ? 'accent' : 'secondary'}
-          size={20}
-        />
-        <Text
-          ink={isActive ? 'accent' : 'text'}
-          weight={isActive ? 'semibold' : undefined}
-          style={styles.title}
-        >
-          {t(entrance.title)}
-        </Text>
-        <EntranceBadge useBadge={entrance.useBadge} />
-      </Touchable>
-    );
-  }
 
   return (
     <View
@@ -90,7 +63,13 @@ export default function Sidebar({ isCurrent }: Props) {
                 {t(`common.groups.${group}`)}
               </Text>
             )}
-            {members.map(renderLink)}
+            {members.map(entrance => (
+              <SidebarLink
+                key={entrance.screen}
+                entrance={entrance}
+                isActive={isCurrent(entrance)}
+              />
+            ))}
           </View>
         ))}
       </ScrollView>
@@ -106,13 +85,4 @@ const styles = StyleSheet.create({
   names: { flex: 1, alignItems: 'flex-start' },
   groups: { paddingHorizontal: 10, paddingBottom: 16, gap: 14 },
   caption: { paddingHorizontal: 10, paddingBottom: 4 },
-  title: { flex: 1 },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: 36,
-    paddingHorizontal: 10,
-    borderRadius: 8,
-  },
 });

@@ -1,10 +1,12 @@
+import { memo } from 'react';
+
 import type { Binding } from '@app/hooks/useForm';
 
 import ParsedField from './ParsedField';
 import type { FieldLook } from './TextField';
 
 /** One entry a line. Codes may also be pasted with tabs, commas or semicolons between them. */
-export default function ListField(field: FieldLook & Binding<string[]>) {
+function ListField(field: FieldLook & Binding<string[]>) {
   const separator = field.isCode ? /[\n\t,;]/ : '\n';
   return (
     <ParsedField<string[]>
@@ -19,3 +21,5 @@ export default function ListField(field: FieldLook & Binding<string[]>) {
     />
   );
 }
+
+export default memo(ListField);

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { formatMoney, parseMoney } from '@unbolt/data/money';
 
 import { type Binding, Unreadable } from '@app/hooks/useForm';
@@ -12,7 +14,7 @@ interface Props extends FieldLook, Binding<number | undefined> {
   isOptional?: boolean;
 }
 
-export default function MoneyField({ isOptional, ...field }: Props) {
+function MoneyField({ isOptional, ...field }: Props) {
   const { currencySign } = useFormat();
   const empty = isOptional ? undefined : 0;
   return (
@@ -33,3 +35,5 @@ export default function MoneyField({ isOptional, ...field }: Props) {
     />
   );
 }
+
+export default memo(MoneyField);

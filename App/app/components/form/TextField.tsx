@@ -1,5 +1,13 @@
-import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { Binding } from '@app/hooks/useForm';
 import { useScanGuard } from '@app/hooks/useScanGuard';
@@ -20,7 +28,7 @@ export interface FieldLook extends Omit<
   trailing?: ReactNode;
 }
 
-export default function TextField({
+function TextField({
   label,
   value,
   onChange,
@@ -81,6 +89,9 @@ export default function TextField({
     </View>
   );
 }
+
+// Without a comparison, React 19.2 leaves a memoised component's effect events stale.
+export default memo(TextField, shallowEqual);
 
 const LABEL_HEIGHT = 26;
 

@@ -25,16 +25,24 @@ export interface Sorting<SortKey extends string = string> {
 /** For the main column, the checkbox and the row's padding. */
 const LEAST_SPARE_WIDTH = 280;
 
-export function columnsFitting<Row>(
+const needOf = (column: Column<never>) => column.needsWidth ?? 0;
+
+export const columnsUpTo = <Row>(
   columns: readonly Column<Row>[],
+  need: number,
+) => columns.filter(column => needOf(column) <= need);
+
+/** The `needsWidth` of the neediest column that a table has room for. */
+export function greatestNeedMet(
+  columns: readonly Column<never>[],
   tableWidth: number,
-) {
-  const needOf = (column: Column<Row>) => column.needsWidth ?? 0;
+): number {
   for (let limit = tableWidth; ;) {
-    const fitting = columns.filter(column => needOf(column) <= limit);
+    const fitting = columnsUpTo(columns, limit);
     const spare = tableWidth - sum(fitting.map(({ width = 0 }) => width));
-    limit = Math.max(...fitting.map(needOf)) - 1;
-    if (spare >= LEAST_SPARE_WIDTH || limit < 0) return fitting;
+    const need = Math.max(0, ...fitting.map(needOf));
+    if (spare >= LEAST_SPARE_WIDTH || need === 0) return need;
+    limit = need - 1;
   }
 }
 

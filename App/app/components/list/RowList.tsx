@@ -1,10 +1,16 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
 import type { List } from '@app/data/hooks/useList';
+import { useIsPainted } from '@app/hooks/useIsPainted';
 import { GUTTER, RADIUS, usePalette } from '@app/theme';
 
 import EmptyState, { type EmptyStateProps } from '../EmptyState';
@@ -23,6 +29,8 @@ export interface RowListProps<Row> {
 }
 
 const FOR_ARROW_KEYS = { dataSet: { row: '' } };
+/** As on a phone. The web's default would draw half as many rows again. */
+const DRAW_DISTANCE = 250;
 const NO_ANCHORING = { disabled: true };
 
 /** Any number of rows on one inset card, with the list's loading, empty and failed states. */
@@ -35,12 +43,30 @@ export default function RowList<Row>({
   isTable,
   style,
 }: RowListProps<Row>) {
-  const { card } = usePalette();
+  const { card, hairline } = usePalette();
   const scroller = useRef<FlashListRef<Row>>(null);
-  const rows = list.data ?? [];
+  // Rows from the cache come as the server's do, after the page or the chip has answered.
+  const isPainted = useIsPainted(list.key);
+  const shown = useRef<Row[]>(undefined);
+  const data = isPainted ? list.data : shown.current;
+  useEffect(() => void (shown.current = data));
+  const rows = data ?? [];
   useEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list.key]);
+
+  const divider = useMemo(
+    () => (
+      <View
+        style={[
+          styles.divider,
+          !isTable && styles.inset,
+          { backgroundColor: hairline },
+        ]}
+      />
+    ),
+    [isTable, hairline],
+  );
 
   return (
     <FlashList
@@ -57,7 +83,7 @@ export default function RowList<Row>({
             index === rows.length - 1 && styles.last,
           ]}
         >
-          {index > 0 && <Divider style={!isTable && styles.inset} />}
+          {index > 0 && divider}
           {renderRow(item)}
         </View>
       )}
@@ -65,10 +91,10 @@ export default function RowList<Row>({
         header ? <View style={styles.header}>{header}</View> : null
       }
       ListEmptyComponent={
-        list.data ? <EmptyState {...empty} /> : <Pending read={list} />
+        data ? <EmptyState {...empty} /> : <Pending read={list} />
       }
       ListFooterComponent={
-        list.hasMore ? (
+        data && list.hasMore ? (
           <View role={isTable ? 'row' : undefined}>
             <View role={isTable ? 'cell' : undefined}>
               <Pending read={{ ...list, retry: list.loadMore }} />
@@ -76,6 +102,7 @@ export default function RowList<Row>({
           </View>
         ) : null
       }
+      drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={NO_ANCHORING}
@@ -97,5 +124,6 @@ const styles = StyleSheet.create({
   row: { overflow: 'hidden' },
   first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  divider: { height: StyleSheet.hairlineWidth },
   inset: { marginLeft: GUTTER },
 });

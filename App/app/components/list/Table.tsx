@@ -3,7 +3,12 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import type { Selection } from '@app/hooks/useSelection';
 
-import { type Column, columnsFitting, type Sorting } from './Column';
+import {
+  type Column,
+  columnsUpTo,
+  greatestNeedMet,
+  type Sorting,
+} from './Column';
 import RowList, { type RowListProps } from './RowList';
 import TableHead from './TableHead';
 import TableRow from './TableRow';
@@ -34,10 +39,9 @@ export default function Table<Row>({
   ...rows
 }: TableProps<Row>) {
   const [width, setWidth] = useState(Infinity);
-  const fitting = useMemo(
-    () => columnsFitting(columns, width),
-    [columns, width],
-  );
+  // Most changes of width leave the same columns, and must redraw no row.
+  const need = greatestNeedMet(columns, width);
+  const fitting = useMemo(() => columnsUpTo(columns, need), [columns, need]);
   const { list, keyOf } = rows;
   const hasRows = Boolean(list.data?.length);
 

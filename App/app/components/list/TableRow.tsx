@@ -1,13 +1,13 @@
-import { memo } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@app/theme';
 
-import Text from '../Text';
 import Touchable from '../Touchable';
 import Checkbox from './Checkbox';
-import { cellStyle, type Column } from './Column';
+import type { Column } from './Column';
+import { memoRow } from './memoRow';
+import TableCell from './TableCell';
 
 interface Props<Row> {
   row: Row;
@@ -54,30 +54,14 @@ function TableRow<Row>({
           />
         </View>
       )}
-      {columns.map(column => {
-        const content = column.render(row);
-        return (
-          <View key={column.title} role="cell" style={cellStyle(column)}>
-            {typeof content === 'object' && content ? (
-              content
-            ) : (
-              <Text
-                size={column.isCode ? 'detail' : 'body'}
-                isCode={column.isCode}
-                weight={column.isNumber ? 'semibold' : undefined}
-                numberOfLines={1}
-              >
-                {(content ?? '') === '' ? '–' : content}
-              </Text>
-            )}
-          </View>
-        );
-      })}
+      {columns.map(column => (
+        <TableCell key={column.title} row={row} column={column} />
+      ))}
     </Touchable>
   );
 }
 
-export default memo(TableRow) as typeof TableRow;
+export default memoRow(TableRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -17,8 +17,11 @@ import { replies } from './replies';
 type Rows = Page<object> & { hasUnsent?: true };
 type Cached = Partial<Rows & { pages: Rows[] }>;
 
+const pagesOf = (reply: unknown): Cached[] =>
+  (reply as Cached).pages ?? [reply as Cached];
+
 const isConfirmed = (reply: Cached) =>
-  !(reply.pages ?? [reply]).some(page => page.hasUnsent);
+  !pagesOf(reply).some(page => page.hasUnsent);
 
 /** A reply is one record or pages of them. A search hit holds its record under the kind's name. */
 export function recordsIn(reply: unknown, name: keyof typeof api, kind: Kind) {
@@ -65,10 +68,17 @@ export function patchCached(
       .filter(({ id, version }) => version < (fresh.get(id)?.version ?? 0));
 
   for (const { endpoint, question, reply } of cachedReplies(store.getState())) {
-    if (outdatedIn(reply, question).length === 0) continue;
+    // Reading a draft is slow, so a long list's other pages are left alone.
+    const outdated = pagesOf(reply).flatMap((page, index) =>
+      outdatedIn(page, question).length > 0 ? index : [],
+    );
+    if (outdated.length === 0) continue;
     store.dispatch(
       replies.util.updateQueryData(endpoint, question, draft => {
-        for (const record of outdatedIn(draft, question)) {
+        const records = outdated.flatMap(index =>
+          outdatedIn(pagesOf(draft)[index], question),
+        );
+        for (const record of records) {
           Object.assign(record, fresh.get(record.id));
         }
       }),

@@ -1,8 +1,11 @@
+import { shallowEqual } from 'react-redux';
 import {
   createPersistoid,
   createTransform,
   getStoredState,
 } from 'redux-persist';
+
+import { sum } from '@unbolt/data/money';
 
 import { CACHE_FORMAT, openCache } from '../stored';
 import { syncChanged } from '../syncStatus';
@@ -17,7 +20,11 @@ const WRITE_PAUSE_MS = 500;
 
 const sizes = new WeakMap<object, number>();
 
+/** By page, so that a long list is not written out again as it grows. */
 function sizeOf(reply: object): number {
+  if ('pageParams' in reply && 'pages' in reply) {
+    return sum((reply.pages as object[]).map(sizeOf));
+  }
   const size = sizes.get(reply) ?? JSON.stringify(reply).length;
   sizes.set(reply, size);
   return size;
@@ -33,6 +40,11 @@ function toSave(queries: Queries) {
   }
   return saved;
 }
+
+const repliesIn = (queries: Queries) =>
+  Object.values(queries)
+    .map(entry => entry?.data)
+    .filter(Boolean);
 
 /** Puts back what the member saw last time, and saves what they see until the visit is over. */
 export async function keepReplies(visit: Visit): Promise<void> {
@@ -64,11 +76,13 @@ export async function keepReplies(visit: Visit): Promise<void> {
   store.dispatch(repliesRestored(Object.fromEntries(unasked)));
 
   const writer = createPersistoid(config);
-  let written = current();
+  let seen = current();
   const unsubscribe = store.subscribe(() => {
     if (isOver()) return unsubscribe();
-    if (current() === written) return;
-    written = current();
-    writer.update({ queries: written });
+    const before = seen;
+    seen = current();
+    if (seen !== before && !shallowEqual(repliesIn(seen), repliesIn(before))) {
+      writer.update({ queries: seen });
+    }
   });
 }

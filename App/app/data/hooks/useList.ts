@@ -8,6 +8,7 @@ import type { Page } from '@unbolt/data/route';
 import { replies } from '../cache/replies';
 import type { Failure } from '../Failure';
 import { overlayRows } from '../outbox/overlay';
+import { useRuntime } from '../Runtime';
 import { selectUnsent } from '../syncStatus';
 import { type LiveOptions, useLiveRefresh } from './useLiveRefresh';
 import { useQuestion } from './useQuestion';
@@ -30,21 +31,41 @@ export interface List<Row> extends Read<Row[]> {
 /** Deeper than this, rows still change in place but the pages are not fetched again. */
 const MAX_REFRESHED_PAGES = 6;
 
+type Pages = { pages: Page<unknown>[] };
+
+/** Not the request's progress, so that a refresh which finds nothing new draws nothing. */
+const selectShown = ({
+  data,
+  currentData,
+  error,
+  hasNextPage,
+}: {
+  data?: Pages;
+  currentData?: Pages;
+  error?: unknown;
+  hasNextPage: boolean;
+}) => ({
+  pages: (error ? currentData : data)?.pages,
+  error,
+  hasNextPage,
+});
+
 /** A paged route's rows, kept live. The last rows stay while a new question loads. */
 export function useList<Name extends ListName>(
   name: Name,
   input: Input<Name> | null,
   options?: LiveOptions,
 ): List<RowOf<Name>> & { firstPage: Reply<Name> | undefined } {
+  const { store } = useRuntime();
   const question = useQuestion(name, input);
   const result = replies.endpoints.list.useInfiniteQuery(
     question ?? skipToken,
     {
       refetchCachedPages: false,
+      selectFromResult: selectShown,
     },
   );
-  const pages = (result.error || !question ? result.currentData : result.data)
-    ?.pages;
+  const pages = question && result.pages;
   const refresh = () => result.refetch({ refetchCachedPages: true });
   const isShallow = (pages?.length ?? 0) <= MAX_REFRESHED_PAGES;
   useLiveRefresh(isShallow ? question : undefined, 'list', refresh, options);
@@ -68,8 +89,9 @@ export function useList<Name extends ListName>(
     retry: () => void refresh(),
     hasMore: result.hasNextPage,
     loadMore() {
-      if (!result.hasNextPage) return;
-      const wasRefreshing = result.isFetching && !result.isFetchingNextPage;
+      if (!question || !result.hasNextPage) return;
+      const asked = replies.endpoints.list.select(question)(store.getState());
+      const wasRefreshing = asked.isLoading && !asked.isFetchingNextPage;
       // During a refresh the call only joins it, and must be made again.
       void result.fetchNextPage().then(() => {
         if (wasRefreshing) void result.fetchNextPage();

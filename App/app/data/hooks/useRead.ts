@@ -20,6 +20,14 @@ export interface Read<Data> {
   retry(): void;
 }
 
+const selectShown = ({
+  currentData,
+  error,
+}: {
+  currentData?: unknown;
+  error?: unknown;
+}) => ({ currentData, error });
+
 /** A route's reply, kept live. With `null` for its input it asks nothing. */
 export function useRead<Name extends ReadName>(
   name: Name,
@@ -29,7 +37,7 @@ export function useRead<Name extends ReadName>(
   const question = useQuestion(name, input);
   const { currentData, error, refetch } = replies.endpoints.read.useQuery(
     question ?? skipToken,
-    { selectFromResult: ({ currentData, error }) => ({ currentData, error }) },
+    { selectFromResult: selectShown },
   );
   useLiveRefresh(question, 'read', refetch);
 

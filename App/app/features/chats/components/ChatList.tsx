@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiForumOutline } from '@mdi/js';
+import useLatestCallback from 'use-latest-callback';
 
 import type { ChatRow, MessageHit } from '@unbolt/data/chats/schema';
 
 import Button from '@app/components/Button';
 import Caption from '@app/components/Caption';
+import ListRow from '@app/components/list/ListRow';
 import RowList from '@app/components/list/RowList';
 import { useWindowTitle } from '@app/components/page/exit';
 import PageBar from '@app/components/page/PageBar';
@@ -40,9 +42,11 @@ interface Props {
   onFolder(id?: string): void;
 }
 
+const RowSummary = ({ row }: { row: ChatRow }) => <ChatSummary chat={row} />;
+
 export default function ChatList({ openId, onOpen, ...props }: Props) {
   const { t } = useTranslation();
-  const { page, wash } = usePalette();
+  const { page } = usePalette();
   const { showMenu } = usePrompts();
   const isDesk = useIsDesk();
   const hasInbox = useCan('customers.work');
@@ -59,11 +63,15 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
   useWindowTitle(title);
 
   /** The row knows how far the chat was read on other devices, where its cached card may not. */
-  function openChat(row: ChatRow) {
+  const openChat = useLatestCallback((row: ChatRow) => {
     const card = { name: 'getChat', input: { id: row.id } } as const;
     store.dispatch(replies.util.updateQueryData('read', card, () => row));
     onOpen(row.id);
-  }
+  });
+  const openMenu = useLatestCallback(
+    (event: GestureResponderEvent, row: ChatRow) =>
+      showMenu(event, [bellOf(row), ...menuOf(row)]),
+  );
 
   const firstHit = list.data?.find(row => 'chat' in row);
   const renderRow = (row: ChatRow | MessageHit) =>
@@ -75,14 +83,13 @@ export default function ChatList({ openId, onOpen, ...props }: Props) {
         </Touchable>
       </>
     ) : (
-      <Touchable
-        aria-current={row.id === openId}
-        onPress={() => openChat(row)}
-        onMenu={event => showMenu(event, [bellOf(row), ...menuOf(row)])}
-        style={row.id === openId && { backgroundColor: wash.accent }}
-      >
-        <ChatSummary chat={row} />
-      </Touchable>
+      <ListRow
+        row={row}
+        summary={RowSummary}
+        isOpen={row.id === openId}
+        onOpen={openChat}
+        onMenu={openMenu}
+      />
     );
 
   const nothingFound = {

@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { mdiInboxOutline } from '@mdi/js';
+import useLatestCallback from 'use-latest-callback';
 
-import { customerChatKinds } from '@unbolt/data/chats/schema';
+import { type ChatRow, customerChatKinds } from '@unbolt/data/chats/schema';
 
 import Chips from '@app/components/Chips';
+import ListRow from '@app/components/list/ListRow';
 import RowList from '@app/components/list/RowList';
 import { useWindowTitle } from '@app/components/page/exit';
 import PageBar from '@app/components/page/PageBar';
@@ -17,7 +19,6 @@ import {
   useChoiceMenu,
 } from '@app/components/prompts/useChoiceMenu';
 import SearchField from '@app/components/SearchField';
-import Touchable from '@app/components/Touchable';
 import { useList } from '@app/data/hooks/useList';
 import { useCan } from '@app/data/session/member';
 import { useRowUpkeep } from '@app/features/chats/hooks/useRowUpkeep';
@@ -33,10 +34,14 @@ import MarkAllRead from '../components/MarkAllRead';
 import { useChatChange } from '../hooks/useChatChange';
 import ConversationScreen from './ConversationScreen';
 
+const RowSummary = ({ row }: { row: ChatRow }) => (
+  <ConversationSummary chat={row} />
+);
+
 export default function InboxScreen({ tabs, deal, ...params }: TabProps) {
   const { t } = useTranslation();
   const { dispatch, navigate } = useNavigation();
-  const { page, wash } = usePalette();
+  const { page } = usePalette();
   const { showMenu } = usePrompts();
   const { filterChip } = useChoiceMenu();
   const { pinOf } = useChatChange();
@@ -56,10 +61,15 @@ export default function InboxScreen({ tabs, deal, ...params }: TabProps) {
   useWindowTitle(title);
 
   const show = (shown: TabProps) => dispatch(CommonActions.setParams(shown));
-  const openChat = (id: string) =>
+  const openChat = useLatestCallback(({ id }: ChatRow) =>
     isDesk
       ? dispatch(openPane({ open: id, deal: undefined }))
-      : navigate('Conversation', { id });
+      : navigate('Conversation', { id }),
+  );
+  const openMenu = useLatestCallback(
+    (event: GestureResponderEvent, chat: ChatRow) =>
+      showMenu(event, [pinOf(chat)]),
+  );
 
   const chips = [
     {
@@ -112,14 +122,13 @@ export default function InboxScreen({ tabs, deal, ...params }: TabProps) {
             </>
           }
           renderRow={chat => (
-            <Touchable
-              aria-current={chat.id === open}
-              onPress={() => openChat(chat.id)}
-              onMenu={event => showMenu(event, [pinOf(chat)])}
-              style={chat.id === open && { backgroundColor: wash.accent }}
-            >
-              <ConversationSummary chat={chat} />
-            </Touchable>
+            <ListRow
+              row={chat}
+              summary={RowSummary}
+              isOpen={chat.id === open}
+              onOpen={openChat}
+              onMenu={openMenu}
+            />
           )}
         />
       </View>
