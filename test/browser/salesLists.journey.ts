@@ -63,6 +63,9 @@ test('searches and filters survive a reload, and a filter set by a link can be r
   await expect(page).toHaveURL('/deals?q=door');
   await expect(button(page, /Door/)).toBeVisible();
 
+  await tap(page, 'Back');
+  await expect(page).toHaveURL('/');
+
   await page.goto('/customers');
   await tap(page, 'With a balance');
   await search.fill('harb');

@@ -18,6 +18,7 @@ import { useMember } from '@app/data/session/member';
 import type { Routes } from '@app/routes';
 
 import { screens } from './screens';
+import { useWayHome } from './useWayHome';
 
 /** What every screen gets: its right checked, a way back, dialogs, and a net for crashes. */
 export default function ScreenFrame({ children }: { children: ReactNode }) {
@@ -25,6 +26,7 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const route = useRoute();
   const member = useMember();
+  const wayHome = useWayHome(route.name);
   const { right = 'member', isModal } = screens[route.name as keyof Routes];
   const denial = whyDenied(member, right);
 
@@ -44,7 +46,7 @@ export default function ScreenFrame({ children }: { children: ReactNode }) {
 
   return (
     <KeyboardRoom role={isModal ? undefined : 'main'} isSheet={isModal}>
-      <ExitContext value={exit}>
+      <ExitContext value={exit ?? wayHome}>
         {/* New rights empty the cache, so the screen starts over and reads again. */}
         <PromptHost key={`${member.role} ${member.enabledSections.join()}`}>
           <CrashNet>

@@ -43,6 +43,9 @@ export default function CustomerDeals({ customer, isListOnly, onOpen }: Props) {
         />
       )}
       {!latest.data && <Pending read={latest} />}
+      {isListOnly && latest.data?.data.length === 0 && (
+        <Row label={t('deals.empty')} ink="secondary" />
+      )}
       {latest.data?.data.map(deal => (
         <Touchable key={deal.id} onPress={() => open(deal.id)}>
           <DealSummary row={deal} isCustomerKnown />

@@ -16,6 +16,7 @@ import Group from '@app/components/Group';
 import { useChoiceMenu } from '@app/components/prompts/useChoiceMenu';
 import Row, { type RowProps } from '@app/components/Row';
 import { useIsOnline } from '@app/data/connectivity';
+import ContactRow from '@app/features/customers/components/ContactRow';
 import { useFormat } from '@app/hooks/useFormat';
 
 import type { Selling } from '../hooks/useSelling';
@@ -44,15 +45,11 @@ export default function SenderGroup({ chat, customer }: Selling) {
       action(t('inbox.unlink'), links.unlink, mdiLinkVariantOff),
     ]);
 
+  const givenName = contact?.name === customerName ? '' : contact?.name;
+  const contacts = (['phone', 'email'] as const).flatMap(
+    field => contact?.[field] || known?.[field] || [],
+  );
   const facts = [
-    {
-      label: t('customers.fields.name'),
-      value: contact?.name === customerName ? '' : contact?.name,
-    },
-    ...(['phone', 'email'] as const).map(field => ({
-      label: t(`customers.fields.${field}`),
-      value: contact?.[field] || known?.[field],
-    })),
     { label: t('customers.fields.car'), value: known?.car },
     { label: t('customers.balance'), value: known && money(known.balance) },
   ];
@@ -63,6 +60,12 @@ export default function SenderGroup({ chat, customer }: Selling) {
         {id && customerName && (
           <Row label={customerName} onPress={menuOf(id)} />
         )}
+        {givenName ? (
+          <Row label={t('customers.fields.name')} value={givenName} />
+        ) : null}
+        {contacts.map(each => (
+          <ContactRow key={each} contact={each} />
+        ))}
         {facts.map(fact => fact.value && <Row key={fact.label} {...fact} />)}
         {!id && (
           <Row
