@@ -5,7 +5,7 @@ import type { DeviceStorage } from '@app/device/DeviceStorage';
 import { RequestError } from './Failure';
 
 /** Of the session and preferences. A new one needs a redux-persist migration. */
-export const STATE_FORMAT = 1;
+const STATE_FORMAT = 1;
 
 export const stateOnDisk = (storage: DeviceStorage) => ({
   key: 'state',

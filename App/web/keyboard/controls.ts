@@ -30,7 +30,7 @@ export function scrollerOf(element: Element): Element {
     : scrollerOf(parent);
 }
 
-export const topOf = (element: Element) => element.getBoundingClientRect().top;
+const topOf = (element: Element) => element.getBoundingClientRect().top;
 
 /** A row's whole list, from the top. Long lists recycle their rows, so the page's order says nothing. */
 export const listOf = (row: Element) =>

@@ -3,7 +3,7 @@ import { refuse } from '../Problem';
 export const MAX_FILE_MB = 200;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 export const MAX_RECORDING_S = 120;
-export const MAX_VIDEO_S = 180;
+const MAX_VIDEO_S = 180;
 
 export function requireFileBytes(count: number): void {
   if (count === 0) refuse('attachment_empty');

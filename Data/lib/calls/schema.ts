@@ -28,12 +28,7 @@ export const callFields = {
   note: text(4000),
 };
 
-export const followUps = [
-  'due',
-  'tried',
-  'called_back',
-  'called_again',
-] as const;
+const followUps = ['due', 'tried', 'called_back', 'called_again'] as const;
 
 export const callSchema = recordOf({
   ...callFields,

@@ -19,7 +19,7 @@ export const periodBefore = (period: Period): Period => ({
   to: addDays(period.from, -1),
 });
 
-export const MAX_LISTED_DAYS = 3660;
+const MAX_LISTED_DAYS = 3660;
 
 export function daysOf(
   { from, to }: Period,

@@ -13,7 +13,7 @@ export const customerChatKinds = [
   'marketplace',
   'mail',
 ] as const;
-export const chatKinds = ['team', ...customerChatKinds] as const;
+const chatKinds = ['team', ...customerChatKinds] as const;
 
 export const MAX_MESSAGE_LENGTH = 8000;
 export const MAX_GROUP_MEMBERS = 1000;

@@ -17,7 +17,7 @@ export const canCheck = ({ hasFile, startedAt }: Import) =>
 export const hasAllRows = ({ startedAt, tally, totalRows }: Import) =>
   startedAt !== null && tally.rows === totalRows;
 
-export const hasPhotosLeft = ({ tally, photosFetched }: Import) =>
+const hasPhotosLeft = ({ tally, photosFetched }: Import) =>
   photosFetched < tally.photos;
 
 /** What `startImport` would do now, if anything. */

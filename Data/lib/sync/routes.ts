@@ -4,7 +4,7 @@ import { kindNames } from '../records/kinds';
 import { route } from '../route';
 import { changeSchema, feedCursor } from './schema';
 
-export const MAX_CHANGES = 5000;
+const MAX_CHANGES = 5000;
 
 export const syncRoutes = {
   listChanges: route({

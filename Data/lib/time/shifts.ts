@@ -3,7 +3,7 @@ import { sortBy } from '../search/smallLists';
 import type { Shift, ShiftStatus, TimeMark } from './schema';
 
 export const MINUTE_MS = 60_000;
-export const NIGHT_SHIFT_HOURS = 16;
+const NIGHT_SHIFT_HOURS = 16;
 
 /** A shift can be left all through its own day, and past midnight for the length of a night shift. */
 export function lastMomentToLeave(arrivedAt: string, timeZone: string): string {

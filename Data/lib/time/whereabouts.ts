@@ -5,8 +5,8 @@ import { sortBy } from '../search/smallLists';
 import type { Warehouse } from '../warehouses/schema';
 import type { Fix } from './schema';
 
-export const MAX_ERROR_M = 100;
-export const MAX_FIX_AGE_S = 120;
+const MAX_ERROR_M = 100;
+const MAX_FIX_AGE_S = 120;
 
 export interface Whereabouts {
   /** Why this does not count as being at work. It blocks an arrival and flags a leave. */

@@ -12,7 +12,7 @@ import { Problem, refuse } from '@unbolt/data/Problem';
 import { MAX_ROW_LENGTH } from './Table';
 
 const MB = 1024 * 1024;
-export const MAX_UNPACKED_MB = 1000;
+const MAX_UNPACKED_MB = 1000;
 /** Of a part that is held in memory whole, as a workbook's texts are. */
 const MAX_HELD_MB = 200;
 const MAX_PARTS = 50_000;

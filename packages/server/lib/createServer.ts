@@ -50,7 +50,7 @@ export interface ServerOptions {
   logLevel?: LogLevel;
 }
 
-export const MAX_BODY_BYTES = 1024 * 1024;
+const MAX_BODY_BYTES = 1024 * 1024;
 
 export async function createServer({
   database,

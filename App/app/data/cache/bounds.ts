@@ -9,7 +9,7 @@ import { replies, repliesOutdated } from './replies';
 export type RepliesState = ReturnType<typeof replies.reducer>;
 type Queries = RepliesState['queries'];
 
-export const MAX_REPLIES = 300;
+const MAX_REPLIES = 300;
 /** Counted apart, so that typing searches never pushes out what the copy cannot answer. */
 export const MAX_STOCK_REPLIES = 60;
 

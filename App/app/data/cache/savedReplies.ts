@@ -15,7 +15,7 @@ import { repliesRestored } from './replies';
 
 type Queries = RepliesState['queries'];
 
-export const MAX_SAVED_CHARACTERS = 1_500_000;
+const MAX_SAVED_CHARACTERS = 1_500_000;
 const WRITE_PAUSE_MS = 500;
 
 const sizes = new WeakMap<object, number>();

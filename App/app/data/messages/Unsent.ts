@@ -40,7 +40,7 @@ export interface Progress {
 const LIGHT_BYTES = 2 * 1024 * 1024;
 
 /** It takes too long for the messages after it to wait. */
-export const isHeavy = ({ files }: Unsent) =>
+const isHeavy = ({ files }: Unsent) =>
   files.some(({ type, bytes }) => type === 'video' || bytes > LIGHT_BYTES);
 
 /** Each chat has a line, and all heavy messages share one more. */

@@ -6,7 +6,7 @@ import { REFRESH_LIFE_MS } from '../features/auth/Sessions';
 import type { Services } from '../Services';
 
 /** An outbox outlasts its session, so a write may be repeated, or an upload sent, this much later. */
-export const OUTBOX_WAIT_MS = 2 * REFRESH_LIFE_MS;
+const OUTBOX_WAIT_MS = 2 * REFRESH_LIFE_MS;
 
 /** Rate counts are not here: `spend` clears them as it goes, since strangers can make any number. */
 export async function dropExpiredRows(

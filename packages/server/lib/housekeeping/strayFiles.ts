@@ -8,7 +8,7 @@ import { holdFailure, type MediaStore } from '../media/MediaStore';
 import type { Services } from '../Services';
 import { fileIdOf, mentionedAnywhere, namedFiles } from './namedFiles';
 
-export const GRACE_MS = 30 * DAY_MS;
+const GRACE_MS = 30 * DAY_MS;
 
 type Tools = Pick<Services, 'database' | 'media' | 'clock'>;
 

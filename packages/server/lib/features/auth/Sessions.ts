@@ -13,7 +13,7 @@ import { countAttempt, forgiveAttempt } from './throttle';
 import type { TokenSigner } from './TokenSigner';
 import { findUser, isRightPassword, lockUser } from './users';
 
-export const ACCESS_LIFE_MS = 15 * 60_000;
+const ACCESS_LIFE_MS = 15 * 60_000;
 export const REFRESH_LIFE_MS = 90 * DAY_MS;
 
 /** This soon after it was spent, a token is a slow duplicate and not a theft. */

@@ -10,7 +10,7 @@ import type { Services } from '../../Services';
 import { findShop } from '../storefront/shops';
 
 const MAX_STREAMS = 5000;
-export const MAX_STREAMS_PER_VISITOR = 20;
+const MAX_STREAMS_PER_VISITOR = 20;
 
 interface Watcher {
   companyId: string;
