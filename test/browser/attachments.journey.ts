@@ -63,7 +63,7 @@ async function attach(page, source, files) {
   await (await chooser).setFiles(files);
 }
 
-test('photos, files and videos reach a colleague, and a long video is refused (check 9)', async ({
+test('Acceptance 9: a long video is refused, while photos, files and videos reach a colleague', async ({
   page,
   context,
   company,

@@ -37,7 +37,7 @@ async function longPress(page, target) {
   await page.mouse.up();
 }
 
-test('two colleagues reply, label, forward, mute, file a chat and follow a deal number', async ({
+test('Acceptance 10: colleagues set and clear a label, reply, forward, mute, file a chat and follow a deal number', async ({
   page: phone,
   anotherDevice,
   company,

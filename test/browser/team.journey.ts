@@ -93,7 +93,7 @@ test('a task is dragged on a desk and finished with one tap on a phone', async (
   ]);
 });
 
-test('acceptance 7: 2 km away an arrival is blocked and a leave is flagged; a manager reviews it', async ({
+test('Acceptance 7: 2 km away an arrival is blocked and a leave is flagged; a manager reviews it', async ({
   page,
   server,
   anotherDevice,
