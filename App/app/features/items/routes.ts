@@ -30,7 +30,7 @@ declare module '@app/routes' {
   }
 }
 
-const useCount = () => useRead('countItems', { inYard: true }).data?.count;
+const useCount = () => useRead('countItems', {}).data?.count;
 
 export const itemScreens = {
   Stock: {
