@@ -5,8 +5,9 @@ import { newId } from '@unbolt/data/records/record';
 import { restartFeeds } from '@unbolt/server/backup/restore';
 
 import { MAX_STOCK_REPLIES } from '@app/data/cache/bounds';
-import { CACHE_FORMAT, READABLE_STOCK_FORMATS } from '@app/data/stored';
+import { READABLE_STOCK_FORMATS, STOCK_FORMAT } from '@app/data/stored';
 
+import { addPhoto } from '../support/photos';
 import { eventually, stockOf } from './handset';
 import { yardsOnRealServer } from './yard';
 
@@ -173,6 +174,7 @@ test.each(['contents', 'index 0', 'item 0'])(
 test("an older release's copy serves offline, and is rebuilt online", async () => {
   const yard = await newYard();
   const { id } = await yard.addItem({ name: 'Hood' });
+  await addPhoto(yard.owner, await yard.addItem());
   const phone = await yard.phoneOf(yard.owner);
   phone.setOffline(true);
   phone.stop();
@@ -180,14 +182,18 @@ test("an older release's copy serves offline, and is rebuilt online", async () =
   const contents = await cache.getItem('contents');
   await cache.setItem(
     'contents',
-    contents.replace(CACHE_FORMAT, READABLE_STOCK_FORMATS[0]),
+    contents.replace(STOCK_FORMAT, READABLE_STOCK_FORMATS.at(-1)),
   );
+  const index = await cache.getItem('index 0');
+  await cache.setItem('index 0', index.replace(/"hasPhoto":\w+,/g, ''));
   await phone.start();
+  const { data } = await phone.read('listItems', { noPhoto: true });
+  expect(data.map(item => item.name)).toEqual(['Hood']);
   expect((await phone.read('getItem', { id })).name).toBe('Hood');
 
   phone.setOffline(false);
   await eventually(async () =>
-    expect(await cache.getItem('contents')).toContain(CACHE_FORMAT),
+    expect(await cache.getItem('contents')).toContain(STOCK_FORMAT),
   );
   await catchesUp(phone, yard.owner);
 });

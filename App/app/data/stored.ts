@@ -25,9 +25,13 @@ export const CACHE_FORMAT = [
   ...Object.values(kinds).map(({ schema }) => Object.keys(schema.shape).length),
 ].join('.');
 
+/** Its number is raised when `indexEntry` changes, which leaves the viewed replies alone. */
+export const STOCK_FORMAT = `${CACHE_FORMAT}/2`;
+
 /** A release may first open with no signal. A stock copy in one of these formats serves until there is one. */
 export const READABLE_STOCK_FORMATS = [
   '1.15.10.10.25.35.9.14.11.8.17.12.12.17.19.12.7.17',
+  '1.15.9.10.10.10.25.37.9.14.13.18.11.8.17.12.12.17.19.12.26.16.7.17.11.20.9.8.22.14.18.23.7.8.13.17.10',
 ];
 
 /** A part takes 0.6 kB of memory, so a larger stock would get the app killed on a modest phone. */

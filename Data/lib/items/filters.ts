@@ -37,6 +37,7 @@ export const itemFilterFields = {
   addedBefore: stamp.describe('Cards made before this moment.'),
   inYard: queryFlag.optional().describe('In stock or reserved.'),
   noShelf: queryFlag.optional().describe('In the yard, but on no shelf.'),
+  noPhoto: queryFlag.optional().describe('In the yard, but without a photo.'),
   deleted: z
     .enum(['hidden', 'last', 'only'])
     .optional()

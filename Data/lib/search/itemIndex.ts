@@ -31,6 +31,7 @@ export function indexEntry(item: Item) {
     warehouseId: item.warehouseId,
     shelfId: item.shelfId,
     shelfCode: item.shelfCode,
+    hasPhoto: item.photos.length > 0,
     numberKeys: numberKeys(item),
     searchText: searchLines(item).join('\n'),
   };
@@ -47,15 +48,16 @@ function holds(searchText: string, { spellings, lines }: WantedWord): boolean {
 
 /** The test of whether an item answers a query, for stock that is kept in memory. */
 export function matcherFor(query: ItemFilter & { numberKey?: string }) {
-  const { deleted = 'hidden', inYard, noShelf, numberKey } = query;
+  const { deleted = 'hidden', inYard, noShelf, noPhoto, numberKey } = query;
   const { addedFrom, addedBefore } = query;
   const exact = exactFilters.filter(field => query[field] !== undefined);
   const words = wantedWords(query);
   return (entry: IndexEntry): boolean =>
     (deleted === 'last' || entry.deleted === (deleted === 'only')) &&
     exact.every(field => entry[field] === query[field]) &&
-    (!(inYard || noShelf) || isInYard(entry)) &&
+    (!(inYard || noShelf || noPhoto) || isInYard(entry)) &&
     (!noShelf || entry.shelfId === null) &&
+    (!noPhoto || !entry.hasPhoto) &&
     (!addedFrom || entry.createdAt >= addedFrom) &&
     (!addedBefore || entry.createdAt < addedBefore) &&
     (numberKey === undefined || entry.numberKeys.includes(numberKey)) &&

@@ -6,6 +6,7 @@ import { conditions, itemStatuses, sides } from '@unbolt/data/items/schema';
 import { searchModes } from '@unbolt/data/search/schema';
 
 import { newYard } from '../../support/newYard';
+import { addPhoto } from '../../support/photos';
 
 const seed = 20_270_107;
 
@@ -48,6 +49,7 @@ const filters = fc.record({
   side: sometimes(fc.constantFrom(...sides)),
   inYard: sometimes(fc.boolean()),
   noShelf: sometimes(fc.boolean()),
+  noPhoto: sometimes(fc.boolean()),
   deleted: fc.constantFrom(undefined, 'hidden', 'last', 'only'),
   shelf: sometimes(fc.nat(2)),
   donor: sometimes(fc.nat(1)),
@@ -73,8 +75,10 @@ async function stocked(server) {
     shelfId: shelves[shelf]?.id,
     donorId: donors[donor]?.id,
   });
-  for (const { fate, ...fields } of parts) {
-    await yard[fate](await yard.addItem(withIds(fields)));
+  for (const [index, { fate, ...fields }] of parts.entries()) {
+    const item = await yard.addItem(withIds(fields));
+    if (index % 8 === 0) await addPhoto(yard.owner, item);
+    await yard[fate](item);
   }
   return async (filter, how) => {
     const hits = await yard.owner.all('search', { ...withIds(filter), ...how });
@@ -103,7 +107,9 @@ export async function expectSearchesToAgree(fake, real) {
     {
       seed,
       numRuns,
-      examples: itemSorts.map(sort => [{}, { mode: 'advanced', sort }]),
+      examples: [{}, { noPhoto: true }].flatMap(filter =>
+        itemSorts.map(sort => [filter, { mode: 'advanced', sort }]),
+      ),
     },
   );
   // Agreeing on nothing but empty lists would prove little.

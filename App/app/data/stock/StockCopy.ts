@@ -5,10 +5,10 @@ import type { Change, SocketMessage } from '@unbolt/data/sync/schema';
 import { Chore } from '../Chore';
 import { failureOf, isUnknownCursor, RequestError } from '../Failure';
 import {
-  CACHE_FORMAT,
   MAX_COPIED_ITEMS,
   openCache,
   READABLE_STOCK_FORMATS,
+  STOCK_FORMAT,
 } from '../stored';
 import { syncChanged, type SyncState } from '../syncStatus';
 import type { Visit } from '../Visit';
@@ -47,7 +47,7 @@ export class StockCopy {
     const labelOf = (format: string) => `${format} ${visit.scope}`;
     this.pages = new StockPages(
       this.cache.disk,
-      labelOf(CACHE_FORMAT),
+      labelOf(STOCK_FORMAT),
       READABLE_STOCK_FORMATS.map(labelOf),
     );
   }

@@ -116,7 +116,10 @@ export class StockPages {
       );
       while (changed.length > 0) {
         const batch = changed.splice(0, PAGES_PER_READ);
-        const pages = await this.read<Slim<StockKind>>(kind, batch, indexKey);
+        const pages =
+          contents.label === this.label
+            ? await this.read<Slim<StockKind>>(kind, batch, indexKey)
+            : await this.indexAnew(kind, batch);
         pages.forEach((entries, page) => this.remember(kind, page, entries));
       }
     }
@@ -213,6 +216,17 @@ export class StockPages {
         if (!Array.isArray(rows)) throw new UnusableCopy();
         return [page, rows];
       }),
+    );
+  }
+
+  /** An older release's index lacks what newer filters read. */
+  private async indexAnew(kind: StockKind, wanted: number[]) {
+    const pages = await this.read<RecordOf<StockKind>>(kind, wanted);
+    return new Map(
+      [...pages].map(([page, records]) => [
+        page,
+        records.map(record => slim(kind, record)),
+      ]),
     );
   }
 

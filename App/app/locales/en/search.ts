@@ -20,6 +20,7 @@ export const search = {
     number: 'Manufacturer number',
     car: 'Car',
     noShelf: 'No shelf',
+    noPhoto: 'No photo',
     deleted: 'Only deleted cards',
     inYard: 'In stock or reserved',
   },

@@ -22,6 +22,7 @@ export const search: Translation<typeof english> = {
     number: 'Номер производителя',
     car: 'Автомобиль',
     noShelf: 'Без полки',
+    noPhoto: 'Без фото',
     deleted: 'Только удалённые',
     inYard: 'В наличии и в резерве',
   },

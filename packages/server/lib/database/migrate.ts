@@ -25,6 +25,7 @@ import feeds from './migrations/018-feeds';
 import housekeeping from './migrations/019-housekeeping';
 import speed from './migrations/020-speed';
 import totals from './migrations/021-totals';
+import noPhoto from './migrations/022-no-photo';
 
 /** A released script never changes: add another. */
 const scripts = {
@@ -49,6 +50,7 @@ const scripts = {
   '019-housekeeping': housekeeping,
   '020-speed': speed,
   '021-totals': totals,
+  '022-no-photo': noPhoto,
 };
 
 export const migrationNames = Object.keys(scripts);

@@ -8,7 +8,7 @@ import type { Actions } from '@app/components/Action';
 import { useChoiceMenu } from '@app/components/prompts/useChoiceMenu';
 import { useRead } from '@app/data/hooks/useRead';
 import { useCan } from '@app/data/session/member';
-import type { StockFilter } from '@app/features/search/stockFilter';
+import { type StockFilter, stockGaps } from '@app/features/search/stockFilter';
 import { useAsk } from '@app/hooks/useAsk';
 import { useFormat } from '@app/hooks/useFormat';
 import { useIsDesk } from '@app/hooks/useIsDesk';
@@ -27,7 +27,7 @@ export function useFilterChips(
   const hasDonors = useCan('donors.read');
   const isDesk = useIsDesk();
   const { dayOf } = useFormat();
-  const { donorId, shelfId, noShelf, addedFrom, addedBefore } = filter;
+  const { donorId, shelfId, addedFrom, addedBefore } = filter;
   const shelf = useRead('getShelf', shelfId ? { id: shelfId } : null).data;
   const donor = useRead(
     'getDonor',
@@ -83,11 +83,11 @@ export function useFilterChips(
         onChange: value => change({ [field]: value }),
       }),
     ),
-    {
-      label: t('search.filters.noShelf'),
-      isChecked: noShelf,
-      onPress: () => change({ noShelf: noShelf ? undefined : true }),
-    },
+    ...stockGaps.map(gap => ({
+      label: t(`search.filters.${gap}`),
+      isChecked: filter[gap],
+      onPress: () => change({ [gap]: filter[gap] ? undefined : true }),
+    })),
     ...linked,
   ];
 }

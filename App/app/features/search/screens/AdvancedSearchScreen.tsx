@@ -12,7 +12,7 @@ import { useItemOptions } from '@app/features/items/hooks/useItemOptions';
 import { useAnswer } from '@app/hooks/useAsk';
 import { useForm } from '@app/hooks/useForm';
 
-import { type StockFilter, stockFilterSchema } from '../stockFilter';
+import { type StockFilter, stockFilterSchema, stockGaps } from '../stockFilter';
 
 const typedFilters = ['name', 'number', 'car'] as const;
 const pickedFilters = [
@@ -66,11 +66,14 @@ export default function AdvancedSearchScreen(initial: StockFilter) {
             {...form.field(field)}
           />
         ))}
-        <SwitchField
-          label={t('search.filters.noShelf')}
-          value={Boolean(values.noShelf)}
-          onChange={isOn => change({ noShelf: isOn || undefined })}
-        />
+        {stockGaps.map(gap => (
+          <SwitchField
+            key={gap}
+            label={t(`search.filters.${gap}`)}
+            value={Boolean(values[gap])}
+            onChange={isOn => change({ [gap]: isOn || undefined })}
+          />
+        ))}
         <SwitchField
           label={t('search.filters.deleted')}
           value={values.deleted === 'only'}

@@ -64,11 +64,13 @@ export function matchingItems(
   for (const field of exact) {
     items = items.where(sql.ref(field), '=', filter[field]);
   }
-  // One warehouse or status may hold nearly every part, and another a handful.
-  if (exact.length > 0) items = items.modifyEnd(plannedEachTime);
-  if (filter.inYard || filter.noShelf) items = items.where(inYard);
-  if (filter.noShelf) items = items.where('shelfId', 'is', null);
-  const { addedFrom, addedBefore } = filter;
+  // The same filter may leave nearly every part of one yard, and a handful of another's.
+  if (exact.length > 0 || filter.noPhoto)
+    items = items.modifyEnd(plannedEachTime);
+  const { noShelf, noPhoto, addedFrom, addedBefore } = filter;
+  if (filter.inYard || noShelf || noPhoto) items = items.where(inYard);
+  if (noShelf) items = items.where('shelfId', 'is', null);
+  if (noPhoto) items = items.where(sql<SqlBool>`photos = '[]'`);
   if (addedFrom) items = items.where('createdAt', '>=', addedFrom);
   if (addedBefore) items = items.where('createdAt', '<', addedBefore);
   if (filter.numberKey !== undefined) {
