@@ -111,7 +111,7 @@ export const problemTypes = {
   last_desk: [422, 'A company needs at least one cash desk.'],
   too_many_rows: [
     422,
-    'A file holds at most {{limit}} rows. Choose a shorter period.',
+    'A file holds at most {{limit}} rows. Choose a shorter period or a narrower filter.',
   ],
 
   document_empty: [422, 'Add a part to the document first.'],

@@ -17,6 +17,9 @@ import { findItemIds } from '../items/queries';
 
 type Question = ParsedInput<'exportCsv'>;
 
+/** Under the headers. A spreadsheet drops the rest when it opens the file. */
+const MAX_SHEET_ROWS = 2 ** 20 - 1;
+
 async function selected(data: CompanyData, itemIds: string[]) {
   const ids = [...new Set(itemIds)];
   const found = await data.getMany('item', ids);
@@ -82,6 +85,7 @@ async function tableFor(
     name: `stock-${dayOf(now, member.timeZone)}`,
     columns: stockColumnsIn(language),
     rows: rows(),
+    count: ids.length,
   };
 }
 
@@ -98,7 +102,10 @@ export const exportFiles: FilesFor<typeof exportRoutes> = {
   },
 
   async exportXlsx(context, question) {
-    const { name, columns, rows } = await tableFor(context, question);
+    const { name, columns, rows, count } = await tableFor(context, question);
+    if (count > MAX_SHEET_ROWS) {
+      refuse('too_many_rows', { limit: MAX_SHEET_ROWS });
+    }
     const { xlsxStream } =
       await import('@unbolt/integration-spreadsheets/writeXlsx');
     const content = xlsxStream([
