@@ -18,6 +18,7 @@ import { WritePath } from '@unbolt/server/write/WritePath';
 
 import { dropDatabase, ensureDatabase } from '../../dev/databases';
 import { testLogin } from '../../dev/logins';
+import { eventually } from '../support/liveSocket';
 
 const name = `unbolt_test_${randomUUID().slice(0, 8)}`;
 const database = await connectDatabase(await ensureDatabase(name));
@@ -106,6 +107,33 @@ test('counts match the lists for parts from before the totals, for later ones, a
   await sql`select fold_stock_totals()`.execute(database.sql);
   await expectCountsToMatchLists();
   expect(await data.from('stockTotals').selectAll().execute()).toHaveLength(5);
+});
+
+test('two servers that fold at once, amid trade and under an old snapshot, change no count', async () => {
+  const fold = sql`select fold_stock_totals()`;
+  await database.transaction(async ({ sql: backup }) => {
+    await sql`set transaction isolation level repeatable read`.execute(backup);
+    const countAsOfThen = () =>
+      countItems(new CompanyData(backup, owner.companyId), {});
+    const before = await countAsOfThen();
+    await trade();
+
+    let second, hasEnded;
+    await database.transaction(async ({ sql: first }) => {
+      await fold.execute(first);
+      second = fold.execute(database.sql).then(() => (hasEnded = true));
+      // It has nothing to wait for if the upkeep happened to fold before both.
+      await eventually(async () => {
+        const waiting = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+        const { rows } = await waiting.execute(first);
+        expect(hasEnded || rows.length > 0).toBe(true);
+      });
+      await trade();
+    });
+    await second;
+    expect(await countAsOfThen()).toEqual(before);
+  });
+  await expectCountsToMatchLists();
 });
 
 test('sorted pages miss nothing, whether the matches are near or over a thousand cards away', async () => {
