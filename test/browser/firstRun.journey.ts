@@ -77,6 +77,7 @@ test('from an empty server to a sale that drops a part from a feed', async ({
     await expect(button(page, 'Currency RUB')).toBeVisible();
     await tap(page, 'Time zone Asia/Vladivostok');
     await page.getByRole('searchbox').fill('yakutsk');
+    await expect(button(page, /^Asia\//)).toHaveCount(1);
     await tap(page, /^Asia.Yakutsk/);
     await expect(button(page, 'Time zone Asia/Yakutsk')).toBeVisible();
     await finishWizard(page);

@@ -23,6 +23,8 @@ test('a quick typist is told from a scanner', () => {
   expect(enterAfter('A10', [0, 80, 160, 240])?.mayBeTyped).toBe(true);
   expect(enterAfter('ok', [0, 40, 90])?.mayBeTyped).toBe(true);
   expect(enterAfter('B7', [0, 10, 20])?.mayBeTyped).toBe(false);
+  expect(enterAfter('b7', [0, 10, 20])?.mayBeTyped).toBe(false);
+  expect(enterAfter('Да 2', [0, 1, 2, 3, 4])?.mayBeTyped).toBe(true);
 });
 
 test('Enter after a pause, or after Space, is the user’s own', () => {

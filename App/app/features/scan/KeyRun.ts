@@ -4,6 +4,10 @@ const FASTER_THAN_FINGERS_MS = 50;
 // Fingers can roll over a short word, such as “ok”, twice as fast.
 const SHORT_WORD = 3;
 
+/** Dictation, text expanders and remote desktops type words as fast as a scanner. */
+const hasWord = (text: string) =>
+  text.split(' ').some(part => !/\d/.test(part) && part !== part.toUpperCase());
+
 /** A hand scanner is a keyboard: its code is a run of keys without a pause, then Enter. */
 export class KeyRun {
   private text = '';
@@ -30,6 +34,9 @@ export class KeyRun {
     if (!text) return undefined;
     const pace = (at - this.firstAt) / text.length;
     const limit = FASTER_THAN_FINGERS_MS / (text.length > SHORT_WORD ? 1 : 2);
-    return { text, mayBeTyped: text.length < 2 || pace > limit };
+    return {
+      text,
+      mayBeTyped: text.length < 2 || pace > limit || hasWord(text),
+    };
   }
 }
