@@ -31,7 +31,7 @@ test('a return made offline syncs, and its payout can be undone', async ({
   await signIn(page, await add('sales'), `/documents/${draft.id}`);
   await tap(page, /^Door/);
   await pick(page, 'Deal #1');
-  await tap(page, 'Return some parts');
+  await tap(page, 'Return parts');
   await page.getByRole('checkbox', { name: /^Mirror/ }).click();
   await field(page, 'Reason').fill('Wrong side');
 

@@ -130,7 +130,7 @@ test('one line of a deal is returned and paid out', async () => {
   await signIn();
   await open('Deals', /#1 · Walk-in/);
 
-  await tapStep('Return some parts');
+  await tapStep('Return parts');
   fireEvent.press(await screen.findByRole('checkbox', { name: /Mirror/ }));
   await submit('Return from deal #1', 'Post');
   await tapStep(/^Pay out 800/);

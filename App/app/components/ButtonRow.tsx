@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 80,
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: 7,
   },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, usePalette } from '@app/theme';
 
@@ -14,15 +14,19 @@ interface Props {
   onPress(): void;
 }
 
+/** On a narrower screen, a word as long as «Инвентаризация» would break in two. */
+const ROOMY_WIDTH = 360;
+
 export default function Tile({ label, icon, tint, count, onPress }: Props) {
   const { card } = usePalette();
+  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
   return (
     <Touchable
       aria-label={count === undefined ? label : `${label}: ${count}`}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: card }]}
     >
-      <Text ink="secondary" weight="medium">
+      <Text size={isRoomy ? 'body' : 'detail'} ink="secondary" weight="medium">
         {label}
       </Text>
       <View style={styles.top}>

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: TARGET,
-    paddingHorizontal: 8,
+    paddingHorizontal: 3,
     borderRadius: 9,
   },
 });

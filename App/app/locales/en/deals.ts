@@ -133,7 +133,7 @@ export const deals = {
   undone: 'Undone by {{name}}, {{when}}',
 
   returns: 'Returns',
-  returnParts: 'Return some parts',
+  returnParts: 'Return parts',
   returnNumbered: 'Return #{{number}}',
   returned: 'Returned',
   settled: 'Settled',

@@ -138,7 +138,7 @@ export const deals: Translation<typeof english> = {
   undone: 'Отмена: {{name}}, {{when}}',
 
   returns: 'Возвраты',
-  returnParts: 'Вернуть часть деталей',
+  returnParts: 'Вернуть детали',
   returnNumbered: 'Возврат №{{number}}',
   returned: 'Возвращена',
   settled: 'Рассчитались',

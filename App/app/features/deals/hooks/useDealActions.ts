@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { mdiArchiveArrowDownOutline, mdiUndo } from '@mdi/js';
+import { mdiArchiveArrowDownOutline } from '@mdi/js';
 
 import type { Deal } from '@unbolt/data/deals/schema';
 import {
@@ -85,7 +85,6 @@ export function useDealActions(deal: Deal, attempt: Attempt) {
     others: [
       step('stepBack', {
         label: t('deals.stepBack'),
-        icon: mdiUndo,
         isBusy: commands.stepBack.isRunning,
         onPress: stepBack,
       }),
