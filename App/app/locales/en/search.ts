@@ -12,6 +12,7 @@ export const search = {
   wholeNumberHint:
     'Number search needs the whole number. Spaces, dots and hyphens do not matter.',
   fewerWordsHint: 'Try fewer or shorter words.',
+  noneFitsHint: 'No part fits these filters.',
   tryWords: 'Search part of it',
   pickOne: 'Pick a card',
   match: 'Matched by',

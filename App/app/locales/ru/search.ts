@@ -14,6 +14,7 @@ export const search: Translation<typeof english> = {
   checkCode: 'Проверьте код и попробуйте снова.',
   wholeNumberHint: 'Введите номер целиком. Пробелы, точки и дефисы не важны.',
   fewerWordsHint: 'Попробуйте ввести меньше слов или сократить их.',
+  noneFitsHint: 'Под эти фильтры не подходит ни одна деталь.',
   tryWords: 'Искать по части',
   pickOne: 'Выберите карточку',
   match: 'Совпадение',

@@ -44,15 +44,17 @@ export default function StockScreen(params: Params) {
     if (chosen) change({ ...noFilter, ...chosen });
   }
 
+  const wordsHint = isByNumber ? 'wholeNumberHint' : 'fewerWordsHint';
   const nothingFound: EmptyStateProps = {
     icon: mdiMagnify,
     title: t('search.nothing'),
-    hint: t(isByNumber ? 'search.wholeNumberHint' : 'search.fewerWordsHint'),
+    hint: t(`search.${isSearch ? wordsHint : 'noneFitsHint'}`),
     actions: [
-      isByNumber && {
-        label: t('search.tryWords'),
-        onPress: () => change({ by: undefined }),
-      },
+      isSearch &&
+        isByNumber && {
+          label: t('search.tryWords'),
+          onPress: () => change({ by: undefined }),
+        },
       filterCount > 0 && {
         label: t('search.reset'),
         onPress: () => change(noFilter),
