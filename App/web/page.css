@@ -8,6 +8,7 @@ body,
 
 html {
   color-scheme: light dark;
+  scrollbar-color: #8a8e9780 transparent;
 }
 
 #root {
@@ -15,7 +16,6 @@ html {
 }
 
 * {
-  scrollbar-color: #8a8e9780 transparent;
   scrollbar-width: thin;
 }
 
@@ -32,7 +32,7 @@ html {
 }
 
 /* A switch's own input is invisible. */
-:has(> [role='switch']:focus-visible) {
+:focus-within:has(> [role='switch']:focus-visible) {
   border-radius: 12px;
   outline: 2px solid #3d84ee;
   outline-offset: 3px;

@@ -1,4 +1,10 @@
-import { type ComponentType, useEffect, useReducer, useState } from 'react';
+import {
+  type ComponentType,
+  memo,
+  useEffect,
+  useReducer,
+  useState,
+} from 'react';
 import type { ParamListBase, RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
@@ -30,6 +36,26 @@ export async function loadScreensAhead(isWanted: () => boolean): Promise<void> {
   }
 }
 
+interface BodyProps {
+  screen: Screen;
+  params?: Record<string, unknown>;
+}
+
+const haveSameValues = (before: BodyProps, after: BodyProps) =>
+  before.screen === after.screen &&
+  Object.keys({ ...before.params, ...after.params }).every(
+    name => before.params?.[name] === after.params?.[name],
+  );
+
+// Returning to a section gives it new parameters that say the same. The screen
+// itself is not wrapped, since React 19.2 leaves a memo's effect events stale.
+const ScreenBody = memo(function ScreenBody({
+  screen: Loaded,
+  params,
+}: BodyProps) {
+  return <Loaded {...params} />;
+}, haveSameValues);
+
 function RoutedScreen({ route }: { route: RouteProp<ParamListBase> }) {
   const { releases } = useDevice().connection;
   const [, redraw] = useReducer((count: number) => count + 1, 0);
@@ -51,7 +77,11 @@ function RoutedScreen({ route }: { route: RouteProp<ParamListBase> }) {
     );
   }
   const { id } = (route.params ?? {}) as { id?: string };
-  return Loaded ? <Loaded key={id} {...route.params} /> : <Spinner />;
+  return Loaded ? (
+    <ScreenBody key={id} screen={Loaded} params={{ ...route.params }} />
+  ) : (
+    <Spinner />
+  );
 }
 
 const stackScreens = (isModal: boolean) =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { sum } from '@unbolt/data/money';
 
@@ -46,13 +46,25 @@ export function greatestNeedMet(
   }
 }
 
-export const cellStyle = ({
+const cellStyles = new Map<string, ViewStyle>();
+
+/** Made once, since the web works an inline style out again for every cell. */
+export function cellStyle({
   width,
   isNumber,
-}: Pick<Column<never>, 'width' | 'isNumber'>): ViewStyle => ({
-  ...(width ? { width } : { flex: 1, minWidth: 0 }),
-  flexDirection: 'row',
-  alignItems: 'center',
-  justifyContent: isNumber ? 'flex-end' : 'flex-start',
-  paddingHorizontal: 8,
-});
+}: Pick<Column<never>, 'width' | 'isNumber'>): ViewStyle {
+  const key = `${width} ${isNumber}`;
+  const style =
+    cellStyles.get(key) ??
+    StyleSheet.create({
+      cell: {
+        ...(width ? { width } : { flex: 1, minWidth: 0 }),
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: isNumber ? 'flex-end' : 'flex-start',
+        paddingHorizontal: 8,
+      },
+    }).cell;
+  cellStyles.set(key, style);
+  return style;
+}

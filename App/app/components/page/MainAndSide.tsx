@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsPainted } from '@app/hooks/useIsPainted';
+
 import { useIsWide } from './exit';
 
 interface Props {
@@ -10,10 +12,13 @@ interface Props {
 /** Like `Columns`, but the second is narrow and the first takes the rest. */
 export default function MainAndSide({ children: [main, side] }: Props) {
   const isWide = useIsWide();
+  const showsSide = useIsPainted() || isWide;
   return (
     <View style={[styles.stack, isWide && styles.row]}>
       <View style={[styles.stack, isWide && styles.main]}>{main}</View>
-      <View style={[styles.stack, isWide && styles.side]}>{side}</View>
+      <View style={[styles.stack, isWide && styles.side]}>
+        {showsSide && side}
+      </View>
     </View>
   );
 }

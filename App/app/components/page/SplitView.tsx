@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackButton } from '@app/hooks/useBackButton';
 import type { DetailPane } from '@app/hooks/useDetailPane';
+import { useIsPainted } from '@app/hooks/useIsPainted';
 import { useShortcut } from '@app/hooks/useShortcut';
 import { usePalette } from '@app/theme';
 
@@ -15,6 +16,11 @@ export interface SplitViewProps {
   /** The card's own screen. */
   card(props: { id: string }): ReactNode;
   children: ReactNode;
+}
+
+/** The list makes room in the frame that answers the tap, and the first card follows in the next. */
+function AfterPaint({ children }: { children: ReactNode }) {
+  return useIsPainted() && children;
 }
 
 /** A list with the open card beside it. */
@@ -43,9 +49,11 @@ export default function SplitView({
               leave: pane.close,
             }}
           >
-            <CrashNet key={pane.id}>
-              <Card id={pane.id} />
-            </CrashNet>
+            <AfterPaint>
+              <CrashNet key={pane.id}>
+                <Card id={pane.id} />
+              </CrashNet>
+            </AfterPaint>
           </ExitContext>
         </View>
       ) : null}
