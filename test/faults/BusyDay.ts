@@ -29,20 +29,24 @@ export class BusyDay {
   wantsImport = false;
   isOver = false;
   told = { names: [], deals: [], cards: [], files: [], income: 0, balance: 0 };
+  /** By route. */
+  firstWrites = {};
 
   /** As the app does, it repeats a request under one key until the answer is definite. */
   client = {
     create: (name, fields) =>
       this.client.call(name, { id: newId(), ...fields }),
-    call: async (name, input) => {
-      const headers = { 'idempotency-key': newId() };
+    call: async (name, input, key = newId()) => {
+      const headers = { 'idempotency-key': key };
       for (; !this.isAbandoned; this.repeats++) {
         const answer = await this.owner
           .attempt(name, input, headers)
           .catch(() => {});
         if (answer?.status < 500) {
           expect(answer.status, `${name}: ${answer.body.detail}`).toBe(200);
-          if (name !== 'getImport') this.writes++;
+          if (name === 'getImport') return answer.body;
+          this.writes++;
+          this.firstWrites[name] ??= { input, key, body: answer.body };
           return answer.body;
         }
         await Promise.all([setTimeout(RETRY_MS), this.server.started]);
@@ -188,6 +192,7 @@ export class BusyDay {
     await this.working;
     const { owner, phone, told } = this;
     await eventually(() => expect(phone.unsent).toEqual([]));
+    await this.repeatFirstWrites();
 
     const stock = await stockOf(owner);
     const parts = stock.filter(record => record.article);
@@ -213,6 +218,14 @@ export class BusyDay {
       expect(versions(await phone.copy()) === versions(stock)).toBe(true),
     );
     expect(await breachesIn(this.server)).toEqual([]);
+  }
+
+  /** Few faults fall between a commit and its answer, so these are sent as if theirs had. */
+  async repeatFirstWrites() {
+    for (const [name, first] of Object.entries(this.firstWrites)) {
+      const again = await this.client.call(name, first.input, first.key);
+      expect(again, name).toEqual(first.body);
+    }
   }
 
   async expectFilesWhole() {
