@@ -17,16 +17,26 @@ type Queries = RepliesState['queries'];
 
 const MAX_SAVED_CHARACTERS = 1_500_000;
 const WRITE_PAUSE_MS = 500;
+/** A list that is scrolled further is not written again, and leaves room for the others. */
+const MAX_SAVED_PAGES = 10;
+
+type List = Record<'pages' | 'pageParams', object[]>;
+
+const isList = (reply: object): reply is List => 'pageParams' in reply;
+
+const startOf = ({ pages, pageParams }: List) => ({
+  pages: pages.slice(0, MAX_SAVED_PAGES),
+  pageParams: pageParams.slice(0, MAX_SAVED_PAGES),
+});
+
+const savedPartsOf = (reply: object) =>
+  isList(reply) ? startOf(reply).pages : [reply];
 
 const sizes = new WeakMap<object, number>();
 
-/** By page, so that a long list is not written out again as it grows. */
-function sizeOf(reply: object): number {
-  if ('pageParams' in reply && 'pages' in reply) {
-    return sum((reply.pages as object[]).map(sizeOf));
-  }
-  const size = sizes.get(reply) ?? JSON.stringify(reply).length;
-  sizes.set(reply, size);
+function sizeOf(part: object): number {
+  const size = sizes.get(part) ?? JSON.stringify(part).length;
+  sizes.set(part, size);
   return size;
 }
 
@@ -34,17 +44,20 @@ function toSave(queries: Queries) {
   const saved: Record<string, object> = {};
   let room = MAX_SAVED_CHARACTERS;
   for (const { key, entry } of worthKeeping(queries)) {
-    if (!entry.data || sizeOf(entry.data) > room) continue;
-    room -= sizeOf(entry.data);
-    saved[key] = { ...entry, status: 'fulfilled', error: undefined };
+    if (!entry.data) continue;
+    const size = sum(savedPartsOf(entry.data).map(sizeOf));
+    if (size > room) continue;
+    room -= size;
+    const data = isList(entry.data) ? startOf(entry.data) : entry.data;
+    saved[key] = { ...entry, data, status: 'fulfilled', error: undefined };
   }
   return saved;
 }
 
 const repliesIn = (queries: Queries) =>
-  Object.values(queries)
-    .map(entry => entry?.data)
-    .filter(Boolean);
+  Object.values(queries).flatMap(entry =>
+    entry?.data ? savedPartsOf(entry.data) : [],
+  );
 
 /** Puts back what the member saw last time, and saves what they see until the visit is over. */
 export async function keepReplies(visit: Visit): Promise<void> {
