@@ -44,7 +44,7 @@ export default function Chips({ chips }: { chips: Actions }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, columnGap: 6 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: TARGET / 2,
   },
-  onDesk: { minHeight: 34, paddingHorizontal: 12 },
+  onDesk: { minHeight: 34, paddingHorizontal: 10 },
   label: { fontSize: 14, flexShrink: 1 },
 });
