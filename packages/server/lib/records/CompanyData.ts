@@ -1,5 +1,6 @@
 import {
   type AliasedRawBuilder,
+  CompiledQuery,
   type SelectQueryBuilder,
   sql,
   type SqlBool,
@@ -42,6 +43,13 @@ const columnLists = Object.fromEntries(
   kindNames.map(kind => [kind, sql.raw(columnListOf(kind)).as('id')]),
 ) as Record<Kind, AliasedRawBuilder<unknown, 'id'>>;
 
+const selections = new Map(
+  kindNames.map(kind => [
+    kind,
+    `select ${columnListOf(kind)} from "${stores[kind].table}" where "companyId" = $1`,
+  ]),
+);
+
 /**
  * Unlike IN, one statement serves a list of any length. A single value has its
  * own, because PostgreSQL would plan the general one anew for each.
@@ -77,11 +85,20 @@ export class CompanyData {
     ) as unknown as RecordQuery<K>;
   }
 
+  /** For the busiest look-ups, where building a query would be a fifth of the work. `value` is `$2`. */
+  async lookUp<K extends Kind>(kind: K, test: string, value: unknown) {
+    const { rows } = await this.database.executeQuery<RecordOf<K>>(
+      CompiledQuery.raw(`${selections.get(kind)} and (${test})`, [
+        this.companyId,
+        value,
+      ]),
+    );
+    return rows;
+  }
+
   async get<K extends Kind>(kind: K, id: string): Promise<RecordOf<K>> {
-    const [record] = await this.records(kind)
-      .where(sql<SqlBool>`id = ${id}`)
-      .execute();
-    return (record as RecordOf<K> | undefined) ?? refuse('not_found');
+    const [record] = await this.lookUp(kind, 'id = $2', id);
+    return record ?? refuse('not_found');
   }
 
   async getMany<K extends Kind>(kind: K, ids: readonly string[]) {

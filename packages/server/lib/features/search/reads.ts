@@ -1,24 +1,23 @@
-import { sql, type SqlBool } from 'kysely';
-
 import type { searchRoutes } from '@unbolt/data/search/routes';
 import { search, type StockIndex } from '@unbolt/data/search/search';
 
-import { type CompanyData, isAnyOf } from '../../records/CompanyData';
+import type { CompanyData } from '../../records/CompanyData';
 import type { ReadsFor } from '../../records/Reads';
 import { findItems } from '../items/queries';
 
 function stockIndex(data: CompanyData): StockIndex {
-  function holdsCode(keys: string[]) {
-    const holders = data
-      .from('codes')
-      .select('recordId')
-      .where(isAnyOf('key', keys));
-    return sql<SqlBool>`id = any(array${holders})`;
+  function byCode<K extends 'item' | 'shelf'>(kind: K, keys: string[]) {
+    const isOne = keys.length === 1;
+    const holders = `select "recordId" from codes where "companyId" = $1 and key = ${isOne ? '$2' : 'any($2)'}`;
+    return data.lookUp(
+      kind,
+      `id = any(array(${holders}))`,
+      isOne ? keys[0] : keys,
+    );
   }
   return {
-    itemsByCode: keys => data.records('item').where(holdsCode(keys)).execute(),
-    shelvesByCode: keys =>
-      data.records('shelf').where(holdsCode(keys)).execute(),
+    itemsByCode: keys => byCode('item', keys),
+    shelvesByCode: keys => byCode('shelf', keys),
     items: query => findItems(data, query),
   };
 }
