@@ -19,7 +19,6 @@ function SidebarLink({ entrance, isActive }: Props) {
   const { wash } = usePalette();
   return (
     <Touchable
-      key={entrance.screen}
       aria-current={isActive ? 'page' : undefined}
       style={[styles.link, isActive && { backgroundColor: wash.accent }]}
       onPress={entrance.open}

@@ -23,9 +23,8 @@ const insertInto = (table: Table) =>
       ),
   );
 
-/** Sorted, so that the same fields changed in any order share a statement. */
 const updateOf = (table: Table, fields: string[]) =>
-  table.statement(`update ${fields.sort().join()}`, ({ name, columns }) => {
+  table.statement(`update ${fields.join()}`, ({ name, columns }) => {
     const sent = columns.filter(
       column => column.name === 'id' || fields.includes(column.name),
     );
@@ -46,7 +45,8 @@ const MAX_COMBINATIONS = 40;
 const combinations = new Map<Kind, Set<string>>();
 
 function fieldsToSet(kind: Kind, changed: ReadonlySet<string>): string[] {
-  const fields = [...changed, 'version', 'updatedAt'];
+  // Sorted, so that the same fields changed in any order are one combination.
+  const fields = [...changed, 'version', 'updatedAt'].sort();
   const known = combinations.get(kind) ?? new Set();
   const combination = fields.join();
   if (known.size < MAX_COMBINATIONS) {
@@ -54,7 +54,9 @@ function fieldsToSet(kind: Kind, changed: ReadonlySet<string>): string[] {
   }
   return known.has(combination)
     ? fields
-    : Object.keys(kinds[kind].schema.shape);
+    : Object.keys(kinds[kind].schema.shape).filter(
+        field => field !== 'companyId',
+      );
 }
 
 function valuesOf<K extends Kind>(

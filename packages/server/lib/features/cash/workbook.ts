@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { CashFilter, CashTotals } from '@unbolt/data/cash/routes';
 import type { CashRow } from '@unbolt/data/cash/schema';
 import type { Company } from '@unbolt/data/companies/schema';
@@ -15,6 +13,7 @@ import {
   momentCellsIn,
 } from '@unbolt/integration-spreadsheets/xlsxCells';
 
+import { bytesOf } from '../../bytesOf';
 import { cashWords } from './words';
 
 interface CashBook {
@@ -92,4 +91,4 @@ function totalsSheet({ language, company, filter, totals }: CashBook): Sheet {
 
 /** Made whole before it is sent, so that a slow download cannot part the entries from their totals. */
 export const writeCashBook = (book: CashBook) =>
-  buffer(xlsxStream([entriesSheet(book), totalsSheet(book)]));
+  bytesOf(xlsxStream([entriesSheet(book), totalsSheet(book)]));

@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { FileLanguage } from '@unbolt/data/route';
 import type { Shift, TimeMark, TimesheetRow } from '@unbolt/data/time/schema';
 import { endsOf } from '@unbolt/data/time/shifts';
@@ -15,6 +13,7 @@ import {
   momentCellsIn,
 } from '@unbolt/integration-spreadsheets/xlsxCells';
 
+import { bytesOf } from '../../bytesOf';
 import { timeWords } from './words';
 
 interface Timesheet {
@@ -88,4 +87,4 @@ function shiftsSheet({ language, timeZone, shifts }: Timesheet): Sheet {
 }
 
 export const writeTimesheet = (timesheet: Timesheet) =>
-  buffer(xlsxStream([hoursSheet(timesheet), shiftsSheet(timesheet)]));
+  bytesOf(xlsxStream([hoursSheet(timesheet), shiftsSheet(timesheet)]));
